@@ -1,0 +1,2 @@
+/** Phones hand the screen reader's focus back by themselves when a modal closes. */
+export function useReturnFocus(): void {}

@@ -1,0 +1,70 @@
+import { ScrollView, View } from 'react-native';
+import type { Option } from './TabRow';
+import { Text } from './Text';
+import { createStyles, radius, size, space } from './theme';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  selected: boolean;
+  onPress: () => void;
+}
+
+export function Chip({ label, selected, onPress }: ChipProps) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={selected}
+      feedback="fade"
+      onPress={onPress}
+      style={styles.target}
+    >
+      <View style={[styles.chip, selected && styles.selected]}>
+        <Text variant="caption" weight="medium" color={selected ? 'background' : 'muted'}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+interface ChipRowProps<Value> {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** Filters of which exactly one is on. */
+export function ChipRow<Value>({ label, options, value, onChange }: ChipRowProps<Value>) {
+  const styles = useStyles();
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
+      <View role="radiogroup" aria-label={label} style={styles.row}>
+        {options.map((option) => (
+          <Chip
+            key={option.label}
+            label={option.label}
+            selected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  scroller: { flexGrow: 0, flexShrink: 0 },
+  row: { flexDirection: 'row', gap: 6, paddingHorizontal: space.lg, paddingVertical: space.xs },
+  target: { minHeight: size.touch, minWidth: size.touch, justifyContent: 'center' },
+  chip: {
+    alignItems: 'center',
+    paddingHorizontal: space.md,
+    paddingVertical: 6,
+    borderRadius: radius.full,
+    backgroundColor: colors.surface,
+  },
+  selected: { backgroundColor: colors.text },
+}));

@@ -1,0 +1,49 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { createStyles, space } from './theme';
+
+interface HeaderProps {
+  title?: string;
+  onBack?: () => void;
+  /** Buttons at the right edge. */
+  actions?: ReactNode;
+  /** A second row, above the dividing line. */
+  children?: ReactNode;
+}
+
+/** The bar of a pushed screen. With no title it is a bare Back button. */
+export function Header({ title, onBack, actions, children }: HeaderProps) {
+  const styles = useStyles();
+  return (
+    <View style={title !== undefined && styles.divided}>
+      <View style={[styles.bar, !onBack && styles.indented]}>
+        {onBack && <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />}
+        <View style={styles.title}>
+          {title ? (
+            <Text variant="heading" role="heading" numberOfLines={2}>
+              {title}
+            </Text>
+          ) : null}
+        </View>
+        {actions}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  divided: { borderBottomWidth: 1, borderBottomColor: colors.line },
+  bar: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: space.xs,
+    paddingRight: space.sm,
+  },
+  indented: { paddingLeft: space.lg },
+  title: { flex: 1, paddingRight: space.sm },
+}));

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyles, size } from './theme';
+
+interface ScreenProps {
+  children: ReactNode;
+  /** The tab bar already keeps clear of the home bar. */
+  inTabs?: boolean;
+}
+
+/** The frame of every screen: clear of notches and bars, and one readable column when wide. */
+export function Screen({ children, inTabs }: ScreenProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const padding = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: inTabs ? 0 : insets.bottom,
+  };
+  return (
+    <View style={[styles.screen, padding]}>
+      <View style={styles.column}>{children}</View>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  column: { flex: 1, width: '100%', maxWidth: size.content, alignSelf: 'center' },
+}));

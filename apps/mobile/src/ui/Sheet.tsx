@@ -1,0 +1,114 @@
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useState, type ReactNode } from 'react';
+import {
+  AccessibilityInfo,
+  Animated,
+  Easing,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useReturnFocus } from '../platform/focus';
+import { KeyboardAvoider } from '../platform/keyboard';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { createStyles, floating, radius, size, space } from './theme';
+
+export interface SheetProps {
+  title: string;
+  /** Called for Close, a tap outside, Escape and Android's Back. */
+  onClose: () => void;
+  /** Lets rows run from edge to edge. */
+  flush?: boolean;
+  children: ReactNode;
+}
+
+/** Open for as long as it is mounted: at the bottom of a phone, centred on a wide screen. */
+export function Sheet({ title, onClose, flush, children }: SheetProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const wide = useWindowDimensions().width >= size.wide;
+  const entrance = useEntrance();
+  const translateY = entrance.interpolate({ inputRange: [0, 1], outputRange: [wide ? 8 : 48, 0] });
+  useReturnFocus();
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <Animated.View style={[styles.scrim, { opacity: entrance }]}>
+        <KeyboardAvoider bottomInset={insets.bottom}>
+          <View style={[styles.stage, wide && styles.wideStage, { paddingTop: insets.top + 24 }]}>
+            <Animated.View
+              onAccessibilityEscape={onClose}
+              style={[
+                styles.panel,
+                wide ? styles.widePanel : { paddingBottom: insets.bottom },
+                { transform: [{ translateY }] },
+              ]}
+            >
+              <View style={styles.bar}>
+                <Text variant="heading" role="heading" numberOfLines={3} style={styles.title}>
+                  {title}
+                </Text>
+                <IconButton icon={X} label="Close" color="muted" onPress={onClose} />
+              </View>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={flush ? styles.flush : styles.padded}
+              >
+                {children}
+              </ScrollView>
+            </Animated.View>
+            {/* Last, so that the web's focus trap starts in the panel. */}
+            <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
+          </View>
+        </KeyboardAvoider>
+      </Animated.View>
+    </Modal>
+  );
+}
+
+function useEntrance() {
+  const [progress] = useState(() => new Animated.Value(0));
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then((reduced) =>
+      Animated.timing(progress, {
+        toValue: 1,
+        duration: reduced ? 0 : 160,
+        easing: Easing.out(Easing.cubic),
+        useNativeDriver: Platform.OS !== 'web',
+      }).start(),
+    );
+  }, [progress]);
+  return progress;
+}
+
+const useStyles = createStyles((colors) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  stage: { flex: 1, justifyContent: 'flex-end' },
+  wideStage: { justifyContent: 'center', alignItems: 'center', paddingBottom: space.xl },
+  outside: { position: 'absolute', inset: 0, cursor: 'auto' },
+  panel: {
+    zIndex: 1,
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
+    backgroundColor: colors.raised,
+  },
+  widePanel: { width: size.form, borderRadius: radius.lg, ...floating },
+  bar: { flexDirection: 'row', alignItems: 'flex-start', padding: space.sm, paddingBottom: 0 },
+  title: { flex: 1, paddingLeft: space.sm, paddingVertical: 10 },
+  padded: { padding: space.lg, paddingTop: space.sm, gap: space.lg },
+  flush: { paddingBottom: space.sm },
+}));

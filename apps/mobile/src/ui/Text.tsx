@@ -1,0 +1,41 @@
+import { Text as NativeText, StyleSheet, type TextProps as NativeProps } from 'react-native';
+import { typography, useColors, type ColorName } from './theme';
+
+export interface TextProps extends NativeProps {
+  variant?: keyof typeof typography;
+  color?: ColorName;
+  weight?: keyof typeof weights;
+  centered?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  weight,
+  centered,
+  style,
+  ...rest
+}: TextProps) {
+  const colors = useColors();
+  return (
+    <NativeText
+      {...rest}
+      style={[
+        variants[variant],
+        { color: colors[color] },
+        weight && weights[weight],
+        centered && styles.centered,
+        style,
+      ]}
+    />
+  );
+}
+
+const variants = StyleSheet.create(typography);
+const weights = StyleSheet.create({
+  regular: { fontWeight: '400' },
+  medium: { fontWeight: '500' },
+  semibold: { fontWeight: '600' },
+  bold: { fontWeight: '700' },
+});
+const styles = StyleSheet.create({ centered: { textAlign: 'center' } });

@@ -1,0 +1,38 @@
+import { useState, type ReactNode } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { createStyles } from './theme';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+  /** `shade` suits what has no fill of its own, such as a row; `fade` suits the rest. */
+  feedback?: 'shade' | 'fade';
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** The base of everything that can be tapped. The web's focus ring is in public/index.html. */
+export function Touchable({ feedback = 'shade', style, ...rest }: TouchableProps) {
+  const styles = useStyles();
+  const [hovered, setHovered] = useState(false);
+  return (
+    <Pressable
+      role="button"
+      onHoverIn={() => setHovered(true)}
+      onHoverOut={() => setHovered(false)}
+      {...rest}
+      style={({ pressed }) => [
+        style,
+        hovered && styles[`${feedback}Hovered`],
+        pressed && styles[`${feedback}Pressed`],
+        rest.disabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  shadeHovered: { backgroundColor: colors.highlight },
+  shadePressed: { backgroundColor: colors.line },
+  fadeHovered: { opacity: 0.88 },
+  fadePressed: { opacity: 0.68 },
+  disabled: { opacity: 0.5 },
+}));

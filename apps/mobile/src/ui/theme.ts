@@ -1,0 +1,89 @@
+import { StyleSheet, useColorScheme, type TextStyle, type ViewStyle } from 'react-native';
+
+const light = {
+  background: '#FFFFFF',
+  surface: '#F6F7F9',
+  /** The ground of sheets, which must stand out from a dimmed screen. */
+  raised: '#FFFFFF',
+  line: '#E6E8EC',
+  /** The edge of a field: 3:1 against the background. */
+  outline: '#8A91A0',
+  text: '#14171F',
+  muted: '#5D6472',
+  accent: '#3D4EDB',
+  accentTint: '#ECEEFF',
+  onAccent: '#FFFFFF',
+  danger: '#C22F2F',
+  dangerTint: '#FDECEC',
+  warning: '#7A4B00',
+  warningTint: '#FFF3D6',
+  success: '#14602F',
+  successTint: '#DDF5E5',
+  neutral: '#4A5160',
+  neutralTint: '#ECEEF2',
+  highlight: 'rgba(20, 23, 31, 0.05)',
+  scrim: 'rgba(17, 19, 24, 0.45)',
+};
+
+export type Colors = typeof light;
+export type ColorName = keyof Colors;
+
+const dark: Colors = {
+  background: '#111318',
+  surface: '#1A1D24',
+  raised: '#1A1D24',
+  line: '#292D37',
+  outline: '#666D7C',
+  text: '#ECEEF3',
+  muted: '#9AA1B0',
+  accent: '#9AA6FF',
+  accentTint: '#232850',
+  onAccent: '#111318',
+  danger: '#FF8A80',
+  dangerTint: '#3D1B1B',
+  warning: '#FFCF70',
+  warningTint: '#3A2C0C',
+  success: '#86E0A5',
+  successTint: '#12321F',
+  neutral: '#B4BAC7',
+  neutralTint: '#262A33',
+  highlight: 'rgba(236, 238, 243, 0.07)',
+  scrim: 'rgba(0, 0, 0, 0.6)',
+};
+
+/** A text colour that has a matching fill, `${tone}Tint`. */
+export type Tone = 'accent' | 'danger' | 'warning' | 'success' | 'neutral';
+
+/** Each carries white initials at 4.5:1 or better. */
+export const avatarColors = {
+  fills: ['#7A4FD0', '#0F7B8A', '#B5472A', '#2D6AD9', '#A8387B', '#2F7D46', '#8A6410', '#56617A'],
+  initial: '#FFFFFF',
+};
+
+export const typography = {
+  title: { fontSize: 28, lineHeight: 34, fontWeight: '700', letterSpacing: -0.5 },
+  heading: { fontSize: 19, lineHeight: 24, fontWeight: '700', letterSpacing: -0.2 },
+  body: { fontSize: 16, lineHeight: 22 },
+  secondary: { fontSize: 15, lineHeight: 20 },
+  caption: { fontSize: 13, lineHeight: 18 },
+} satisfies Record<string, TextStyle>;
+
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
+export const radius = { sm: 8, md: 12, lg: 20, full: 999 };
+export const size = { touch: 44, form: 440, content: 760, wide: 700 };
+export const floating = { boxShadow: '0 6px 16px rgba(17, 19, 24, 0.24)' } satisfies ViewStyle;
+
+export function useColors(): Colors {
+  return useColorScheme() === 'dark' ? dark : light;
+}
+
+/** Builds a style sheet once for each theme, and gives a hook that picks the current one. */
+export function createStyles<const Styles extends Record<string, ViewStyle | TextStyle>>(
+  build: (colors: Colors) => Styles,
+) {
+  const lightStyles = StyleSheet.create(build(light));
+  const darkStyles = StyleSheet.create(build(dark));
+  return function useStyles() {
+    return useColors() === dark ? darkStyles : lightStyles;
+  };
+}

@@ -1,0 +1,62 @@
+import type { z } from 'zod';
+import { AccountError, refusal } from './account-error.ts';
+import { deviceClock, type Clock } from './clock.ts';
+import { TRANSPORT_HEADER, type Transport } from './schemas.ts';
+
+export const TIMEOUT_MS = 15_000;
+
+export interface ApiOptions {
+  serverUrl: string;
+  transport: Transport;
+  fetch?: (url: string, init: RequestInit) => Promise<Response>;
+  clock?: Clock;
+}
+
+/** Posts the body, or gets the path when there is none. Fails only with an `AccountError`. */
+export async function request<Reply>(
+  options: ApiOptions,
+  path: string,
+  reply: z.ZodType<Reply>,
+  body?: object,
+): Promise<Reply> {
+  const { status, text } = await exchange(options, path, body);
+  const json = parseJson(text);
+  const expected = reply.safeParse(json);
+  if (status === 200 && expected.success) return expected.data;
+
+  // Only our own wording counts as a refusal: a proxy or a hotel's portal may answer 401 too.
+  const refused = refusal.safeParse(json);
+  if (refused.success) throw new AccountError(refused.data.error, refused.data.message);
+  throw new AccountError(status >= 500 ? 'unavailable' : 'unexpected_reply');
+}
+
+async function exchange(options: ApiOptions, path: string, body?: object) {
+  const { serverUrl, transport, fetch: send = fetch, clock = deviceClock } = options;
+  // Hermes has no AbortSignal.timeout.
+  const controller = new AbortController();
+  const cancelTimeout = clock.after(TIMEOUT_MS, () => controller.abort());
+  try {
+    const response = await send(serverUrl + path, {
+      signal: controller.signal,
+      ...(body && {
+        method: 'POST',
+        headers: { 'Content-Type': 'application/json', [TRANSPORT_HEADER]: transport },
+        body: JSON.stringify(body),
+      }),
+    });
+    return { status: response.status, text: await response.text() };
+  } catch (cause) {
+    const code = controller.signal.aborted ? 'timeout' : 'unreachable';
+    throw new AccountError(code, undefined, { cause });
+  } finally {
+    cancelTimeout();
+  }
+}
+
+export function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}

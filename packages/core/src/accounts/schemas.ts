@@ -1,0 +1,98 @@
+import { z } from 'zod';
+
+export const CODE_LENGTH = 6;
+export const CODE_MINUTES = 10;
+export const PASSWORD_MIN = 8;
+export const PASSWORD_MAX = 128;
+const DISPLAY_NAME_MAX = 60;
+
+/** Folds full-width characters and drops the invisible ones that come along with a paste. */
+export function tidyPasted(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .trim();
+}
+
+/** Also takes what a mail program copies: `Ana <ana@firm.example>` and `mailto:` links. */
+export const email = z
+  .string('Enter your e-mail address.')
+  .transform((typed) => {
+    const text = tidyPasted(typed).toLowerCase();
+    const bracketed = /<([^<>]*)>$/.exec(text)?.[1];
+    return (bracketed ?? text).replace(/^mailto:/, '').trim();
+  })
+  .pipe(
+    z
+      .string()
+      .min(1, 'Enter your e-mail address.')
+      .max(254, 'That address is too long.')
+      .pipe(z.email('Enter an address like name@firm.com.')),
+  );
+
+const enterCode = `Enter the ${CODE_LENGTH} digits from the e-mail.`;
+
+export const code = z
+  .string(enterCode)
+  .transform((typed) => tidyPasted(typed).replace(/[\s\p{Pd}.]/gu, ''))
+  .pipe(z.string().regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), enterCode));
+
+const password = z
+  .string('Enter your password.')
+  .max(PASSWORD_MAX, `Use at most ${PASSWORD_MAX} characters.`);
+
+const FIRST_GUESSES =
+  /^(?:\d+|(?:passw[o0]r[dt]|qwert[yz]\w{0,4}|azerty\w{0,4}|abcd\w{0,4}|iloveyou|letmein|welcome|admin)\d*!?)$/i;
+
+/** The one password policy. It holds when a password is chosen, never when one is entered. */
+export const newPassword = password
+  .min(PASSWORD_MIN, `Use at least ${PASSWORD_MIN} characters.`)
+  .refine(
+    (text) => new Set(text).size > 3 && !FIRST_GUESSES.test(text),
+    'That is too easy to guess. A few unrelated words work well.',
+  );
+
+export const displayName = z
+  .string('Enter your name.')
+  .transform((typed) => typed.replace(/[\s\p{Cc}]+/gu, ' ').trim())
+  .pipe(
+    z
+      .string()
+      .min(1, 'Enter your name.')
+      .max(DISPLAY_NAME_MAX, `Use at most ${DISPLAY_NAME_MAX} characters.`),
+  );
+
+/** The purpose only words the mail: every code proves the address and nothing else. */
+export const codeRequest = z.object({
+  email,
+  purpose: z.enum(['sign-in', 'sign-up', 'reset']).default('sign-in'),
+});
+export const passwordSignIn = z.object({
+  email,
+  password: password.min(1, 'Enter your password.'),
+});
+export const codeSignIn = z.object({ email, code });
+export const passwordReset = z.object({ email, code, password: newPassword });
+export const signUp = passwordReset.extend({ displayName });
+
+export type CodePurpose = z.output<typeof codeRequest>['purpose'];
+
+/** `operator` means that the server has no mail service, so the code stayed on its machine. */
+export const codeSent = z.object({ delivery: z.enum(['mail', 'operator']) });
+export type CodeDelivery = z.output<typeof codeSent>['delivery'];
+
+export const grant = z.object({
+  userId: z.string(),
+  email: z.string(),
+  accessToken: z.string(),
+  expiresIn: z.number().positive(),
+  refreshToken: z.string().optional(),
+});
+export type Grant = z.output<typeof grant>;
+
+/** Browsers keep the long-lived token in a cookie. Phones ask for it in the body with this header. */
+export const TRANSPORT_HEADER = 'Session-Transport';
+export type Transport = 'cookie' | 'body';
+
+export const serverConfig = z.object({ supabaseUrl: z.string(), supabaseKey: z.string() });
+export type ServerConfig = z.output<typeof serverConfig>;

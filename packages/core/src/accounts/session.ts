@@ -1,0 +1,181 @@
+import type { z } from 'zod';
+import { createAccessToken, type AccessToken } from './access-token.ts';
+import { AccountError } from './account-error.ts';
+import { request, type ApiOptions } from './api.ts';
+import { deviceClock } from './clock.ts';
+import { openSavedSession, type Account, type CredentialStorage } from './saved-session.ts';
+import * as schemas from './schemas.ts';
+import { createSignOuts } from './sign-outs.ts';
+
+export type SessionState =
+  | { status: 'restoring' }
+  /** `rejected`: the session ended without the user asking, so their unsent work must be kept. */
+  | { status: 'signed-out'; rejected: boolean }
+  | { status: 'signed-in'; userId: string; email: string };
+
+export interface SessionOptions extends ApiOptions {
+  storage: CredentialStorage;
+}
+
+/** Who is signed in on this device. Calls that need the server fail with an `AccountError`. */
+export interface Session {
+  readonly serverUrl: string;
+  getState: () => SessionState;
+  subscribe: (listener: () => void) => () => void;
+
+  /** A valid database token. Fails with `session_ended` when signed out; any other failure passes. */
+  accessToken: () => Promise<string>;
+  /** Call after a 401, so that the next `accessToken()` gets a new one. */
+  invalidate: (token: string) => void;
+  /** Where the database is. Asked of the server once. */
+  config: () => Promise<schemas.ServerConfig>;
+
+  requestCode: (input: z.input<typeof schemas.codeRequest>) => Promise<schemas.CodeDelivery>;
+  signInWithPassword: (input: z.input<typeof schemas.passwordSignIn>) => Promise<void>;
+  signInWithCode: (input: z.input<typeof schemas.codeSignIn>) => Promise<void>;
+  signUp: (input: z.input<typeof schemas.signUp>) => Promise<void>;
+  resetPassword: (input: z.input<typeof schemas.passwordReset>) => Promise<void>;
+  /** Needs no network: the server is told when it can be reached. */
+  signOut: () => Promise<void>;
+
+  /** Stops the timers. The user stays signed in on the device. */
+  close: () => void;
+}
+
+interface SignedIn {
+  account: Account;
+  token: AccessToken;
+}
+
+/** Starts restoring the device's session at once, with no network. */
+export function createSession(options: SessionOptions): Session {
+  const { serverUrl, storage, clock = deviceClock } = options;
+  const saved = openSavedSession(storage, serverUrl);
+  const signOuts = createSignOuts(options, saved);
+  const listeners = new Set<() => void>();
+  let state: SessionState = { status: 'restoring' };
+  let current: SignedIn | undefined;
+  let lastUserId: string | undefined;
+  let config: Promise<schemas.ServerConfig> | undefined;
+
+  const restored = followStorage().then(signOuts.deliver);
+  const stopWatching = storage.watch?.(() => void followStorage());
+
+  async function followStorage() {
+    const account = await saved.read().then(
+      (session) => session.account,
+      () => null,
+    );
+    if (current && current.account.userId === account?.userId) return;
+    // Work for the last user may still be running here, and must never get another's token.
+    if (account && account.userId === (lastUserId ?? account.userId)) enter(account);
+    else if (state.status !== 'signed-out') leave({ rejected: current !== undefined });
+  }
+
+  async function signIn(path: string, input: object) {
+    await restored;
+    await signOuts.pauseFor(async () => {
+      const askedAt = clock.now();
+      const grant = await request(options, path, schemas.grant, input);
+      const { userId, email, refreshToken } = grant;
+      const account = { userId, email, refreshToken };
+      // The server has ended the session of the cookie that this one replaced.
+      await saved.update(({ toEnd }) => ({ account, toEnd: toEnd.filter((s) => s.refreshToken) }));
+      enter(account, (token) => token.hold(grant, askedAt));
+    });
+  }
+
+  function enter(account: Account, prepare?: (token: AccessToken) => void) {
+    const signedIn: SignedIn = {
+      account,
+      token: createAccessToken(clock, () => refresh(signedIn)),
+    };
+    prepare?.(signedIn.token);
+    current?.token.stop();
+    current = signedIn;
+    lastUserId = account.userId;
+    publish({ status: 'signed-in', userId: account.userId, email: account.email });
+  }
+
+  async function refresh(signedIn: SignedIn): Promise<schemas.Grant> {
+    const { userId, refreshToken } = signedIn.account;
+    try {
+      const grant = await request(options, '/auth/refresh', schemas.grant, { refreshToken });
+      // Tabs share one cookie, so the reply may be for whoever signed in elsewhere.
+      if (current !== signedIn || grant.userId !== userId) throw new AccountError('session_ended');
+      if (grant.refreshToken !== refreshToken) {
+        signedIn.account = { ...signedIn.account, refreshToken: grant.refreshToken };
+        await saved.update(() => ({ account: signedIn.account }));
+      }
+      return grant;
+    } catch (error) {
+      const rejected = error instanceof AccountError && error.code === 'session_ended';
+      if (rejected && current === signedIn) {
+        leave({ rejected });
+        await saved.update(({ account }) => (account?.userId === userId ? { account: null } : {}));
+      }
+      throw error;
+    }
+  }
+
+  async function signOut() {
+    await restored;
+    if (!current) return;
+    const { userId, refreshToken } = current.account;
+    const forgotten = saved.update(({ account, toEnd }) =>
+      account?.userId === userId ? { account: null, toEnd: [...toEnd, { refreshToken }] } : {},
+    );
+    leave({ rejected: false });
+    await forgotten;
+    signOuts.deliver();
+  }
+
+  function leave({ rejected }: { rejected: boolean }) {
+    current?.token.stop();
+    current = undefined;
+    publish({ status: 'signed-out', rejected });
+  }
+
+  function publish(next: SessionState) {
+    state = next;
+    for (const listener of listeners) listener();
+  }
+
+  return {
+    serverUrl,
+    getState: () => state,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+
+    async accessToken() {
+      await restored;
+      if (!current) throw new AccountError('session_ended');
+      return current.token.get();
+    },
+    invalidate: (token) => current?.token.invalidate(token),
+    config() {
+      config ??= request(options, '/config', schemas.serverConfig).catch((error: unknown) => {
+        config = undefined;
+        throw error;
+      });
+      return config;
+    },
+
+    async requestCode(input) {
+      return (await request(options, '/auth/code', schemas.codeSent, input)).delivery;
+    },
+    signInWithPassword: (input) => signIn('/auth/sign-in', input),
+    signInWithCode: (input) => signIn('/auth/sign-in-with-code', input),
+    signUp: (input) => signIn('/auth/sign-up', input),
+    resetPassword: (input) => signIn('/auth/reset-password', input),
+    signOut,
+
+    close() {
+      stopWatching?.();
+      signOuts.stop();
+      current?.token.stop();
+    },
+  };
+}

@@ -27,7 +27,7 @@ export async function run([program, ...args], { onOutput, ...options } = {}) {
   /** @param {NodeJS.Signals} signal */
   const passOn = (signal) => {
     stopped = true;
-    if (child.pid === undefined || child.exitCode !== null) return;
+    if (child.pid === undefined || child.exitCode !== null || child.signalCode) return;
     // A detached command leads a process group, so its own children hear the signal too.
     process.kill(options.detached ? -child.pid : child.pid, signal);
   };

@@ -1,0 +1,60 @@
+import { ensureBuilt, SERVER, WEB_APP } from '../builds.js';
+import { ROOT } from '../folders.js';
+import { launch } from '../launch.js';
+import { ensureChromium } from '../programs/chromium.js';
+import { ensurePostgres } from '../programs/postgres.js';
+import { run } from '../run.js';
+import { SetupError } from '../setup-error.js';
+
+const ensureBuilds = () => ensureBuilt(SERVER, WEB_APP);
+
+/** @type {Record<string, { command: import('../run.js').Command, needs?: (() => Promise<unknown>)[] }>} */
+const STEPS = {
+  format: { command: ['npm', 'run', 'format', '--', '--check'] },
+  lint: { command: ['npm', 'run', 'lint', '--'] },
+  types: { command: ['npm', 'run', 'typecheck', '--'] },
+  vitest: { command: ['vitest', 'run'], needs: [ensurePostgres, ensureBuilds] },
+  jest: { command: ['npm', 'test', '--workspace', '@ttt/mobile', '--'] },
+  native: { command: ['npm', 'run', 'test:native', '--workspace', '@ttt/mobile', '--'] },
+  browser: {
+    command: ['playwright', 'test'],
+    needs: [ensurePostgres, ensureChromium, ensureBuilds],
+  },
+};
+
+await launch(async () => {
+  const { steps, toolArgs } = parse(process.argv.slice(2));
+  const results = [];
+  for (const { name, command, needs = [] } of steps) {
+    console.error(`\n== ${name}`);
+    for (const ensure of needs) await ensure();
+    const started = Date.now();
+    const code = await run([...command, ...toolArgs], {
+      cwd: ROOT,
+      detached: true,
+      stdio: ['ignore', 'inherit', 'inherit'],
+    });
+    results.push({ name, passed: code === 0, seconds: Math.round((Date.now() - started) / 1000) });
+  }
+
+  console.error();
+  for (const { name, passed, seconds } of results) {
+    console.error(`${passed ? 'passed' : 'FAILED'}  ${name.padEnd(8)} ${seconds} s`);
+  }
+  return results.every(({ passed }) => passed) ? 0 : 1;
+});
+
+/**
+ * The names of steps come first; whatever follows `--` goes to their tools.
+ * @param {string[]} args
+ */
+function parse(args) {
+  const end = args.includes('--') ? args.indexOf('--') : args.length;
+  const all = Object.keys(STEPS);
+  const steps = (end > 0 ? args.slice(0, end) : all).map((name) => {
+    const step = STEPS[name];
+    if (!step) throw new SetupError(`"${name}" is not a step: choose from ${all.join(', ')}.`);
+    return { name, ...step };
+  });
+  return { steps, toolArgs: args.slice(end + 1) };
+}

@@ -1,0 +1,23 @@
+const { getAndroidPreset, getIOSPreset } = require('jest-expo/config/getPlatformPreset');
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const ES_MODULES = ['@shopify/flash-list', 'lucide-react-native'];
+
+function project({ watchPlugins, passWithNoTests, ...preset }) {
+  return {
+    ...preset,
+    roots: ['<rootDir>/src', '<rootDir>/test'],
+    resolver: 'react-native-reanimated/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/test/devices.ts'],
+    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', `(?!(${ES_MODULES.join('|')}|`),
+    ),
+  };
+}
+
+module.exports = {
+  projects: [project(getIOSPreset()), project(getAndroidPreset())],
+  maxWorkers: 2,
+  testTimeout: 60_000,
+};

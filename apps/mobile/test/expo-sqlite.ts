@@ -1,0 +1,37 @@
+// The calls of expo-sqlite that the app makes, on real SQLite files.
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { DatabaseSync } from 'node:sqlite';
+
+let folder: string | undefined;
+const pathOf = (name: string) => join((folder ??= mkdtempSync(join(tmpdir(), 'sqlite-'))), name);
+
+export function eraseDatabases() {
+  if (folder) rmSync(folder, { recursive: true });
+  folder = undefined;
+}
+
+export async function openDatabaseAsync(name: string) {
+  const database = new DatabaseSync(pathOf(name));
+  return {
+    execAsync: async (sql: string) => database.exec(sql),
+    runAsync: async (sql: string, ...values: string[]) => database.prepare(sql).run(...values),
+    getAllAsync: async (sql: string, ...values: string[]) => database.prepare(sql).all(...values),
+    closeAsync: async () => database.close(),
+    async withTransactionAsync(task: () => Promise<void>) {
+      database.exec('begin');
+      try {
+        await task();
+        database.exec('commit');
+      } catch (error) {
+        database.exec('rollback');
+        throw error;
+      }
+    },
+  };
+}
+
+export async function deleteDatabaseAsync(name: string) {
+  rmSync(pathOf(name));
+}

@@ -1,0 +1,86 @@
+import { DatabaseError, Pool, type PoolClient } from 'pg';
+import type { Log } from '../log.ts';
+import { runBatch, type Statement } from './batch.ts';
+import { collectBroadcasts, parseBroadcasts, type Broadcast } from './broadcasts.ts';
+import { assume, userIdentity, type Identity } from './identity.ts';
+
+type Work<T> = (client: PoolClient) => Promise<T>;
+
+export interface Database {
+  /** Connections as the owner. Whatever is broadcast straight through these reaches nobody. */
+  pool: Pool;
+  /** Runs a transaction as the owner, and delivers its broadcasts once it has committed. */
+  asOwner<T>(work: Work<T>): Promise<T>;
+  /** The same, with a signed-in user's rights. */
+  asUser<T>(userId: string, work: Work<T>): Promise<T>;
+  /** The same for one statement, in one round trip. Gives its first value as text. */
+  call(identity: Identity, statement: Statement): Promise<string | null>;
+  close(): Promise<void>;
+}
+
+export function openDatabase(
+  url: string,
+  log: Log,
+  deliver: (broadcast: Broadcast) => void = () => {},
+): Database {
+  const pool = new Pool({
+    connectionString: url,
+    max: 16,
+    connectionTimeoutMillis: 10_000,
+    // A new connection has to plan every function again, so they are kept through short lulls.
+    idleTimeoutMillis: 300_000,
+    application_name: 'team-task-threads',
+  });
+  pool.on('error', (err) => log.warn({ err }, 'Lost an idle database connection'));
+  // A borrowed connection's failure reaches its query. Unheard, the event would end the process.
+  pool.on('connect', (client) => client.on('error', () => {}));
+
+  async function withClient<T>(work: Work<T>): Promise<T> {
+    const client = await pool.connect();
+    try {
+      const result = await work(client);
+      client.release();
+      return result;
+    } catch (error) {
+      client.release(error instanceof DatabaseError && error.severity === 'FATAL');
+      throw error;
+    }
+  }
+
+  async function asOwner<T>(work: Work<T>): Promise<T> {
+    return withClient(async (client) => {
+      try {
+        await client.query('begin');
+        const result = await work(client);
+        const { rows } = await client.query<{ lines: string }>(collectBroadcasts.text);
+        await client.query('commit');
+        parseBroadcasts(rows[0]?.lines).forEach(deliver);
+        return result;
+      } catch (error) {
+        // This fails only on a dead connection, which the pool then discards.
+        await client.query('rollback').catch(() => {});
+        throw error;
+      }
+    });
+  }
+
+  return {
+    pool,
+    asOwner,
+    asUser: (userId, work) =>
+      asOwner(async (client) => {
+        await client.query(assume(userIdentity(userId)));
+        return work(client);
+      }),
+    async call(identity, { text, values }) {
+      // Roles must not share a plan: the right to run an inlined function is checked at planning.
+      const statement = { text: `/* ${identity.role} */ ${text}`, values };
+      const [, result = null, lines] = await withClient((client) =>
+        runBatch(client, [assume(identity), statement, collectBroadcasts]),
+      );
+      parseBroadcasts(lines).forEach(deliver);
+      return result;
+    },
+    close: () => pool.end(),
+  };
+}

@@ -1,0 +1,21 @@
+/** Whom a transaction acts for. */
+export interface Identity {
+  role: 'anon' | 'authenticated';
+  /** The token's claims as JSON, which `auth.uid()` reads. */
+  claims: string;
+}
+
+export const anonymous: Identity = { role: 'anon', claims: '{"role":"anon"}' };
+
+export function userIdentity(userId: string): Identity {
+  return { role: 'authenticated', claims: JSON.stringify({ sub: userId, role: 'authenticated' }) };
+}
+
+/** The settings last until the transaction ends, so the connection's next user inherits nothing. */
+export function assume({ role, claims }: Identity) {
+  return {
+    text: `select set_config('role', $1, true), set_config('request.jwt.claims', $2, true),
+                  set_config('statement_timeout', '8s', true)`,
+    values: [role, claims],
+  };
+}

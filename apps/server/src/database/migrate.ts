@@ -1,0 +1,90 @@
+import { DatabaseError, type Client } from 'pg';
+import { sqlDir } from '../paths.ts';
+import { StartupError } from '../startup-error.ts';
+import { beginSetUp, withConnection } from './connection.ts';
+import { checksum, readSqlFolder, type SqlFile } from './sql-files.ts';
+
+/** The row of `private.migrations` that stands for all functions, triggers and policies. */
+const definitionsRow = 'definitions';
+
+/**
+ * Applies new migrations and then, if anything changed, all definitions, in one transaction.
+ * Gives the names of the files that it ran.
+ */
+export async function migrate(url: string, root = sqlDir): Promise<string[]> {
+  const migrations = readSqlFolder(root, 'migrations');
+  const definitions = [...readSqlFolder(root, 'sql/foundation'), ...readSqlFolder(root, 'sql')];
+
+  return withConnection(url, async (client) => {
+    await beginSetUp(client);
+    const applied = await readApplied(client);
+    checkHistory(applied, migrations);
+    const pending = migrations.filter(({ name }) => !applied.has(name));
+    if (!pending.length && applied.get(definitionsRow) === checksum(...definitions)) return [];
+
+    const files = [...pending, ...definitions];
+    for (const file of files) await run(client, file);
+    for (const file of pending) await record(client, file.name, checksum(file));
+    await record(client, definitionsRow, checksum(...definitions));
+    await client.query('commit');
+    return files.map(({ name }) => name);
+  });
+}
+
+async function readApplied(client: Client): Promise<Map<string, string>> {
+  const table = await client.query(
+    `select from pg_tables where schemaname = 'private' and tablename = 'migrations'`,
+  );
+  if (!table.rowCount) {
+    await client.query(`
+      create schema if not exists private;
+      create table private.migrations (
+        name text primary key,
+        checksum text not null,
+        applied_at timestamptz not null default now()
+      );
+      alter table private.migrations enable row level security`);
+  }
+  const { rows } = await client.query<{ name: string; checksum: string }>(
+    'select name, checksum from private.migrations order by name',
+  );
+  return new Map(rows.map((row) => [row.name, row.checksum]));
+}
+
+function checkHistory(applied: Map<string, string>, migrations: SqlFile[]) {
+  for (const [name, appliedChecksum] of applied) {
+    if (name === definitionsRow) continue;
+    const file = migrations.find((migration) => migration.name === name);
+    if (!file) {
+      throw new StartupError(
+        `This database comes from a newer release (it has ${name}), so upgrade Team Task Threads to open it.`,
+      );
+    }
+    if (checksum(file) !== appliedChecksum) {
+      throw new StartupError(
+        `${name} has changed since this database applied it, so restore that file or start with a new data folder.`,
+      );
+    }
+  }
+}
+
+async function run(client: Client, { name, text }: SqlFile) {
+  try {
+    await client.query(text);
+  } catch (cause) {
+    if (!(cause instanceof DatabaseError)) throw cause;
+    const line = text.slice(0, Number(cause.position)).split('\n').length;
+    const place = cause.position ? `${name}:${line}` : name;
+    throw new StartupError(`${place} failed (${cause.message}), so the database is unchanged.`, {
+      cause,
+    });
+  }
+}
+
+async function record(client: Client, name: string, sum: string) {
+  await client.query(
+    `insert into private.migrations (name, checksum) values ($1, $2)
+     on conflict (name) do update set checksum = $2, applied_at = now()`,
+    [name, sum],
+  );
+}

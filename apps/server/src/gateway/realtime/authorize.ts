@@ -1,0 +1,26 @@
+import type { Pool } from 'pg';
+import type { Log } from '../../log.ts';
+import { TokenError, type VerifyToken } from '../tokens.ts';
+
+export type Verdict = { until: number } | { refusal: string };
+export type Authorize = (token: string | null | undefined, topic: string) => Promise<Verdict>;
+
+/** Asks the policies on `realtime.messages`. A refusal starts with Supabase's code for it. */
+export function createAuthorizer(pool: Pool, verifyToken: VerifyToken, log: Log): Authorize {
+  return async (token, topic) => {
+    try {
+      const { role, claims, expiresAt } = await verifyToken(token);
+      const { rows } = await pool.query<{ allowed: boolean }>({
+        name: 'may_listen',
+        text: 'select realtime.may_listen($1, $2, $3) as allowed',
+        values: [role, claims, topic],
+      });
+      if (rows[0]?.allowed) return { until: expiresAt };
+      return { refusal: 'Unauthorized: You may not listen to this topic' };
+    } catch (err) {
+      if (err instanceof TokenError) return { refusal: `InvalidJWTToken: ${err.message}` };
+      log.error({ err }, 'Could not check access to a channel');
+      return { refusal: 'UnableToSetPolicies: Access could not be checked' };
+    }
+  };
+}

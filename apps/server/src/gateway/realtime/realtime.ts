@@ -1,0 +1,33 @@
+import type { Server } from 'node:http';
+import { WebSocketServer } from 'ws';
+import type { Authorize } from './authorize.ts';
+import { serveSocket } from './socket.ts';
+import type { Topics } from './topics.ts';
+
+export const maxFrameBytes = 16 * 1024;
+
+/** The part of Supabase Realtime that the app uses: listening to private Broadcast channels. */
+export function serveRealtime(http: Server, topics: Topics, authorize: Authorize, pingMs = 30_000) {
+  const sockets = new WebSocketServer({
+    noServer: true,
+    path: '/realtime/v1/websocket',
+    maxPayload: maxFrameBytes,
+    closeTimeout: 1000,
+  });
+
+  http.on('upgrade', (request, stream, head) => {
+    sockets.handleUpgrade(request, stream, head, (socket) => {
+      serveSocket(socket, topics, authorize, pingMs);
+      if (!/[?&]vsn=2\.0\.0(&|$)/.test(request.url ?? '')) {
+        socket.close(1002, 'Only protocol 2.0.0 is spoken here');
+      }
+    });
+  });
+
+  return {
+    close() {
+      sockets.close();
+      for (const socket of sockets.clients) socket.close(1001, 'The server is stopping');
+    },
+  };
+}

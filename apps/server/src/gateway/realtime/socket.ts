@@ -1,0 +1,60 @@
+import type { WebSocket } from 'ws';
+import type { Authorize } from './authorize.ts';
+import { Channels, maxChannels } from './channels.ts';
+import { decode, reply } from './protocol.ts';
+import type { Topics } from './topics.ts';
+
+/** A client this far behind is cheaper to drop: it reconnects and pulls. */
+const maxUnsentBytes = 4 * 1024 * 1024;
+/** Room to leave, join and renew every channel at once. */
+const maxWaitingMessages = 4 * maxChannels;
+const asText = { binary: false };
+
+/** Serves one client until it leaves, stalls, or says nothing for twice `pingMs`. */
+export function serveSocket(
+  socket: WebSocket,
+  topics: Topics,
+  authorize: Authorize,
+  pingMs: number,
+) {
+  const channels = new Channels({ send }, topics, authorize);
+  let queue = Promise.resolve();
+  let waiting = 0;
+  let heard = true;
+
+  function send(frame: Buffer) {
+    if (socket.bufferedAmount > maxUnsentBytes) socket.terminate();
+    else socket.send(frame, asText);
+  }
+
+  const pings = setInterval(() => {
+    if (!heard) return socket.terminate();
+    heard = false;
+    socket.ping();
+  }, pingMs);
+
+  // A hidden browser tab is late with heartbeats, but still answers pings.
+  socket.on('pong', () => (heard ||= channels.size > 0));
+
+  socket.on('message', (data: Buffer, isBinary) => {
+    heard = true;
+    // Only a client's own broadcast is binary. Supabase, too, drops those that no policy allows.
+    if (isBinary) return;
+    const message = decode(data.toString());
+    if (!message) return socket.close(1007, 'Not a Phoenix message');
+    if (message.topic === 'phoenix') return send(reply(message));
+    if (++waiting > maxWaitingMessages) return socket.terminate();
+    queue = queue.then(async () => {
+      if (socket.readyState === socket.OPEN) await channels.handle(message);
+      waiting--;
+    });
+  });
+
+  // `ws` closes the socket itself after an error, such as a frame past the limit.
+  socket.on('error', () => {});
+  socket.on('close', () => {
+    clearInterval(pings);
+    // After the queue, in case a join is still being checked.
+    void queue.then(() => channels.dropAll());
+  });
+}

@@ -1,0 +1,57 @@
+import type { MiddlewareHandler } from 'hono';
+import { bodyLimit } from 'hono/body-limit';
+import { RestError } from './rest-error.ts';
+
+export const maxBodyBytes = 2 * 1024 * 1024;
+export const maxNesting = 32;
+
+function refuseSize(): never {
+  throw new RestError(413, 'PT413', 'The request body is larger than 2 MiB.');
+}
+
+const limitStream = bodyLimit({ maxSize: maxBodyBytes, onError: refuseSize });
+
+/** Hono's limit makes every body a web stream, which is slow, so it gets only those of unknown length. */
+export const limitBody: MiddlewareHandler = (c, next) => {
+  const length = c.req.header('content-length');
+  if (length === undefined) return limitStream(c, next);
+  return Number(length) > maxBodyBytes ? refuseSize() : next();
+};
+
+/** Finds the names of the arguments. Their values go to PostgreSQL as the client wrote them. */
+export function readArguments(text: string): { text: string; keys: string[] } {
+  if (!text) return { text, keys: [] };
+  if (nestsTooDeep(text)) {
+    throw new RestError(
+      400,
+      'PGRST102',
+      `The request body nests deeper than ${maxNesting} levels.`,
+    );
+  }
+  const body = parse(text);
+  if (typeof body !== 'object' || !body || Array.isArray(body)) {
+    throw new RestError(400, 'PGRST102', 'The request body must be a JSON object.');
+  }
+  return { text, keys: Object.keys(body) };
+}
+
+function parse(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+function nestsTooDeep(json: string): boolean {
+  let depth = 0;
+  let inString = false;
+  for (let i = 0; i < json.length; i++) {
+    const char = json[i];
+    if (char === '"') inString = !inString;
+    else if (inString) i += char === '\\' ? 1 : 0;
+    else if (char === '}' || char === ']') depth--;
+    else if ((char === '{' || char === '[') && ++depth > maxNesting) return true;
+  }
+  return false;
+}

@@ -1,0 +1,54 @@
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
+import { Hono } from 'hono';
+import { cors } from 'hono/cors';
+import type { Database } from '../database/database.ts';
+import type { Identity } from '../database/identity.ts';
+import type { Log } from '../log.ts';
+import { callStatement, readFunctions } from './functions.ts';
+import { toRestError } from './rest-error.ts';
+import { limitBody, readArguments } from './rpc-body.ts';
+import type { VerifyToken } from './tokens.ts';
+
+const compress = promisify(gzip);
+const compressFromLength = 4096;
+
+// Any origin may call, as on Supabase: only a bearer token gives access, never a cookie.
+const headers = {
+  'content-type': 'application/json; charset=utf-8',
+  'cache-control': 'no-store',
+  'x-content-type-options': 'nosniff',
+  'access-control-allow-origin': '*',
+};
+
+/** PostgREST's `POST /rpc/:name`. What the caller may do is PostgreSQL's decision. */
+export async function rpcRoutes(database: Database, verifyToken: VerifyToken, log: Log) {
+  const functions = await readFunctions(database.pool);
+
+  return new Hono<{ Variables: { role?: Identity['role'] } }>()
+    .options('/:name', cors({ allowMethods: ['POST'], maxAge: 86_400 }))
+    .post('/:name', limitBody, async (c) => {
+      const caller = await verifyToken(c.req.header('authorization')?.replace(/^Bearer +/i, ''));
+      c.set('role', caller.role);
+      const body = readArguments(await c.req.text());
+      const json = await database.call(caller, callStatement(functions, c.req.param('name'), body));
+
+      if (!json) return new Response(null, { status: 204, headers: { ...headers } });
+      if (json.length < compressFromLength || !acceptsGzip(c.req.header('accept-encoding'))) {
+        return new Response(json, { headers: { ...headers } });
+      }
+      return new Response(await compress(json, { level: 4 }), {
+        headers: { ...headers, 'content-encoding': 'gzip' },
+      });
+    })
+    .onError((err, c) => {
+      const refusal = toRestError(err, c.get('role') ?? 'anon');
+      if (refusal.status >= 500) log.error({ err, path: c.req.path }, 'A database call failed');
+      return new Response(JSON.stringify(refusal), {
+        status: refusal.status,
+        headers: { ...headers },
+      });
+    });
+}
+
+const acceptsGzip = (accepted = '') => /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/.test(accepted);

@@ -1,0 +1,64 @@
+import { errors, jwtVerify, SignJWT } from 'jose';
+import { anonymous, type Identity } from '../database/identity.ts';
+
+/** The key that supabase-js sends when it has no token. Like Supabase's own, it is no secret. */
+export const anonKey = 'sb_publishable_local';
+
+const cacheSize = 10_000;
+
+export interface Caller extends Identity {
+  /** Milliseconds since the epoch; Infinity for someone with no token. */
+  expiresAt: number;
+}
+
+export class TokenError extends Error {
+  readonly expired: boolean;
+
+  constructor(expired: boolean) {
+    super(expired ? 'JWT expired' : 'JWT is not valid');
+    this.expired = expired;
+  }
+}
+
+/** The token with which a user reaches the database. */
+export function mintAccessToken(secret: string, userId: string, seconds: number): Promise<string> {
+  return new SignJWT({ role: 'authenticated' })
+    .setProtectedHeader({ alg: 'HS256', typ: 'JWT' })
+    .setSubject(userId)
+    .setIssuedAt()
+    .setExpirationTime(Math.ceil(Date.now() / 1000) + seconds)
+    .sign(Buffer.from(secret));
+}
+
+/** Tells who holds a token, or throws TokenError. */
+export type VerifyToken = (token: string | null | undefined) => Promise<Caller>;
+
+export function createTokenVerifier(secret: string): VerifyToken {
+  const key = Buffer.from(secret);
+  const nobody = { ...anonymous, expiresAt: Infinity };
+  const verified = new Map<string, Caller>();
+
+  return async (token) => {
+    if (!token || token === anonKey) return nobody;
+    const known = verified.get(token);
+    if (known && known.expiresAt > Date.now()) return known;
+    verified.delete(token);
+
+    const caller = await verify(token, key);
+    // Tokens share one lifetime, so the first in is about the first to expire.
+    const [oldest] = verified.keys();
+    if (oldest && verified.size >= cacheSize) verified.delete(oldest);
+    verified.set(token, caller);
+    return caller;
+  };
+}
+
+async function verify(token: string, key: Uint8Array): Promise<Caller> {
+  const { payload } = await jwtVerify(token, key, { algorithms: ['HS256'] }).catch(
+    (error: unknown) => {
+      throw new TokenError(error instanceof errors.JWTExpired);
+    },
+  );
+  if (payload.role !== 'authenticated' || !payload.exp) throw new TokenError(false);
+  return { role: payload.role, claims: JSON.stringify(payload), expiresAt: payload.exp * 1000 };
+}

@@ -1,0 +1,80 @@
+import { homedir } from 'node:os';
+import { join, resolve } from 'node:path';
+import { z } from 'zod';
+import { builtWebDir } from './paths.ts';
+import { StartupError } from './startup-error.ts';
+
+export const defaultDataDir = join(homedir(), '.local', 'share', 'team-task-threads');
+
+function wholeNumber(name: string, min: number, max: number) {
+  const error = `${name} must be a whole number from ${min} to ${max}.`;
+  return z.coerce.number({ error }).int({ error }).min(min, { error }).max(max, { error });
+}
+
+function folder(name: string) {
+  return z
+    .string()
+    .min(1, `${name} must name a folder.`)
+    .transform((path) => resolve(path));
+}
+
+const publicUrlError =
+  'PUBLIC_URL must be an address with no path, like https://tasks.example.com.';
+
+// Messages never repeat the value: several of these hold passwords.
+const schema = z.object({
+  port: wholeNumber('The port', 0, 65_535).default(3000),
+  host: z.string().min(1, 'The host must be a name or an IP address.').default('127.0.0.1'),
+  dataDir: folder('--data').default(defaultDataDir),
+  webDir: folder('WEB_DIR').default(builtWebDir),
+  databaseUrl: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'DATABASE_URL must start with postgres:// or postgresql://.')
+    .optional(),
+  smtpUrl: z
+    .url({ protocol: /^smtps?$/, error: 'SMTP_URL must be an smtp:// or smtps:// address.' })
+    .optional(),
+  mailFrom: z
+    .string()
+    .regex(/^.*\S@\S.*$/, 'MAIL_FROM must be an address, like Tasks <tasks@example.com>.')
+    .optional(),
+  publicUrl: z
+    .url({ protocol: /^https?$/, error: publicUrlError })
+    .transform((url) => new URL(url))
+    .refine((url) => url.href === `${url.origin}/`, publicUrlError)
+    .transform((url) => url.origin)
+    .optional(),
+  logLevel: z
+    .enum(['debug', 'info', 'warn', 'error', 'silent'], {
+      error: 'LOG_LEVEL must be debug, info, warn, error or silent.',
+    })
+    .default('info'),
+  accessTokenSeconds: wholeNumber('ACCESS_TOKEN_SECONDS', 1, 604_800).default(3600),
+});
+
+export type Settings = z.output<typeof schema>;
+
+export interface Flags {
+  port?: string | number;
+  host?: string;
+  dataDir?: string;
+}
+
+/** A flag wins over the environment, where an empty variable counts as unset. */
+export function readSettings(flags: Flags, env: NodeJS.ProcessEnv = process.env): Settings {
+  const variable = (name: string) => env[name]?.trim() || undefined;
+  const result = schema.safeParse({
+    port: flags.port ?? variable('PORT'),
+    host: flags.host,
+    dataDir: flags.dataDir,
+    webDir: variable('WEB_DIR'),
+    databaseUrl: variable('DATABASE_URL'),
+    smtpUrl: variable('SMTP_URL'),
+    mailFrom: variable('MAIL_FROM'),
+    publicUrl: variable('PUBLIC_URL'),
+    logLevel: variable('LOG_LEVEL'),
+    accessTokenSeconds: variable('ACCESS_TOKEN_SECONDS'),
+  });
+  if (!result.success) throw new StartupError(result.error.issues[0]?.message);
+  return result.data;
+}

@@ -1,0 +1,4 @@
+/** A failure that the operator can put right. Its message is one sentence, shown with no stack. */
+export class StartupError extends Error {
+  override name = 'StartupError';
+}

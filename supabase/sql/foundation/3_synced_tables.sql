@@ -1,0 +1,108 @@
+-- A feature joins the sync protocol with one `call app.sync_table(...)`.
+
+create table app.synced_tables (
+  name text primary key,
+  kind text not null check (kind in ('workspace', 'user')),
+  stream_column text not null,
+  first_load text not null,
+  delivery text not null
+);
+alter table app.synced_tables enable row level security;
+
+-- Gives a row the next version of the open stream. A workspace's rows can only be written while
+-- its stream is open, so a mutation cannot reach into another workspace by an id. A user's rows
+-- wait at version 0 for app.publish().
+create function app.stamp_row() returns trigger
+language plpgsql set search_path = '' as $$
+declare
+  stream text := to_jsonb(new) ->> tg_argv[1];
+  unstamped text;
+begin
+  if stream = current_setting('app.stream', true) then
+    new.version := set_config('app.head', (current_setting('app.head')::bigint + 1)::text, true);
+    return new;
+  end if;
+  if tg_argv[0] = 'workspace' then
+    raise exception 'A row of % was written outside its stream; call app.open_stream first',
+      tg_table_name;
+  end if;
+
+  new.version := 0;
+  unstamped := coalesce(current_setting('app.unstamped', true), '');
+  if position(stream || ' ' || tg_table_name || ',' in unstamped) = 0 then
+    unstamped := set_config('app.unstamped', unstamped || stream || ' ' || tg_table_name || ',', true);
+  end if;
+  return new;
+end $$;
+
+-- The views `changes` and `first_load` list the rows of all synced tables in one shape.
+create procedure app.define_change_views()
+language plpgsql set search_path = '' as $$
+declare
+  view_name text;
+begin
+  foreach view_name in array array['changes', 'first_load'] loop
+    execute format(
+      'create or replace view signed_in.%I with (security_invoker) as %s',
+      view_name,
+      (
+        select string_agg(
+          format(
+            'select %L::text as kind, t.%I as stream_id, t.version, (%s)::text as delivery,
+               signed_in.wire_row(%L, t) as wire_row from public.%I t',
+            kind, stream_column, delivery, name, name
+          ) || case when view_name = 'first_load' then ' where ' || first_load else '' end,
+          ' union all '
+        )
+        from app.synced_tables
+      )
+    );
+    execute format('grant select on signed_in.%I to authenticated', view_name);
+  end loop;
+end $$;
+
+-- How a row travels to devices, by whichever way.
+create function signed_in.wire_row(table_name text, row_value anyelement) returns jsonb
+language plpgsql stable set search_path = '' as $$
+begin
+  return jsonb_build_object('table', table_name, 'row', to_jsonb(row_value));
+end $$;
+
+-- The last three arguments are SQL expressions over the table's columns:
+--   visible     who may read a row, beyond being in its workspace or being its user
+--   first_load  which old rows a new device gets at once; the others it fetches in pages
+--   delivery    'broadcast' to every listener, 'hidden' from the broadcast, or 'pull', which
+--               makes every listener pull
+create procedure app.sync_table(
+  name text,
+  kind text,
+  stream_column text default null,
+  visible text default 'true',
+  first_load text default 'true',
+  delivery text default $$'broadcast'$$
+)
+language plpgsql set search_path = '' as $$
+begin
+  stream_column := coalesce(stream_column, kind || '_id');
+  insert into app.synced_tables values (name, kind, stream_column, first_load, delivery);
+
+  execute format('alter table public.%I enable row level security', name);
+  execute format('revoke all on public.%I from public, anon, authenticated', name);
+  execute format('grant select on public.%I to authenticated', name);
+  execute format(
+    'create policy readers on public.%I for select to authenticated using (%I %s and (%s))',
+    name,
+    stream_column,
+    case kind
+      when 'workspace' then 'in (select signed_in.workspace_ids())'
+      else '= (select signed_in.user_id())'
+    end,
+    visible
+  );
+  execute format(
+    'create trigger stamp before insert or update on public.%I
+       for each row execute function app.stamp_row(%L, %L)',
+    name, kind, stream_column
+  );
+  call app.define_change_views();
+end $$;

@@ -1,0 +1,150 @@
+call app.sync_table('messages', 'workspace',
+  visible => 'not private or thread_id in (select signed_in.private_thread_ids())',
+  first_load => 'false',
+  delivery => $$case when private then 'hidden' else 'broadcast' end$$);
+
+-- The newest messages before `before_seq`: 50, or up to 1,000 on the way back to a given one.
+create function public.thread_messages(
+  thread uuid,
+  before_seq integer default 2147483647,
+  back_to uuid default null
+) returns jsonb
+language plpgsql stable set search_path = '' as $$
+declare
+  page_size constant integer := 50;
+  target_seq integer := (select seq from public.messages where id = back_to and thread_id = thread);
+begin
+  return (
+    select coalesce(jsonb_agg(wire_row), '[]') from (
+      select signed_in.wire_row('messages', messages) from public.messages
+      where thread_id = thread and seq < before_seq
+        and seq > coalesce(target_seq, 0) - page_size
+      order by seq desc
+      limit case when target_seq is null then page_size else 1000 end
+    ) page
+  );
+end $$;
+call app.expose('public.thread_messages');
+
+-- The newest page of several threads at once, for reading offline.
+create function public.latest_messages(threads uuid[]) returns jsonb
+language sql stable set search_path = '' as $$
+  select coalesce(jsonb_agg(wire_row), '[]')
+  from unnest(threads[:20]) thread, jsonb_array_elements(public.thread_messages(thread)) wire_row
+$$;
+call app.expose('public.latest_messages');
+
+-- What a thread's row shows of its last message.
+create function app.preview(message public.messages) returns jsonb
+language plpgsql immutable set search_path = '' as $$
+begin
+  return jsonb_build_object(
+    'id', message.id, 'author_id', message.author_id, 'snippet', left(message.body, 140),
+    'event', message.event, 'deleted', message.deleted
+  );
+end $$;
+
+-- Every message gets a later time than the thread's last activity, so a read mark is exact.
+-- A quiet one is on record without counting as activity.
+create function app.append_message(
+  thread public.threads,
+  message_id uuid,
+  author uuid,
+  body text,
+  event jsonb default null,
+  quiet boolean default false
+) returns public.messages
+language plpgsql set search_path = '' as $$
+declare
+  message public.messages;
+begin
+  insert into public.messages
+    (id, workspace_id, thread_id, seq, author_id, body, event, private, created_at)
+  select
+    message_id, workspace_id, id, message_count + 1, author, body, event, private,
+    greatest(app.now(), last_activity_at + interval '1 millisecond')
+  from public.threads where id = thread.id
+  returning * into message;
+
+  if quiet then
+    update public.threads set message_count = message.seq where id = thread.id;
+  else
+    update public.threads
+    set message_count = message.seq,
+      last_message = app.preview(message),
+      last_activity_at = message.created_at,
+      last_actor_id = author,
+      others_activity_at = case when last_actor_id = author then others_activity_at else last_activity_at end
+    where id = thread.id;
+  end if;
+  return message;
+end $$;
+
+-- A system message takes its mutation's id, under which the device has already shown it.
+create function app.log_event(m app.mutation, thread public.threads, event jsonb) returns void
+language plpgsql set search_path = '' as $$
+begin
+  perform app.append_message(thread, m.id, m.user_id, '', event);
+end $$;
+
+create function app.body_of(m app.mutation) returns text
+language plpgsql set search_path = '' as $$
+declare
+  body text := btrim(m.args ->> 'body', E' \t\r\n');
+begin
+  perform app.require(body <> '', 'invalid');
+  return body;
+end $$;
+
+create function app.own_message_of(m app.mutation) returns public.messages
+language plpgsql set search_path = '' as $$
+declare
+  thread public.threads := app.thread_of(m);
+  message public.messages;
+begin
+  select * into message from public.messages where id = (m.args ->> 'id')::uuid;
+  perform app.require(message.thread_id = thread.id, 'no_such_message');
+  perform app.require(message.author_id = m.user_id and message.event is null, 'not_author');
+  return message;
+end $$;
+
+create function app.refresh_preview(message public.messages) returns void
+language plpgsql set search_path = '' as $$
+begin
+  update public.threads set last_message = app.preview(message)
+  where id = message.thread_id and last_message ->> 'id' = message.id::text;
+end $$;
+
+create function workspace_mutations.send_message(m app.mutation) returns void
+language plpgsql set search_path = '' as $$
+declare
+  thread public.threads := app.thread_of(m);
+begin
+  perform app.append_message(thread, (m.args ->> 'id')::uuid, m.user_id, app.body_of(m));
+  perform app.follow(thread, m.user_id);
+end $$;
+
+create function workspace_mutations.edit_message(m app.mutation) returns void
+language plpgsql set search_path = '' as $$
+declare
+  message public.messages := app.own_message_of(m);
+  new_body text := app.body_of(m);
+begin
+  perform app.require(not message.deleted, 'no_such_message');
+  if new_body <> message.body then
+    update public.messages set body = new_body, edited_at = app.now() where id = message.id
+    returning * into message;
+    perform app.refresh_preview(message);
+  end if;
+end $$;
+
+create function workspace_mutations.delete_message(m app.mutation) returns void
+language plpgsql set search_path = '' as $$
+declare
+  message public.messages := app.own_message_of(m);
+begin
+  update public.messages set body = '', deleted = true, edited_at = null where id = message.id
+  returning * into message;
+  perform app.refresh_preview(message);
+  perform app.forget_broadcasts(m.stream_id, mentioning => message.id);
+end $$;

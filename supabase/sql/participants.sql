@@ -1,0 +1,64 @@
+-- Who takes part in a private thread. A change makes every listener pull, since the one whom it
+-- concerns may have been passing over hidden rows until then.
+call app.sync_table('thread_access', 'workspace',
+  visible => 'user_id = (select signed_in.user_id())',
+  first_load => 'false',
+  delivery => $$'pull'$$);
+
+-- Gives whether anything changed. A device drops the thread when it sees its access row, so the
+-- thread's own row is written second, and reaches a newcomer after that.
+create function app.set_participant(thread uuid, person uuid, takes_part boolean) returns boolean
+language plpgsql set search_path = '' as $$
+begin
+  insert into public.thread_access (thread_id, user_id, workspace_id, granted)
+  select id, person, workspace_id, takes_part from public.threads
+  where id = thread and (person = any (participant_ids)) <> takes_part
+  on conflict (thread_id, user_id) do update set granted = excluded.granted;
+  if not found then
+    return false;
+  end if;
+
+  update public.threads
+  set participant_ids = case
+    when takes_part then participant_ids || person
+    else array_remove(participant_ids, person)
+  end
+  where id = thread;
+  return true;
+end $$;
+
+create function app.remove_from_private_threads(ws uuid, person uuid) returns void
+language plpgsql set search_path = '' as $$
+begin
+  perform app.set_participant(thread_id, person, false)
+  from public.thread_access where user_id = person and workspace_id = ws and granted;
+end $$;
+
+create function workspace_mutations.add_participant(m app.mutation) returns void
+language plpgsql set search_path = '' as $$
+declare
+  thread public.threads := app.thread_of(m);
+  person uuid := m.args ->> 'user_id';
+begin
+  perform app.require(thread.private, 'invalid');
+  perform app.require(app.role_of(m.stream_id, person) is not null, 'no_such_member');
+  if app.set_participant(thread.id, person, true) then
+    perform app.follow(thread, person);
+    perform app.log_event(m, thread, jsonb_build_object('type', 'added', 'user_id', person));
+  end if;
+end $$;
+
+-- The creator may remove anyone and anyone may leave, but not while the thread is theirs to do.
+create function workspace_mutations.remove_participant(m app.mutation) returns void
+language plpgsql set search_path = '' as $$
+declare
+  thread public.threads := app.thread_of(m);
+  person uuid := m.args ->> 'user_id';
+begin
+  perform app.require(thread.private and person is not null, 'invalid');
+  perform app.require(m.user_id in (thread.created_by, person), 'not_creator');
+  perform app.require(person <> thread.assignee_id, 'still_assigned');
+  if app.set_participant(thread.id, person, false) then
+    perform app.log_event(m, thread, jsonb_build_object('type', 'removed', 'user_id', person));
+  end if;
+end $$;

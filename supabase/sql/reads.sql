@@ -1,0 +1,71 @@
+-- Each person's read mark and following, per thread. The rows travel in the user's stream but are
+-- written only under their workspace's lock, so two writers never meet on one.
+call app.sync_table('thread_reads', 'user', first_load => 'not archived');
+
+-- Taking part in a thread makes someone follow it, unless they have muted it.
+create function app.follow(thread public.threads, person uuid) returns void
+language plpgsql set search_path = '' as $$
+begin
+  if coalesce(
+    (select follow from public.thread_reads where thread_id = thread.id and user_id = person), 'none'
+  ) = 'none' then
+    perform app.set_follow(thread, person, 'following');
+  end if;
+end $$;
+
+create function app.set_follow(thread public.threads, person uuid, state public.follow_state)
+returns void
+language plpgsql set search_path = '' as $$
+begin
+  insert into public.thread_reads (thread_id, user_id, workspace_id, follow, archived)
+  values (thread.id, person, thread.workspace_id, state, thread.status = 'finished')
+  on conflict (thread_id, user_id) do update set follow = excluded.follow;
+end $$;
+
+create function workspace_mutations.set_follow(m app.mutation) returns void
+language plpgsql set search_path = '' as $$
+begin
+  perform app.set_follow(app.thread_of(m), m.user_id, (m.args ->> 'follow')::public.follow_state);
+end $$;
+
+-- `seen` is the server's time of the newest activity that the user saw. A mark only moves forward.
+create function workspace_mutations.mark_read(m app.mutation) returns void
+language plpgsql set search_path = '' as $$
+declare
+  thread public.threads := app.thread_of(m);
+  seen timestamptz := m.args ->> 'seen';
+begin
+  perform app.require(isfinite(seen), 'invalid');
+  insert into public.thread_reads as mark (thread_id, user_id, workspace_id, last_read_at, archived)
+  values (
+    thread.id, m.user_id, m.stream_id, least(seen, thread.last_activity_at), thread.status = 'finished'
+  )
+  on conflict (thread_id, user_id) do update
+  set last_read_at = greatest(mark.last_read_at, excluded.last_read_at);
+end $$;
+
+-- Those who have lost the thread are left alone: even this flag would tell them its status.
+create function app.archive_reads() returns trigger
+language plpgsql set search_path = '' as $$
+begin
+  update public.thread_reads set archived = new.status = 'finished'
+  where thread_id = new.id and archived <> (new.status = 'finished')
+    and app.takes_part(new, user_id) and app.role_of(new.workspace_id, user_id) is not null;
+  return null;
+end $$;
+
+create trigger archive_reads after update of status, participant_ids on public.threads
+  for each row execute function app.archive_reads();
+
+create function app.catch_up_reads() returns trigger
+language plpgsql set search_path = '' as $$
+begin
+  update public.thread_reads set archived = not archived
+  from public.threads
+  where user_id = new.user_id and thread_reads.workspace_id = new.workspace_id
+    and threads.id = thread_id and not private and archived <> (status = 'finished');
+  return null;
+end $$;
+
+create trigger catch_up_reads after update of removed on public.memberships
+  for each row when (old.removed and not new.removed) execute function app.catch_up_reads();

@@ -1,0 +1,131 @@
+call app.sync_table('threads', 'workspace',
+  visible => 'not private or id in (select signed_in.private_thread_ids())',
+  first_load => $$status <> 'finished'$$,
+  delivery => $$case when private then 'hidden' else 'broadcast' end$$);
+
+-- The thread that a mutation names. One that its user cannot see is refused like one that does
+-- not exist.
+create function app.thread_of(m app.mutation) returns public.threads
+language plpgsql set search_path = '' as $$
+declare
+  thread public.threads;
+begin
+  select * into thread from public.threads where id = (m.args ->> 'thread_id')::uuid;
+  perform app.require(
+    thread.workspace_id = m.stream_id and app.takes_part(thread, m.user_id),
+    'no_such_thread'
+  );
+  return thread;
+end $$;
+
+-- Last write wins, by the device's time (`at`, in epoch milliseconds) capped at the time of
+-- receipt. Gives whether the field must change; a change that comes too late is refused.
+create function app.claim_field(m app.mutation, thread public.threads, field text, differs boolean)
+returns boolean
+language plpgsql set search_path = '' as $$
+declare
+  decided bigint := least((m.args ->> 'at')::bigint, extract(epoch from app.now()) * 1000);
+begin
+  perform app.require(differs is not null, 'invalid');
+  if decided < (thread.decided_at ->> field)::bigint then
+    perform app.require(not differs, 'superseded');
+    return false;
+  end if;
+  update public.threads set decided_at = decided_at || jsonb_build_object(field, decided)
+  where id = thread.id;
+  return differs;
+end $$;
+
+create function workspace_mutations.create_thread(m app.mutation) returns void
+language plpgsql set search_path = '' as $$
+declare
+  assignee uuid := coalesce((m.args ->> 'assignee_id')::uuid, m.user_id);
+  created timestamptz := app.now();
+  thread public.threads;
+begin
+  perform app.require(app.role_of(m.stream_id, assignee) is not null, 'no_such_member');
+  insert into public.threads (
+    id, workspace_id, subject, created_by, assignee_id, private,
+    status_changed_at, last_activity_at, last_actor_id, created_at
+  ) values (
+    (m.args ->> 'id')::uuid, m.stream_id, app.one_line(m.args ->> 'subject'), m.user_id, assignee,
+    coalesce((m.args ->> 'private')::boolean, false), created, created, m.user_id, created
+  )
+  returning * into thread;
+
+  if thread.private then
+    perform app.set_participant(thread.id, m.user_id, true);
+    perform app.set_participant(thread.id, assignee, true);
+  end if;
+  perform app.follow(thread, m.user_id);
+  perform app.follow(thread, assignee);
+end $$;
+
+create function workspace_mutations.set_status(m app.mutation) returns void
+language plpgsql set search_path = '' as $$
+declare
+  thread public.threads := app.thread_of(m);
+  new_status public.thread_status := m.args ->> 'status';
+begin
+  if app.claim_field(m, thread, 'status', new_status <> thread.status) then
+    update public.threads set status = new_status, status_changed_at = app.now() where id = thread.id;
+    perform app.log_event(m, thread, jsonb_build_object('type', 'status', 'status', new_status));
+  end if;
+end $$;
+
+create function workspace_mutations.rename_thread(m app.mutation) returns void
+language plpgsql set search_path = '' as $$
+declare
+  thread public.threads := app.thread_of(m);
+  new_subject text := app.one_line(m.args ->> 'subject');
+begin
+  perform app.require(thread.created_by = m.user_id, 'not_creator');
+  if app.claim_field(m, thread, 'subject', new_subject <> thread.subject) then
+    update public.threads set subject = new_subject where id = thread.id;
+    perform app.log_event(m, thread, jsonb_build_object('type', 'subject', 'subject', new_subject));
+  end if;
+end $$;
+
+create function workspace_mutations.assign_thread(m app.mutation) returns void
+language plpgsql set search_path = '' as $$
+declare
+  thread public.threads := app.thread_of(m);
+  assignee uuid := m.args ->> 'assignee_id';
+begin
+  perform app.require(app.role_of(m.stream_id, assignee) is not null, 'no_such_member');
+  perform app.require(app.takes_part(thread, assignee), 'not_participant');
+  if app.claim_field(m, thread, 'assignee_id', assignee <> thread.assignee_id) then
+    update public.threads set assignee_id = assignee where id = thread.id;
+    perform app.follow(thread, assignee);
+    perform app.log_event(m, thread, jsonb_build_object('type', 'assignee', 'assignee_id', assignee));
+  end if;
+end $$;
+
+-- A removed member's threads go to their creator, else the removing admin, else the
+-- longest-serving admin. A private thread stays among its participants; with none left it keeps
+-- its old assignee, and nobody can read it.
+create function app.hand_over_threads(m app.mutation, leaver uuid) returns void
+language plpgsql set search_path = '' as $$
+declare
+  thread public.threads;
+  heir uuid;
+begin
+  for thread in
+    select * from public.threads where workspace_id = m.stream_id and assignee_id = leaver
+    order by last_activity_at
+  loop
+    select user_id into heir from public.memberships
+    where workspace_id = m.stream_id and not removed and app.takes_part(thread, user_id)
+    order by user_id = thread.created_by desc, user_id = m.user_id desc, role, joined_at, user_id
+    limit 1;
+    continue when not found;
+
+    update public.threads set assignee_id = heir where id = thread.id;
+    perform app.follow(thread, heir);
+    perform app.append_message(
+      thread, gen_random_uuid(), m.user_id, '',
+      jsonb_build_object('type', 'handover', 'assignee_id', heir, 'leaver_id', leaver),
+      quiet => thread.status = 'finished'
+    );
+  end loop;
+end $$;

@@ -1,0 +1,122 @@
+call app.sync_table('workspaces', 'workspace', stream_column => 'id');
+call app.sync_table('memberships', 'workspace');
+call app.sync_table('user_workspaces', 'user', first_load => 'not removed');
+
+create function public.my_workspaces() returns jsonb
+language sql stable set search_path = '' as $$
+  select coalesce(jsonb_agg(jsonb_build_object('id', id, 'name', name) order by name, id), '[]')
+  from public.workspaces
+  where id = any (array(select signed_in.workspace_ids()))
+$$;
+call app.expose('public.my_workspaces');
+
+create function app.require_admin(m app.mutation) returns void
+language plpgsql set search_path = '' as $$
+begin
+  perform app.require(app.role_of(m.stream_id, m.user_id) = 'admin', 'not_admin');
+end $$;
+
+create function app.require_an_admin_left(ws uuid) returns void
+language plpgsql set search_path = '' as $$
+begin
+  perform app.require(
+    exists (select from public.memberships where workspace_id = ws and role = 'admin' and not removed),
+    'last_admin'
+  );
+end $$;
+
+create function app.add_member(ws uuid, person uuid, new_role public.member_role) returns void
+language plpgsql set search_path = '' as $$
+begin
+  insert into public.memberships (workspace_id, user_id, role, email, display_name, joined_at)
+  select ws, id, new_role, email, display_name, app.now() from public.users where id = person
+  on conflict (workspace_id, user_id) do update
+  set removed = false, role = excluded.role, joined_at = excluded.joined_at;
+  perform app.copy_profile(ws, person);
+
+  insert into public.user_workspaces (user_id, workspace_id, removed) values (person, ws, false)
+  on conflict (user_id, workspace_id) do update set removed = false;
+end $$;
+
+create function app.remove_member(m app.mutation, person uuid) returns void
+language plpgsql set search_path = '' as $$
+begin
+  update public.memberships set removed = true
+  where workspace_id = m.stream_id and user_id = person and not removed;
+  perform app.require(found, 'no_such_member');
+  perform app.require_an_admin_left(m.stream_id);
+
+  update public.user_workspaces set removed = true
+  where user_id = person and workspace_id = m.stream_id;
+  perform app.revoke_invites(m.stream_id, sent_by => person);
+  perform app.remove_from_private_threads(m.stream_id, person);
+  perform app.hand_over_threads(m, person);
+  perform app.change_topic(m.stream_id);
+end $$;
+
+create function user_mutations.create_workspace(m app.mutation) returns void
+language plpgsql set search_path = '' as $$
+declare
+  ws uuid := m.args ->> 'id';
+begin
+  insert into private.streams (id) values (ws);
+  perform app.open_stream(ws);
+  insert into public.workspaces (id, name, created_by)
+  values (ws, app.one_line(m.args ->> 'name'), m.user_id);
+  perform app.add_member(ws, m.user_id, 'admin');
+end $$;
+
+create function workspace_mutations.rename_workspace(m app.mutation) returns void
+language plpgsql set search_path = '' as $$
+declare
+  new_name text := app.one_line(m.args ->> 'name');
+begin
+  perform app.require_admin(m);
+  update public.workspaces set name = new_name where id = m.stream_id;
+  update public.invites set workspace_name = new_name
+  where workspace_id = m.stream_id and status = 'pending';
+end $$;
+
+create function workspace_mutations.set_role(m app.mutation) returns void
+language plpgsql set search_path = '' as $$
+declare
+  person uuid := m.args ->> 'user_id';
+  new_role public.member_role := m.args ->> 'role';
+begin
+  perform app.require_admin(m);
+  update public.memberships set role = new_role
+  where workspace_id = m.stream_id and user_id = person and not removed;
+  perform app.require(found, 'no_such_member');
+  if new_role <> 'admin' then
+    perform app.require_an_admin_left(m.stream_id);
+    perform app.revoke_invites(m.stream_id, sent_by => person);
+  end if;
+end $$;
+
+create function workspace_mutations.remove_member(m app.mutation) returns void
+language plpgsql set search_path = '' as $$
+begin
+  perform app.require_admin(m);
+  perform app.remove_member(m, (m.args ->> 'user_id')::uuid);
+end $$;
+
+create function workspace_mutations.leave_workspace(m app.mutation) returns void
+language plpgsql set search_path = '' as $$
+begin
+  perform app.remove_member(m, m.user_id);
+end $$;
+
+create function workspace_mutations.delete_workspace(m app.mutation) returns void
+language plpgsql set search_path = '' as $$
+begin
+  perform app.require_admin(m);
+  update public.user_workspaces set removed = true
+  where workspace_id = m.stream_id
+    and user_id in (select user_id from public.memberships where workspace_id = m.stream_id)
+    and not removed;
+  perform app.revoke_invites(m.stream_id);
+  perform app.forget_broadcasts(m.stream_id);
+  perform app.change_topic(m.stream_id);
+  delete from public.workspaces where id = m.stream_id;
+  delete from private.streams where id = m.stream_id;
+end $$;

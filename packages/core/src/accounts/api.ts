@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import { AccountError, refusal } from './account-error.ts';
 import { deviceClock, type Clock } from './clock.ts';
-import { TRANSPORT_HEADER, type Transport } from './schemas.ts';
+import { serverConfig, TRANSPORT_HEADER, type Transport } from './schemas.ts';
 
 export const TIMEOUT_MS = 15_000;
 
@@ -28,6 +28,11 @@ export async function request<Reply>(
   const refused = refusal.safeParse(json);
   if (refused.success) throw new AccountError(refused.data.error, refused.data.message);
   throw new AccountError(status >= 500 ? 'unavailable' : 'unexpected_reply');
+}
+
+/** Also the test of whether our server answers at an address. */
+export function fetchConfig(options: ApiOptions) {
+  return request(options, '/config', serverConfig);
 }
 
 async function exchange(options: ApiOptions, path: string, body?: object) {

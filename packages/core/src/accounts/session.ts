@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import { createAccessToken, type AccessToken } from './access-token.ts';
 import { AccountError } from './account-error.ts';
-import { request, type ApiOptions } from './api.ts';
+import { fetchConfig, request, type ApiOptions } from './api.ts';
 import { deviceClock } from './clock.ts';
 import { openSavedSession, type Account, type CredentialStorage } from './saved-session.ts';
 import * as schemas from './schemas.ts';
@@ -156,7 +156,7 @@ export function createSession(options: SessionOptions): Session {
     },
     invalidate: (token) => current?.token.invalidate(token),
     config() {
-      config ??= request(options, '/config', schemas.serverConfig).catch((error: unknown) => {
+      config ??= fetchConfig(options).catch((error: unknown) => {
         config = undefined;
         throw error;
       });

@@ -1,0 +1,127 @@
+import { AccountError } from '@ttt/core/accounts/account-error';
+import { parseJson } from '@ttt/core/accounts/api';
+import * as schemas from '@ttt/core/accounts/schemas';
+import { Hono, type Context } from 'hono';
+import { bodyLimit } from 'hono/body-limit';
+import { z } from 'zod';
+import type { Log } from '../log.ts';
+import type { Mailer } from '../mail/mailer.ts';
+import type { Settings } from '../settings.ts';
+import type { AccountBackend, OpenSession } from './backend.ts';
+import { clientAddress } from './client-address.ts';
+import { codeMail } from './code-mail.ts';
+import { answerFailure } from './refusals.ts';
+import { sameOriginOnly } from './same-origin.ts';
+import type { Throttle } from './throttle.ts';
+import type { TokenCarrier } from './token-carrier.ts';
+
+const BODY_BYTES = 8 * 1024;
+const heldToken = z.object({ refreshToken: z.string().optional() });
+
+interface Parts {
+  backend: AccountBackend;
+  throttle: Throttle;
+  carrier: TokenCarrier;
+  mailer: Mailer;
+  settings: Settings;
+  log: Log;
+  ensureUser: (session: OpenSession, displayName?: string) => Promise<void>;
+  mintAccessToken: (userId: string) => Promise<string>;
+}
+
+export function createRoutes(parts: Parts) {
+  const { backend, throttle, carrier, mailer, settings } = parts;
+  const routes = new Hono();
+
+  routes.onError(answerFailure(parts.log));
+  routes.use(
+    sameOriginOnly(settings.publicUrl),
+    bodyLimit({
+      maxSize: BODY_BYTES,
+      onError: (c) => c.json({ error: 'invalid', message: 'The request is too large.' }, 413),
+    }),
+  );
+
+  // Every address gets a code and the same reply, with or without an account.
+  routes.post('/code', async (c) => {
+    const { email, purpose } = await read(c, schemas.codeRequest);
+    const code = await throttle.mail(caller(c, email), () => backend.createCode(email));
+    await mailer.send(codeMail(email, code, purpose)).catch((cause: unknown) => {
+      throw new AccountError('mail_failed', undefined, { cause });
+    });
+    return c.json({ delivery: mailer.delivery });
+  });
+
+  routes.post('/sign-in', async (c) => {
+    const { email, password } = await read(c, schemas.passwordSignIn);
+    const session = await throttle.guess('password', caller(c, email), () =>
+      backend.signInWithPassword(email, password),
+    );
+    if (!session) throw new AccountError('wrong_password');
+    return welcome(c, session);
+  });
+
+  // A password arrives only together with the code, so nobody can leave one waiting on an address.
+  routes.post('/sign-in-with-code', async (c) => withCode(c, await read(c, schemas.codeSignIn)));
+  routes.post('/sign-up', async (c) => withCode(c, await read(c, schemas.signUp)));
+  routes.post('/reset-password', async (c) => withCode(c, await read(c, schemas.passwordReset)));
+
+  routes.post('/refresh', async (c) => {
+    const refreshToken = carrier.read(c, await read(c, heldToken));
+    const session = refreshToken ? await backend.refresh(refreshToken) : null;
+    if (!session) throw new AccountError('session_ended');
+    return grant(c, session);
+  });
+
+  routes.post('/sign-out', async (c) => {
+    const refreshToken = carrier.read(c, await read(c, heldToken));
+    if (refreshToken) await backend.signOut(refreshToken);
+    carrier.clear(c);
+    return c.json({});
+  });
+
+  function caller(c: Context, email: string) {
+    return { email, client: clientAddress(c, settings.clientAddressHeader) };
+  }
+
+  async function withCode(
+    c: Context,
+    input: { email: string; code: string; password?: string; displayName?: string },
+  ) {
+    const { email, code, password, displayName } = input;
+    const session = await throttle.guess('code', caller(c, email), () =>
+      backend.signInWithCode(email, code, password),
+    );
+    if (!session) throw new AccountError('wrong_code');
+    if (password !== undefined) await throttle.forgivePasswords(caller(c, email));
+    return welcome(c, session, displayName);
+  }
+
+  async function welcome(c: Context, session: OpenSession, displayName?: string) {
+    await parts.ensureUser(session, displayName);
+    // The new cookie replaces this one, whose session could then never be signed out.
+    const replaced = carrier.read(c);
+    if (replaced) await backend.signOut(replaced);
+    return grant(c, session);
+  }
+
+  async function grant(c: Context, { userId, email, refreshToken }: OpenSession) {
+    const reply: schemas.Grant = {
+      userId,
+      email,
+      accessToken: await parts.mintAccessToken(userId),
+      expiresIn: settings.accessTokenSeconds,
+      ...carrier.write(c, refreshToken),
+    };
+    return c.json(reply, 200, { 'Cache-Control': 'no-store' });
+  }
+
+  return routes;
+}
+
+async function read<Input>(c: Context, schema: z.ZodType<Input>): Promise<Input> {
+  const { data, error } = schema.safeParse(parseJson((await c.req.text()) || '{}'));
+  if (!error) return data;
+  const [issue] = error.issues;
+  throw new AccountError('invalid', issue?.path.length ? issue.message : 'Send a JSON object.');
+}

@@ -1,0 +1,130 @@
+import { AccountError } from '@ttt/core/accounts/account-error';
+import type { Pool } from 'pg';
+import { RateLimiterPostgres } from 'rate-limiter-flexible';
+
+export interface Caller {
+  email: string;
+  /** The network address. A whole office may share it. */
+  client: string;
+}
+
+const SCOPES = {
+  pair: ({ email, client }: Caller) => `${email} ${client}`,
+  email: ({ email }: Caller) => email,
+  client: ({ client }: Caller) => client,
+};
+
+interface Limit {
+  per: keyof typeof SCOPES;
+  count: number;
+  minutes: number;
+}
+
+// The tightest limits are on the pair, so that a stranger elsewhere locks out mainly themselves.
+export const LIMITS = {
+  password: [
+    { per: 'pair', count: 10, minutes: 15 },
+    { per: 'email', count: 50, minutes: 60 },
+    { per: 'client', count: 300, minutes: 15 },
+  ],
+  code: [
+    { per: 'pair', count: 10, minutes: 15 },
+    { per: 'email', count: 30, minutes: 24 * 60 },
+    { per: 'client', count: 300, minutes: 15 },
+  ],
+  mail: [
+    { per: 'pair', count: 10, minutes: 60 },
+    { per: 'email', count: 20, minutes: 60 },
+    { per: 'client', count: 500, minutes: 60 },
+  ],
+} satisfies Record<string, Limit[]>;
+
+type Kind = keyof typeof LIMITS;
+
+export class Throttled extends AccountError {
+  readonly retrySeconds: number;
+
+  constructor(waitMs: number) {
+    const minutes = Math.max(1, Math.ceil(waitMs / 60_000));
+    const wait = minutes > 90 ? `${Math.ceil(minutes / 60)} hours` : `${minutes} min`;
+    super('throttled', `Too many attempts. Try again in ${wait}.`);
+    this.retrySeconds = Math.ceil(waitMs / 1000);
+  }
+}
+
+/** Counts live in the database, so they hold across restarts and across copies of the server. */
+export function createThrottle(pool: Pool) {
+  const counts = new RateLimiterPostgres({
+    storeClient: pool,
+    storeType: 'pool',
+    schemaName: 'accounts',
+    tableName: 'throttle',
+    tableCreated: true,
+    keyPrefix: '',
+    // Each limit brings its own count and duration.
+    points: 1,
+    duration: 1,
+  });
+  const turns = new Map<string, Promise<unknown>>();
+
+  function limitsOn(kind: Kind, caller: Caller) {
+    return LIMITS[kind].map((limit) => ({
+      ...limit,
+      key: `${kind} ${limit.per} ${SCOPES[limit.per](caller)}`,
+    }));
+  }
+
+  async function check(kind: Kind, caller: Caller) {
+    const waits = await Promise.all(
+      limitsOn(kind, caller).map(async ({ key, count }) => {
+        const used = await counts.get(key);
+        return used && used.consumedPoints >= count ? used.msBeforeNext : 0;
+      }),
+    );
+    if (waits.some(Boolean)) throw new Throttled(Math.max(...waits));
+  }
+
+  async function record(kind: Kind, caller: Caller) {
+    for (const { key, minutes } of limitsOn(kind, caller)) {
+      await counts.penalty(key, 1, { customDuration: minutes * 60 });
+    }
+  }
+
+  // An address has one attempt running at a time. So a burst of guesses cannot outrun the count,
+  // and a sign-in with the old password cannot slip past a reset.
+  function inTurn<Result>(email: string, attempt: () => Promise<Result>): Promise<Result> {
+    const result = (turns.get(email) ?? Promise.resolve()).then(attempt, attempt);
+    turns.set(email, result);
+    return result.finally(() => {
+      if (turns.get(email) === result) turns.delete(email);
+    });
+  }
+
+  return {
+    /** Runs an attempt to sign in. Only a wrong one, which gives `null`, is counted. */
+    guess: <Result>(kind: 'password' | 'code', caller: Caller, attempt: () => Promise<Result>) =>
+      inTurn(caller.email, async () => {
+        await check(kind, caller);
+        const result = await attempt();
+        if (result === null) await record(kind, caller);
+        return result;
+      }),
+
+    /** Counts one mail to the address, and makes its code. */
+    mail: (caller: Caller, createCode: () => Promise<string>) =>
+      inTurn(caller.email, async () => {
+        await check('mail', caller);
+        await record('mail', caller);
+        return createCode();
+      }),
+
+    /** Someone who has just chosen a new password is not held to their guesses at the old one. */
+    async forgivePasswords(caller: Caller) {
+      for (const { key, per } of limitsOn('password', caller)) {
+        if (per !== 'client') await counts.delete(key);
+      }
+    },
+  };
+}
+
+export type Throttle = ReturnType<typeof createThrottle>;

@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import type { Database } from '../database/database.ts';
+import type { JobHandler } from '../jobs/worker.ts';
+import { oneLine } from '../mail/mail-folder.ts';
+import type { Mail, Mailer } from '../mail/mailer.ts';
+import type { Settings } from '../settings.ts';
+
+const payloadSchema = z.object({ invite_id: z.string() });
+
+interface Invite {
+  email: string;
+  workspace_name: string;
+  invited_by_name: string;
+  expires_at: Date;
+}
+
+interface InviteMailOptions {
+  database: Database;
+  mailer: Mailer;
+  settings: Settings;
+}
+
+/** Handles `invite_mail` jobs. An invite that has been answered, revoked or outlived gets no mail. */
+export function createInviteMailHandler({
+  database,
+  mailer,
+  settings,
+}: InviteMailOptions): JobHandler {
+  return async (payload) => {
+    const { rows } = await database.pool.query<Invite>(
+      `select email, workspace_name, invited_by_name, expires_at from public.invites
+       where id = $1 and status = 'pending' and expires_at > now()`,
+      [payloadSchema.parse(payload).invite_id],
+    );
+    if (rows[0]) await mailer.send(inviteMail(rows[0], settings.publicUrl));
+  };
+}
+
+// The link holds no secret: an invite belongs to its address, which signing in proves.
+function inviteMail(invite: Invite, publicUrl: string | undefined): Mail {
+  const inviter = oneLine(invite.invited_by_name);
+  const workspace = oneLine(invite.workspace_name);
+  const lastDay = invite.expires_at.toLocaleDateString('en-GB', { dateStyle: 'long' });
+  return {
+    to: invite.email,
+    subject: `${inviter} invited you to ${workspace} on Team Task Threads`,
+    text: [
+      `${inviter} invited you to the workspace "${workspace}" on Team Task Threads.`,
+      publicUrl
+        ? `To accept, open this address, or enter it in the phone app:\n${publicUrl}`
+        : `To accept, ask ${inviter} for the address of your team's server, and open it.`,
+      `Sign in or create an account as ${invite.email}. The invite expires on ${lastDay}.`,
+    ].join('\n\n'),
+  };
+}

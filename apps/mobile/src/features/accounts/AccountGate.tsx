@@ -1,0 +1,70 @@
+import { createSession, type Session } from '@ttt/core/accounts/session';
+import { useEffect, useMemo, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { credentialStorage, transport } from '../../platform/credentials';
+import { chosenServerUrl, fixedServerUrl } from '../../platform/server-address';
+import { Loading } from '../../ui/Loading';
+import { ServerScreen } from './ServerScreen';
+import { SignInFlow } from './SignInFlow';
+import { SignedInContext } from './useSession';
+
+/** Shows its children to a signed-in user, and the way to sign in to anyone else. */
+export function AccountGate({ children }: { children: ReactNode }) {
+  const [session, setSession] = useState<Session>();
+  const [choosing, setChoosing] = useState(false);
+
+  useEffect(() => {
+    void (async () => {
+      const serverUrl = fixedServerUrl ?? (await chosenServerUrl.read().catch(() => null));
+      if (serverUrl) setSession(openSession(serverUrl));
+      else setChoosing(true);
+    })();
+  }, []);
+
+  useEffect(() => session?.close, [session]);
+
+  async function choose(serverUrl: string) {
+    await chosenServerUrl.write(serverUrl);
+    setSession(openSession(serverUrl));
+    setChoosing(false);
+  }
+
+  if (choosing) {
+    const onBack = session && (() => setChoosing(false));
+    return <ServerScreen current={session?.serverUrl} onChoose={choose} onBack={onBack} />;
+  }
+  if (!session) return <Loading />;
+  const onChangeServer = fixedServerUrl ? undefined : () => setChoosing(true);
+  return (
+    <SessionGate session={session} onChangeServer={onChangeServer}>
+      {children}
+    </SessionGate>
+  );
+}
+
+function openSession(serverUrl: string): Session {
+  return createSession({ serverUrl, transport, storage: credentialStorage });
+}
+
+interface SessionGateProps {
+  session: Session;
+  onChangeServer?: () => void;
+  children: ReactNode;
+}
+
+function SessionGate({ session, onChangeServer, children }: SessionGateProps) {
+  const state = useSyncExternalStore(session.subscribe, session.getState);
+  const signedIn = useMemo(
+    () => state.status === 'signed-in' && { session, userId: state.userId, email: state.email },
+    [session, state],
+  );
+
+  if (signedIn) {
+    return (
+      <SignedInContext key={signedIn.userId} value={signedIn}>
+        {children}
+      </SignedInContext>
+    );
+  }
+  if (state.status !== 'signed-out') return <Loading />;
+  return <SignInFlow session={session} rejected={state.rejected} onChangeServer={onChangeServer} />;
+}

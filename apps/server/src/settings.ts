@@ -44,6 +44,10 @@ const schema = z.object({
     .refine((url) => url.href === `${url.origin}/`, publicUrlError)
     .transform((url) => url.origin)
     .optional(),
+  clientAddressHeader: z
+    .string()
+    .regex(/^[\w-]+$/, 'CLIENT_ADDRESS_HEADER must name a header, like X-Forwarded-For.')
+    .optional(),
   logLevel: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'], {
       error: 'LOG_LEVEL must be debug, info, warn, error or silent.',
@@ -72,6 +76,7 @@ export function readSettings(flags: Flags, env: NodeJS.ProcessEnv = process.env)
     smtpUrl: variable('SMTP_URL'),
     mailFrom: variable('MAIL_FROM'),
     publicUrl: variable('PUBLIC_URL'),
+    clientAddressHeader: variable('CLIENT_ADDRESS_HEADER'),
     logLevel: variable('LOG_LEVEL'),
     accessTokenSeconds: variable('ACCESS_TOKEN_SECONDS'),
   });

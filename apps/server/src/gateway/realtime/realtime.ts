@@ -12,7 +12,6 @@ export function serveRealtime(http: Server, topics: Topics, authorize: Authorize
     noServer: true,
     path: '/realtime/v1/websocket',
     maxPayload: maxFrameBytes,
-    closeTimeout: 1000,
   });
 
   http.on('upgrade', (request, stream, head) => {
@@ -28,6 +27,8 @@ export function serveRealtime(http: Server, topics: Topics, authorize: Authorize
     close() {
       sockets.close();
       for (const socket of sockets.clients) socket.close(1001, 'The server is stopping');
+      // A client that has gone quiet never answers the goodbye.
+      setTimeout(() => sockets.clients.forEach((socket) => socket.terminate()), 1000).unref();
     },
   };
 }

@@ -1,0 +1,129 @@
+import { randomUUID } from 'node:crypto';
+import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { createClient, type SupabaseClient } from '@supabase/supabase-js';
+import { anonKey, mintAccessToken } from '@ttt/server/gateway/tokens';
+import { mailFolder } from '@ttt/server/mail/mail-folder';
+import type { Mail } from '@ttt/server/mail/mailer';
+import { loadSecrets } from '@ttt/server/secrets';
+import { startServer, type Server } from '@ttt/server/server';
+import { readSettings, type Settings } from '@ttt/server/settings';
+import { Pool } from 'pg';
+import { createTestDatabase } from './cluster.ts';
+
+export interface TestUser {
+  id: string;
+  email: string;
+  password: string;
+  token: string;
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
+/** The real server on a free port, with a database and a data folder of its own. */
+export async function startTestServer(overrides: Partial<Settings> = {}) {
+  const database = await createTestDatabase();
+  const dataDir = mkdtempSync(join(tmpdir(), 'ttt-data-'));
+  const settings = {
+    ...readSettings({ port: 0, dataDir }, { LOG_LEVEL: process.env.LOG_LEVEL ?? 'error' }),
+    ...overrides,
+  };
+  const start = () => startServer(settings, { databaseUrl: database.url });
+  let running: Server | undefined = await start();
+  const { url } = running;
+  settings.port = Number(new URL(url).port);
+
+  const sql = openPool(database.url);
+  const adminSql = openPool(database.adminUrl);
+  const clients: SupabaseClient[] = [];
+  const { jwt } = loadSecrets(settings.dataDir);
+  const tokenFor = (userId: string, seconds = 86_400) => mintAccessToken(jwt, userId, seconds);
+
+  function current(): Server {
+    if (!running) throw new Error('The test server is paused.');
+    return running;
+  }
+
+  async function pause() {
+    await running?.stop();
+    running = undefined;
+  }
+
+  async function resume() {
+    running ??= await start();
+  }
+
+  return {
+    url,
+    settings,
+    databaseUrl: database.url,
+    /** As the owner. Its broadcasts reach nobody: for those, use `database.asOwner`. */
+    sql,
+    /** As the superuser. */
+    adminSql,
+    get database() {
+      return current().database;
+    },
+    get accounts() {
+      return current().accounts;
+    },
+    tokenFor,
+
+    /** The address is new at each call, unless one is given. */
+    async createUser(name: string, email = uniqueAddress(name)): Promise<TestUser> {
+      const password = 'correct horse battery';
+      const id = await current().accounts.createVerifiedUser({
+        email,
+        password,
+        displayName: name,
+      });
+      return { id, email, password, token: await tokenFor(id) };
+    },
+
+    /** Stock supabase-js, anonymous if given no user. `stop` disconnects it. */
+    supabase(user?: Pick<TestUser, 'token'>): SupabaseClient {
+      const client = createClient(url, anonKey, { accessToken: async () => user?.token ?? null });
+      clients.push(client);
+      return client;
+    },
+
+    /** Oldest first. */
+    mails: () => readMails(mailFolder(settings.dataDir)),
+
+    /** Stops the server, and keeps its port, database and keys for `resume`. */
+    pause,
+    resume,
+    restart: () => pause().then(resume),
+
+    async stop() {
+      await Promise.all(clients.map((client) => client.removeAllChannels()));
+      await pause();
+      await Promise.all([sql.end(), adminSql.end()]);
+      await database.drop();
+      rmSync(dataDir, { recursive: true, force: true });
+    },
+  };
+}
+
+function openPool(connectionString: string): Pool {
+  // Tests may cut idle connections.
+  return new Pool({ connectionString }).on('error', () => {});
+}
+
+function uniqueAddress(name: string): string {
+  const local = name.toLowerCase().replace(/[^a-z0-9]/g, '') || 'user';
+  return `${local}.${randomUUID().slice(0, 8)}@example.com`;
+}
+
+function readMails(folder: string): Mail[] {
+  if (!existsSync(folder)) return [];
+  return readdirSync(folder)
+    .toSorted()
+    .map((name) => {
+      const file = readFileSync(join(folder, name), 'utf8');
+      const [, to = '', subject = '', text = ''] =
+        /^To: (.*?)\nSubject: (.*?)\n\n(.*)\n$/s.exec(file) ?? [];
+      return { to, subject, text };
+    });
+}

@@ -1,13 +1,11 @@
-import { createHash } from 'node:crypto';
-import * as fs from 'node:fs';
-import { dirname, join } from 'node:path';
+import { join } from 'node:path';
 import { ROOT } from './folders.js';
 import { runStep } from './run.js';
+import { unlessFresh } from './stamps.js';
 
 /** @typedef {{ title: string, script: string, workspace: string, inputs: string[], output: string }} Build */
 
 const SHARED_INPUTS = ['package-lock.json', 'tsconfig.base.json', 'packages'];
-const NOT_AN_INPUT = /^(\..*|node_modules|dist|android|ios|tests)$|\.(test\.tsx?|tsbuildinfo)$/;
 
 /** @type {Build} */
 export const SERVER = {
@@ -32,39 +30,11 @@ export const WEB_APP = {
  * @param {...Build} builds
  */
 export async function ensureBuilt(...builds) {
-  for (const { title, script, workspace, inputs, output } of builds) {
-    const stamp = join(ROOT, 'node_modules/.cache/launcher', workspace);
-    const hash = contentHash(inputs);
-    const built = fs.existsSync(output) && fs.existsSync(stamp);
-    if (built && fs.readFileSync(stamp, 'utf8') === hash) continue;
-
-    fs.rmSync(stamp, { force: true });
-    await runStep(title, ['npm', 'run', script, '--workspace', workspace], { cwd: ROOT });
-    fs.mkdirSync(dirname(stamp), { recursive: true });
-    fs.writeFileSync(stamp, hash);
-  }
-}
-
-/** @param {string[]} inputs */
-function contentHash(inputs) {
-  const hash = createHash('sha256');
-  for (const file of inputs.flatMap(filesAt)) {
-    hash.update(`\0${file}\0`).update(fs.readFileSync(join(ROOT, file)));
-  }
   // Expo writes these into the app.
   const inlined = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
-  return hash.update(JSON.stringify(inlined)).digest('hex');
-}
-
-/**
- * @param {string} path
- * @returns {string[]}
- */
-function filesAt(path) {
-  if (!fs.statSync(join(ROOT, path)).isDirectory()) return [path];
-  return fs
-    .readdirSync(join(ROOT, path))
-    .filter((name) => !NOT_AN_INPUT.test(name))
-    .toSorted()
-    .flatMap((name) => filesAt(join(path, name)));
+  for (const { title, script, workspace, inputs, output } of builds) {
+    await unlessFresh({ name: workspace, inputs, output, variant: JSON.stringify(inlined) }, () =>
+      runStep(title, ['npm', 'run', script, '--workspace', workspace], { cwd: ROOT }),
+    );
+  }
 }

@@ -1,3 +1,4 @@
+import { accessSync, constants, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
 import { StartupError } from '../startup-error.ts';
@@ -9,6 +10,9 @@ const SQLITE_BUSY = 5;
  * kernel file lock, which, unlike a pid file, ends with its process however that dies.
  */
 export function lockDataFolder(dataDir: string): () => void {
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  // SQLite's own complaint would name neither the folder nor the reason.
+  accessSync(dataDir, constants.W_OK);
   const lock = new DatabaseSync(join(dataDir, 'lock'));
   try {
     lock.exec('pragma journal_mode = memory; begin exclusive');

@@ -1,4 +1,3 @@
-import { mkdirSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { clusterFolder, initialise } from './cluster-folder.ts';
 import { lockDataFolder } from './cluster-lock.ts';
@@ -15,7 +14,6 @@ export interface Cluster {
 
 /** Starts the private PostgreSQL of a data folder, creating both on first use. */
 export async function startCluster(dataDir: string): Promise<Cluster> {
-  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const unlock = lockDataFolder(dataDir);
   try {
     const folder = await clusterFolder(resolve(dataDir, 'postgres'));

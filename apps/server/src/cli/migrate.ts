@@ -1,0 +1,22 @@
+import { bootstrap } from '../database/bootstrap.ts';
+import { withConnection } from '../database/connection.ts';
+import { migrate } from '../database/migrate.ts';
+import { readSettings } from '../settings.ts';
+import { StartupError } from '../startup-error.ts';
+
+export async function migrateCommand(): Promise<void> {
+  const { databaseUrl } = readSettings({});
+  if (!databaseUrl) {
+    throw new StartupError(
+      'Set DATABASE_URL to the database to migrate; the private one migrates itself at each start.',
+    );
+  }
+  const supabase = await withConnection(databaseUrl, (client) =>
+    client.query(`select from pg_roles where rolname = 'supabase_admin'`),
+  );
+  if (!supabase.rowCount) await bootstrap(databaseUrl);
+
+  const files = await migrate(databaseUrl);
+  for (const file of files) console.log(`Applied ${file}`);
+  console.log('The database is up to date.');
+}

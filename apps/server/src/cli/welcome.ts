@@ -1,0 +1,37 @@
+import { networkInterfaces } from 'node:os';
+import { isDemoFolder } from '../demo/folder.ts';
+import { PASSWORD, PEOPLE } from '../demo/people.ts';
+import { mailFolder } from '../mail/mail-folder.ts';
+import type { Settings } from '../settings.ts';
+
+const LOOPBACK = /^(localhost$|127\.|::1$)/;
+const EVERY_ADDRESS = ['0.0.0.0', '::'];
+
+/** What the operator is told once the server answers. */
+export function welcome({ host, dataDir, publicUrl, smtpUrl }: Settings, url: string): string {
+  const lines = [`Team Task Threads is running at ${url}`];
+  const shared = publicUrl ? [publicUrl] : networkUrls(host, new URL(url).port);
+  if (shared.length > 0) lines.push(`Others reach it at ${shared.join(' or ')}`);
+  lines.push(`Its data is in ${dataDir}`);
+
+  if (isDemoFolder(dataDir)) {
+    const { ana, ben, ida } = PEOPLE;
+    lines.push(`Sign in as ${ana.email}, ${ben.email} or ${ida.email}, password ${PASSWORD}`);
+  }
+  if (!smtpUrl) {
+    const terminal = process.stdout.isTTY ? 'this terminal and ' : '';
+    lines.push(`SMTP_URL is not set, so mail goes to ${terminal}${mailFolder(dataDir)}`);
+    if (publicUrl || !LOOPBACK.test(host)) {
+      lines.push('Colleagues will need you, the operator, to pass on their sign-in codes.');
+    }
+  }
+  return [...lines, 'Press Ctrl-C to stop.'].join('\n');
+}
+
+function networkUrls(host: string, port: string): string[] {
+  if (!EVERY_ADDRESS.includes(host)) return [];
+  return Object.values(networkInterfaces())
+    .flatMap((addresses) => addresses ?? [])
+    .filter(({ family, internal }) => family === 'IPv4' && !internal)
+    .map(({ address }) => `http://${address}:${port || 80}`);
+}

@@ -1,10 +1,8 @@
-import { homedir } from 'node:os';
-import { join, resolve } from 'node:path';
+import { resolve } from 'node:path';
+import { dataHome } from '@ttt/launcher/folders';
 import { z } from 'zod';
 import { builtWebDir } from './paths.ts';
 import { StartupError } from './startup-error.ts';
-
-export const defaultDataDir = join(homedir(), '.local', 'share', 'team-task-threads');
 
 function wholeNumber(name: string, min: number, max: number) {
   const error = `${name} must be a whole number from ${min} to ${max}.`;
@@ -25,7 +23,7 @@ const publicUrlError =
 const schema = z.object({
   port: wholeNumber('The port', 0, 65_535).default(3000),
   host: z.string().min(1, 'The host must be a name or an IP address.').default('127.0.0.1'),
-  dataDir: folder('--data').default(defaultDataDir),
+  dataDir: folder('--data').default(dataHome),
   webDir: folder('WEB_DIR').default(builtWebDir),
   databaseUrl: z
     .string()

@@ -8,7 +8,7 @@ const apiPath = /^\/(auth|rest|realtime|storage|functions)(\/|$)/;
 const assetPath = /^\/(_expo|assets)\/|\.\w+$/;
 
 /** The built web app. Any path that is no file and no part of the API is one of its screens. */
-export function webAppRoutes(root: string): Hono {
+export function webAppRoutes(root: string) {
   const routes = new Hono();
   if (!existsSync(root)) return routes;
   const page = serveStatic({ root, path: 'index.html', precompressed: true });

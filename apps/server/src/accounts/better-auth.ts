@@ -21,7 +21,7 @@ export function createBetterAuthBackend(pool: Pool, secret: string): AccountBack
   const createCode = (email: string) =>
     api.createVerificationOTP({ body: { email, type: 'sign-in' } });
 
-  const useCode = (email: string, otp: string) =>
+  const redeem = (email: string, otp: string) =>
     opened(api.signInEmailOTP({ body: { email, otp }, returnHeaders: true }));
 
   const findSession = (refreshToken: string) =>
@@ -31,13 +31,13 @@ export function createBetterAuthBackend(pool: Pool, secret: string): AccountBack
     createCode,
 
     async signInWithCode(email, code, password) {
-      const session = await useCode(email, code);
+      const session = await redeem(email, code);
       if (!session || password === undefined) return session;
       // The library's reset swaps the password and ends every session in one transaction. The
       // address was just proved, so the two further codes that this takes never leave the server.
       const otp = await api.createVerificationOTP({ body: { email, type: 'forget-password' } });
       await api.resetPasswordEmailOTP({ body: { email, otp, password } });
-      return useCode(email, await createCode(email));
+      return redeem(email, await createCode(email));
     },
 
     signInWithPassword: (email, password) =>

@@ -10,7 +10,7 @@ export const serverAddress = z.string().transform((typed, context) => {
   const text = tidyPasted(typed).replace(/^<|[>.]+$/g, '');
   const url = parseUrl(text.includes('://') ? text : `${schemeFor(text)}://${text}`);
   if (url && /^https?:$/.test(url.protocol) && !url.username && !/\s/.test(text)) return url.origin;
-  context.addIssue('Enter an address like threads.firm.com or 192.168.1.20:4000.');
+  context.addIssue('Enter an address like threads.firm.com or 192.168.1.20:3000.');
   return z.NEVER;
 });
 

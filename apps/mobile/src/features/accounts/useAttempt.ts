@@ -31,13 +31,13 @@ export function useAttempt(serverUrl?: string): Attempt {
 
   const checkConnection = useCallback(async () => {
     if (!serverUrl) return;
-    try {
-      await fetchConfig({ serverUrl, transport });
-      setProblem((shown) => (shown?.code === 'unreachable' ? undefined : shown));
-    } catch (error) {
-      const found = describe(error);
-      if (found.code === 'unreachable') setProblem((shown) => shown ?? found);
-    }
+    return fetchConfig({ serverUrl, transport }).then(
+      () => setProblem((shown) => (shown?.code === 'unreachable' ? undefined : shown)),
+      (error: unknown) => {
+        const found = describe(error);
+        if (found.code === 'unreachable') setProblem((shown) => shown ?? found);
+      },
+    );
   }, [serverUrl]);
 
   useEffect(() => {

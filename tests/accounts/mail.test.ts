@@ -1,0 +1,146 @@
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { readdirSync, statSync } from 'node:fs';
+import type { AddressInfo } from 'node:net';
+import { join } from 'node:path';
+import { buffer } from 'node:stream/consumers';
+import { createLog } from '@ttt/server/log';
+import { mailFolder } from '@ttt/server/mail/mail-folder';
+import { createMailer } from '@ttt/server/mail/mailer';
+import { createInviteMailHandler } from '@ttt/server/workspaces/invite-mail';
+import PostalMime, { type Email } from 'postal-mime';
+import { SMTPServer } from 'smtp-server';
+import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { startTestServer, type TestServer, type TestUser } from '../support/server.ts';
+import { newAddress, post } from './helpers.ts';
+
+describe('with SMTP_URL', () => {
+  let received: (Email & { recipients: string[] })[] = [];
+  let refusalsLeft = 0;
+  const smtp = new SMTPServer({
+    disabledCommands: ['STARTTLS'],
+    allowInsecureAuth: true,
+    disableReverseLookup: true,
+    onAuth: ({ username, password }, _session, done) =>
+      password === 'p@ss' ? done(null, { user: username }) : done(new Error('Wrong password')),
+    onRcptTo: (_address, _session, done) => done(refusalsLeft-- > 0 ? new Error('Busy') : null),
+    onData(stream, { envelope }, done) {
+      void buffer(stream).then(async (raw) => {
+        const recipients = envelope.rcptTo.map(({ address }) => address);
+        received.push({ ...(await PostalMime.parse(raw)), recipients });
+        done();
+      });
+    },
+  });
+  let server: TestServer;
+
+  beforeAll(async () => {
+    await once(smtp.listen(0, '127.0.0.1'), 'listening');
+    const { port } = smtp.server.address() as AddressInfo;
+    server = await startTestServer({
+      smtpUrl: `smtp://office%40firm.example:p%40ss@127.0.0.1:${port}`,
+      publicUrl: 'https://threads.firm.example',
+      logLevel: 'silent',
+    });
+  });
+  beforeEach(() => {
+    received = [];
+    refusalsLeft = 0;
+  });
+  afterAll(async () => {
+    await server.stop();
+    await new Promise<void>((resolve) => smtp.close(resolve));
+  });
+
+  async function push(user: TestUser, stream: string, name: string, args: object) {
+    const mutations = [{ id: randomUUID(), name, args }];
+    const { data, error } = await server.supabase(user).rpc('push', { stream, mutations });
+    expect(error ?? data.outcomes[0].refusal).toBeNull();
+  }
+
+  async function invite(email: string, inviter = 'Ana', name = 'Ops') {
+    const admin = await server.createUser(inviter);
+    const id = randomUUID();
+    await push(admin, admin.id, 'create_workspace', { id, name });
+    await push(admin, id, 'invite_members', { emails: [email] });
+  }
+
+  test('the mailed code signs in, and stays off the disk', async () => {
+    const email = newAddress();
+    expect((await post(server, 'code', { email })).body).toEqual({ delivery: 'mail' });
+    expect(received).toMatchObject([
+      { recipients: [email], from: { address: 'office@firm.example' } },
+    ]);
+    const code = received[0]?.text?.match(/\d{6}/)?.[0];
+    expect((await post(server, 'sign-in-with-code', { email, code })).status).toBe(200);
+    expect(server.mails()).toEqual([]);
+  });
+
+  test('the user is told when their code could not be sent', async () => {
+    refusalsLeft = 1;
+    const { status, body } = await post(server, 'code', { email: newAddress() });
+    expect([status, body.error]).toEqual([503, 'mail_failed']);
+  });
+
+  test('an invite outlasts a refusal, links to PUBLIC_URL, and keeps names as text', async () => {
+    refusalsLeft = 1;
+    const email = newAddress();
+    await invite(email, 'Zoë <b>', 'R&D\r\nBcc: spy@firm.example');
+    await expect.poll(() => received).toHaveLength(1);
+
+    const [mail] = received;
+    expect(mail).toMatchObject({
+      recipients: [email],
+      subject: 'Zoë <b> invited you to R&D Bcc: spy@firm.example on Team Task Threads',
+      text: expect.stringContaining('\nhttps://threads.firm.example\n'),
+    });
+    expect([mail?.html, mail?.bcc]).toEqual([undefined, undefined]);
+  });
+
+  test.each([`status = 'revoked'`, `status = 'accepted'`, 'expires_at = now()'])(
+    'an invite with %s is not mailed',
+    async (change) => {
+      const email = newAddress();
+      await invite(email);
+      await expect.poll(() => received).toHaveLength(1);
+      const { rows } = await server.sql.query(
+        `update public.invites set ${change} where email = $1 returning id`,
+        [email],
+      );
+
+      const { database, settings } = server;
+      const mailer = createMailer(settings, createLog(settings));
+      const handle = createInviteMailHandler({ database, mailer, settings });
+      await handle({ invite_id: rows[0].id }, { id: '1', attempts: 1 });
+      expect(received).toHaveLength(1);
+    },
+  );
+});
+
+describe('without SMTP_URL', () => {
+  let server: TestServer;
+  beforeAll(async () => void (server = await startTestServer()));
+  afterAll(() => server.stop());
+
+  test('the code is kept for the operator alone, and the app is told', async () => {
+    const reply = await post(server, 'code', { email: newAddress() });
+    expect(reply.body).toEqual({ delivery: 'operator' });
+    const folder = mailFolder(server.settings.dataDir);
+    const paths = [folder, ...readdirSync(folder).map((name) => join(folder, name))];
+    expect(paths.map((path) => statSync(path).mode & 0o777)).toEqual([0o700, 0o600]);
+  });
+
+  test('a mail reaches no log, and carries no terminal escape', async () => {
+    const lines: string[] = [];
+    const log = createLog({ logLevel: 'debug' }, { write: (line) => lines.push(line) });
+    const mail = { to: 'ana@firm.example', subject: 'secret\nTo: x', text: 'secret \u001B[2J' };
+    await createMailer(server.settings, log).send(mail);
+
+    expect(lines.join('')).not.toContain('secret');
+    expect(server.mails()).toContainEqual({
+      ...mail,
+      subject: 'secret To: x',
+      text: 'secret  [2J',
+    });
+  });
+});

@@ -19,6 +19,8 @@ export interface ClusterFolder {
 
 export async function clusterFolder(path: string): Promise<ClusterFolder> {
   const exists = fs.existsSync(path);
+  // Some ways of copying widen the mode, which PostgreSQL refuses.
+  if (exists) fs.chmodSync(path, 0o700);
   let user = unprivilegedUser();
   if (user && exists) {
     const { uid, gid } = fs.statSync(path);

@@ -23,7 +23,7 @@ export async function serve({ port, data, host, demo }: Options): Promise<void> 
   const settings = readSettings({
     port,
     host: host === true ? '0.0.0.0' : host,
-    dataDir: data ?? (demo ? `${dataHome()}-demo` : dataHome()),
+    dataDir: data ?? (demo ? `${dataHome()}-demo` : undefined),
   });
   if (demo) claimDemoFolder(settings);
 

@@ -43,7 +43,7 @@ export function SignInScreen(props: SignInScreenProps) {
   return (
     <AccountScreen
       title="Sign in"
-      description="One thread per topic, with one owner and one status."
+      description="One thread, one owner, one status."
       attempt={attempt}
     >
       {rejected && !attempt.problem && (

@@ -1,4 +1,4 @@
-import type { Clock } from '@ttt/core/accounts/clock';
+import type { Clock } from '@ttt/core/clock';
 import type { Transport } from '@ttt/core/accounts/schemas';
 import { createSession } from '@ttt/core/accounts/session';
 import { onTestFinished, vi } from 'vitest';

@@ -1,4 +1,4 @@
-import type { Clock } from './clock.ts';
+import type { Clock } from '../clock.ts';
 import type { Grant } from './schemas.ts';
 
 // Shares of a token's lifetime. The last part is left unused, for the request's own journey.

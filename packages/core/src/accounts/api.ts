@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import { AccountError, refusal } from './account-error.ts';
-import { deviceClock, type Clock } from './clock.ts';
+import { deviceClock, type Clock } from '../clock.ts';
 import { serverConfig, TRANSPORT_HEADER, type Transport } from './schemas.ts';
 
 export const TIMEOUT_MS = 15_000;

@@ -2,7 +2,7 @@ import type { z } from 'zod';
 import { createAccessToken, type AccessToken } from './access-token.ts';
 import { AccountError } from './account-error.ts';
 import { fetchConfig, request, type ApiOptions } from './api.ts';
-import { deviceClock } from './clock.ts';
+import { deviceClock } from '../clock.ts';
 import { openSavedSession, type Account, type CredentialStorage } from './saved-session.ts';
 import * as schemas from './schemas.ts';
 import { createSignOuts } from './sign-outs.ts';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { request, type ApiOptions } from './api.ts';
-import { deviceClock } from './clock.ts';
+import { deviceClock } from '../clock.ts';
 import type { SavedSessionStore } from './saved-session.ts';
 
 const RETRY_MS = 30_000;

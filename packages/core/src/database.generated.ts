@@ -1,0 +1,572 @@
+// Written by `npm run database-types`. Do not edit.
+
+export type Json =
+  | string
+  | number
+  | boolean
+  | null
+  | { [key: string]: Json | undefined }
+  | Json[]
+
+export type Database = {
+  public: {
+    Tables: {
+      finished_counts: {
+        Row: {
+          assignee_id: string
+          count: number
+          user_id: string
+          version: number
+          workspace_id: string
+        }
+        Insert: {
+          assignee_id: string
+          count: number
+          user_id: string
+          version: number
+          workspace_id: string
+        }
+        Update: {
+          assignee_id?: string
+          count?: number
+          user_id?: string
+          version?: number
+          workspace_id?: string
+        }
+        Relationships: [
+          {
+            foreignKeyName: "finished_counts_workspace_id_fkey"
+            columns: ["workspace_id"]
+            referencedRelation: "workspaces"
+            referencedColumns: ["id"]
+          },
+        ]
+      }
+      invites: {
+        Row: {
+          created_at: string
+          email: string
+          expires_at: string
+          id: string
+          invited_by: string
+          invited_by_name: string
+          invitee_id: string | null
+          status: Database["public"]["Enums"]["invite_status"]
+          version: number
+          workspace_id: string
+          workspace_name: string
+        }
+        Insert: {
+          created_at?: string
+          email: string
+          expires_at: string
+          id?: string
+          invited_by: string
+          invited_by_name: string
+          invitee_id?: string | null
+          status?: Database["public"]["Enums"]["invite_status"]
+          version: number
+          workspace_id: string
+          workspace_name: string
+        }
+        Update: {
+          created_at?: string
+          email?: string
+          expires_at?: string
+          id?: string
+          invited_by?: string
+          invited_by_name?: string
+          invitee_id?: string | null
+          status?: Database["public"]["Enums"]["invite_status"]
+          version?: number
+          workspace_id?: string
+          workspace_name?: string
+        }
+        Relationships: [
+          {
+            foreignKeyName: "invites_invitee_id_fkey"
+            columns: ["invitee_id"]
+            referencedRelation: "users"
+            referencedColumns: ["id"]
+          },
+        ]
+      }
+      memberships: {
+        Row: {
+          display_name: string
+          email: string
+          joined_at: string
+          removed: boolean
+          role: Database["public"]["Enums"]["member_role"]
+          user_id: string
+          version: number
+          workspace_id: string
+        }
+        Insert: {
+          display_name: string
+          email: string
+          joined_at: string
+          removed?: boolean
+          role: Database["public"]["Enums"]["member_role"]
+          user_id: string
+          version: number
+          workspace_id: string
+        }
+        Update: {
+          display_name?: string
+          email?: string
+          joined_at?: string
+          removed?: boolean
+          role?: Database["public"]["Enums"]["member_role"]
+          user_id?: string
+          version?: number
+          workspace_id?: string
+        }
+        Relationships: [
+          {
+            foreignKeyName: "memberships_workspace_id_fkey"
+            columns: ["workspace_id"]
+            referencedRelation: "workspaces"
+            referencedColumns: ["id"]
+          },
+        ]
+      }
+      messages: {
+        Row: {
+          author_id: string
+          body: string
+          created_at: string
+          deleted: boolean
+          edited_at: string | null
+          event: Json | null
+          id: string
+          private: boolean
+          seq: number
+          thread_id: string
+          version: number
+          workspace_id: string
+        }
+        Insert: {
+          author_id: string
+          body: string
+          created_at: string
+          deleted?: boolean
+          edited_at?: string | null
+          event?: Json | null
+          id: string
+          private: boolean
+          seq: number
+          thread_id: string
+          version: number
+          workspace_id: string
+        }
+        Update: {
+          author_id?: string
+          body?: string
+          created_at?: string
+          deleted?: boolean
+          edited_at?: string | null
+          event?: Json | null
+          id?: string
+          private?: boolean
+          seq?: number
+          thread_id?: string
+          version?: number
+          workspace_id?: string
+        }
+        Relationships: [
+          {
+            foreignKeyName: "messages_thread_id_fkey"
+            columns: ["thread_id"]
+            referencedRelation: "threads"
+            referencedColumns: ["id"]
+          },
+        ]
+      }
+      thread_access: {
+        Row: {
+          granted: boolean
+          thread_id: string
+          user_id: string
+          version: number
+          workspace_id: string
+        }
+        Insert: {
+          granted: boolean
+          thread_id: string
+          user_id: string
+          version: number
+          workspace_id: string
+        }
+        Update: {
+          granted?: boolean
+          thread_id?: string
+          user_id?: string
+          version?: number
+          workspace_id?: string
+        }
+        Relationships: [
+          {
+            foreignKeyName: "thread_access_thread_id_fkey"
+            columns: ["thread_id"]
+            referencedRelation: "threads"
+            referencedColumns: ["id"]
+          },
+        ]
+      }
+      thread_reads: {
+        Row: {
+          archived: boolean
+          follow: Database["public"]["Enums"]["follow_state"]
+          last_read_at: string | null
+          thread_id: string
+          user_id: string
+          version: number
+          workspace_id: string
+        }
+        Insert: {
+          archived: boolean
+          follow?: Database["public"]["Enums"]["follow_state"]
+          last_read_at?: string | null
+          thread_id: string
+          user_id: string
+          version: number
+          workspace_id: string
+        }
+        Update: {
+          archived?: boolean
+          follow?: Database["public"]["Enums"]["follow_state"]
+          last_read_at?: string | null
+          thread_id?: string
+          user_id?: string
+          version?: number
+          workspace_id?: string
+        }
+        Relationships: [
+          {
+            foreignKeyName: "thread_reads_thread_id_fkey"
+            columns: ["thread_id"]
+            referencedRelation: "threads"
+            referencedColumns: ["id"]
+          },
+        ]
+      }
+      threads: {
+        Row: {
+          assignee_id: string
+          created_at: string
+          created_by: string
+          decided_at: NonNullable<Json>
+          id: string
+          last_activity_at: string
+          last_actor_id: string
+          last_message: Json | null
+          message_count: number
+          others_activity_at: string | null
+          participant_ids: string[]
+          private: boolean
+          status: Database["public"]["Enums"]["thread_status"]
+          status_changed_at: string
+          subject: string
+          version: number
+          workspace_id: string
+        }
+        Insert: {
+          assignee_id: string
+          created_at: string
+          created_by: string
+          decided_at?: NonNullable<Json>
+          id: string
+          last_activity_at: string
+          last_actor_id: string
+          last_message?: Json | null
+          message_count?: number
+          others_activity_at?: string | null
+          participant_ids?: string[]
+          private?: boolean
+          status?: Database["public"]["Enums"]["thread_status"]
+          status_changed_at: string
+          subject: string
+          version: number
+          workspace_id: string
+        }
+        Update: {
+          assignee_id?: string
+          created_at?: string
+          created_by?: string
+          decided_at?: NonNullable<Json>
+          id?: string
+          last_activity_at?: string
+          last_actor_id?: string
+          last_message?: Json | null
+          message_count?: number
+          others_activity_at?: string | null
+          participant_ids?: string[]
+          private?: boolean
+          status?: Database["public"]["Enums"]["thread_status"]
+          status_changed_at?: string
+          subject?: string
+          version?: number
+          workspace_id?: string
+        }
+        Relationships: [
+          {
+            foreignKeyName: "threads_workspace_id_fkey"
+            columns: ["workspace_id"]
+            referencedRelation: "workspaces"
+            referencedColumns: ["id"]
+          },
+        ]
+      }
+      user_workspaces: {
+        Row: {
+          removed: boolean
+          user_id: string
+          version: number
+          workspace_id: string
+        }
+        Insert: {
+          removed: boolean
+          user_id: string
+          version: number
+          workspace_id: string
+        }
+        Update: {
+          removed?: boolean
+          user_id?: string
+          version?: number
+          workspace_id?: string
+        }
+        Relationships: [
+          {
+            foreignKeyName: "user_workspaces_user_id_fkey"
+            columns: ["user_id"]
+            referencedRelation: "users"
+            referencedColumns: ["id"]
+          },
+        ]
+      }
+      users: {
+        Row: {
+          created_at: string
+          display_name: string
+          email: string
+          id: string
+          version: number
+        }
+        Insert: {
+          created_at?: string
+          display_name: string
+          email: string
+          id: string
+          version: number
+        }
+        Update: {
+          created_at?: string
+          display_name?: string
+          email?: string
+          id?: string
+          version?: number
+        }
+        Relationships: []
+      }
+      workspaces: {
+        Row: {
+          created_at: string
+          created_by: string
+          id: string
+          name: string
+          version: number
+        }
+        Insert: {
+          created_at?: string
+          created_by: string
+          id: string
+          name: string
+          version: number
+        }
+        Update: {
+          created_at?: string
+          created_by?: string
+          id?: string
+          name?: string
+          version?: number
+        }
+        Relationships: []
+      }
+    }
+    Views: {
+      [_ in never]: never
+    }
+    Functions: {
+      finished_threads: {
+        Args: {
+          assignee?: string
+          before_at?: string
+          before_id?: string
+          view: string
+          ws: string
+        }
+        Returns: Json
+      }
+      latest_messages: { Args: { threads: string[] }; Returns: Json }
+      my_workspaces: { Args: Record<PropertyKey, never>; Returns: Json }
+      pull: {
+        Args: {
+          horizon?: number
+          protocol?: number
+          since: number
+          stream: string
+        }
+        Returns: Json
+      }
+      push: {
+        Args: { mutations: Json; protocol?: number; stream: string }
+        Returns: Json
+      }
+      thread_messages: {
+        Args: { back_to?: string; before_seq?: number; thread: string }
+        Returns: Json
+      }
+      threads_by_id: { Args: { ids: string[] }; Returns: Json }
+      workspace_invites: { Args: { ws: string }; Returns: Json }
+    }
+    Enums: {
+      follow_state: "none" | "following" | "muted"
+      invite_status: "pending" | "accepted" | "declined" | "revoked"
+      member_role: "admin" | "member"
+      thread_status: "in_progress" | "resolved" | "finished"
+    }
+    CompositeTypes: {
+      [_ in never]: never
+    }
+  }
+}
+
+type DatabaseWithoutInternals = Omit<Database, "__InternalSupabase">
+
+type DefaultSchema = DatabaseWithoutInternals[Extract<keyof Database, "public">]
+
+export type Tables<
+  DefaultSchemaTableNameOrOptions extends
+    | keyof (DefaultSchema["Tables"] & DefaultSchema["Views"])
+    | { schema: keyof DatabaseWithoutInternals },
+  TableName extends (DefaultSchemaTableNameOrOptions extends {
+    schema: keyof DatabaseWithoutInternals
+  }
+    ? keyof (DatabaseWithoutInternals[DefaultSchemaTableNameOrOptions["schema"]]["Tables"] &
+        DatabaseWithoutInternals[DefaultSchemaTableNameOrOptions["schema"]]["Views"])
+    : never) = never,
+> = DefaultSchemaTableNameOrOptions extends {
+  schema: keyof DatabaseWithoutInternals
+}
+  ? (DatabaseWithoutInternals[DefaultSchemaTableNameOrOptions["schema"]]["Tables"] &
+      DatabaseWithoutInternals[DefaultSchemaTableNameOrOptions["schema"]]["Views"])[TableName] extends {
+      Row: infer R
+    }
+    ? R
+    : never
+  : DefaultSchemaTableNameOrOptions extends keyof (DefaultSchema["Tables"] &
+        DefaultSchema["Views"])
+    ? (DefaultSchema["Tables"] &
+        DefaultSchema["Views"])[DefaultSchemaTableNameOrOptions] extends {
+        Row: infer R
+      }
+      ? R
+      : never
+    : never
+
+export type TablesInsert<
+  DefaultSchemaTableNameOrOptions extends
+    | keyof DefaultSchema["Tables"]
+    | { schema: keyof DatabaseWithoutInternals },
+  TableName extends (DefaultSchemaTableNameOrOptions extends {
+    schema: keyof DatabaseWithoutInternals
+  }
+    ? keyof DatabaseWithoutInternals[DefaultSchemaTableNameOrOptions["schema"]]["Tables"]
+    : never) = never,
+> = DefaultSchemaTableNameOrOptions extends {
+  schema: keyof DatabaseWithoutInternals
+}
+  ? DatabaseWithoutInternals[DefaultSchemaTableNameOrOptions["schema"]]["Tables"][TableName] extends {
+      Insert: infer I
+    }
+    ? I
+    : never
+  : DefaultSchemaTableNameOrOptions extends keyof DefaultSchema["Tables"]
+    ? DefaultSchema["Tables"][DefaultSchemaTableNameOrOptions] extends {
+        Insert: infer I
+      }
+      ? I
+      : never
+    : never
+
+export type TablesUpdate<
+  DefaultSchemaTableNameOrOptions extends
+    | keyof DefaultSchema["Tables"]
+    | { schema: keyof DatabaseWithoutInternals },
+  TableName extends (DefaultSchemaTableNameOrOptions extends {
+    schema: keyof DatabaseWithoutInternals
+  }
+    ? keyof DatabaseWithoutInternals[DefaultSchemaTableNameOrOptions["schema"]]["Tables"]
+    : never) = never,
+> = DefaultSchemaTableNameOrOptions extends {
+  schema: keyof DatabaseWithoutInternals
+}
+  ? DatabaseWithoutInternals[DefaultSchemaTableNameOrOptions["schema"]]["Tables"][TableName] extends {
+      Update: infer U
+    }
+    ? U
+    : never
+  : DefaultSchemaTableNameOrOptions extends keyof DefaultSchema["Tables"]
+    ? DefaultSchema["Tables"][DefaultSchemaTableNameOrOptions] extends {
+        Update: infer U
+      }
+      ? U
+      : never
+    : never
+
+export type Enums<
+  DefaultSchemaEnumNameOrOptions extends
+    | keyof DefaultSchema["Enums"]
+    | { schema: keyof DatabaseWithoutInternals },
+  EnumName extends (DefaultSchemaEnumNameOrOptions extends {
+    schema: keyof DatabaseWithoutInternals
+  }
+    ? keyof DatabaseWithoutInternals[DefaultSchemaEnumNameOrOptions["schema"]]["Enums"]
+    : never) = never,
+> = DefaultSchemaEnumNameOrOptions extends {
+  schema: keyof DatabaseWithoutInternals
+}
+  ? DatabaseWithoutInternals[DefaultSchemaEnumNameOrOptions["schema"]]["Enums"][EnumName]
+  : DefaultSchemaEnumNameOrOptions extends keyof DefaultSchema["Enums"]
+    ? DefaultSchema["Enums"][DefaultSchemaEnumNameOrOptions]
+    : never
+
+export type CompositeTypes<
+  PublicCompositeTypeNameOrOptions extends
+    | keyof DefaultSchema["CompositeTypes"]
+    | { schema: keyof DatabaseWithoutInternals },
+  CompositeTypeName extends (PublicCompositeTypeNameOrOptions extends {
+    schema: keyof DatabaseWithoutInternals
+  }
+    ? keyof DatabaseWithoutInternals[PublicCompositeTypeNameOrOptions["schema"]]["CompositeTypes"]
+    : never) = never,
+> = PublicCompositeTypeNameOrOptions extends {
+  schema: keyof DatabaseWithoutInternals
+}
+  ? DatabaseWithoutInternals[PublicCompositeTypeNameOrOptions["schema"]]["CompositeTypes"][CompositeTypeName]
+  : PublicCompositeTypeNameOrOptions extends keyof DefaultSchema["CompositeTypes"]
+    ? DefaultSchema["CompositeTypes"][PublicCompositeTypeNameOrOptions]
+    : never
+
+export const Constants = {
+  public: {
+    Enums: {
+      follow_state: ["none", "following", "muted"],
+      invite_status: ["pending", "accepted", "declined", "revoked"],
+      member_role: ["admin", "member"],
+      thread_status: ["in_progress", "resolved", "finished"],
+    },
+  },
+} as const

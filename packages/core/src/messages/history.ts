@@ -1,0 +1,39 @@
+import { loadThreads } from '../archive/pages.ts';
+import type { SyncClient } from '../sync/client.ts';
+import type { WireRow } from '../sync/protocol.ts';
+import { threads } from '../threads/tables.ts';
+import { conversation, unbrokenRun } from './queries.ts';
+import { messageShelf } from './tables.ts';
+
+/** About a screenful. With fewer at hand, opening a thread fetches the page before them. */
+const ENOUGH_TO_OPEN = 20;
+
+/**
+ * Brings a thread and its latest messages into the view: from the device, and from the server only
+ * if something is missing. With `messageId`, it goes on back to that message. Resolves to false if
+ * the thread cannot be seen; fails with a `CallError`, leaving what the device had in the view.
+ */
+export async function openThread(client: SyncClient, threadId: string, messageId?: string) {
+  await Promise.all([client.loadShelf(messageShelf(threadId)), loadThreads(client, [threadId])]);
+  if (!client.view.get(threads, threadId)) return false;
+
+  const current = () => conversation(client.view, threadId);
+  if (!current().hasLatest) await fetchPage(client, { thread: threadId, back_to: messageId });
+  const isShort = ({ items } = current()) =>
+    messageId ? !items.some(({ id }) => id === messageId) : items.length < ENOUGH_TO_OPEN;
+  while (current().hasEarlier && isShort() && (await loadEarlier(client, threadId, messageId)));
+  return true;
+}
+
+/** Fetches the page before the oldest message on screen. Gives whether it brought any. */
+export async function loadEarlier(client: SyncClient, threadId: string, backTo?: string) {
+  const oldest = () => unbrokenRun(client.view.confirmed, threadId)[0]?.seq;
+  const before = oldest();
+  await fetchPage(client, { thread: threadId, before_seq: before, back_to: backTo });
+  return oldest() !== before;
+}
+
+const fetchPage = (
+  client: SyncClient,
+  args: { thread: string; before_seq?: number; back_to?: string },
+) => client.addPage(async () => (await client.call('thread_messages', args)) as WireRow[]);

@@ -1,0 +1,67 @@
+import { instant, millis } from '../instants.ts';
+import type { Draft, MutationContext } from '../sync/mutation.ts';
+import { firstCharacters } from '../text.ts';
+import { threads, type Thread } from '../threads/tables.ts';
+import { messages, type Message, type Preview, type ThreadEvent } from './tables.ts';
+
+const previewOf = ({ id, author_id, body, event, deleted }: Message): Preview => ({
+  id,
+  author_id,
+  snippet: firstCharacters(body, 140),
+  event,
+  deleted,
+});
+
+export function newMessage(
+  thread: Thread,
+  content: Pick<Message, 'id' | 'body' | 'event'>,
+  { userId, at }: Pick<MutationContext, 'userId' | 'at'>,
+): Message {
+  return {
+    ...content,
+    workspace_id: thread.workspace_id,
+    thread_id: thread.id,
+    seq: thread.message_count + 1,
+    author_id: userId,
+    private: thread.private,
+    deleted: false,
+    created_at: instant(Math.max(at, millis(thread.last_activity_at) + 1)),
+    edited_at: null,
+    version: 0,
+  };
+}
+
+/** Predicts `app.append_message`, and gives the thread after it. */
+export function appendMessage(draft: Draft, thread: Thread, message: Message): Thread {
+  const sameActor = thread.last_actor_id === message.author_id;
+  const after = {
+    ...thread,
+    message_count: message.seq,
+    last_message: previewOf(message),
+    last_activity_at: message.created_at,
+    last_actor_id: message.author_id,
+    others_activity_at: sameActor ? thread.others_activity_at : thread.last_activity_at,
+  };
+  draft.put(messages, message);
+  draft.put(threads, after);
+  return after;
+}
+
+export const logEvent = (
+  draft: Draft,
+  thread: Thread,
+  event: ThreadEvent,
+  context: MutationContext,
+) => appendMessage(draft, thread, newMessage(thread, { id: context.id, body: '', event }, context));
+
+/** A system message has its mutation's id, so finding it means that the effect is confirmed. */
+export const isLogged = (draft: Draft, context: MutationContext) =>
+  draft.get(messages, context.id) !== undefined;
+
+export function replaceMessage(draft: Draft, message: Message) {
+  draft.put(messages, message);
+  const thread = draft.get(threads, message.thread_id);
+  if (thread?.last_message?.id === message.id) {
+    draft.put(threads, { ...thread, last_message: previewOf(message) });
+  }
+}

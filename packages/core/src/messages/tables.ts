@@ -1,0 +1,36 @@
+import type { RowOf } from '../rows.ts';
+import type { Table } from '../sync/table.ts';
+import type { Status } from '../threads/tables.ts';
+
+/** What a system message records. Its author is who did it. */
+export type ThreadEvent =
+  | { type: 'status'; status: Status }
+  | { type: 'assignee'; assignee_id: string }
+  | { type: 'subject'; subject: string }
+  /** The assignee left the workspace or was removed from it. */
+  | { type: 'handover'; assignee_id: string; leaver_id: string }
+  | { type: 'added' | 'removed'; user_id: string };
+
+export type Message = RowOf<'messages', { event: ThreadEvent | null }>;
+
+export type Preview = Pick<Message, 'id' | 'author_id' | 'event' | 'deleted'> & { snippet: string };
+
+export const messageShelf = (threadId: string) => `thread/${threadId}`;
+
+export const messages: Table<Message> = {
+  name: 'messages',
+  key: (message) => message.id,
+  stream: (message) => message.workspace_id,
+  group: (message) => message.thread_id,
+  scope: (message) => message.thread_id,
+  shelf: (message) => messageShelf(message.thread_id),
+  chunk: (message) => String(Math.floor(message.seq / 50)),
+};
+
+/** Only on the device: a thread whose latest messages were fetched. The stream brings the rest. */
+export const fetchedThreads: Table<{ thread_id: string; workspace_id: string; version: number }> = {
+  name: 'fetched_threads',
+  key: (mark) => mark.thread_id,
+  stream: (mark) => mark.workspace_id,
+  scope: (mark) => mark.thread_id,
+};

@@ -1,0 +1,45 @@
+import { statusLabel } from '../threads/statuses.ts';
+import type { Preview, ThreadEvent } from './tables.ts';
+
+export interface Names {
+  me: string;
+  nameOf: (userId: string) => string;
+}
+
+export const DELETED_MESSAGE = 'message deleted';
+
+export function describeEvent(event: ThreadEvent, actorId: string, { me, nameOf }: Names): string {
+  const actor = actorId === me ? 'You' : nameOf(actorId);
+  const object = (userId: string) => {
+    if (userId === actorId) return userId === me ? 'yourself' : 'themselves';
+    return userId === me ? 'you' : nameOf(userId);
+  };
+  switch (event.type) {
+    case 'status':
+      return `${actor} set status to ${statusLabel[event.status]}`;
+    case 'assignee':
+      return `${actor} assigned this to ${object(event.assignee_id)}`;
+    case 'subject':
+      return `${actor} changed the subject to “${event.subject}”`;
+    case 'handover': {
+      const heir = event.assignee_id === me ? 'you' : nameOf(event.assignee_id);
+      return `${nameOf(event.leaver_id)} left the workspace, so this went to ${heir}`;
+    }
+    case 'added':
+      return `${actor} added ${object(event.user_id)}`;
+    case 'removed':
+      return event.user_id === actorId
+        ? `${actor} left`
+        : `${actor} removed ${object(event.user_id)}`;
+    default:
+      // A newer server may record events that this app does not know.
+      return `${actor} changed this thread`;
+  }
+}
+
+/** The line under a subject in a list. */
+export function describePreview(preview: Preview, names: Names): string {
+  if (preview.event) return describeEvent(preview.event, preview.author_id, names);
+  const author = preview.author_id === names.me ? 'You' : names.nameOf(preview.author_id);
+  return `${author}: ${preview.deleted ? DELETED_MESSAGE : preview.snippet.replace(/\s+/g, ' ')}`;
+}

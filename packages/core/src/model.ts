@@ -1,0 +1,49 @@
+import { finishedCounts } from './archive/tables.ts';
+import { invites } from './invites/tables.ts';
+import { deleteMessage, editMessage, sendMessage } from './messages/mutations.ts';
+import { fetchedThreads, messages } from './messages/tables.ts';
+import { addParticipant, removeParticipant } from './participants/mutations.ts';
+import { threadAccess } from './participants/tables.ts';
+import { updateProfile } from './profiles/mutations.ts';
+import { users } from './profiles/tables.ts';
+import { markRead, setFollow } from './reads/mutations.ts';
+import { threadReads } from './reads/tables.ts';
+import type { Model } from './sync/mutation.ts';
+import { assignThread, createThread, renameThread, setStatus } from './threads/mutations.ts';
+import { threads } from './threads/tables.ts';
+import { renameWorkspace } from './workspaces/mutations.ts';
+import { workspaceIds } from './workspaces/queries.ts';
+import { memberships, userWorkspaces, workspaces } from './workspaces/tables.ts';
+
+/** Every table that a device holds, and every mutation that goes through its outbox. */
+export const model: Model = {
+  workspaceIds,
+  tables: [
+    fetchedThreads,
+    finishedCounts,
+    invites,
+    memberships,
+    messages,
+    threadAccess,
+    threadReads,
+    threads,
+    users,
+    userWorkspaces,
+    workspaces,
+  ],
+  mutations: [
+    addParticipant,
+    assignThread,
+    createThread,
+    deleteMessage,
+    editMessage,
+    markRead,
+    removeParticipant,
+    renameThread,
+    renameWorkspace,
+    sendMessage,
+    setFollow,
+    setStatus,
+    updateProfile,
+  ],
+};

@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { millis } from '../instants.ts';
+import { defineMutation } from '../sync/mutation.ts';
+import { id } from '../text.ts';
+import { inThread } from '../threads/mutations.ts';
+import { threads } from '../threads/tables.ts';
+import { readOf } from './predict.ts';
+import { threadReads } from './tables.ts';
+
+export const markRead = defineMutation({
+  name: 'mark_read',
+  args: z.object({ thread_id: id, seen: z.string() }),
+  lane: inThread.lane,
+  quiet: true,
+  predict(draft, { thread_id, seen }, { userId }) {
+    const thread = draft.get(threads, thread_id);
+    if (!thread) return;
+    const read = readOf(draft, thread, userId);
+    if (millis(seen) > millis(read.last_read_at))
+      draft.put(threadReads, { ...read, last_read_at: seen });
+  },
+});
+
+export const setFollow = defineMutation({
+  name: 'set_follow',
+  args: z.object({ thread_id: id, follow: z.enum(['none', 'following', 'muted']) }),
+  lane: inThread.lane,
+  predict(draft, { thread_id, follow }, { userId }) {
+    const thread = draft.get(threads, thread_id);
+    if (thread) draft.put(threadReads, { ...readOf(draft, thread, userId), follow });
+  },
+});

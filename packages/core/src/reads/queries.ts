@@ -1,0 +1,25 @@
+import { millis } from '../instants.ts';
+import type { View } from '../sync/view.ts';
+import type { Thread } from '../threads/tables.ts';
+import { memberOf } from '../workspaces/queries.ts';
+import { threadReads, type FollowState } from './tables.ts';
+
+export const followState = (view: View, thread: Thread): FollowState =>
+  view.get(threadReads, thread.id)?.follow ?? 'none';
+
+export const isFollowing = (view: View, thread: Thread) =>
+  followState(view, thread) === 'following';
+
+/** Others' activity after this time is new to me. What happened before I joined never is. */
+export const readUpTo = (view: View, thread: Thread) =>
+  Math.max(
+    millis(view.get(threadReads, thread.id)?.last_read_at),
+    millis(memberOf(view, thread.workspace_id, view.userId)?.joined_at),
+  );
+
+export function isUnread(view: View, thread: Thread): boolean {
+  const mineLast = thread.last_actor_id === view.userId;
+  return (
+    millis(mineLast ? thread.others_activity_at : thread.last_activity_at) > readUpTo(view, thread)
+  );
+}

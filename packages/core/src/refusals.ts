@@ -1,0 +1,40 @@
+import { CallError, Refusal } from './sync/protocol.ts';
+
+/** The codes that `app.require` gives in SQL, in the user's words. */
+export const refusalWording: Record<string, string> = {
+  invalid: 'The server could not accept this.',
+  unknown_mutation: 'The server is older than this app and cannot do this yet.',
+  not_member: 'You no longer have access.',
+  not_admin: 'Only an admin can do this.',
+  last_admin: 'A workspace needs an admin. Make someone else an admin first.',
+  no_such_member: 'That person is no longer in this workspace.',
+  invite_gone: 'That invite is no longer open.',
+  invite_expired: 'That invite has expired. Ask for a new one.',
+  no_such_thread: 'You no longer have access to this thread.',
+  not_creator: 'Only the person who started the thread can do this.',
+  superseded: 'Someone changed this after you did, so their change stands.',
+  not_participant: 'That person is not in this private thread.',
+  still_assigned: 'Assign the thread to someone else first.',
+  no_such_message: 'That message no longer exists.',
+  not_author: 'Only its author can change a message.',
+};
+
+export const explainRefusal = (code: string | undefined) =>
+  refusalWording[code ?? ''] ?? 'The server refused this.';
+
+/** One sentence for whatever `mutate`, `request` or `call` failed with. */
+export function explainError(error: unknown): string {
+  if (error instanceof Refusal) return explainRefusal(error.code);
+  if (!(error instanceof CallError))
+    return 'This could not be saved on this device. Free some space and try again.';
+  switch (error.kind) {
+    case 'unreachable':
+      return 'This needs a connection. Try again when you are back online.';
+    case 'failed':
+      return 'The server had a problem. Try again in a moment.';
+    case 'outdated':
+      return 'This app is too old for the server. Update it and try again.';
+    case 'not_member':
+      return explainRefusal('not_member');
+  }
+}

@@ -1,0 +1,196 @@
+import type { Clock } from '../clock.ts';
+import type { LocalStore, StoreChange, StoredRecord } from './store.ts';
+import { START_SHELF, type Table, type TableRow, type Versioned } from './table.ts';
+
+/** How far the device has read a stream. */
+export interface Cursor {
+  stream: string;
+  identity: string;
+  version: number;
+  /** Up to here the first load left history out. */
+  horizon: number;
+  /** The first load is complete. */
+  loaded: boolean;
+  seesHidden: boolean;
+  /** The version of the last eviction. */
+  evictedAt: number;
+}
+
+export interface Eviction {
+  scope: string;
+  version: number;
+}
+
+/** Rows that take the device from version `from` to `cursor`, after the evictions. */
+export interface CacheWrite {
+  from: number;
+  cursor: Cursor;
+  evictions: Eviction[];
+  rows: TableRow[];
+}
+
+interface Pending {
+  erase: boolean;
+  writes: CacheWrite[];
+}
+
+type CachedValue = { cursor: Cursor } | { table: string; rows: Versioned[] };
+
+const PREFIX = 'cache/';
+const RETRY_MS = 5000;
+
+const streamPrefix = (stream: string) => `${PREFIX}${stream}/`;
+const scopePrefix = (stream: string, scope = '-') => `${streamPrefix(stream)}${scope}/`;
+const cursorKey = (stream: string) => `${streamPrefix(stream)}cursor`;
+const recordKey = ({ table, row }: TableRow) =>
+  `${scopePrefix(table.stream(row), table.scope?.(row))}${table.name}/${table.chunk?.(row) ?? table.key(row)}`;
+
+/**
+ * The replica's copy on the device. It is written behind the screen, and always holds everything
+ * up to its cursors, even when two tabs at different versions write to it.
+ */
+export class Cache {
+  private readonly pending = new Map<string, Pending>();
+  private flushing: Promise<void> | undefined;
+  private cancelRetry: (() => void) | undefined;
+  private readonly store: LocalStore;
+  private readonly clock: Clock;
+  private readonly tables: ReadonlyMap<string, Table>;
+
+  constructor(store: LocalStore, clock: Clock, tables: ReadonlyMap<string, Table>) {
+    this.store = store;
+    this.clock = clock;
+    this.tables = tables;
+  }
+
+  async read(shelf: string): Promise<{ cursors: Cursor[]; rows: TableRow[] }> {
+    await this.flushed();
+    const cursors: Cursor[] = [];
+    const rows: TableRow[] = [];
+    for (const record of await this.store.readShelf(shelf)) {
+      const value = record.value as CachedValue;
+      if ('cursor' in value) {
+        cursors.push(value.cursor);
+        continue;
+      }
+      const table = this.tables.get(value.table);
+      if (table) for (const row of value.rows) rows.push({ table, row });
+    }
+    return { cursors, rows };
+  }
+
+  write(write: CacheWrite) {
+    const { stream } = write.cursor;
+    const pending = this.pending.get(stream) ?? { erase: false, writes: [] };
+    pending.writes.push(write);
+    this.pending.set(stream, pending);
+    this.startFlush();
+  }
+
+  erase(stream: string) {
+    this.pending.set(stream, { erase: true, writes: [] });
+    this.startFlush();
+  }
+
+  /** Resolves when everything written so far is stored, or the store has failed. */
+  async flushed() {
+    const last = this.flushing;
+    await last;
+    // What was waiting behind that flush is in the next one.
+    if (last) await this.flushing;
+  }
+
+  async close() {
+    await this.flushed();
+    this.cancelRetry?.();
+  }
+
+  private startFlush() {
+    if (this.flushing || this.cancelRetry || this.pending.size === 0) return;
+    this.flushing = this.flush().finally(() => {
+      this.flushing = undefined;
+      this.startFlush();
+    });
+  }
+
+  private async flush() {
+    const batches = [...this.pending];
+    this.pending.clear();
+    await Promise.all(
+      batches.map(([stream, batch]) =>
+        this.commit(stream, batch).catch(() => this.retryLater(stream, batch)),
+      ),
+    );
+  }
+
+  private commit(stream: string, batch: Pending) {
+    const keys = new Set([cursorKey(stream)]);
+    for (const write of batch.writes) for (const row of write.rows) keys.add(recordKey(row));
+    return this.store.update([...keys], (found) => mergeWrites(stream, batch, found));
+  }
+
+  private retryLater(stream: string, failed: Pending) {
+    const newer = this.pending.get(stream);
+    if (!newer?.erase) {
+      this.pending.set(stream, { ...failed, writes: [...failed.writes, ...(newer?.writes ?? [])] });
+    }
+    this.cancelRetry ??= this.clock.after(RETRY_MS, () => {
+      this.cancelRetry = undefined;
+      this.startFlush();
+    });
+  }
+}
+
+function mergeWrites(
+  stream: string,
+  { erase, writes }: Pending,
+  found: ReadonlyMap<string, StoredRecord>,
+): StoreChange {
+  const removePrefixes: string[] = [];
+  const held = new Map(found);
+  const changed = new Set<string>();
+  const remove = (prefix: string) => {
+    removePrefixes.push(prefix);
+    for (const key of held.keys()) if (key.startsWith(prefix)) held.delete(key);
+  };
+  const put = (key: string, shelf: string, value: CachedValue) => {
+    held.set(key, { key, shelf, value });
+    changed.add(key);
+  };
+
+  if (erase) remove(streamPrefix(stream));
+  for (const { from, cursor, evictions, rows } of writes) {
+    let stored = (held.get(cursorKey(stream))?.value as { cursor: Cursor } | undefined)?.cursor;
+    if (from === 0 && stored?.identity !== cursor.identity) {
+      if (stored) remove(streamPrefix(stream));
+      stored = { ...cursor, version: 0 };
+    }
+    if (!stored || !continues(stored, from, cursor)) continue;
+
+    for (const { scope, version } of evictions) {
+      if (version > stored.version) remove(scopePrefix(stream, scope));
+    }
+    for (const { table, row } of rows) {
+      const key = recordKey({ table, row });
+      const chunk = (held.get(key)?.value as { rows: Versioned[] } | undefined)?.rows ?? [];
+      const old = chunk.find((other) => table.key(other) === table.key(row));
+      if (old && old.version >= row.version) continue;
+      put(key, table.shelf?.(row) ?? START_SHELF, {
+        table: table.name,
+        rows: [...chunk.filter((other) => other !== old), row],
+      });
+    }
+    if (cursor.version >= stored.version) put(cursorKey(stream), START_SHELF, { cursor });
+  }
+  return { removePrefixes, put: [...changed].flatMap((key) => held.get(key) ?? []) };
+}
+
+/** False when another tab has stored a different copy, or has dropped rows that this one still holds. */
+function continues(stored: Cursor, from: number, cursor: Cursor) {
+  return (
+    stored.identity === cursor.identity &&
+    stored.horizon === cursor.horizon &&
+    stored.version >= from &&
+    stored.evictedAt <= cursor.version
+  );
+}

@@ -1,0 +1,212 @@
+import type { Clock } from '../clock.ts';
+import { Health } from './health.ts';
+import { liveQuery, type LiveQuery } from './live-query.ts';
+import type { Model, Mutation } from './mutation.ts';
+import { Outbox } from './outbox.ts';
+import { Refusal, type RpcArgs, type RpcName, type Transport, type WireRow } from './protocol.ts';
+import { push, Pusher, type Prepare } from './pusher.ts';
+import { Replica } from './replica.ts';
+import { ServerClock } from './server-clock.ts';
+import type { LocalStore } from './store.ts';
+import { Streams } from './streams.ts';
+import { ViewKeeper, type View } from './view.ts';
+
+export interface SyncOptions {
+  userId: string;
+  model: Model;
+  store: LocalStore;
+  transport: Transport;
+  clock: Clock;
+  newId: () => string;
+  prepare?: Prepare;
+}
+
+/** A mutation with its checked arguments. */
+export interface Change {
+  name: string;
+  args: unknown;
+}
+
+/** Throws zod's error for arguments that the server would refuse as invalid. */
+export function change<Args, Input>(mutation: Mutation<Args, Input>, input: Input): Change {
+  return { name: mutation.name, args: mutation.args.parse(input) };
+}
+
+/** One user's data on one device. Reading and `mutate` never wait for the network. */
+export class SyncClient {
+  readonly userId: string;
+  readonly newId: () => string;
+  /** The view as it is now. Use `query` to follow it. */
+  readonly view: View;
+  /** The device's store, whose failures show in the view's status. */
+  readonly store: LocalStore;
+  private readonly health: Health;
+  private readonly transport: Transport;
+  private readonly mutations: ReadonlyMap<string, Mutation>;
+  private readonly serverClock: ServerClock;
+  private readonly keeper: ViewKeeper;
+  private readonly replica: Replica;
+  private readonly outbox: Outbox;
+  private readonly streams: Streams;
+  private readonly pusher: Pusher;
+  private readonly closers: (() => void)[] = [];
+  /** A request whose reply was lost keeps its id, so that asking again cannot do it twice. */
+  private readonly unanswered = new Map<string, string>();
+
+  /** Resolves as soon as the device's own data is read. */
+  static async open(options: SyncOptions) {
+    const client = new SyncClient(options);
+    await client.start();
+    return client;
+  }
+
+  private constructor({ userId, model, clock, newId, prepare, ...devices }: SyncOptions) {
+    const health: Health = (this.health = new Health((previous) => {
+      this.keeper.update([], ['status']);
+      const isBack = previous.connection === 'offline' && health.status.connection === 'online';
+      if (isBack) this.pusher.wake();
+    }));
+    const store = (this.store = health.watchStore(devices.store));
+    const transport = (this.transport = health.watchTransport(devices.transport));
+    const mutations = (this.mutations = new Map(model.mutations.map((m) => [m.name, m])));
+    const serverClock = (this.serverClock = new ServerClock(store, clock));
+
+    const replica = (this.replica = new Replica({
+      store,
+      clock,
+      tables: model.tables,
+      onChange: (rows, streamsChanged) => {
+        this.keeper.update(rows, streamsChanged ? ['streams'] : []);
+        this.streams.match();
+      },
+    }));
+    const outbox = (this.outbox = new Outbox(store, () => {
+      this.keeper.update([], ['outbox']);
+      this.pusher.run();
+    }));
+    this.keeper = new ViewKeeper({
+      userId,
+      mutations,
+      confirmed: () => replica.rows,
+      outbox: () => outbox.entries,
+      isLoaded: (stream) => replica.cursor(stream)?.loaded ?? false,
+      status: () => health.status,
+    });
+    this.streams = new Streams({ userId, model, replica, transport, clock, serverClock });
+    this.pusher = new Pusher({
+      outbox,
+      transport,
+      clock,
+      mutations,
+      prepare,
+      // An entry leaves the store only after its confirmed rows are in it.
+      settle: async (heads) => {
+        const reached = await this.streams.reach(heads);
+        await replica.cache.flushed();
+        return reached;
+      },
+    });
+    this.userId = userId;
+    this.newId = newId;
+    this.view = this.keeper.view();
+  }
+
+  private async start() {
+    await Promise.all([this.replica.open(), this.serverClock.open()]);
+    this.streams.start();
+    await this.outbox.load();
+    const shelves = this.outbox.entries.flatMap(
+      ({ name, args }) => this.mutations.get(name)?.shelf?.(args) ?? [],
+    );
+    await Promise.all(shelves.map((shelf) => this.loadShelf(shelf)));
+  }
+
+  /** The server's time, in epoch milliseconds. */
+  now() {
+    return this.serverClock.now();
+  }
+
+  query<Result>(select: (view: View) => Result): LiveQuery<Result> {
+    return liveQuery(this.keeper, select);
+  }
+
+  /**
+   * Shows the changes at once and sends them when it can. Resolves when they are safe on the
+   * device; if the store fails, it rejects and takes them back. A refusal later shows as a failed
+   * entry in `view.outbox()`, which stays until it is retried or discarded.
+   */
+  mutate(stream: string, ...changes: Change[]): Promise<void> {
+    const at = this.now();
+    return this.outbox.add(changes.map((made) => ({ ...made, id: this.newId(), stream, at })));
+  }
+
+  /**
+   * For the few changes that need the server's answer, such as accepting an invite. Resolves once
+   * the view shows the result; fails with a `Refusal` or a `CallError`.
+   */
+  async request(stream: string, made: Change): Promise<void> {
+    const request = JSON.stringify([stream, made]);
+    const id = this.unanswered.get(request) ?? this.newId();
+    this.unanswered.set(request, id);
+    const { outcomes, heads } = await push(this.transport, stream, [{ ...made, id }]);
+    this.unanswered.delete(request);
+    if (outcomes[0]?.refusal) throw new Refusal(outcomes[0].refusal);
+    await this.streams.reach(heads);
+  }
+
+  retry(entryId: string): Promise<void> {
+    return this.outbox.retry(entryId, this.newId());
+  }
+
+  discard(entryId: string): Promise<void> {
+    return this.outbox.remove([entryId]);
+  }
+
+  /** What the user typed into an outbox entry, if anything. */
+  textOf({ name, args }: Change): string | undefined {
+    return this.mutations.get(name)?.text?.(args);
+  }
+
+  /** Asks the server. Fails with a `CallError`. */
+  call<Name extends RpcName>(name: Name, args: RpcArgs<Name>): Promise<unknown> {
+    return this.transport.call(name, args);
+  }
+
+  /** Adds fetched rows to the view and the device. `fetchPage` runs again if access changed meanwhile. */
+  addPage(fetchPage: () => Promise<WireRow[]>): Promise<void> {
+    return this.replica.addPage(fetchPage);
+  }
+
+  /** Brings rows that the device holds, but does not read at start-up, into the view. */
+  loadShelf(shelf: string): Promise<void> {
+    return this.replica.loadShelf(shelf);
+  }
+
+  /** Tries the server now: on foreground and on reconnect. Resolves once caught up, however late. */
+  wake(): Promise<void> {
+    this.pusher.wake();
+    return this.streams.wake();
+  }
+
+  /** For pull to refresh: like `wake`, but gives up with false when a try fails. */
+  refresh(): Promise<boolean> {
+    return Promise.race([
+      this.wake().then(() => true),
+      this.health.nextFailure().then(() => false),
+    ]);
+  }
+
+  onClose(stop: () => void) {
+    this.closers.push(stop);
+  }
+
+  /** Stops syncing and finishes writing. The store stays open for its owner to close or destroy. */
+  async close() {
+    for (const stop of this.closers) stop();
+    this.pusher.stop();
+    this.streams.stop();
+    this.outbox.close();
+    this.transport.close();
+    await this.replica.cache.close();
+  }
+}

@@ -1,0 +1,69 @@
+import { CallError, type Transport } from './protocol.ts';
+import type { LocalStore } from './store.ts';
+import type { SyncStatus } from './view.ts';
+
+/** Tells from the calls that pass through it how the server and the device's store are doing. */
+export class Health {
+  status: SyncStatus = { connection: 'connecting', storageFailing: false };
+  private readonly awaitingFailure: (() => void)[] = [];
+  private readonly onChange: (previous: SyncStatus) => void;
+
+  constructor(onChange: (previous: SyncStatus) => void) {
+    this.onChange = onChange;
+  }
+
+  nextFailure() {
+    return new Promise<void>((resolve) => this.awaitingFailure.push(resolve));
+  }
+
+  watchTransport(transport: Transport): Transport {
+    return {
+      listen: (topic, listener) => transport.listen(topic, listener),
+      close: () => transport.close(),
+      call: async (name, args) => {
+        // Only these carry the protocol number, and only their failure holds up the user's work.
+        const vital = name === 'pull' || name === 'push';
+        try {
+          const reply = await transport.call(name, args);
+          if (vital) this.set({ connection: 'online' });
+          return reply;
+        } catch (error) {
+          const kind = error instanceof CallError ? error.kind : 'failed';
+          if (vital && kind !== 'not_member') {
+            this.set({ connection: kind === 'outdated' ? 'outdated' : 'offline' });
+            for (const resolve of this.awaitingFailure.splice(0)) resolve();
+          }
+          throw error;
+        }
+      },
+    };
+  }
+
+  watchStore(store: LocalStore): LocalStore {
+    return {
+      readShelf: (shelf) => store.readShelf(shelf),
+      announce: (shelf) => store.announce(shelf),
+      onAnnounced: (listener) => store.onAnnounced(listener),
+      close: () => store.close(),
+      destroy: () => store.destroy(),
+      update: async (keys, decide) => {
+        try {
+          await store.update(keys, decide);
+          this.set({ storageFailing: false });
+        } catch (error) {
+          this.set({ storageFailing: true });
+          throw error;
+        }
+      },
+    };
+  }
+
+  private set(change: Partial<SyncStatus>) {
+    const previous = this.status;
+    const next = { ...previous, ...change };
+    if (next.connection === previous.connection && next.storageFailing === previous.storageFailing)
+      return;
+    this.status = next;
+    this.onChange(previous);
+  }
+}

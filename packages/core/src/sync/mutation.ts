@@ -1,0 +1,47 @@
+import type { z } from 'zod';
+import type { Rows } from './row-index.ts';
+import type { Table, Versioned } from './table.ts';
+
+/** The confirmed rows with the predictions of earlier outbox entries on top. */
+export interface Draft extends Rows {
+  put<Row extends Versioned>(table: Table<Row>, row: Row): void;
+}
+
+export interface MutationContext {
+  id: string;
+  stream: string;
+  userId: string;
+  /** When the user acted, in epoch milliseconds by the server's clock. */
+  at: number;
+}
+
+/** The device's side of a mutation. Its rules are in the SQL function of the same name. */
+export interface Mutation<Args = unknown, Input = unknown> {
+  name: string;
+  args: z.ZodType<Args, Input>;
+  /**
+   * Shows the effect before the server confirms it. The confirmed rows may hold the effect
+   * already, so applying it a second time must change nothing.
+   */
+  predict?(draft: Draft, args: Args, context: MutationContext): void;
+  /** An entry that is still being prepared holds back the later ones of its lane, and no others. */
+  lane?(args: Args): string;
+  /** The shelf with the rows that `predict` reads, when they are not there from the start. */
+  shelf?(args: Args): string;
+  /** What the user typed, to be kept for them if the mutation is refused. */
+  text?(args: Args): string;
+  /** Nobody needs to hear that this was refused. */
+  quiet?: boolean;
+}
+
+export const defineMutation = <Args, Input>(
+  mutation: { args: z.ZodType<Args, Input> } & NoInfer<Mutation<Args, Input>>,
+): Mutation<Args, Input> => mutation;
+
+/** Everything that the features hand to the sync client. */
+export interface Model {
+  tables: Table[];
+  mutations: Mutation[];
+  /** The workspaces to follow, going by the rows of the user's own stream. */
+  workspaceIds(rows: Rows, userId: string): string[];
+}

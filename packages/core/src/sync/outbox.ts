@@ -1,0 +1,159 @@
+import type { Mutation } from './mutation.ts';
+import { nextSendState, type SendEvent, type SendState } from './send-machine.ts';
+import type { LocalStore, StoredRecord } from './store.ts';
+
+export interface OutboxEntry<Args = unknown> {
+  id: string;
+  stream: string;
+  name: string;
+  args: Args;
+  /** When the user acted, by the server's clock. */
+  at: number;
+  order: number;
+  state: SendState;
+  /** Why the entry failed. */
+  refusal?: string;
+}
+
+export type NewEntry = Pick<OutboxEntry, 'id' | 'stream' | 'name' | 'args' | 'at'>;
+
+const SHELF = 'outbox';
+const keyOf = (id: string) => `${SHELF}/${id}`;
+const recordOf = (entry: OutboxEntry): StoredRecord => ({
+  key: keyOf(entry.id),
+  shelf: SHELF,
+  value: entry,
+});
+
+/**
+ * What the user did and the replica does not show yet, in order. The store knows an entry only as
+ * queued or failed: pushing one twice is harmless, whether after a restart or from a second tab.
+ */
+export class Outbox {
+  entries: readonly OutboxEntry[] = [];
+  /** On screen already, but not to be pushed before the store has them. */
+  private readonly unsaved = new Set<string>();
+  private writes = 0;
+  private readonly store: LocalStore;
+  private readonly onChange: () => void;
+  private readonly stopWatching: () => void;
+
+  constructor(store: LocalStore, onChange: () => void) {
+    this.store = store;
+    this.onChange = onChange;
+    this.stopWatching = store.onAnnounced((shelf) => {
+      // The other tab pushes its own entries, so a failed read loses nothing.
+      if (shelf === SHELF) this.load().catch(() => {});
+    });
+  }
+
+  /** Takes what the store holds, but keeps this tab's own progress. */
+  async load() {
+    let records: StoredRecord[];
+    let writes: number;
+    do {
+      writes = this.writes;
+      records = await this.store.readShelf(SHELF);
+    } while (writes !== this.writes);
+
+    const merged = new Map(
+      records.map(({ value }) => [(value as OutboxEntry).id, value as OutboxEntry]),
+    );
+    for (const entry of this.entries) {
+      if (entry.state === 'sending' || entry.state === 'sent') merged.set(entry.id, entry);
+    }
+    this.set([...merged.values()].sort((a, b) => a.order - b.order || (a.id < b.id ? -1 : 1)));
+  }
+
+  isSaved(entry: OutboxEntry) {
+    return !this.unsaved.has(entry.id);
+  }
+
+  /** Shows the entries at once and stores them together. If that fails, it takes them back. */
+  add(added: NewEntry[]) {
+    return this.append(added.map((entry) => ({ ...entry, state: 'queued' })));
+  }
+
+  /** The server remembers the refusal of the old id, so the new try needs a new one. */
+  async retry(id: string, newId: string) {
+    const failed = this.entries.find((entry) => entry.id === id && entry.state === 'failed');
+    if (!failed) return;
+    const { refusal: _refusal, ...entry } = failed;
+    await this.append(
+      [{ ...entry, id: newId, state: nextSendState(entry.state, 'retry') }],
+      failed,
+    );
+  }
+
+  signal(ids: string[], event: SendEvent) {
+    if (ids.length === 0) return;
+    this.set(
+      this.entries.map((entry) =>
+        ids.includes(entry.id) ? { ...entry, state: nextSendState(entry.state, event) } : entry,
+      ),
+    );
+  }
+
+  async fail(id: string, refusal: string) {
+    const entry = this.entries.find((other) => other.id === id);
+    if (!entry) return;
+    const failed = { ...entry, state: nextSendState(entry.state, 'refuse'), refusal };
+    // Another tab may have discarded it meanwhile.
+    const saved = this.write([keyOf(id)], (found) => ({
+      put: found.size ? [recordOf(failed)] : [],
+    }));
+    this.set(this.entries.map((other) => (other === entry ? failed : other)));
+    await saved;
+  }
+
+  async remove(ids: string[]) {
+    if (ids.length === 0) return;
+    const saved = this.write([], () => ({ remove: ids.map(keyOf) }));
+    this.set(this.entries.filter(({ id }) => !ids.includes(id)));
+    await saved;
+  }
+
+  close() {
+    this.stopWatching();
+  }
+
+  private async append(unordered: Omit<OutboxEntry, 'order'>[], replaced?: OutboxEntry) {
+    // Later than every entry known here even if the clock went back, and by time across tabs.
+    const first = Math.max((this.entries.at(-1)?.order ?? 0) + 1, unordered[0]?.at ?? 0);
+    const added = unordered.map((entry, index) => ({ ...entry, order: first + index }));
+    const ids = added.map(({ id }) => id);
+
+    for (const id of ids) this.unsaved.add(id);
+    const saved = this.write([], () => ({
+      remove: replaced ? [keyOf(replaced.id)] : [],
+      put: added.map(recordOf),
+    }));
+    this.set([...this.entries.filter((entry) => entry !== replaced), ...added]);
+    try {
+      await saved;
+    } catch (error) {
+      const others = this.entries.filter(({ id }) => !ids.includes(id));
+      this.entries = replaced ? [replaced, ...others] : others;
+      throw error;
+    } finally {
+      for (const id of ids) this.unsaved.delete(id);
+      this.onChange();
+    }
+  }
+
+  private async write(...change: Parameters<LocalStore['update']>) {
+    this.writes++;
+    await this.store.update(...change);
+    this.store.announce(SHELF);
+  }
+
+  private set(entries: OutboxEntry[]) {
+    this.entries = entries;
+    this.onChange();
+  }
+}
+
+export const entriesOf = <Args, Input>(
+  entries: readonly OutboxEntry[],
+  { name }: Mutation<Args, Input>,
+) => entries.filter((entry) => entry.name === name) as OutboxEntry<Args>[];

@@ -1,0 +1,86 @@
+import type { Database } from '../database.generated.ts';
+import type { Versioned } from './table.ts';
+
+/** Goes up when a server can no longer serve older apps; see `check_protocol` in SQL. */
+export const PROTOCOL = 1;
+
+export interface WireRow {
+  table: string;
+  row: Versioned;
+}
+
+export interface PullPage {
+  /** Changes when the server is restored from a backup. */
+  identity: string;
+  topic: string;
+  to: number;
+  head: number;
+  horizon: number;
+  /** Whether rows that a broadcast hides may be for this user. */
+  sees_hidden: boolean;
+  rows: WireRow[];
+  now: number;
+}
+
+/** What one transaction wrote: the versions after `from`, up to `to`. */
+export interface Range {
+  identity: string;
+  from: number;
+  to: number;
+  /** Absent when the range must be pulled. */
+  rows?: WireRow[];
+  hidden?: boolean;
+}
+
+export interface Head {
+  stream: string;
+  identity: string;
+  version: number;
+}
+
+export interface PushReply {
+  outcomes: { id: string; refusal: string | null }[];
+  heads: Head[];
+}
+
+type Functions = Database['public']['Functions'];
+export type RpcName = keyof Functions;
+export type RpcArgs<Name extends RpcName> = Functions[Name]['Args'];
+
+export interface TopicListener {
+  onJoined(): void;
+  onRange(range: Range): void;
+  /** The connection broke or the topic changed. Nothing more will arrive. */
+  onLost(): void;
+}
+
+export interface Transport {
+  /** Fails with a `CallError`. */
+  call<Name extends RpcName>(name: Name, args: RpcArgs<Name>): Promise<unknown>;
+  /** Gives the function that stops listening. */
+  listen(topic: string, listener: TopicListener): () => void;
+  close(): void;
+}
+
+/** A call got no usable answer. Only `not_member` says anything about the user's data. */
+export class CallError extends Error {
+  readonly kind: 'unreachable' | 'failed' | 'not_member' | 'outdated';
+
+  constructor(kind: CallError['kind'], options?: ErrorOptions) {
+    super(`The call to the server ended as ${kind}.`, options);
+    this.kind = kind;
+  }
+}
+
+/** A rule said no. Trying the same again will not help. */
+export class Refusal extends Error {
+  readonly code: string;
+
+  constructor(code: string) {
+    super(`Refused: ${code}`);
+    this.code = code;
+  }
+}
+
+export const isCallError = (error: unknown, kind: CallError['kind']) =>
+  error instanceof CallError && error.kind === kind;

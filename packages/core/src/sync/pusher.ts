@@ -1,0 +1,148 @@
+import type { Clock } from '../clock.ts';
+import { Backoff } from './backoff.ts';
+import type { Mutation } from './mutation.ts';
+import type { Outbox, OutboxEntry } from './outbox.ts';
+import { PROTOCOL, Refusal, type Head, type PushReply, type Transport } from './protocol.ts';
+
+const BATCH_SIZE = 50;
+
+/**
+ * Work that must succeed before an entry is pushed, such as uploading its files; undefined when
+ * there is none. It starts once the earlier entries of its lane are through. A `Refusal` fails the
+ * entry, and any other error means another try.
+ */
+export type Prepare = (entry: OutboxEntry) => (() => Promise<void>) | undefined;
+
+export interface PusherOptions {
+  outbox: Outbox;
+  transport: Transport;
+  clock: Clock;
+  mutations: ReadonlyMap<string, Mutation>;
+  prepare?: Prepare;
+  /** Waits until the device holds these versions. False if the server was restored meanwhile. */
+  settle: (heads: Head[]) => Promise<boolean>;
+}
+
+export async function push(
+  transport: Transport,
+  stream: string,
+  entries: Pick<OutboxEntry, 'id' | 'name' | 'args'>[],
+) {
+  const mutations = entries.map(({ id, name, args }) => ({ id, name, args: args as never }));
+  return (await transport.call('push', { stream, mutations, protocol: PROTOCOL })) as PushReply;
+}
+
+/** Drains the outbox: for each stream one batch at a time, so that nothing can overtake. */
+export class Pusher {
+  private readonly draining = new Set<string>();
+  private readonly preparation = new Map<string, 'running' | 'done'>();
+  private readonly backoff: Backoff;
+  private readonly prepareBackoff: Backoff;
+  private stopped = false;
+  private readonly options: PusherOptions;
+
+  constructor(options: PusherOptions) {
+    this.options = options;
+    this.backoff = new Backoff(options.clock);
+    this.prepareBackoff = new Backoff(options.clock);
+  }
+
+  /** Call whenever the outbox has changed. */
+  run() {
+    for (const { stream, state } of this.options.outbox.entries) {
+      if (state === 'queued' && !this.draining.has(stream)) void this.drain(stream);
+    }
+  }
+
+  wake() {
+    this.backoff.reset();
+    this.prepareBackoff.reset();
+  }
+
+  stop() {
+    this.stopped = true;
+    this.wake();
+  }
+
+  private async drain(stream: string) {
+    this.draining.add(stream);
+    // Lets the change that caused this finish first.
+    await Promise.resolve();
+    while (!this.stopped) {
+      const batch = this.nextBatch(stream);
+      if (batch.length === 0) break;
+      try {
+        await this.send(stream, batch);
+        this.backoff.reset();
+      } catch {
+        if (this.stopped) break;
+        this.options.outbox.signal(idsOf(batch), 'interrupt');
+        await this.backoff.pause();
+      }
+    }
+    this.draining.delete(stream);
+  }
+
+  private nextBatch(stream: string): OutboxEntry[] {
+    const { outbox, mutations, prepare } = this.options;
+    const batch: OutboxEntry[] = [];
+    const busyLanes = new Set<string>();
+    const heldLanes = new Set<string>();
+
+    for (const entry of outbox.entries) {
+      if (entry.stream !== stream || entry.state !== 'queued') continue;
+      if (!outbox.isSaved(entry) || batch.length === BATCH_SIZE) break;
+      const lane = mutations.get(entry.name)?.lane?.(entry.args) ?? stream;
+      if (heldLanes.has(lane)) continue;
+
+      const work = this.preparation.get(entry.id) === 'done' ? undefined : prepare?.(entry);
+      if (work) {
+        heldLanes.add(lane);
+        if (!busyLanes.has(lane) && !this.preparation.has(entry.id)) void this.prepare(entry, work);
+      } else {
+        busyLanes.add(lane);
+        batch.push(entry);
+      }
+    }
+    return batch;
+  }
+
+  private async prepare({ id }: OutboxEntry, work: () => Promise<void>) {
+    this.preparation.set(id, 'running');
+    try {
+      await work();
+      this.preparation.set(id, 'done');
+    } catch (error) {
+      if (this.stopped) return;
+      if (error instanceof Refusal) await this.options.outbox.fail(id, error.code).catch(() => {});
+      else await this.prepareBackoff.pause();
+      this.preparation.delete(id);
+    }
+    this.run();
+  }
+
+  private async send(stream: string, batch: OutboxEntry[]) {
+    const { outbox, transport, mutations, settle } = this.options;
+    outbox.signal(idsOf(batch), 'push');
+    const { outcomes, heads } = await push(transport, stream, batch);
+    if (this.stopped) return;
+
+    const refusals = new Map(outcomes.map(({ id, refusal }) => [id, refusal]));
+    const reportable = (entry: OutboxEntry) =>
+      !mutations.get(entry.name)?.quiet && refusals.get(entry.id);
+    const through = idsOf(batch.filter((entry) => !reportable(entry)));
+    outbox.signal(through, 'accept');
+    for (const entry of batch) {
+      const refusal = reportable(entry);
+      if (refusal) await outbox.fail(entry.id, refusal);
+    }
+
+    const settled = await settle(heads);
+    if (this.stopped) return;
+    for (const { id } of batch) this.preparation.delete(id);
+    if (settled) await outbox.remove(through);
+    else outbox.signal(through, 'interrupt');
+  }
+}
+
+const idsOf = (entries: OutboxEntry[]) => entries.map(({ id }) => id);

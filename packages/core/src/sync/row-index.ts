@@ -1,0 +1,44 @@
+import { groupOf, type Table, type TableRow, type Versioned } from './table.ts';
+
+export interface Rows {
+  get<Row extends Versioned>(table: Table<Row>, key: string): Row | undefined;
+  /** A new array of a group's rows, in no particular order. */
+  list<Row extends Versioned>(table: Table<Row>, group: string): Row[];
+}
+
+type RowMap = Map<string, Versioned>;
+
+/** Rows in memory, by key and by group. */
+export class RowIndex implements Rows {
+  private readonly tables = new Map<Table, { rows: RowMap; groups: Map<string, RowMap> }>();
+
+  get<Row extends Versioned>(table: Table<Row>, key: string) {
+    return this.tables.get(table)?.rows.get(key) as Row | undefined;
+  }
+
+  list<Row extends Versioned>(table: Table<Row>, group: string) {
+    return [...(this.tables.get(table)?.groups.get(group)?.values() ?? [])] as Row[];
+  }
+
+  put(table: Table, row: Versioned) {
+    let index = this.tables.get(table);
+    if (!index) this.tables.set(table, (index = { rows: new Map(), groups: new Map() }));
+    const key = table.key(row);
+    const groupName = groupOf(table, row);
+    const group = index.groups.get(groupName) ?? new Map<string, Versioned>();
+    index.rows.set(key, row);
+    index.groups.set(groupName, group.set(key, row));
+  }
+
+  remove(table: Table, row: Versioned) {
+    const index = this.tables.get(table);
+    index?.rows.delete(table.key(row));
+    index?.groups.get(groupOf(table, row))?.delete(table.key(row));
+  }
+
+  all(): TableRow[] {
+    return [...this.tables].flatMap(([table, { rows }]) =>
+      Array.from(rows.values(), (row) => ({ table, row })),
+    );
+  }
+}

@@ -1,0 +1,92 @@
+import { createClient, type RealtimeChannel, type SupabaseClient } from '@supabase/supabase-js';
+import { CallError, type Range, type Transport } from './protocol.ts';
+
+const TIMEOUT_MS = 15_000;
+
+export interface Credentials {
+  config: () => Promise<{ supabaseUrl: string; supabaseKey: string }>;
+  accessToken: () => Promise<string>;
+  /** The server did not accept this token. */
+  invalidate: (token: string) => void;
+}
+
+export interface SupabaseTransport extends Transport {
+  /** Fails while the server cannot be reached for the first time. */
+  supabase(): Promise<SupabaseClient>;
+}
+
+/** The network: stock supabase-js, which cannot tell our gateway from a hosted project. */
+export function supabaseTransport(credentials: Credentials): SupabaseTransport {
+  let client: SupabaseClient | undefined;
+  let closed = false;
+
+  async function supabase() {
+    const { supabaseUrl, supabaseKey } = await credentials.config();
+    return (client ??= createClient(supabaseUrl, supabaseKey, {
+      accessToken: credentials.accessToken,
+      db: { timeout: TIMEOUT_MS },
+    }));
+  }
+
+  async function attempt(name: string, args: object) {
+    try {
+      const token = await credentials.accessToken();
+      return { token, ...(await (await supabase()).rpc(name, args)) };
+    } catch (cause) {
+      throw new CallError('unreachable', { cause });
+    }
+  }
+
+  return {
+    supabase,
+
+    async call(name, args) {
+      let reply = await attempt(name, args);
+      if (reply.status === 401) {
+        credentials.invalidate(reply.token);
+        reply = await attempt(name, args);
+      }
+      if (!reply.error) return reply.data as unknown;
+      throw new CallError(kindOf(reply.status, reply.error), { cause: reply.error });
+    },
+
+    listen(topic, listener) {
+      let channel: RealtimeChannel | undefined;
+      let left = false;
+      const lost = () => left || listener.onLost();
+
+      void (async () => {
+        const { realtime } = await supabase();
+        await realtime.setAuth();
+        if (left || closed) return;
+        channel = realtime
+          .channel(topic, { config: { private: true } })
+          .on(
+            'broadcast',
+            { event: 'changes' },
+            ({ payload }) => left || listener.onRange(payload as Range),
+          )
+          .on('broadcast', { event: 'rejoin' }, lost)
+          .subscribe((status: string) =>
+            status === 'SUBSCRIBED' ? left || listener.onJoined() : lost(),
+          );
+      })().catch(lost);
+
+      return () => {
+        left = true;
+        if (channel) void client?.removeChannel(channel);
+      };
+    },
+
+    close() {
+      closed = true;
+      void client?.removeAllChannels();
+    },
+  };
+}
+
+function kindOf(status: number, error: { code: string; message: string }): CallError['kind'] {
+  if (error.code === '42501' && error.message === 'not_member') return 'not_member';
+  if (status === 426) return 'outdated';
+  return status === 0 ? 'unreachable' : 'failed';
+}

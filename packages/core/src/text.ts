@@ -1,0 +1,39 @@
+import { z } from 'zod';
+
+/** Characters as PostgreSQL counts them: an emoji outside the basic plane is one, not two. */
+export const characterCount = (text: string) =>
+  text.length - (text.match(/[\u{10000}-\u{10FFFF}]/gu)?.length ?? 0);
+
+export const firstCharacters = (text: string, count: number) =>
+  Array.from(text.slice(0, count * 2))
+    .slice(0, count)
+    .join('');
+
+/** PostgreSQL cannot store a NUL or half a surrogate pair, and both turn up in pasted text. */
+const storable = (typed: string) => typed.replaceAll('\0', '').replace(/\p{Cs}/gu, '\uFFFD');
+
+interface Bounds {
+  min: number;
+  max: number;
+  /** Shown when the text is too short. */
+  missing?: string;
+}
+
+function boundedText(tidy: (text: string) => string, { min, max, missing }: Bounds) {
+  return z
+    .string(missing)
+    .overwrite((typed) => tidy(storable(typed)).trim())
+    .refine((text) => characterCount(text) >= min, missing)
+    .refine(
+      (text) => characterCount(text) <= max,
+      `Use at most ${String(max).replace(/\B(?=\d{3}$)/, ',')} characters.`,
+    );
+}
+
+export const oneLineText = (bounds: Bounds) =>
+  boundedText((text) => text.replace(/[\s\p{Cc}]+/gu, ' '), bounds);
+
+export const multilineText = (bounds: Bounds) =>
+  boundedText((text) => text.replace(/\r\n?/g, '\n'), bounds);
+
+export const id = z.guid();

@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { optionalBody, sendMessage } from '../messages/mutations.ts';
+import { change, type SyncClient } from '../sync/client.ts';
+import { id } from '../text.ts';
+import { assignThread, createThread, renameThread, setStatus, subject } from './mutations.ts';
+import type { Status, Thread } from './tables.ts';
+
+export const newThreadForm = z.object({
+  subject,
+  body: optionalBody,
+  assignee_id: id,
+  private: z.boolean().default(false),
+});
+
+/** Gives the new thread's id. */
+export async function startThread(
+  client: SyncClient,
+  workspaceId: string,
+  form: z.input<typeof newThreadForm>,
+): Promise<string> {
+  const { body, ...fields } = newThreadForm.parse(form);
+  const threadId = client.newId();
+  await client.mutate(
+    workspaceId,
+    change(createThread, { ...fields, id: threadId }),
+    ...(body ? [change(sendMessage, { id: client.newId(), thread_id: threadId, body })] : []),
+  );
+  return threadId;
+}
+
+/** A choice always wins over the value that the user saw, even if the device's clock is behind. */
+export const decisionOn = (client: SyncClient, thread: Thread, field: keyof Thread) => ({
+  thread_id: thread.id,
+  at: Math.max(client.now(), (thread.decided_at[field] ?? 0) + 1),
+});
+
+export const changeStatus = (client: SyncClient, thread: Thread, status: Status) =>
+  client.mutate(
+    thread.workspace_id,
+    change(setStatus, { ...decisionOn(client, thread, 'status'), status }),
+  );
+
+export const changeAssignee = (client: SyncClient, thread: Thread, assignee_id: string) =>
+  client.mutate(
+    thread.workspace_id,
+    change(assignThread, { ...decisionOn(client, thread, 'assignee_id'), assignee_id }),
+  );
+
+export const changeSubject = (client: SyncClient, thread: Thread, typed: string) =>
+  client.mutate(
+    thread.workspace_id,
+    change(renameThread, { ...decisionOn(client, thread, 'subject'), subject: typed }),
+  );

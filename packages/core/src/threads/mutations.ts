@@ -1,0 +1,107 @@
+import { z } from 'zod';
+import { countFinished } from '../archive/predict.ts';
+import { instant } from '../instants.ts';
+import { isLogged, logEvent } from '../messages/predict.ts';
+import { messageShelf, type ThreadEvent } from '../messages/tables.ts';
+import { follow } from '../reads/predict.ts';
+import { defineMutation, type Draft, type MutationContext } from '../sync/mutation.ts';
+import { id, oneLineText } from '../text.ts';
+import { statuses } from './statuses.ts';
+import { threads, type Thread } from './tables.ts';
+
+export const subject = oneLineText({ min: 1, max: 120, missing: 'Give the thread a subject.' });
+
+/** Shared by every mutation on an existing thread. */
+export const inThread = {
+  lane: (args: { thread_id: string }) => args.thread_id,
+  shelf: (args: { thread_id: string }) => messageShelf(args.thread_id),
+};
+
+/** `at` is when the user chose the value, in epoch milliseconds: the last write wins. */
+export const decision = z.object({ thread_id: id, at: z.int() });
+
+export const createThread = defineMutation({
+  name: 'create_thread',
+  args: z.object({ id, subject, assignee_id: id, private: z.boolean().default(false) }),
+  lane: (args) => args.id,
+  text: (args) => args.subject,
+  predict(draft, args, { stream, userId, at }) {
+    const people = [...new Set([userId, args.assignee_id])];
+    const thread = draft.get(threads, args.id) ?? {
+      ...args,
+      workspace_id: stream,
+      created_by: userId,
+      status: 'in_progress',
+      status_changed_at: instant(at),
+      participant_ids: args.private ? people : [],
+      message_count: 0,
+      last_message: null,
+      last_activity_at: instant(at),
+      last_actor_id: userId,
+      others_activity_at: null,
+      decided_at: {},
+      created_at: instant(at),
+      version: 0,
+    };
+    draft.put(threads, thread);
+    follow(draft, thread, userId);
+  },
+});
+
+export const setStatus = defineMutation({
+  name: 'set_status',
+  args: decision.extend({ status: z.enum(statuses) }),
+  ...inThread,
+  predict(draft, { status, ...args }, context) {
+    const thread = decide(draft, args, 'status', status, { type: 'status', status }, context);
+    if (thread) draft.put(threads, { ...thread, status_changed_at: instant(context.at) });
+  },
+});
+
+export const assignThread = defineMutation({
+  name: 'assign_thread',
+  args: decision.extend({ assignee_id: id }),
+  ...inThread,
+  predict(draft, { assignee_id, ...args }, context) {
+    const event = { type: 'assignee', assignee_id } as const;
+    const thread = decide(draft, args, 'assignee_id', assignee_id, event, context);
+    if (thread && assignee_id === context.userId) follow(draft, thread, assignee_id);
+  },
+});
+
+export const renameThread = defineMutation({
+  name: 'rename_thread',
+  args: decision.extend({ subject }),
+  ...inThread,
+  text: (args) => args.subject,
+  predict(draft, args, context) {
+    decide(
+      draft,
+      args,
+      'subject',
+      args.subject,
+      { type: 'subject', subject: args.subject },
+      context,
+    );
+  },
+});
+
+/** Predicts `app.claim_field` and the system message. Gives the thread if its field changed. */
+export function decide<Field extends keyof Thread>(
+  draft: Draft,
+  { thread_id, at }: z.output<typeof decision>,
+  field: Field,
+  value: Thread[Field],
+  event: ThreadEvent,
+  context: MutationContext,
+): Thread | undefined {
+  const before = draft.get(threads, thread_id);
+  if (!before || at < (before.decided_at[field] ?? 0) || isLogged(draft, context)) return undefined;
+  const after = { ...before, [field]: value, decided_at: { ...before.decided_at, [field]: at } };
+  draft.put(threads, after);
+  if (before[field] === value) return undefined;
+
+  countFinished(draft, before, -1, context.userId);
+  countFinished(draft, after, 1, context.userId);
+  return logEvent(draft, after, event, context);
+}

@@ -1,0 +1,124 @@
+import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { OutboxEntry } from '@ttt/core/sync/outbox';
+import type { TestServer } from '../../support/server.ts';
+import { pickAction, setScene } from './actions.ts';
+import { expectAllDelivered, expectCurrentEverywhere } from './checks.ts';
+import { Device } from './device.ts';
+import { seededRandom, type Random } from './random.ts';
+import { createWorkspace, join, pushAs } from './team.ts';
+
+const FAULT_RATE = 0.08;
+
+/**
+ * Four people on six devices and tabs work in two workspaces while everything goes wrong. The seed
+ * fixes what they try and which faults are drawn; timing is real, so runs of one seed still differ.
+ */
+export async function simulate(server: TestServer, seed: number, steps: number) {
+  const random = seededRandom(seed);
+  const users = await Promise.all(['Ana', 'Ben', 'Ida', 'Sam'].map((n) => server.createUser(n)));
+  const [admin, ...members] = users;
+  const workspaceIds = [await createWorkspace(server, users), await createWorkspace(server, users)];
+  await writeHistory(server, users, workspaceIds[0], random);
+
+  const devices = [...users, members[0]].map((user) => new Device(server, user));
+  devices.push(new Device(server, members[1], devices[2].disk));
+  const accepted = new Map(devices.map((device) => [device, [] as OutboxEntry[]]));
+
+  const mishaps = [
+    (device: Device) => device.goOffline(),
+    (device: Device) => device.goOnline(),
+    (device: Device) => device.goOnline(),
+    (device: Device) => device.restart(),
+    (device: Device) => void (device.skew = random.below(1_200_000) - 600_000),
+    () =>
+      pushAs(server, admin, random.pick(workspaceIds), [
+        'remove_member',
+        { user_id: random.pick(members).id },
+      ]),
+    () =>
+      Promise.all(members.map((member) => join(server, admin, random.pick(workspaceIds), member))),
+  ];
+
+  try {
+    for (const [index, device] of devices.entries()) {
+      const faults = random.fork(`device ${index}`);
+      await device.start();
+      Object.assign(device.network, { faultRate: FAULT_RATE, random: faults });
+      device.disk.isFull = () => faults.chance(FAULT_RATE / 20);
+    }
+
+    for (let step = 0; step < steps; step++) {
+      const draws = random.fork(`step ${step}`);
+      const device = draws.pick(devices);
+      if (draws.chance(0.12)) await draws.pick(mishaps)(device);
+      else accepted.get(device).push(...(await act(device, draws, draws.pick(workspaceIds))));
+      if (draws.chance(0.5)) await sleep(draws.below(20));
+    }
+
+    for (const device of devices) {
+      device.network.faultRate = 0;
+      device.disk.isFull = () => false;
+      device.goOnline();
+    }
+    await Promise.all(devices.flatMap((device) => device.network.echoes));
+    // Once to empty every outbox, once more to read what the others sent meanwhile.
+    await Promise.all(devices.map((device) => device.settle()));
+    await Promise.all(devices.map((device) => device.settle()));
+
+    for (const device of devices) {
+      await expectAllDelivered(server, device, accepted.get(device));
+      await expectCurrentEverywhere(device);
+    }
+    return { mutations: [...accepted.values()].flat().length };
+  } finally {
+    for (const device of devices) device.crash();
+  }
+}
+
+/** Gives the outbox entries that the action made, unless the device could not store them. */
+async function act(
+  { client }: Device,
+  random: Random,
+  workspaceId: string,
+): Promise<OutboxEntry[]> {
+  if (!client.view.isLoaded(workspaceId)) return [];
+  const made: OutboxEntry[] = [];
+  const mutate = client.mutate.bind(client);
+  client.mutate = async (stream, ...changes) => {
+    const saved = mutate(stream, ...changes);
+    const entries = client.view.outbox().slice(-changes.length);
+    await saved;
+    made.push(...entries);
+  };
+  try {
+    await pickAction(random)[1].run(setScene(client, random, workspaceId));
+  } catch (error) {
+    if (error.message !== 'The disk is full.') throw error;
+  } finally {
+    delete client.mutate;
+  }
+  return made;
+}
+
+/** Enough that a first load leaves some of it out. */
+async function writeHistory(server: TestServer, users, workspaceId: string, random: Random) {
+  for (let count = 0; count < 8; count++) {
+    const [id, author] = [randomUUID(), random.pick(users)];
+    const replies = Array.from({ length: 60 }, (_, index) => [
+      'send_message',
+      { id: randomUUID(), thread_id: id, body: `Old ${index}` },
+    ]);
+    await pushAs(
+      server,
+      author,
+      workspaceId,
+      [
+        'create_thread',
+        { id, subject: 'Old', assignee_id: random.pick(users).id, private: count % 3 === 0 },
+      ],
+      ...replies,
+      ['set_status', { thread_id: id, status: count % 2 ? 'finished' : 'resolved' }],
+    );
+  }
+}

@@ -1,9 +1,9 @@
-import NetInfo from '@react-native-community/netinfo';
+import { addEventListener, configure } from '@react-native-community/netinfo';
 
 // By default NetInfo probes a Google address. Only our own server's answer matters.
-NetInfo.configure({ reachabilityShouldRun: () => false });
+configure({ reachabilityShouldRun: () => false });
 
 /** Calls back when the device gains, loses or changes its network. */
 export function onNetworkChange(listener: (connected: boolean) => void): () => void {
-  return NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));
+  return addEventListener(({ isConnected }) => listener(isConnected !== false));
 }

@@ -85,7 +85,7 @@ function useEntrance() {
       Animated.timing(progress, {
         toValue: 1,
         duration: reduced ? 0 : 160,
-        easing: Easing.out(Easing.cubic),
+        easing: Easing.bezier(0.2, 0, 0, 1),
         useNativeDriver: Platform.OS !== 'web',
       }).start(),
     );

@@ -1,0 +1,33 @@
+import { StatusBar } from 'expo-status-bar';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { AccountGate } from './features/accounts/AccountGate';
+import { ProfileGate } from './features/profiles/ProfileGate';
+import { SyncProvider } from './features/sync/SyncProvider';
+import { CurrentWorkspaceProvider } from './features/workspaces/current-workspace';
+import { Navigation } from './navigation/Navigation';
+import { KeyboardProvider } from './platform/keyboard';
+import { forgetLink } from './platform/links';
+import { ErrorBoundary } from './ui/ErrorBoundary';
+import { ToastHost } from './ui/toast';
+
+export function App() {
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <KeyboardProvider>
+        <StatusBar style="auto" />
+        <ErrorBoundary onReset={forgetLink}>
+          <AccountGate>
+            <SyncProvider>
+              <ProfileGate>
+                <CurrentWorkspaceProvider>
+                  <Navigation />
+                </CurrentWorkspaceProvider>
+              </ProfileGate>
+            </SyncProvider>
+          </AccountGate>
+        </ErrorBoundary>
+        <ToastHost />
+      </KeyboardProvider>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,8 @@
+import { myProfile } from '@ttt/core/profiles/queries';
+import { useSession } from '../accounts/useSession';
+import { useQuery } from '../sync/useQuery';
+
+export function useProfile() {
+  const { userId, email } = useSession();
+  return { id: userId, email, name: useQuery(myProfile)?.display_name || email };
+}

@@ -1,0 +1,88 @@
+import { displayName } from '@ttt/core/accounts/schemas';
+import { updateProfile } from '@ttt/core/profiles/mutations';
+import { explainError } from '@ttt/core/refusals';
+import { change } from '@ttt/core/sync/client';
+import { isAdmin } from '@ttt/core/workspaces/queries';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+import { ScrollView } from 'react-native';
+import type { ScreenProps } from '../../navigation/routes';
+import { Avatar } from '../../ui/Avatar';
+import { Header } from '../../ui/Header';
+import { Icon } from '../../ui/Icon';
+import { ListRow } from '../../ui/ListRow';
+import { PromptSheet } from '../../ui/PromptSheet';
+import { Screen } from '../../ui/Screen';
+import { SectionTitle } from '../../ui/SectionTitle';
+import { nameField } from '../profiles/name-field';
+import { useProfile } from '../profiles/useProfile';
+import { SignOutButton } from '../sync/SignOutButton';
+import { SyncBanner } from '../sync/SyncBanner';
+import { useClient } from '../sync/useClient';
+import { useQuery } from '../sync/useQuery';
+import { openWorkspace } from '../workspaces/access';
+import { useCurrentWorkspace } from '../workspaces/current-workspace';
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
+  const workspaceId = useCurrentWorkspace().currentId ?? '';
+  const workspace = useQuery(openWorkspace, workspaceId);
+  const admin = useQuery(isAdmin, workspaceId);
+  return (
+    <Screen>
+      <Header title="Settings" onBack={() => navigation.goBack()} />
+      <SyncBanner />
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <ProfileRow />
+        <SectionTitle>{workspace?.name ?? 'Workspace'}</SectionTitle>
+        {workspace && (
+          <ListRow
+            icon={Users}
+            title={admin ? 'Workspace settings' : 'Members'}
+            chevron
+            onPress={() => navigation.navigate('WorkspaceSettings', { workspaceId })}
+          />
+        )}
+        <ListRow
+          icon={ArrowLeftRight}
+          title="Switch workspace"
+          chevron
+          onPress={() => navigation.navigate('Workspaces')}
+        />
+        <SectionTitle>Account</SectionTitle>
+        <SignOutButton asRow />
+      </ScrollView>
+    </Screen>
+  );
+}
+
+function ProfileRow() {
+  const client = useClient();
+  const me = useProfile();
+  const [editing, setEditing] = useState(false);
+  return (
+    <>
+      <ListRow
+        leading={<Avatar id={me.id} name={me.name} size={56} />}
+        title={me.name}
+        subtitle={me.email}
+        trailing={<Icon icon={Pencil} size={18} />}
+        aria-label={`${me.name}, ${me.email}. Change your name`}
+        onPress={() => setEditing(true)}
+      />
+      {editing && (
+        <PromptSheet
+          title="Change your name"
+          field={nameField}
+          initial={me.name}
+          schema={displayName}
+          submitLabel="Save"
+          onSubmit={(display_name) => client.mutate(me.id, change(updateProfile, { display_name }))}
+          explain={explainError}
+          onClose={() => setEditing(false)}
+        />
+      )}
+    </>
+  );
+}

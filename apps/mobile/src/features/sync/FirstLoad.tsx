@@ -1,0 +1,30 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactNode } from 'react';
+import { EmptyState } from '../../ui/EmptyState';
+import { Loading } from '../../ui/Loading';
+import { Screen } from '../../ui/Screen';
+import { useClient } from './useClient';
+import { useSyncStatus } from './useQuery';
+
+/** Stands in for data that this device has never had. `escape` is a way out if it cannot come. */
+export function FirstLoad({ escape }: { escape: ReactNode }) {
+  const client = useClient();
+  const { connection } = useSyncStatus();
+  if (connection === 'connecting' || connection === 'online') return <Loading />;
+  const offline = connection === 'offline';
+  return (
+    <Screen>
+      <EmptyState
+        icon={CloudOff}
+        title={offline ? 'You’re offline' : 'This app is too old for the server'}
+        message={
+          offline
+            ? 'The first load needs a connection. After that, it works offline.'
+            : 'Update it to go on.'
+        }
+        action={{ label: 'Retry', onPress: () => client.wake() }}
+      />
+      {escape}
+    </Screen>
+  );
+}

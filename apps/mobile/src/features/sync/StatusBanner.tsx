@@ -1,0 +1,33 @@
+import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import { Banner } from '../../ui/Banner';
+import { showToast } from '../../ui/toast';
+import { useClient } from './useClient';
+import { useSyncStatus } from './useQuery';
+
+/** The worst thing that is wrong with the device or the connection, if anything is. */
+export function StatusBanner() {
+  const client = useClient();
+  const { connection, storageFailing } = useSyncStatus();
+
+  async function retry() {
+    if (!(await client.refresh())) showToast('The server still can’t be reached.');
+  }
+
+  if (storageFailing) {
+    const message = 'This device can’t save changes. Free some space, then reopen the app.';
+    return <Banner flush tone="danger" icon={HardDrive} message={message} />;
+  }
+  if (connection === 'outdated') {
+    const message = 'This app is too old for the server. Update it; your unsent changes are kept.';
+    return <Banner flush tone="warning" icon={CircleArrowUp} message={message} />;
+  }
+  if (connection === 'offline') {
+    const message = 'You’re offline. Changes will be sent later.';
+    return (
+      <Banner flush icon={CloudOff} message={message} action={{ label: 'Retry', onPress: retry }} />
+    );
+  }
+  return null;
+}

@@ -1,0 +1,60 @@
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import { useEffect, useState, type ReactNode } from 'react';
+import { forgetLink } from '../../platform/links';
+import { EmptyState } from '../../ui/EmptyState';
+import { Loading } from '../../ui/Loading';
+import { Screen } from '../../ui/Screen';
+import { showToast } from '../../ui/toast';
+import { useSession } from '../accounts/useSession';
+import { openDeviceClient, type DeviceClient } from './device-client';
+import { reportRefusals } from './report-refusals';
+import { SyncContext, type Sync } from './useClient';
+
+/** Opens the signed-in user's data. A session that ends unasked leaves it on the device. */
+export function SyncProvider({ children }: { children: ReactNode }) {
+  const [attempt, setAttempt] = useState(0);
+  return (
+    <OpenData key={attempt} onRetry={() => setAttempt(attempt + 1)}>
+      {children}
+    </OpenData>
+  );
+}
+
+function OpenData({ children, onRetry }: { children: ReactNode; onRetry: () => void }) {
+  const { session, userId } = useSession();
+  const [sync, setSync] = useState<Sync | 'busy' | 'failed'>('busy');
+
+  useEffect(() => {
+    async function signOut(device: DeviceClient) {
+      setSync('busy');
+      await device.erase().catch(() => {
+        showToast('Your data could not be erased from this device.', { error: true });
+      });
+      forgetLink();
+      await session.signOut();
+    }
+
+    const opening = openDeviceClient(session, userId).then(
+      (device) => {
+        device.client.onClose(reportRefusals(device.client));
+        setSync({ client: device.client, signOut: () => signOut(device) });
+        return device;
+      },
+      () => setSync('failed'),
+    );
+    return () => void opening.then((device) => device?.close());
+  }, [session, userId]);
+
+  if (sync === 'busy') return <Loading />;
+  if (sync !== 'failed') return <SyncContext value={sync}>{children}</SyncContext>;
+  return (
+    <Screen>
+      <EmptyState
+        icon={HardDrive}
+        title="This device’s storage can’t be opened"
+        message="Your threads are kept here so that they work offline. Free some space, or allow this site to store data."
+        action={{ label: 'Try again', onPress: onRetry }}
+      />
+    </Screen>
+  );
+}

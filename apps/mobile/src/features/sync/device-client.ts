@@ -1,0 +1,27 @@
+import type { Session } from '@ttt/core/accounts/session';
+import { openClient } from '@ttt/core/client';
+import { onNetworkChange } from '../../platform/connectivity';
+import { onForegroundChange } from '../../platform/foreground';
+import { newId } from '../../platform/ids';
+import { openStore } from '../../platform/store';
+
+export type DeviceClient = Awaited<ReturnType<typeof openDeviceClient>>;
+
+/** The sync client on this device's store, woken by this device's events. */
+export async function openDeviceClient(session: Session, userId: string) {
+  const store = await openStore({ server: session.serverUrl, userId });
+  const client = await openClient({ userId, store, credentials: session, newId }).catch(
+    async (error: unknown) => {
+      await store.close();
+      throw error;
+    },
+  );
+
+  // Also on losing the network: the failed try is what raises the offline banner.
+  client.onClose(onNetworkChange(() => void client.wake()));
+  client.onClose(onForegroundChange((inForeground) => inForeground && void client.wake()));
+
+  let closing: Promise<void> | undefined;
+  const close = () => (closing ??= client.close().then(() => store.close()));
+  return { client, close, erase: () => close().then(() => store.destroy()) };
+}

@@ -1,0 +1,30 @@
+import { explainRefusal } from '@ttt/core/refusals';
+import type { SyncClient } from '@ttt/core/sync/client';
+import type { OutboxEntry } from '@ttt/core/sync/outbox';
+import type { View } from '@ttt/core/sync/view';
+import { threads } from '@ttt/core/threads/tables';
+
+export interface Refused {
+  id: string;
+  reason: string;
+  /** Of the thread that it was meant for, if the user can still see it. */
+  subject: string | undefined;
+  /** What the user typed, if anything. */
+  text: string | undefined;
+}
+
+export const refusedChanges = (view: View, client: SyncClient): Refused[] =>
+  view
+    .outbox()
+    .filter((entry) => entry.state === 'failed')
+    .map((entry) => ({
+      id: entry.id,
+      reason: explainRefusal(entry.refusal),
+      subject: subjectOf(view, entry),
+      text: client.textOf(entry),
+    }));
+
+function subjectOf(view: View, { args }: OutboxEntry) {
+  const { thread_id } = args as { thread_id?: string };
+  return thread_id && view.get(threads, thread_id)?.subject;
+}

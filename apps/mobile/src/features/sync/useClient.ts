@@ -1,0 +1,18 @@
+import type { Client } from '@ttt/core/client';
+import { createContext, use } from 'react';
+
+export interface Sync {
+  client: Client;
+  /** Erases the device's copy, unsent work included, and ends the session. */
+  signOut: () => Promise<void>;
+}
+
+export const SyncContext = createContext<Sync | null>(null);
+
+export function useSync(): Sync {
+  const sync = use(SyncContext);
+  if (!sync) throw new Error('useSync needs a SyncProvider above it.');
+  return sync;
+}
+
+export const useClient = (): Client => useSync().client;

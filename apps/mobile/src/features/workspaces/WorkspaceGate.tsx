@@ -1,0 +1,82 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import Lock from 'lucide-react-native/icons/lock';
+import { useEffect, type ReactNode } from 'react';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { Loading } from '../../ui/Loading';
+import { Screen } from '../../ui/Screen';
+import { FirstLoad } from '../sync/FirstLoad';
+import { SyncBanner } from '../sync/SyncBanner';
+import { useQuery } from '../sync/useQuery';
+import { isShutOut, onlyWorkspaceId, openWorkspace } from './access';
+import { useCurrentWorkspace } from './current-workspace';
+import { useMyInvites } from './useMyInvites';
+import { useOpenTabs } from './useOpenTabs';
+import { WorkspaceContext } from './useWorkspace';
+import { WorkspacePicker } from './WorkspacePicker';
+
+/** Shows its children in the current workspace, or else the picker, if there is a choice to make. */
+export function CurrentWorkspaceGate({ children }: { children: ReactNode }) {
+  const { currentId, choose } = useCurrentWorkspace();
+  const onlyId = useQuery(onlyWorkspaceId);
+  const invited = useMyInvites().length > 0;
+  const obviousId = currentId || invited ? undefined : onlyId;
+
+  useEffect(() => {
+    if (obviousId) choose(obviousId);
+  }, [obviousId, choose]);
+
+  if (!currentId) return obviousId ? <Loading /> : <WorkspacePicker />;
+  return (
+    <Inside key={currentId} workspaceId={currentId}>
+      {children}
+    </Inside>
+  );
+}
+
+interface GateProps {
+  workspaceId: string;
+  children: ReactNode;
+}
+
+/** Shows its children in the workspace that a route names, and makes that the current one. */
+export function LinkedWorkspaceGate({ workspaceId, children }: GateProps) {
+  const { currentId, choose } = useCurrentWorkspace();
+  const focused = useIsFocused();
+  const open = useQuery(openWorkspace, workspaceId) !== undefined;
+  const switching = focused && open && currentId !== workspaceId;
+
+  useEffect(() => {
+    if (switching) choose(workspaceId);
+  }, [switching, workspaceId, choose]);
+
+  return <Inside workspaceId={workspaceId}>{children}</Inside>;
+}
+
+function Inside({ workspaceId, children }: GateProps) {
+  const navigation = useNavigation();
+  const openTabs = useOpenTabs();
+  const workspace = useQuery(openWorkspace, workspaceId);
+  const shutOut = useQuery(isShutOut, workspaceId);
+
+  if (shutOut) {
+    return (
+      <Screen>
+        <SyncBanner />
+        <EmptyState
+          icon={Lock}
+          title="You no longer have access"
+          message="You are not a member of this workspace. One of its admins can invite you."
+          action={{ label: 'Go to your workspaces', onPress: () => openTabs(null) }}
+        />
+      </Screen>
+    );
+  }
+  if (!workspace) {
+    const onPress = () => navigation.navigate('Workspaces');
+    return (
+      <FirstLoad escape={<Button label="Switch workspace" variant="plain" onPress={onPress} />} />
+    );
+  }
+  return <WorkspaceContext value={workspace}>{children}</WorkspaceContext>;
+}

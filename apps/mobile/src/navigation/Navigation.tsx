@@ -1,0 +1,88 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { ThreadScreen } from '../features/messages/ThreadScreen';
+import { SettingsScreen } from '../features/settings/SettingsScreen';
+import { UnsentScreen } from '../features/sync/UnsentScreen';
+import { NewThreadScreen } from '../features/threads/NewThreadScreen';
+import { CurrentWorkspaceGate, LinkedWorkspaceGate } from '../features/workspaces/WorkspaceGate';
+import { WorkspaceSettingsScreen } from '../features/workspaces/WorkspaceSettingsScreen';
+import { WorkspacesScreen } from '../features/workspaces/WorkspacesScreen';
+import { Loading } from '../ui/Loading';
+import { useColors } from '../ui/theme';
+import { linking, type StackRoutes } from './routes';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+export function Navigation() {
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={useNavigationTheme()}
+      fallback={<Loading />}
+      documentTitle={{
+        formatter: (options, route) => `${options?.title ?? route?.name} · Team Task Threads`,
+      }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen
+          name="Tabs"
+          component={Tabs}
+          layout={inCurrentWorkspace}
+          options={{ title: 'Workspaces' }}
+        />
+        <Stack.Screen
+          name="Thread"
+          component={ThreadScreen}
+          layout={inLinkedWorkspace}
+          getId={({ params }) => params.threadId}
+        />
+        <Stack.Screen
+          name="NewThread"
+          component={NewThreadScreen}
+          layout={inLinkedWorkspace}
+          options={{ title: 'New thread' }}
+        />
+        <Stack.Screen
+          name="WorkspaceSettings"
+          component={WorkspaceSettingsScreen}
+          layout={inLinkedWorkspace}
+          options={{ title: 'Workspace settings' }}
+        />
+        <Stack.Screen name="Workspaces" component={WorkspacesScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Unsent" component={UnsentScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+function inCurrentWorkspace({ children }: { children: ReactNode }) {
+  return <CurrentWorkspaceGate>{children}</CurrentWorkspaceGate>;
+}
+
+function inLinkedWorkspace(screen: {
+  route: { params: { workspaceId: string } };
+  children: ReactNode;
+}) {
+  const { workspaceId } = screen.route.params;
+  return <LinkedWorkspaceGate workspaceId={workspaceId}>{screen.children}</LinkedWorkspaceGate>;
+}
+
+function useNavigationTheme(): Theme {
+  const { accent, background, text, line, danger } = useColors();
+  return {
+    dark: useColorScheme() === 'dark',
+    fonts: DefaultTheme.fonts,
+    colors: {
+      primary: accent,
+      background,
+      card: background,
+      text,
+      border: line,
+      notification: danger,
+    },
+  };
+}

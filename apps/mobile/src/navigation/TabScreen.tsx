@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useProfile } from '../features/profiles/useProfile';
+import { SyncBanner } from '../features/sync/SyncBanner';
+import { InviteBanner } from '../features/workspaces/InviteBanner';
+import { WorkspaceSwitcher } from '../features/workspaces/WorkspaceSwitcher';
+import { Avatar } from '../ui/Avatar';
+import { Screen } from '../ui/Screen';
+import { Text } from '../ui/Text';
+import { radius, space } from '../ui/theme';
+import { Touchable } from '../ui/Touchable';
+
+/** The frame of each tab: the workspace, the title, the way to Settings, and any banner. */
+export function TabScreen({ title, children }: { title: string; children: ReactNode }) {
+  const navigation = useNavigation();
+  const me = useProfile();
+  return (
+    <Screen inTabs>
+      <View style={styles.header}>
+        <View style={styles.words}>
+          <WorkspaceSwitcher />
+          <Text variant="title" role="heading" style={styles.title}>
+            {title}
+          </Text>
+        </View>
+        <Touchable
+          aria-label="Settings"
+          feedback="fade"
+          onPress={() => navigation.navigate('Settings')}
+          style={styles.settings}
+        >
+          <Avatar id={me.id} name={me.name} size={36} />
+        </Touchable>
+      </View>
+      <SyncBanner />
+      <InviteBanner />
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: space.md,
+    paddingLeft: space.lg,
+    paddingRight: space.md,
+    paddingBottom: space.sm,
+  },
+  words: { flex: 1, alignItems: 'flex-start' },
+  // Tucks under the switcher, whose touch target is taller than its text.
+  title: { marginTop: -space.sm, pointerEvents: 'none' },
+  settings: { padding: space.xs, borderRadius: radius.full },
+});

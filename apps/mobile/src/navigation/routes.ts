@@ -1,0 +1,58 @@
+import type { LinkingOptions, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { linkSource } from '../platform/links';
+
+export type TabRoutes = {
+  Inbox: undefined;
+  Team: undefined;
+  Activity: undefined;
+  Reminders: undefined;
+  Search: undefined;
+};
+
+/** Opening a route that has a `workspaceId` makes that workspace the current one. */
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Thread: { workspaceId: string; threadId: string; messageId?: string };
+  NewThread: { workspaceId: string };
+  WorkspaceSettings: { workspaceId: string };
+  Workspaces: undefined;
+  Settings: undefined;
+  Unsent: undefined;
+};
+
+export type ScreenProps<Route extends keyof StackRoutes> = NativeStackScreenProps<
+  StackRoutes,
+  Route
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackRoutes {}
+  }
+}
+
+export const linking: LinkingOptions<StackRoutes> = {
+  ...linkSource,
+  config: {
+    // Puts the Inbox under whatever a link opens, so that Back has somewhere to go.
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Inbox: '',
+          Team: 'team',
+          Activity: 'activity',
+          Reminders: 'reminders',
+          Search: 'search',
+        },
+      },
+      Thread: 'w/:workspaceId/t/:threadId/:messageId?',
+      NewThread: 'w/:workspaceId/new',
+      WorkspaceSettings: 'w/:workspaceId/settings',
+      Workspaces: 'workspaces',
+      Settings: 'settings',
+      Unsent: 'unsent',
+    },
+  },
+};

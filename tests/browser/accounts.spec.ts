@@ -42,8 +42,10 @@ test('a code signs in, after a wrong one and a resend', async ({ page, server, o
 
   await field(page, 'Code').fill(otherThan(lastCode(server, email)));
   await expect(page.getByRole('alert')).toContainText('That code is wrong');
-  await button(page, 'Send a new code').click();
   await expect(field(page, 'Code')).toBeEmpty();
+  await button(page, 'Send a new code').click();
+  await expect(page.getByText('A new code is waiting')).toBeVisible();
+  await expect(field(page, 'Code')).toBeFocused();
   await field(page, 'Code').pressSequentially(lastCode(server, email));
   await expect(inbox(page)).toBeVisible();
 });

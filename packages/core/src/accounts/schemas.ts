@@ -1,10 +1,10 @@
 import { z } from 'zod';
+import { oneLineText } from '../text.ts';
 
 export const CODE_LENGTH = 6;
 export const CODE_MINUTES = 10;
 export const PASSWORD_MIN = 8;
 export const PASSWORD_MAX = 128;
-const DISPLAY_NAME_MAX = 60;
 
 /** Folds full-width characters and drops the invisible ones that come along with a paste. */
 export function tidyPasted(text: string): string {
@@ -52,15 +52,7 @@ export const newPassword = password
     'That is too easy to guess. A few unrelated words work well.',
   );
 
-export const displayName = z
-  .string('Enter your name.')
-  .transform((typed) => typed.replace(/[\s\p{Cc}]+/gu, ' ').trim())
-  .pipe(
-    z
-      .string()
-      .min(1, 'Enter your name.')
-      .max(DISPLAY_NAME_MAX, `Use at most ${DISPLAY_NAME_MAX} characters.`),
-  );
+export const displayName = oneLineText({ min: 1, max: 60, missing: 'Enter your name.' });
 
 /** The purpose only words the mail: every code proves the address and nothing else. */
 export const codeRequest = z.object({

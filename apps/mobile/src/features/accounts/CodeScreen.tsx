@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { AccountError } from '@ttt/core/accounts/account-error';
 import {
   CODE_LENGTH,
   CODE_MINUTES,
@@ -30,21 +31,32 @@ interface CodeScreenProps {
 export function CodeScreen(props: CodeScreenProps) {
   const { serverUrl, email, delivery, onSubmit, onResend, onBack } = props;
   const attempt = useAttempt(serverUrl);
-  const { control, handleSubmit, setValue, reset } = useForm({
+  const { control, handleSubmit, setValue, clearErrors, setFocus } = useForm({
     resolver: zodResolver(form),
     defaultValues: { code: '' },
   });
   const mailed = delivery === 'mail';
 
-  const submit = () =>
-    attempt.run(
-      'confirm',
-      handleSubmit(({ code }) => onSubmit(code)),
-    );
+  function startOver() {
+    setValue('code', '');
+    clearErrors();
+    setFocus('code');
+  }
+
+  async function confirm({ code }: { code: string }) {
+    try {
+      await onSubmit(code);
+    } catch (error) {
+      if (error instanceof AccountError && error.code === 'wrong_code') startOver();
+      throw error;
+    }
+  }
+
+  const submit = () => attempt.run('confirm', handleSubmit(confirm));
   const resend = () =>
     attempt.run('resend', async () => {
       await onResend();
-      reset();
+      startOver();
       showToast(mailed ? 'We sent a new code.' : 'A new code is waiting on the server.');
     });
 
@@ -76,7 +88,6 @@ export function CodeScreen(props: CodeScreenProps) {
         inputMode="numeric"
         autoComplete="one-time-code"
         enterKeyHint="go"
-        selectTextOnFocus
         style={styles.code}
         onChangeText={submitWhenComplete}
         onSubmitEditing={submit}

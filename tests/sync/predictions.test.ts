@@ -19,7 +19,7 @@ const visible = (row) =>
         /^(created|edited|status_changed|last_activity|others_activity|read|done)_at$/;
       return value && serverTimes.test(key)
         ? 'some time'
-        : /_at$/.test(key) && value
+        : key.endsWith('_at') && value
           ? Date.parse(value)
           : value;
     }),

@@ -13,9 +13,6 @@ const byKey = (rows) =>
       .map(({ table, row }) => [`${table} ${tables.get(table).key(row)}`, row]),
   );
 
-const pick = (rows: object, keys: object) =>
-  Object.fromEntries(Object.keys(keys).map((key) => [key, rows[key]]));
-
 /** The device holds all of a fresh load, and nothing that is stale or that its user may not see. */
 export async function expectCurrentReplica(device: Device) {
   const { server, user } = device;
@@ -28,9 +25,10 @@ export async function expectCurrentReplica(device: Device) {
   const shelves = device.disk.shelves().filter((shelf) => /^(archive|thread\/)/.test(shelf));
   await Promise.all(shelves.map((shelf) => device.client.loadShelf(shelf)));
   const held = byKey(device.rows);
-  expect(held, 'rows held').toEqual(pick(await query('changes'), held));
-  const firstLoad = await query('first_load');
-  expect(pick(held, firstLoad), 'rows of a first load').toEqual(firstLoad);
+  const current = await query('changes');
+  for (const key of new Set([...Object.keys(held), ...Object.keys(await query('first_load'))])) {
+    expect(held[key], key).toEqual(current[key]);
+  }
 }
 
 /** The same holds for what a restart with no network would find, and for a new device. */

@@ -88,6 +88,9 @@ export class Device {
     const loaded = () =>
       workspaceIds(this.view, this.user.id).every((id) => this.view.isLoaded(id));
     await expect.poll(loaded, { interval: 10 }).toBe(true);
-    await this.client['replica'].cache.flushed();
+    const { cache } = this.client['replica'];
+    await expect
+      .poll(() => cache.flushed().then(() => cache['pending'].size), { interval: 10 })
+      .toBe(0);
   }
 }

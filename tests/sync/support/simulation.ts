@@ -25,7 +25,7 @@ export async function simulate(server: TestServer, seed: number, steps: number) 
   devices.push(new Device(server, members[1], devices[2].disk));
   const accepted = new Map(devices.map((device) => [device, [] as OutboxEntry[]]));
 
-  const mishaps = [
+  const mishaps: ((device: Device) => unknown)[] = [
     (device: Device) => device.goOffline(),
     (device: Device) => device.goOnline(),
     (device: Device) => device.goOnline(),

@@ -23,6 +23,8 @@ export interface ThreadListItem {
   unread: boolean;
 }
 
+export const threadById = (view: View, threadId: string) => view.get(threads, threadId);
+
 /** By last activity. Finished threads are those at hand; see `archive/pages`. */
 export function listThreads(view: View, filter: ThreadFilter): ThreadListItem[] {
   return view

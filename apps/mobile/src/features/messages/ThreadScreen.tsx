@@ -1,13 +1,21 @@
+import { threadById } from '@ttt/core/threads/queries';
+import { useEffect } from 'react';
 import type { ScreenProps } from '../../navigation/routes';
-import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
-import { SyncBanner } from '../sync/SyncBanner';
+import { useQuery } from '../sync/useQuery';
+import { ThreadView } from './ThreadView';
 
-export function ThreadScreen({ navigation }: ScreenProps<'Thread'>) {
+export function ThreadScreen({ navigation, route: { params } }: ScreenProps<'Thread'>) {
+  const { threadId, messageId } = params;
+  const title = useQuery(threadById, threadId)?.subject;
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
   return (
     <Screen>
-      <Header title="Thread" onBack={() => navigation.goBack()} />
-      <SyncBanner />
+      <ThreadView
+        key={`${threadId}/${messageId}`}
+        {...{ threadId, messageId }}
+        onBack={() => navigation.goBack()}
+      />
     </Screen>
   );
 }

@@ -1,11 +1,61 @@
-import Inbox from 'lucide-react-native/icons/inbox';
+import { useNavigation } from '@react-navigation/native';
+import { inboxViews, type InboxView, type StatusFilter } from '@ttt/core/threads/queries';
+import { useCallback, useState } from 'react';
+import { Platform, View } from 'react-native';
 import { TabScreen } from '../../navigation/TabScreen';
-import { EmptyState } from '../../ui/EmptyState';
+import { Fab } from '../../ui/Fab';
+import { TabRow } from '../../ui/TabRow';
+import { createStyles, space } from '../../ui/theme';
+import { useWorkspace } from '../workspaces/useWorkspace';
+import { EmptyInbox } from './EmptyInbox';
+import { RefreshButton } from './RefreshButton';
+import { StatusChips } from './StatusChips';
+import { ThreadList } from './ThreadList';
+
+const viewLabel: Record<InboxView, string> = {
+  mine: 'Mine',
+  delegated: 'Delegated',
+  following: 'Following',
+  everyone: 'Everyone',
+};
+const viewOptions = inboxViews.map((value) => ({ value, label: viewLabel[value] }));
 
 export function InboxScreen() {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const workspaceId = useWorkspace().id;
+  const [view, setView] = useState<InboxView>('mine');
+  const [status, setStatus] = useState<StatusFilter>('open');
+  const open = useCallback(
+    (threadId: string) => navigation.navigate('Thread', { workspaceId, threadId }),
+    [navigation, workspaceId],
+  );
+
   return (
     <TabScreen title="Inbox">
-      <EmptyState icon={Inbox} title="Nothing assigned to you" />
+      <View style={styles.views}>
+        <View style={styles.tabs}>
+          <TabRow label="View" options={viewOptions} value={view} onChange={setView} />
+        </View>
+        {Platform.OS === 'web' && (
+          <View style={styles.refresh}>
+            <RefreshButton />
+          </View>
+        )}
+      </View>
+      <StatusChips value={status} onChange={setStatus} />
+      <ThreadList
+        filter={{ workspaceId, view, status }}
+        empty={<EmptyInbox view={view} status={status} onShowAll={() => setStatus('all')} />}
+        onOpen={open}
+      />
+      <Fab label="New thread" onPress={() => navigation.navigate('NewThread', { workspaceId })} />
     </TabScreen>
   );
 }
+
+const useStyles = createStyles((colors) => ({
+  views: { flexDirection: 'row' },
+  tabs: { flex: 1 },
+  refresh: { paddingRight: space.md, borderBottomWidth: 1, borderBottomColor: colors.line },
+}));

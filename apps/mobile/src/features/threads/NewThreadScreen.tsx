@@ -1,13 +1,58 @@
+import { Controller } from 'react-hook-form';
 import type { ScreenProps } from '../../navigation/routes';
+import { Button } from '../../ui/Button';
+import { FormField } from '../../ui/FormField';
+import { FormScreen } from '../../ui/FormScreen';
 import { Header } from '../../ui/Header';
-import { Screen } from '../../ui/Screen';
 import { SyncBanner } from '../sync/SyncBanner';
+import { AssigneeField } from './AssigneeField';
+import { useNewThreadForm } from './useNewThreadForm';
 
-export function NewThreadScreen({ navigation }: ScreenProps<'NewThread'>) {
-  return (
-    <Screen>
-      <Header title="New thread" onBack={() => navigation.goBack()} />
+export function NewThreadScreen({ navigation, route: { params } }: ScreenProps<'NewThread'>) {
+  const { control, people, save, setFocus } = useNewThreadForm({
+    ...params,
+    onStarted: (threadId) =>
+      navigation.replace('Thread', { workspaceId: params.workspaceId, threadId }),
+  });
+
+  const header = (
+    <>
+      <Header
+        title="New thread"
+        onBack={() => navigation.goBack()}
+        actions={<Button label="Save" compact onPress={save} />}
+      />
       <SyncBanner />
-    </Screen>
+    </>
+  );
+  return (
+    <FormScreen header={header}>
+      <FormField
+        control={control}
+        name="subject"
+        label="Subject"
+        placeholder="What needs doing?"
+        autoFocus
+        autoComplete="off"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('body')}
+      />
+      <Controller
+        control={control}
+        name="assignee_id"
+        render={({ field: { value, onChange }, fieldState: { error } }) => (
+          <AssigneeField {...{ people, value, onChange }} error={error?.message} />
+        )}
+      />
+      <FormField
+        control={control}
+        name="body"
+        label="First message"
+        placeholder="Add the details, if there are any"
+        hint="Everyone in this workspace can read this thread."
+        multiline
+      />
+    </FormScreen>
   );
 }

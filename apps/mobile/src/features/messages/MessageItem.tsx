@@ -1,0 +1,78 @@
+import { millis } from '@ttt/core/instants';
+import type { MessageRow } from '@ttt/core/messages/timeline';
+import { clockTime } from '@ttt/core/messages/times';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '../../ui/Avatar';
+import { MenuTarget } from '../../ui/MenuTarget';
+import { Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
+import { UnsentMark } from '../threads/UnsentMark';
+import { FailedNotice } from './FailedNotice';
+import { AVATAR_SIZE, rowFrame } from './layout';
+import { MessageBody } from './MessageBody';
+
+interface MessageItemProps {
+  row: MessageRow;
+  highlighted: boolean;
+  onMenu: (messageId: string) => void;
+  onRetry: (entryId: string) => void;
+}
+
+export function MessageItem({ row, highlighted, onMenu, onRetry }: MessageItemProps) {
+  const { id, message, author, continues, delivery, failure } = row;
+  const sending = delivery === 'queued' || delivery === 'sending';
+  const openMenu = () => onMenu(id);
+  return (
+    <MenuTarget
+      label="Message actions"
+      onMenu={message.deleted ? undefined : openMenu}
+      highlighted={highlighted}
+      alwaysOffered={failure !== undefined}
+      style={[styles.row, !continues && styles.first]}
+    >
+      <View style={styles.avatar}>
+        {!continues && <Avatar id={message.author_id} name={author} size={AVATAR_SIZE} />}
+      </View>
+      <View style={styles.words}>
+        {!continues && (
+          <View style={styles.byline}>
+            <Text variant="secondary" weight="semibold" numberOfLines={1} style={styles.author}>
+              {author}
+            </Text>
+            {sending ? (
+              <UnsentMark state="sending" />
+            ) : (
+              <Text variant="caption" color="muted">
+                {clockTime(millis(message.created_at))}
+              </Text>
+            )}
+          </View>
+        )}
+        {/* Beside the text, so that the row keeps its height when the message arrives. */}
+        <View style={styles.line}>
+          <View style={styles.words}>
+            <MessageBody message={message} unsent={delivery !== 'sent'} />
+          </View>
+          {continues && sending && <UnsentMark state="sending" />}
+        </View>
+        {failure && (
+          <FailedNotice
+            refusal={failure.refusal}
+            onRetry={() => onRetry(failure.entryId)}
+            onLongPress={openMenu}
+          />
+        )}
+      </View>
+    </MenuTarget>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { ...rowFrame, paddingVertical: 2 },
+  first: { marginTop: space.sm, paddingTop: space.xs },
+  avatar: { width: AVATAR_SIZE },
+  words: { flex: 1 },
+  byline: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  author: { flexShrink: 1 },
+  line: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
+});

@@ -1,0 +1,77 @@
+import { editDraftKey } from '@ttt/core/drafts/drafts';
+import { erase, rewrite } from '@ttt/core/messages/actions';
+import type { MessageRow } from '@ttt/core/messages/timeline';
+import Copy from 'lucide-react-native/icons/copy';
+import Pencil from 'lucide-react-native/icons/pencil';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Trash from 'lucide-react-native/icons/trash';
+import { ChoiceSheet, type Choice } from '../../ui/ChoiceSheet';
+import { ConfirmDialog } from '../../ui/ConfirmDialog';
+import { attempt } from '../sync/attempt';
+import { useClient } from '../sync/useClient';
+import { copy } from '../threads/copy';
+import { EditSheet } from './EditSheet';
+
+export type MenuStep = 'menu' | 'edit' | 'delete' | 'discard';
+
+interface MessageMenuProps {
+  row: MessageRow;
+  step: MenuStep;
+  onStep: (step: MenuStep) => void;
+  onClose: () => void;
+}
+
+/** What can be done with a message. It lives outside the list, whose rows are recycled. */
+export function MessageMenu({ row, step, onStep, onClose }: MessageMenuProps) {
+  const client = useClient();
+  const { message, author, mine, failure } = row;
+
+  if (step === 'edit') {
+    const save = (text: string) => attempt(rewrite(client, message, text));
+    return <EditSheet message={message} onSave={save} onClose={onClose} />;
+  }
+  if (step === 'delete') {
+    return (
+      <ConfirmDialog
+        title="Delete this message?"
+        message="Its text is erased for everyone. This cannot be undone."
+        confirmLabel="Delete"
+        danger
+        onClose={onClose}
+        onConfirm={() => {
+          client.drafts.set(editDraftKey(message.id), undefined);
+          return attempt(erase(client, message));
+        }}
+      />
+    );
+  }
+  if (step === 'discard') {
+    return (
+      <ConfirmDialog
+        title="Discard this message?"
+        message="It was never sent, and its text will be lost."
+        confirmLabel="Discard"
+        danger
+        onClose={onClose}
+        onConfirm={() => failure && attempt(client.discard(failure.entryId))}
+      />
+    );
+  }
+
+  const choices: Choice[] = [
+    { label: 'Copy text', icon: Copy, onPress: () => copy('Text', message.body) },
+  ];
+  if (failure) {
+    choices.push(
+      { label: 'Retry', icon: RotateCw, onPress: () => attempt(client.retry(failure.entryId)) },
+      { label: 'Discard', icon: Trash, danger: true, onPress: () => onStep('discard') },
+    );
+  } else if (mine) {
+    choices.push(
+      { label: 'Edit', icon: Pencil, onPress: () => onStep('edit') },
+      { label: 'Delete', icon: Trash, danger: true, onPress: () => onStep('delete') },
+    );
+  }
+  const title = mine ? 'Your message' : `Message from ${author}`;
+  return <ChoiceSheet title={title} choices={choices} onClose={onClose} />;
+}

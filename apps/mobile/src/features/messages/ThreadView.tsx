@@ -1,0 +1,56 @@
+import { reply } from '@ttt/core/messages/actions';
+import { useRef } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardAvoider } from '../../platform/keyboard';
+import { Header } from '../../ui/Header';
+import { Loading } from '../../ui/Loading';
+import { showToast } from '../../ui/toast';
+import { attempt } from '../sync/attempt';
+import { useClient } from '../sync/useClient';
+import { SyncBanner } from '../sync/SyncBanner';
+import { ThreadHeader } from '../threads/ThreadHeader';
+import { Composer } from './Composer';
+import { Conversation } from './Conversation';
+import type { MessageListHandle } from './MessageList';
+import { MissingThread } from './MissingThread';
+import { useOpenThread, type ThreadAddress } from './useOpenThread';
+
+/** A whole thread, which fills its parent. Give it a new `key` for a new address. */
+export function ThreadView({ onBack, ...address }: ThreadAddress & { onBack: () => void }) {
+  const client = useClient();
+  const insets = useSafeAreaInsets();
+  const list = useRef<MessageListHandle>(null);
+  const { thread, opening, ready, targetId } = useOpenThread(address);
+
+  if (!thread) {
+    return (
+      <>
+        <Header title="Thread" onBack={onBack} />
+        <SyncBanner />
+        <MissingThread opening={opening} onBack={onBack} />
+      </>
+    );
+  }
+
+  const send = async (text: string) => {
+    if (!(await attempt(reply(client, thread, text)))) return false;
+    list.current?.showLatest();
+    if (client.view.status().connection === 'offline')
+      showToast('Saved. It will be sent when you are back online.');
+    return true;
+  };
+
+  return (
+    <KeyboardAvoider bottomInset={insets.bottom}>
+      <ThreadHeader thread={thread} onBack={onBack} />
+      <SyncBanner />
+      {ready ? (
+        // A linked message that comes late, after a reconnection, still gets shown.
+        <Conversation key={targetId} {...{ thread, targetId, opening, list }} />
+      ) : (
+        <Loading label="Loading messages" />
+      )}
+      <Composer threadId={thread.id} onSend={send} />
+    </KeyboardAvoider>
+  );
+}

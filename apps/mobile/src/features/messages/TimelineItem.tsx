@@ -1,0 +1,28 @@
+import type { TimelineRow } from '@ttt/core/messages/timeline';
+import { dayLabel } from '@ttt/core/messages/times';
+import { memo } from 'react';
+import { DayDivider, NewDivider } from './Dividers';
+import { EventItem } from './EventItem';
+import { MessageItem } from './MessageItem';
+
+interface TimelineItemProps {
+  row: TimelineRow;
+  today: number;
+  highlighted: boolean;
+  onMenu: (messageId: string) => void;
+  onRetry: (entryId: string) => void;
+}
+
+export const TimelineItem = memo(function TimelineItem(props: TimelineItemProps) {
+  const { row, today, ...rest } = props;
+  switch (row.kind) {
+    case 'message':
+      return <MessageItem row={row} {...rest} />;
+    case 'event':
+      return <EventItem {...row} highlighted={rest.highlighted} />;
+    case 'day':
+      return <DayDivider label={dayLabel(row.at, today)} />;
+    case 'new':
+      return <NewDivider />;
+  }
+});

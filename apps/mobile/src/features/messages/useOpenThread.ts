@@ -1,0 +1,47 @@
+import { openThread } from '@ttt/core/messages/history';
+import { conversation } from '@ttt/core/messages/queries';
+import { messageShelf } from '@ttt/core/messages/tables';
+import type { View } from '@ttt/core/sync/view';
+import { threadById } from '@ttt/core/threads/queries';
+import { useEffect, useState } from 'react';
+import { useClient } from '../sync/useClient';
+import { useQuery } from '../sync/useQuery';
+import { useFetch } from '../threads/useFetch';
+
+export interface ThreadAddress {
+  threadId: string;
+  messageId?: string;
+}
+
+const shows = (view: View, threadId: string, messageId?: string) =>
+  messageId !== undefined && conversation(view, threadId).items.some(({ id }) => id === messageId);
+
+/** Brings the thread and its messages into the view. The address must not change. */
+export function useOpenThread({ threadId, messageId }: ThreadAddress) {
+  const client = useClient();
+  const thread = useQuery(threadById, threadId);
+  const [shelfRead, setShelfRead] = useState(false);
+  const opening = useFetch(async () => {
+    await client.loadShelf(messageShelf(threadId));
+    setShelfRead(true);
+    await openThread(client, threadId, messageId);
+  });
+
+  // Again when access is lost or gained.
+  const { run } = opening;
+  const known = thread !== undefined;
+  useEffect(run, [run, known]);
+
+  const hasTarget = useQuery(shows, threadId, messageId);
+  const settled = opening.state === 'done' || opening.state === 'failed';
+  const [searched, setSearched] = useState(false);
+  if (settled && !searched) setSearched(true);
+
+  return {
+    thread,
+    opening,
+    /** The list can be drawn where it should open. */
+    ready: shelfRead && (!messageId || hasTarget || searched),
+    targetId: hasTarget ? messageId : undefined,
+  };
+}

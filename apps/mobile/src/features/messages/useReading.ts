@@ -1,0 +1,39 @@
+import { useIsFocused } from '@react-navigation/native';
+import { unbrokenRun } from '@ttt/core/messages/queries';
+import { markThreadRead } from '@ttt/core/reads/actions';
+import { isUnread, readUpTo } from '@ttt/core/reads/queries';
+import type { View } from '@ttt/core/sync/view';
+import type { Thread } from '@ttt/core/threads/tables';
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { onForegroundChange } from '../../platform/foreground';
+import { useClient } from '../sync/useClient';
+import { useQuery } from '../sync/useQuery';
+
+const isInForeground = () => AppState.currentState === 'active';
+const unreadSince = (view: View, thread: Thread) =>
+  isUnread(view, thread) ? readUpTo(view, thread) : undefined;
+/** The newest thing that the device can show of an unread thread. */
+const newestUnread = (view: View, thread: Thread) =>
+  isUnread(view, thread) ? (unbrokenRun(view.confirmed, thread.id).at(-1) ?? thread).id : undefined;
+
+/** Marks the thread read while its end is before the user's eyes, and remembers where unread began. */
+export function useReading(thread: Thread, atEnd: boolean) {
+  const client = useClient();
+  const focused = useIsFocused();
+  const inForeground = useSyncExternalStore(onForegroundChange, isInForeground);
+  const watching = atEnd && focused && inForeground;
+  const unreadAfter = useQuery(unreadSince, thread);
+
+  // What arrives while the user watches gets no line, and a line once drawn stays where it is.
+  const [newAfter, setNewAfter] = useState(unreadAfter);
+  if (newAfter === undefined && unreadAfter !== undefined && !watching) setNewAfter(unreadAfter);
+
+  const newest = useQuery(newestUnread, thread);
+  useEffect(() => {
+    // A failing store shows in the banner, and the next message brings another try.
+    if (watching && newest) markThreadRead(client, thread.id).catch(() => {});
+  }, [client, watching, thread.id, newest]);
+
+  return { newAfter, unread: unreadAfter !== undefined };
+}

@@ -1,0 +1,47 @@
+import { changeAssignee, changeStatus } from '@ttt/core/threads/actions';
+import { assignees } from '@ttt/core/threads/assignees';
+import type { Thread } from '@ttt/core/threads/tables';
+import { StyleSheet, View } from 'react-native';
+import { hapticTick } from '../../platform/haptics';
+import { Header } from '../../ui/Header';
+import { space } from '../../ui/theme';
+import { attempt } from '../sync/attempt';
+import { useClient } from '../sync/useClient';
+import { useQuery } from '../sync/useQuery';
+import { AssigneeSelector } from './AssigneeSelector';
+import { StatusSelector } from './StatusSelector';
+import { ThreadMenu } from './ThreadMenu';
+
+export function ThreadHeader({ thread, onBack }: { thread: Thread; onBack: () => void }) {
+  const client = useClient();
+  const people = useQuery(assignees, thread.workspace_id, thread);
+  const apply = async (change: Promise<void>) => {
+    if (await attempt(change)) hapticTick();
+  };
+  return (
+    <Header title={thread.subject} onBack={onBack} actions={<ThreadMenu thread={thread} />}>
+      <View style={styles.facts}>
+        <StatusSelector
+          value={thread.status}
+          onChange={(status) => apply(changeStatus(client, thread, status))}
+        />
+        <AssigneeSelector
+          people={people}
+          value={thread.assignee_id}
+          onChange={(userId) => apply(changeAssignee(client, thread, userId))}
+        />
+      </View>
+    </Header>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.sm,
+    marginTop: -space.sm,
+    paddingHorizontal: space.lg,
+    paddingBottom: space.xs,
+  },
+});

@@ -1,0 +1,79 @@
+import { useIsFocused } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import type { View } from '@ttt/core/sync/view';
+import type { ThreadFilter } from '@ttt/core/threads/queries';
+import { threadSummaries } from '@ttt/core/threads/summaries';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { EmptyState } from '../../ui/EmptyState';
+import { FAB_CLEARANCE } from '../../ui/Fab';
+import { Loading } from '../../ui/Loading';
+import { useToday } from '../../ui/useToday';
+import { useQuery } from '../sync/useQuery';
+import { FetchNotice } from './FetchNotice';
+import { ThreadRow } from './ThreadRow';
+import { useFinishedPages } from './useFinishedPages';
+import { useRefresh } from './useRefresh';
+
+interface ThreadListProps {
+  filter: ThreadFilter;
+  /** Shown when it is certain that no thread passes the filter. */
+  empty: ReactElement;
+  /** Must keep its identity, or every row renders again. */
+  onOpen: (threadId: string) => void;
+}
+
+export function ThreadList(props: ThreadListProps) {
+  // Under a screen opened by a link the list has no size, and FlashList would draw every row.
+  const focused = useIsFocused();
+  const [shown, setShown] = useState(focused);
+  if (focused && !shown) setShown(true);
+  return shown ? <FilteredList key={JSON.stringify(props.filter)} {...props} /> : null;
+}
+
+const summariesFrom = (view: View, filter: ThreadFilter, from: number) =>
+  threadSummaries(view, filter).filter(({ activeAt }) => activeAt >= from);
+
+function FilteredList({ filter, empty, onOpen }: ThreadListProps) {
+  const today = useToday();
+  const { refreshing, refresh } = useRefresh();
+  const { failed, loadMore, completeFrom } = useFinishedPages(filter);
+  const summaries = useQuery(summariesFrom, filter, completeFrom);
+
+  function whenEmpty() {
+    if (!loadMore) return empty;
+    if (!failed) return <Loading label="Loading threads" />;
+    return (
+      <EmptyState
+        icon={CloudOff}
+        title="Not on this device yet"
+        message="Finished threads will appear when the server can be reached."
+        action={{ label: 'Try again', onPress: loadMore }}
+      />
+    );
+  }
+
+  return (
+    <FlashList
+      data={summaries}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <ThreadRow summary={item} today={today} onOpen={onOpen} />}
+      // Otherwise a thread that moves to the top would land out of sight.
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshing={refreshing}
+      onRefresh={refresh}
+      onEndReached={failed ? undefined : loadMore}
+      onEndReachedThreshold={1}
+      ListEmptyComponent={whenEmpty()}
+      ListFooterComponent={
+        loadMore && summaries.length > 0 ? (
+          <FetchNotice what="more finished threads" failed={failed} onRetry={loadMore} />
+        ) : null
+      }
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1, paddingBottom: FAB_CLEARANCE } });

@@ -1,0 +1,79 @@
+import { shortTime } from '@ttt/core/messages/times';
+import { statusLabel } from '@ttt/core/threads/statuses';
+import type { ThreadSummary } from '@ttt/core/threads/summaries';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { Avatar } from '../../ui/Avatar';
+import { Badge } from '../../ui/Badge';
+import { Text } from '../../ui/Text';
+import { createStyles, radius, space } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { statusLook } from './status-look';
+import { UnsentMark, unsentLabel } from './UnsentMark';
+
+interface ThreadRowProps {
+  summary: ThreadSummary;
+  today: number;
+  onOpen: (threadId: string) => void;
+}
+
+export const ThreadRow = memo(function ThreadRow({ summary, today, onOpen }: ThreadRowProps) {
+  const styles = useStyles();
+  const { id, subject, status, unread, snippet, person, parties, unsent } = summary;
+  const time = shortTime(summary.activeAt, today);
+  const spoken = [subject, unread && 'unread', statusLabel[status], parties, snippet, time];
+  return (
+    <Touchable
+      aria-label={[...spoken, unsent && unsentLabel[unsent]].filter(Boolean).join(', ')}
+      onPress={() => onOpen(id)}
+      style={styles.row}
+    >
+      {unread && <View style={styles.dot} />}
+      <Avatar {...person} />
+      <View style={styles.words}>
+        <View style={styles.line}>
+          <Text weight={unread ? 'bold' : 'regular'} numberOfLines={1} style={styles.fill}>
+            {subject}
+          </Text>
+          <Text variant="caption" color="muted">
+            {time}
+          </Text>
+        </View>
+        <Text variant="secondary" color="muted" numberOfLines={1}>
+          {snippet}
+        </Text>
+        <View style={[styles.line, styles.facts]}>
+          <Badge label={statusLabel[status]} {...statusLook[status]} />
+          <Text variant="caption" color="muted" numberOfLines={1} style={styles.fill}>
+            {parties}
+          </Text>
+          {unsent && <UnsentMark state={unsent} />}
+        </View>
+      </View>
+    </Touchable>
+  );
+});
+
+const useStyles = createStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.line,
+  },
+  dot: {
+    position: 'absolute',
+    top: space.md + 16,
+    left: space.xs,
+    width: space.sm,
+    height: space.sm,
+    borderRadius: radius.full,
+    backgroundColor: colors.accent,
+  },
+  words: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  facts: { marginTop: space.xs },
+  fill: { flex: 1 },
+}));

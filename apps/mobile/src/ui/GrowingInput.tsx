@@ -1,0 +1,28 @@
+import type { Ref } from 'react';
+import { TextInput, type TextInputInstance } from 'react-native';
+import { useGrowingInputStyles } from './growing-input-styles';
+import { useColors } from './theme';
+
+export interface GrowingInputProps {
+  ref?: Ref<TextInputInstance>;
+  label: string;
+  placeholder: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  /** Enter on a computer's keyboard. On a phone, Enter makes a new line. */
+  onSubmit: () => void;
+}
+
+/** A one-line field that grows with its text, then scrolls. */
+export function GrowingInput({ label, onSubmit: _onSubmit, ...input }: GrowingInputProps) {
+  const styles = useGrowingInputStyles();
+  return (
+    <TextInput
+      {...input}
+      multiline
+      aria-label={label}
+      placeholderTextColor={useColors().muted}
+      style={[styles.box, styles.text]}
+    />
+  );
+}

@@ -1,0 +1,97 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useState, type ReactNode } from 'react';
+import { Platform, Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
+import { hapticTick } from '../platform/haptics';
+import { Icon } from './Icon';
+import { createStyles, radius, size, space } from './theme';
+import { Touchable } from './Touchable';
+
+interface MenuTargetProps {
+  /** Names the menu. */
+  label: string;
+  onMenu: (() => void) | undefined;
+  highlighted?: boolean;
+  /** Shows the menu's button without waiting for a pointer or the keyboard. */
+  alwaysOffered?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** Content with a menu: by a long press, or by a button that a pointer or the keyboard reveals. */
+export function MenuTarget(props: MenuTargetProps) {
+  const { label, onMenu, highlighted, alwaysOffered, style, children } = props;
+  const styles = useStyles();
+  const [hovered, setHovered] = useState(false);
+  const [focused, setFocused] = useState(false);
+  const offered = hovered || focused || alwaysOffered;
+
+  function longPress() {
+    hapticTick();
+    onMenu?.();
+  }
+
+  return (
+    <View
+      onPointerEnter={({ nativeEvent }) => setHovered(nativeEvent.pointerType === 'mouse')}
+      onPointerLeave={() => setHovered(false)}
+    >
+      <Pressable
+        tabIndex={-1}
+        aria-current={highlighted || undefined}
+        // A held mouse button is selecting text.
+        onLongPress={onMenu && !hovered ? longPress : undefined}
+        accessibilityActions={onMenu && [{ name: 'longpress', label }]}
+        onAccessibilityAction={onMenu}
+        style={({ pressed }) => [
+          styles.content,
+          style,
+          !hovered && styles.unselectable,
+          (hovered || pressed) && styles.shaded,
+          highlighted && styles.highlighted,
+        ]}
+      >
+        {children}
+      </Pressable>
+      {onMenu && (Platform.OS === 'web' || alwaysOffered) && (
+        <Touchable
+          aria-label={label}
+          feedback="fade"
+          onPress={onMenu}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          style={[styles.button, !offered && styles.unseen]}
+        >
+          <View style={styles.face}>
+            <Icon icon={Ellipsis} size={16} />
+          </View>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  content: { cursor: 'auto' },
+  unselectable: { userSelect: 'none' },
+  shaded: { backgroundColor: colors.surface },
+  highlighted: { backgroundColor: colors.accentTint },
+  button: {
+    position: 'absolute',
+    top: 0,
+    right: space.sm,
+    width: size.touch,
+    height: size.touch,
+    maxHeight: '100%',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  unseen: { opacity: 0, pointerEvents: 'none' },
+  face: {
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: radius.sm,
+    backgroundColor: colors.raised,
+  },
+}));

@@ -1,0 +1,22 @@
+import { createStyles, size, space, typography } from './theme';
+
+export const useGrowingInputStyles = createStyles((colors) => ({
+  box: {
+    flex: 1,
+    minHeight: size.touch,
+    maxHeight: 154,
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.surface,
+    borderRadius: size.touch / 2,
+    backgroundColor: colors.surface,
+  },
+  focused: { borderColor: colors.accent },
+  text: {
+    ...typography.body,
+    paddingHorizontal: space.lg,
+    paddingTop: 10,
+    paddingBottom: 10,
+    color: colors.text,
+  },
+}));

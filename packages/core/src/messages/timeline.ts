@@ -1,0 +1,79 @@
+import { millis } from '../instants.ts';
+import type { View } from '../sync/view.ts';
+import { threads } from '../threads/tables.ts';
+import { namesIn } from './names.ts';
+import { conversation, type Conversation, type ConversationItem } from './queries.ts';
+import type { Message, ThreadEvent } from './tables.ts';
+import { describeEvent } from './wording.ts';
+
+/** After a longer pause, the same author is named again. */
+const GROUP_MS = 5 * 60_000;
+
+export interface MessageRow extends ConversationItem {
+  kind: 'message';
+  author: string;
+  mine: boolean;
+  /** Follows on from the message above, so it needs no name and time. */
+  continues: boolean;
+}
+
+export type TimelineRow =
+  | MessageRow
+  | { kind: 'event'; id: string; event: ThreadEvent; text: string; at: number }
+  | { kind: 'day'; id: string; at: number }
+  | { kind: 'new'; id: string };
+
+export interface Timeline extends Omit<Conversation, 'items'> {
+  rows: TimelineRow[];
+}
+
+export interface TimelineMarks {
+  /** The "New" line goes before the first of others' messages after this time. */
+  newAfter?: number;
+  /** The message that was first before earlier ones came. It keeps its name, and so its height. */
+  seamId?: string;
+}
+
+/** A conversation as it is drawn: with day dividers, the "New" line and grouped messages. */
+export function timeline(view: View, threadId: string, marks: TimelineMarks = {}): Timeline {
+  const { items, ...extent } = conversation(view, threadId);
+  const names = namesIn(view, view.get(threads, threadId)?.workspace_id ?? '');
+  const { newAfter = Infinity, seamId } = marks;
+  const firstNew = items.find(
+    ({ message }) => message.author_id !== view.userId && millis(message.created_at) > newAfter,
+  );
+
+  const rows: TimelineRow[] = [];
+  let above: Message | undefined;
+  for (const item of items) {
+    const { id, message } = item;
+    const at = millis(message.created_at);
+    // What divides the first message from those not yet loaded is unknown.
+    if (above || !extent.hasEarlier) {
+      if (!above || !isSameDay(above, message)) rows.push({ kind: 'day', id: `day/${id}`, at });
+      if (item === firstNew) rows.push({ kind: 'new', id: 'new' });
+    }
+    if (message.event) {
+      const text = describeEvent(message.event, message.author_id, names);
+      rows.push({ kind: 'event', id, event: message.event, text, at });
+    } else {
+      rows.push({
+        ...item,
+        kind: 'message',
+        author: names.nameOf(message.author_id),
+        mine: message.author_id === view.userId,
+        continues: id !== seamId && followsOn(rows.at(-1), message),
+      });
+    }
+    above = message;
+  }
+  return { ...extent, rows };
+}
+
+const dayOf = ({ created_at }: Message) => new Date(created_at).toDateString();
+const isSameDay = (a: Message, b: Message) => dayOf(a) === dayOf(b);
+
+const followsOn = (above: TimelineRow | undefined, message: Message) =>
+  above?.kind === 'message' &&
+  above.message.author_id === message.author_id &&
+  millis(message.created_at) - millis(above.message.created_at) < GROUP_MS;

@@ -1,0 +1,77 @@
+import { millis } from '../instants.ts';
+import { deleteMessage, editMessage, sendMessage } from '../messages/mutations.ts';
+import { namesIn } from '../messages/names.ts';
+import { describePreview, type Names } from '../messages/wording.ts';
+import type { OutboxEntry } from '../sync/outbox.ts';
+import type { View } from '../sync/view.ts';
+import { assignThread, createThread, renameThread, setStatus } from './mutations.ts';
+import { listThreads, type ThreadFilter } from './queries.ts';
+import type { Status, Thread } from './tables.ts';
+
+/** What a thread's row shows, and nothing else, so that other changes leave the row alone. */
+export interface ThreadSummary {
+  id: string;
+  subject: string;
+  status: Status;
+  unread: boolean;
+  activeAt: number;
+  snippet: string;
+  /** The other party: who gave me the thread, or else who has it. */
+  person: { id: string; name: string };
+  /** "From Sam", "To Ben". */
+  parties: string;
+  /** My work on the thread that the server does not have. */
+  unsent: 'sending' | 'failed' | undefined;
+}
+
+export function threadSummaries(view: View, filter: ThreadFilter): ThreadSummary[] {
+  const names = namesIn(view, filter.workspaceId);
+  const unsent = unsentByThread(view.outbox());
+  return listThreads(view, filter).map(({ id, thread, unread }) => {
+    const personId = thread.assignee_id === view.userId ? thread.created_by : thread.assignee_id;
+    return {
+      id,
+      subject: thread.subject,
+      status: thread.status,
+      unread,
+      activeAt: millis(thread.last_activity_at),
+      snippet: thread.last_message
+        ? describePreview(thread.last_message, names)
+        : 'No messages yet',
+      person: { id: personId, name: names.nameOf(personId) },
+      parties: describeParties(thread, names),
+      unsent: unsent.get(id),
+    };
+  });
+}
+
+function describeParties({ created_by, assignee_id }: Thread, { me, nameOf }: Names): string {
+  if (assignee_id === me) return `From ${created_by === me ? 'you' : nameOf(created_by)}`;
+  if (created_by === me) return `To ${nameOf(assignee_id)}`;
+  if (created_by === assignee_id) return `With ${nameOf(assignee_id)}`;
+  return `From ${nameOf(created_by)} to ${nameOf(assignee_id)}`;
+}
+
+/** What colleagues would see, unlike my read marks and following. */
+const sharedWork = new Set(
+  [
+    createThread,
+    renameThread,
+    setStatus,
+    assignThread,
+    sendMessage,
+    editMessage,
+    deleteMessage,
+  ].map(({ name }) => name),
+);
+
+function unsentByThread(outbox: readonly OutboxEntry[]) {
+  const unsent = new Map<string | undefined, ThreadSummary['unsent']>();
+  for (const { name, args, state } of outbox) {
+    if (state === 'sent' || !sharedWork.has(name)) continue;
+    const { id, thread_id = id } = args as { id?: string; thread_id?: string };
+    if (state === 'failed') unsent.set(thread_id, 'failed');
+    else if (!unsent.has(thread_id)) unsent.set(thread_id, 'sending');
+  }
+  return unsent;
+}

@@ -12,7 +12,7 @@ export class Disk {
     return [...new Set([...this.records.values()].map(({ shelf }) => shelf))];
   }
 
-  open(): LocalStore & { crash(): void } {
+  open() {
     let crashed = false;
     // A crashed tab's unfinished calls never take effect, and never return.
     const inTurn = <Result>(task: () => Result) =>
@@ -23,15 +23,15 @@ export class Disk {
           .catch(reject);
       });
 
-    const store = {
+    const store: LocalStore & { crash(): void } = {
       readShelf: (shelf) =>
         inTurn(() => structuredClone([...this.records.values()].filter((r) => r.shelf === shelf))),
       update: (keys, decide) =>
         inTurn(() => {
           if (this.isFull()) throw new Error('The disk is full.');
-          const found = keys.filter((key) => this.records.has(key));
+          const found = keys.flatMap((key) => this.records.get(key) ?? []);
           const change = decide(
-            structuredClone(new Map(found.map((k) => [k, this.records.get(k)]))),
+            structuredClone(new Map(found.map((record) => [record.key, record]))),
           );
           for (const prefix of change.removePrefixes ?? []) {
             for (const key of this.records.keys())

@@ -1,13 +1,17 @@
 import { createHash } from 'node:crypto';
+import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
+import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 
 export type Random = ReturnType<typeof seededRandom>;
 
 export function seededRandom(seed: number | string) {
-  let draws = 0;
-  const next = () =>
-    createHash('sha256').update(`${seed}:${draws++}`).digest().readUInt32BE() / 2 ** 32;
+  const generator = xoroshiro128plus(
+    createHash('sha256').update(String(seed)).digest().readInt32BE(),
+  );
+  const next = () => uniformFloat64(generator);
   const below = (limit: number) => Math.floor(next() * limit);
   return {
+    next,
     below,
     chance: (probability: number) => next() < probability,
     pick: <Item>(items: readonly Item[]): Item | undefined => items[below(items.length)],

@@ -144,6 +144,7 @@ test('sign-out warns of unsent work, then wipes the device and its other tabs', 
   const otherTab = await page.context().newPage();
   await otherTab.goto('/');
   await expect(heading(otherTab, 'Inbox')).toBeVisible();
+  await page.bringToFront();
   await renameOffline(page, 'Operations');
   await button(page, 'Back').click();
   await button(page, 'Settings').click();
@@ -178,4 +179,44 @@ test('Escape closes a sheet and returns the focus, but asks before losing text',
 
   await expect(sheet(ana)).toBeHidden();
   await expect(button(ana, 'Create workspace')).toBeFocused();
+});
+
+test('refused text is kept through a reload, to copy, retry or discard', async ({ server, ops, signIn }) => {
+  const thread = await createThread(server, ops.id, { subject: 'Quote', from: ops.ana, to: ops.ben });
+  const ben = await signIn(ops.ben, `/w/${ops.id}/t/${thread}`);
+  await ben.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await ben.getByRole('textbox').fill('Oak comes to 8,400.');
+  await ben.context().setOffline(true);
+  await button(ben, 'Send').click();
+  await mutate(server, ops.ana, ops.id, 'remove_member', { user_id: ops.ben.id });
+
+  await ben.context().setOffline(false);
+  await button(ben, 'Review').click();
+  await expect(ben).toHaveURL('/unsent');
+  await ben.reload();
+  await button(ben, 'Copy').click();
+  await expect(text(ben, 'Copied')).toBeVisible();
+  expect(await ben.evaluate(() => navigator.clipboard.readText())).toBe('Oak comes to 8,400.');
+
+  await button(ben, 'Retry').click();
+  await expect(text(ben, 'Not saved. You no longer have access.')).toBeVisible();
+  await button(ben, 'Discard').click();
+  await button(sheet(ben), 'Discard').click();
+  await expect(text(ben, 'Nothing unsent')).toBeVisible();
+});
+
+test('a full device says so, and the typed text stays', async ({ ops, signIn }) => {
+  const ana = await signIn(ops.ana, `/w/${ops.id}/settings`);
+  await button(ana, 'Rename workspace').click();
+  await ana.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('Full', 'QuotaExceededError');
+    };
+  });
+  await field(ana, 'Workspace name').fill('Operations');
+  await button(ana, 'Save').click();
+
+  await expect(sheet(ana).getByRole('alert')).toContainText('could not be saved on this device');
+  await expect(field(ana, 'Workspace name')).toHaveValue('Operations');
+  await expect(text(ana, 'This device can’t save changes.')).toBeVisible();
 });

@@ -32,7 +32,7 @@ export function Tabs() {
         headerShown: false,
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: { fontSize: 11, lineHeight: 14, fontWeight: '500' },
+        tabBarLabelStyle: { fontFamily: 'System', fontSize: 11, lineHeight: 14, fontWeight: '500' },
         tabBarStyle: { height: 56 + insets.bottom, paddingHorizontal: margin, elevation: 0 },
       }}
     >

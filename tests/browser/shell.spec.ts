@@ -181,8 +181,16 @@ test('Escape closes a sheet and returns the focus, but asks before losing text',
   await expect(button(ana, 'Create workspace')).toBeFocused();
 });
 
-test('refused text is kept through a reload, to copy, retry or discard', async ({ server, ops, signIn }) => {
-  const thread = await createThread(server, ops.id, { subject: 'Quote', from: ops.ana, to: ops.ben });
+test('refused text is kept through a reload, to copy, retry or discard', async ({
+  server,
+  ops,
+  signIn,
+}) => {
+  const thread = await createThread(server, ops.id, {
+    subject: 'Quote',
+    from: ops.ana,
+    to: ops.ben,
+  });
   const ben = await signIn(ops.ben, `/w/${ops.id}/t/${thread}`);
   await ben.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   await ben.getByRole('textbox').fill('Oak comes to 8,400.');

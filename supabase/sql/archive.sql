@@ -3,15 +3,21 @@ call app.sync_table('finished_counts', 'user');
 
 -- The threads that the caller can see among these, each with the caller's read mark.
 create function public.threads_by_id(ids uuid[]) returns jsonb
-language sql stable set search_path = '' as $$
-  with found as (select threads from public.threads where id = any (ids[:200]))
-  select coalesce(jsonb_agg(wire_row), '[]') from (
-    select signed_in.wire_row('threads', threads) from found
-    union all
-    select signed_in.wire_row('thread_reads', thread_reads)
-    from found join public.thread_reads on thread_id = (threads).id
-  ) rows
-$$;
+language plpgsql stable set search_path = '' as $$
+begin
+  if cardinality(ids) > 200 then
+    raise sqlstate 'PT413' using message = 'Ask for at most 200 threads at a time.';
+  end if;
+  return (
+    with visible as (select threads from public.threads where id = any (ids))
+    select coalesce(jsonb_agg(wire_row), '[]') from (
+      select signed_in.wire_row('threads', threads) from visible
+      union all
+      select signed_in.wire_row('thread_reads', thread_reads)
+      from visible join public.thread_reads on thread_id = (threads).id
+    ) rows
+  );
+end $$;
 call app.expose('public.threads_by_id');
 
 -- One page of an Inbox view's finished threads, newest first. `next` holds the arguments that
@@ -30,6 +36,10 @@ declare
   ids uuid[];
   oldest timestamptz;
 begin
+  if (view in ('mine', 'delegated', 'following', 'everyone')) is not true then
+    raise sqlstate 'PT400' using message = 'view must be mine, delegated, following or everyone.';
+  end if;
+
   select array_agg(id order by last_activity_at desc, id desc), min(last_activity_at)
   into ids, oldest
   from (

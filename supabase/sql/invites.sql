@@ -19,13 +19,30 @@ language sql stable set search_path = '' as $$
 $$;
 call app.expose('public.workspace_invites');
 
--- The lock on the address makes sure that of an invite and a sign-up at the same moment, the
--- second sees the first.
+-- A sign-up claims invites without their workspaces' locks, so it waits for all who write invites
+-- and they for it. Neither then misses the other, or holds a row that the other needs.
+create function app.hold_off_sign_ups() returns void
+language plpgsql set search_path = '' as $$
+begin
+  perform pg_advisory_xact_lock_shared(hashtext('public.invites'));
+end $$;
+
+create function app.guard_invites() returns trigger
+language plpgsql set search_path = '' as $$
+begin
+  perform app.hold_off_sign_ups();
+  return null;
+end $$;
+
+create trigger guard_invites before update or delete on public.invites
+  for each statement execute function app.guard_invites();
+
 create function app.claim_invites(person uuid, address text) returns void
 language plpgsql set search_path = '' as $$
 begin
-  perform pg_advisory_xact_lock(hashtextextended(address, 0));
-  update public.invites set invitee_id = person where email = address and invitee_id is null;
+  perform pg_advisory_xact_lock(hashtext('public.invites'));
+  update public.invites set invitee_id = person
+  where email = address and invitee_id is null and status = 'pending';
 end $$;
 
 -- Inviting an address again renews its invite and mails it again. Members are passed over.
@@ -37,13 +54,15 @@ declare
 begin
   perform app.require_admin(m);
   perform app.require(jsonb_array_length(m.args -> 'emails') between 1 and 50, 'invalid');
+  perform app.hold_off_sign_ups();
 
   for address in
     select lower(app.one_line(typed)) from jsonb_array_elements_text(m.args -> 'emails') typed
     except
     select email from public.memberships where workspace_id = m.stream_id and not removed
   loop
-    perform pg_advisory_xact_lock_shared(hashtextextended(address, 0));
+    -- In a mail's header these would make it a name, a comment or a list.
+    perform app.require(address !~ '[][<>(),;:"\\]', 'invalid');
     insert into public.invites
       (workspace_id, workspace_name, email, invitee_id, invited_by, invited_by_name, expires_at)
     select

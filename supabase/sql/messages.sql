@@ -28,10 +28,16 @@ call app.expose('public.thread_messages');
 
 -- The newest page of several threads at once, for reading offline.
 create function public.latest_messages(threads uuid[]) returns jsonb
-language sql stable set search_path = '' as $$
-  select coalesce(jsonb_agg(wire_row), '[]')
-  from unnest(threads[:20]) thread, jsonb_array_elements(public.thread_messages(thread)) wire_row
-$$;
+language plpgsql stable set search_path = '' as $$
+begin
+  if cardinality(threads) > 20 then
+    raise sqlstate 'PT413' using message = 'Ask for at most 20 threads at a time.';
+  end if;
+  return (
+    select coalesce(jsonb_agg(wire_row), '[]')
+    from unnest(threads) thread, jsonb_array_elements(public.thread_messages(thread)) wire_row
+  );
+end $$;
 call app.expose('public.latest_messages');
 
 -- What a thread's row shows of its last message.
@@ -90,7 +96,7 @@ end $$;
 create function app.body_of(m app.mutation) returns text
 language plpgsql set search_path = '' as $$
 declare
-  body text := btrim(m.args ->> 'body', E' \t\r\n');
+  body text := btrim(regexp_replace(m.args ->> 'body', '\r\n?', E'\n', 'g'), app.white_space());
 begin
   perform app.require(body <> '', 'invalid');
   return body;

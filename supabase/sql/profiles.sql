@@ -41,6 +41,8 @@ declare
   name text := app.one_line(m.args ->> 'display_name');
 begin
   perform app.require(name <> '', 'invalid');
-  update public.users set display_name = name where id = m.user_id;
-  perform app.copy_profile_everywhere(m.user_id);
+  update public.users set display_name = name where id = m.user_id and display_name <> name;
+  if found then
+    perform app.copy_profile_everywhere(m.user_id);
+  end if;
 end $$;

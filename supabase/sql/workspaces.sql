@@ -117,6 +117,6 @@ begin
   perform app.revoke_invites(m.stream_id);
   perform app.forget_broadcasts(m.stream_id);
   perform app.change_topic(m.stream_id);
+  -- The stream stays, so that nobody can make a workspace under an id that devices still hold.
   delete from public.workspaces where id = m.stream_id;
-  delete from private.streams where id = m.stream_id;
 end $$;

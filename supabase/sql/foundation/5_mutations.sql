@@ -20,10 +20,20 @@ begin
   return date_trunc('milliseconds', clock_timestamp());
 end $$;
 
+-- What JavaScript counts as white space. PostgreSQL's own `\s` depends on the locale.
+create function app.white_space() returns text
+language plpgsql immutable set search_path = '' as $$
+begin
+  return U&' \0009\000A\000B\000C\000D\00A0\1680\2000\2001\2002\2003\2004\2005\2006\2007'
+    || U&'\2008\2009\200A\2028\2029\202F\205F\3000\FEFF';
+end $$;
+
 create function app.one_line(typed text) returns text
 language plpgsql immutable set search_path = '' as $$
 begin
-  return btrim(regexp_replace(typed, '[ \t\r\n]+', ' ', 'g'));
+  return btrim(
+    regexp_replace(typed, '[\u0001-\u001F\u007F-\u009F' || app.white_space() || ']+', ' ', 'g')
+  );
 end $$;
 
 -- Queues a side effect, which runs only if the transaction commits.

@@ -31,17 +31,36 @@ export const addressList = z
       .max(MOST_INVITES, `Invite at most ${MOST_INVITES} people at a time.`),
   );
 
+const hasAt = (text: string) => text.includes('@');
+
 function wordsWithoutNames(text: string): string[] {
-  // A quoted name may hold anything, even an address.
-  const unquoted = text.replace(/"[^"\n]{0,200}"\s{0,9}</g, '<');
-  return unquoted.split(/[;\n]/).flatMap((entry) => {
-    const words = entry.split(/[\s,]+|(?=<)/).filter(Boolean);
-    const isAddress = (word: string) => word.includes('@');
-    const hasAddress = words.some(isAddress);
-    // In "ana@firm.example, ben" the second word is a mistake, not a name.
-    const namesFirst = words.some((word) => word.startsWith('<')) || entry.includes('\t');
-    return words
-      .filter((word) => isAddress(word) || !(hasAddress && namesFirst))
-      .map((word) => word.replace(/^["'(<]|["')>.]{1,3}$/g, ''));
-  });
+  const lines = text
+    // A quoted name may hold anything, even an address.
+    .replace(/"(?:[^"\\\n]|\\.){0,200}"\s{0,9}</g, '<')
+    // Outlook repeats an address as a link, and mail headers wrap before one.
+    .replace(/([^\s<>@]@[^\s<>@]+)<mailto:[^<>]*>/gi, '$1')
+    .replace(/\r?\n {0,9}</g, ' <')
+    .replace(/^(?:to|b?cc):/gim, '')
+    .split(/[\r\n]+/);
+  const [first = '', ...rest] = lines;
+  const isHeading = !hasAt(first) && /\b(?:e-?)?mail(?!\.)/i.test(first);
+
+  return (isHeading ? rest : lines)
+    .flatMap((line) => (line.includes('\t') && hasAt(line) ? line.split('\t').filter(hasAt) : line))
+    .flatMap((cell) => cell.split(';'))
+    .flatMap((entry) => withoutNames(entry).split(/[\s,、]+/))
+    .filter(Boolean)
+    .map((word) => word.replace(/^["'<]|["'>.]{1,3}$/g, ''));
+}
+
+/** A name is what comes before a bracketed address. Anything else is a mistake to point out. */
+function withoutNames(entry: string): string {
+  const parts = entry.split(/(?:<|[([](?=[^\s()[\]]+@))([^<>()[\]]*)[>)\]]/);
+  return parts
+    .map((part, index) => {
+      const isBeforeAddress = index % 2 === 0 && index < parts.length - 1;
+      const addresses = () => part.split(/[\s,、]+/).filter((word) => /@[^@]*\./.test(word));
+      return isBeforeAddress ? addresses().join(' ') : part;
+    })
+    .join(' ');
 }

@@ -1,0 +1,135 @@
+// What packages/core repeats of the SQL is held equal to it here.
+import { readFileSync } from 'node:fs';
+import { inviteMembers, MOST_INVITES } from '@ttt/core/invites/mutations';
+import { model } from '@ttt/core/model';
+import { refusalWording } from '@ttt/core/refusals';
+import { statuses } from '@ttt/core/threads/statuses';
+import { describe, expect, test } from 'vitest';
+import { databaseTypes, typesFile } from '../../scripts/database-types.ts';
+import { newAddress, newId, newTeam, newThread, say, sql, times } from './support.ts';
+
+const modules = import.meta.glob('../../packages/core/src/*/mutations.ts', { eager: true });
+const defined = Object.values(modules)
+  .flatMap(Object.values)
+  .filter((value) => value.name && value.args);
+const schemaOf = (name) => defined.find((mutation) => mutation.name === name).args;
+const names = (list) => list.map(({ name }) => name).toSorted();
+
+const { ws, admin } = await newTeam();
+const thread_id = await newThread(ws, admin);
+const message = await say(ws, admin, thread_id);
+
+describe('names', () => {
+  test('of mutations', async () => {
+    const inSql = await sql(
+      `select proname as name from pg_proc where pronamespace::regnamespace::text ~ '_mutations$'`,
+    );
+    expect(names(defined)).toEqual(names(inSql));
+    expect(names(model.mutations)).toEqual(names(defined.filter(({ predict }) => predict)));
+  });
+
+  test('of tables', async () => {
+    const deviceOnly = [{ name: 'fetched_threads' }];
+    const synced = await sql('select name from app.synced_tables');
+    expect(names(model.tables)).toEqual(names([...synced, ...deviceOnly]));
+  });
+
+  test('of refusals', async () => {
+    const bodies = await sql(
+      `select proname, prosrc from pg_proc where pronamespace::regnamespace::text ~ '^app$|_mutations$'`,
+    );
+    const codes = bodies.flatMap(({ proname, prosrc }) => {
+      const given = ['push', 'apply_mutation'].includes(proname)
+        ? /(?:return|outcome :=) '(\w+)';/g
+        : /app\.require\([^;]*'(\w+)'\s*\);/g;
+      return [...prosrc.matchAll(given)].map(([, code]) => code);
+    });
+    expect(new Set(codes)).toEqual(new Set(Object.keys(refusalWording)));
+  });
+
+  test.each([
+    ['thread_status', statuses],
+    ['member_role', schemaOf('set_role').shape.role.options],
+    ['follow_state', schemaOf('set_follow').shape.follow.options],
+  ])('of %s', async (type, options) => {
+    expect(await sql(`select enum_range(null::${type})::text[] as options`)).toEqual([{ options }]);
+  });
+});
+
+test('the generated types are current; `npm run database-types` renews them', async () => {
+  expect(readFileSync(typesFile, 'utf8')).toBe(await databaseTypes());
+});
+
+describe.each([
+  ['create_workspace', 'workspaces', 'name', 2, 60, admin.id, () => ({ id: newId() })],
+  ['rename_workspace', 'workspaces', 'name', 2, 60, ws, () => ({ id: ws })],
+  ['update_profile', 'users', 'display_name', 1, 60, admin.id, () => ({ id: admin.id })],
+  [
+    'create_thread',
+    'threads',
+    'subject',
+    1,
+    120,
+    ws,
+    () => ({ id: newId(), assignee_id: admin.id }),
+  ],
+  ['rename_thread', 'threads', 'subject', 1, 120, ws, () => ({ id: thread_id, thread_id, at: 1 })],
+  ['send_message', 'messages', 'body', 1, 5000, ws, () => ({ id: newId(), thread_id })],
+  ['edit_message', 'messages', 'body', 1, 5000, ws, () => ({ id: message, thread_id })],
+])('the text of %s', (name, table, field, min, max, stream, otherArgs) => {
+  /** What each side makes of the text, or undefined if it refuses it. */
+  const inCore = (text) =>
+    schemaOf(name).safeParse({ ...otherArgs(), [field]: text }).data?.[field];
+  async function inSql(text) {
+    const args = { ...otherArgs(), [field]: text };
+    const refusal = await admin.attempt(stream, name, args);
+    expect([null, 'invalid']).toContain(refusal);
+    if (refusal) return undefined;
+    return (await sql(`select ${field} from ${table} where id = $1`, args.id))[0][field];
+  }
+
+  test.each(['x', '請', '👋'])('has the same bounds, in %s', async (character) => {
+    for (const count of [min - 1, min, max, max + 1]) {
+      const text = character.repeat(count);
+      const expected = count >= min && count <= max ? text : undefined;
+      expect([inCore(text), await inSql(text)], `${count}`).toEqual([expected, expected]);
+    }
+  });
+
+  test('is tidied alike', async () => {
+    for (const text of [
+      ` ${'x'.repeat(max)}\r\n`,
+      'one\r\ntwo\rthree\n\n\tfour',
+      '\uFEFF\u00A0one\u2028two\u3000\u0085three\u001B\u2003',
+      ' \u00A0\u3000\n',
+      '👩‍👩‍👧 e\u0301',
+    ]) {
+      expect(await inSql(text), JSON.stringify(text)).toBe(inCore(text));
+    }
+  });
+
+  test.each([
+    ['a NUL', 'a\0b'],
+    ['half a surrogate pair', 'a\uD83Db\uDC4B'],
+  ])('with %s is made storable', async (_, text) => {
+    const cleaned = inCore(text);
+    expect(cleaned).toMatch(/^a.?b/u);
+    expect(await inSql(cleaned)).toBe(cleaned);
+  });
+});
+
+describe('invites', () => {
+  const ofLength = (length) => `${'x'.repeat(length - '@firm.example'.length)}@firm.example`;
+
+  test.each([
+    ['no address', [], false],
+    ['the most addresses', times(MOST_INVITES, () => newAddress()), true],
+    ['one more', times(MOST_INVITES + 1, () => newAddress()), false],
+    ['the longest address', [ofLength(254)], true],
+    ['a longer one', [ofLength(255)], false],
+    ['an apostrophe and a plus', ["o'neil+ops@mail.firm.example"], true],
+  ])('with %s', async (_, emails, valid) => {
+    expect(inviteMembers.args.safeParse({ emails }).success).toBe(valid);
+    expect(await admin.attempt(ws, 'invite_members', { emails })).toBe(valid ? null : 'invalid');
+  });
+});

@@ -1,0 +1,153 @@
+// Importing this starts a server for the test file. Each test makes its own people and workspaces.
+import { randomUUID } from 'node:crypto';
+import { afterAll, expect, onTestFinished } from 'vitest';
+import { startTestServer } from '../support/server.ts';
+
+export const server = await startTestServer();
+afterAll(() => server.stop());
+
+export const newId = () => randomUUID();
+export const newAddress = (name = 'new') => `${name}.${newId().slice(0, 8)}@example.com`;
+export const mutation = (name, args = {}) => ({ id: newId(), name, args });
+export const times = (count, make) => Array.from({ length: count }, (_, index) => make(index));
+export const refusals = (reply) => reply.outcomes.map(({ refusal }) => refusal);
+export const rowsOf = (wireRows, table) =>
+  wireRows.filter((wire) => wire.table === table).map(({ row }) => row);
+
+/** As the superuser, to see or arrange what no client can. */
+export const sql = async (text, ...values) => (await server.adminSql.query(text, values)).rows;
+
+/** Someone signed in. There is no password behind the token, since hashing one is slow. */
+export async function newPerson(name, email = newAddress(name.toLowerCase())) {
+  const id = newId();
+  await server.database.asOwner((db) =>
+    db.query('select app.ensure_user($1, $2, $3)', [id, email, name]),
+  );
+  const client = server.supabase({ token: await server.tokenFor(id) });
+  const rpc = async (fn, args?) => (await client.rpc(fn, args).throwOnError()).data;
+  const push = (stream, mutations) => rpc('push', { stream, mutations });
+  const pull = (stream, since = 0, horizon?) => rpc('pull', { stream, since, horizon });
+
+  /** Gives the refusal, or null. */
+  const attempt = async (stream, action, args?) =>
+    refusals(await push(stream, [mutation(action, args)]))[0];
+
+  /** Fails if refused. */
+  async function mutate(stream, action, args?) {
+    const refusal = await attempt(stream, action, args);
+    if (refusal) throw new Error(`${action} was refused: ${refusal}`);
+  }
+
+  /** Any number of mutations, in full batches. Fails if one is refused. */
+  async function mutateAll(stream, mutations) {
+    for (let start = 0; start < mutations.length; start += 100) {
+      const reply = await push(stream, mutations.slice(start, start + 100));
+      expect(refusals(reply).filter(Boolean)).toEqual([]);
+    }
+  }
+
+  /** One table's rows in the first page of a first load. */
+  const load = async (stream, table) => rowsOf((await pull(stream)).rows, table);
+
+  return { id, email, client, rpc, push, pull, attempt, mutate, mutateAll, load };
+}
+
+/** "Ops", whose members joined in this order: `admin`, `member`, `colleague`. */
+export async function newTeam() {
+  const [admin, member, colleague] = await Promise.all(
+    ['Ada', 'Max', 'Cleo'].map((name) => newPerson(name)),
+  );
+  const ws = await newWorkspace(admin, [member, colleague]);
+  return { ws, admin, member, colleague };
+}
+
+export async function newWorkspace(admin, members = []) {
+  const ws = newId();
+  await admin.mutate(admin.id, 'create_workspace', { id: ws, name: 'Ops' });
+  for (const person of members) await join(ws, admin, person);
+  return ws;
+}
+
+/** Gives the invite's id. */
+export async function invite(ws, admin, email) {
+  await admin.mutate(ws, 'invite_members', { emails: [email] });
+  return (await admin.rpc('workspace_invites', { ws })).find((open) => open.email === email).id;
+}
+
+export async function join(ws, admin, person) {
+  await person.mutate(person.id, 'accept_invite', { id: await invite(ws, admin, person.email) });
+}
+
+export async function newThread(ws, creator, assignee = creator, more = {}) {
+  const args = { id: newId(), subject: 'Quote', assignee_id: assignee.id, ...more };
+  await creator.mutate(ws, 'create_thread', args);
+  return args.id;
+}
+
+export async function say(ws, author, thread_id, body = 'Hello') {
+  const id = newId();
+  await author.mutate(ws, 'send_message', { id, thread_id, body });
+  return id;
+}
+
+export const threadAs = async (person, id) =>
+  rowsOf(await person.rpc('threads_by_id', { ids: [id] }), 'threads')[0];
+
+export const readMarkOf = async (person, id) =>
+  rowsOf(await person.rpc('threads_by_id', { ids: [id] }), 'thread_reads')[0];
+
+/** A page of messages, oldest first. */
+export const messagesAs = async (person, thread, more = {}) =>
+  rowsOf(await person.rpc('thread_messages', { thread, ...more }), 'messages').toSorted(
+    (a, b) => a.seq - b.seq,
+  );
+
+/** Asks to join a topic, and collects what arrives until the test ends. */
+export async function joinTopic(client, topic) {
+  const channel = { joined: false, ranges: [], notices: [] };
+  await client.realtime.setAuth();
+  const subscription = client
+    .channel(topic, { config: { private: true } })
+    .on('broadcast', { event: 'changes' }, ({ payload }) => channel.ranges.push(payload))
+    .on('broadcast', { event: 'rejoin' }, ({ payload }) => channel.notices.push(payload));
+  onTestFinished(() => client.removeChannel(subscription));
+  channel.joined =
+    (await new Promise((resolve) => subscription.subscribe(resolve))) === 'SUBSCRIBED';
+  return channel;
+}
+
+/** Listens to a stream from its `head`. `caughtUp` waits for all that has been written since. */
+export async function listen(person, stream) {
+  const { topic, head } = await person.pull(stream);
+  const channel = await joinTopic(person.client, topic);
+  expect(channel.joined).toBe(true);
+
+  async function caughtUp() {
+    const now = await person.pull(stream, head);
+    const heard = () => channel.ranges.reduce((sum, { from, to }) => sum + to - from, 0);
+    await expect.poll(heard).toBe(now.head - head);
+    return channel.ranges.toSorted((a, b) => a.from - b.from);
+  }
+  return { ...channel, topic, head, caughtUp };
+}
+
+/** A transaction that stays open, with its locks, until `commit`. Its broadcasts reach nobody. */
+export async function openTransaction() {
+  const db = await server.sql.connect();
+  onTestFinished(() => db.release(true));
+  await db.query('begin');
+  return {
+    async push(person, stream, mutations) {
+      const values = [person.id, stream, JSON.stringify(mutations)];
+      return (await db.query('select app.push($1, $2, $3)', values)).rows[0].push;
+    },
+    query: (text, ...values) => db.query(text, values),
+    commit: () => db.query('commit'),
+  };
+}
+
+export async function untilBlocked(transactions = 1) {
+  const blocked = `select from pg_stat_activity
+                   where datname = current_database() and wait_event_type = 'Lock'`;
+  await expect.poll(async () => (await sql(blocked)).length).toBe(transactions);
+}

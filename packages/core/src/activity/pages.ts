@@ -1,0 +1,48 @@
+import { loadThreads, type ArchivePlace } from '../archive/pages.ts';
+import { messages, messageShelf } from '../messages/tables.ts';
+import type { SyncClient } from '../sync/client.ts';
+import type { WireRow } from '../sync/protocol.ts';
+import type { ActivityFilter } from './queries.ts';
+import { ACTIVITY_SHELF, type ActivityEntry } from './tables.ts';
+
+/** What `activity_page` gives at a time. */
+export const PAGE_SIZE = 50;
+/** `messages_by_id` takes no more. */
+const MESSAGES_A_CALL = 200;
+
+/**
+ * Brings a page of entries into the view, after those that the device holds. Gives where the next
+ * page starts, or null at the end; fails with a `CallError`.
+ */
+export async function loadActivity(
+  client: SyncClient,
+  { workspaceId, kind }: ActivityFilter,
+  place?: ArchivePlace,
+): Promise<ArchivePlace | null> {
+  await client.loadShelf(ACTIVITY_SHELF);
+  let next: ArchivePlace | null = null;
+  await client.addPage(async () => {
+    const args = { ws: workspaceId, only_kind: kind, ...place };
+    const page = (await client.call('activity_page', args)) as {
+      rows: WireRow[];
+      next: typeof next;
+    };
+    next = page.next;
+    return page.rows;
+  });
+  return next;
+}
+
+/** Brings the entries' threads and messages into the view, asking the server only for what it lacks. */
+export async function loadActivityTexts(client: SyncClient, entries: ActivityEntry[]) {
+  const lacking = () =>
+    entries.flatMap(({ message_id: id, thread_id }) =>
+      id && !client.view.get(messages, id) ? { id, thread_id } : [],
+    );
+  await Promise.all(lacking().map(({ thread_id }) => client.loadShelf(messageShelf(thread_id))));
+  await loadThreads(client, [...new Set(entries.map(({ thread_id }) => thread_id))]);
+  for (const wanted = lacking(); wanted.length > 0;) {
+    const ids = wanted.splice(0, MESSAGES_A_CALL).map(({ id }) => id);
+    await client.addPage(async () => (await client.call('messages_by_id', { ids })) as WireRow[]);
+  }
+}

@@ -1,0 +1,36 @@
+import { millis } from '../instants.ts';
+import type { View } from '../sync/view.ts';
+import { activity, isNew, type ActivityEntry, type ActivityKind } from './tables.ts';
+
+export interface ActivityFilter {
+  workspaceId: string;
+  kind?: ActivityKind;
+}
+
+const entriesIn = (view: View, { workspaceId, kind }: ActivityFilter) =>
+  view.list(activity, workspaceId).filter((entry) => !entry.removed && (!kind || entry.kind === kind));
+
+/** Newest first. Read entries are there once `loadActivity` has brought them. */
+export const activityEntries = (view: View, filter: ActivityFilter): ActivityEntry[] =>
+  entriesIn(view, filter).sort(
+    (a, b) => millis(b.created_at) - millis(a.created_at) || (a.id < b.id ? 1 : -1),
+  );
+
+/** The device holds all of these. */
+export const unreadActivity = (view: View, filter: ActivityFilter) =>
+  entriesIn(view, filter).filter(isNew);
+
+export const unreadActivityCount = (view: View, workspaceId: string) =>
+  unreadActivity(view, { workspaceId }).length;
+
+/** The unread entries that an open thread settles: a mention only if its message is in sight. */
+export const seenActivityIds = (
+  view: View,
+  workspaceId: string,
+  threadId: string,
+  inSight: string[],
+) =>
+  unreadActivity(view, { workspaceId })
+    .filter(({ thread_id }) => thread_id === threadId)
+    .filter(({ kind, message_id }) => kind !== 'mention' || inSight.includes(message_id ?? ''))
+    .map(({ id }) => id);

@@ -1,0 +1,19 @@
+import type { RowOf } from '../rows.ts';
+import { START_SHELF, type Table } from '../sync/table.ts';
+
+export type ActivityKind = 'mention' | 'assignment' | 'status';
+
+export type ActivityEntry = RowOf<'activity', { kind: ActivityKind }>;
+
+/** Where read entries are kept, so that history costs nothing at start-up. */
+export const ACTIVITY_SHELF = 'activity';
+
+export const isNew = (entry: ActivityEntry) => !entry.read_at && !entry.removed;
+
+export const activity: Table<ActivityEntry> = {
+  name: 'activity',
+  key: (entry) => entry.id,
+  stream: (entry) => entry.user_id,
+  group: (entry) => entry.workspace_id,
+  shelf: (entry) => (isNew(entry) ? START_SHELF : ACTIVITY_SHELF),
+};

@@ -1,0 +1,137 @@
+-- Like read marks, entries travel in the user's stream but are written under their workspace's lock.
+call app.sync_table('activity', 'user', first_load => 'read_at is null and not removed');
+
+-- One page of the caller's entries, newest first. `next` holds the arguments that continue it, or
+-- is null at the end.
+create function public.activity_page(
+  ws uuid,
+  only_kind text default null,
+  before_at timestamptz default 'infinity',
+  before_id uuid default '00000000-0000-0000-0000-000000000000'
+) returns jsonb
+language sql stable set search_path = '' as $$
+  with page as (
+    select created_at, id, signed_in.wire_row('activity', activity) from public.activity
+    where user_id = (select signed_in.user_id()) and workspace_id = ws and not removed
+      and (created_at, id) < (before_at, before_id)
+      and (only_kind is null or kind = only_kind)
+    order by created_at desc, id desc
+    limit 50
+  )
+  select jsonb_build_object(
+    'rows', (select coalesce(jsonb_agg(wire_row), '[]') from page),
+    'next', (
+      select jsonb_build_object('before_at', created_at, 'before_id', id) from page
+      order by created_at desc, id desc offset 49
+    )
+  )
+$$;
+call app.expose('public.activity_page');
+
+-- The messages that the caller can see among these.
+create function public.messages_by_id(ids uuid[]) returns jsonb
+language sql stable set search_path = '' as $$
+  select coalesce(jsonb_agg(signed_in.wire_row('messages', messages)), '[]')
+  from public.messages where id = any (ids[:200])
+$$;
+call app.expose('public.messages_by_id');
+
+-- Every kind of entry is made here. The caller knows that `person` can read the thread.
+create function app.record_activity(
+  thread public.threads,
+  person uuid,
+  kind text,
+  actor uuid,
+  message uuid default null
+) returns void
+language plpgsql set search_path = '' as $$
+begin
+  if person <> actor then
+    insert into public.activity (user_id, workspace_id, thread_id, message_id, kind, actor_id, created_at)
+    values (person, thread.workspace_id, thread.id, message, kind, actor, app.now())
+    on conflict (message_id, user_id) do update
+    set removed = false, read_at = null, created_at = excluded.created_at;
+  end if;
+end $$;
+
+create function app.record_first_assignment() returns trigger
+language plpgsql set search_path = '' as $$
+begin
+  perform app.record_activity(new, new.assignee_id, 'assignment', new.created_by);
+  return null;
+end $$;
+
+create trigger record_first_assignment after insert on public.threads
+  for each row execute function app.record_first_assignment();
+
+create function app.record_event() returns trigger
+language plpgsql set search_path = '' as $$
+declare
+  thread public.threads;
+  event_type constant text := new.event ->> 'type';
+  follower uuid;
+begin
+  select * into thread from public.threads where id = new.thread_id;
+  if event_type = 'assignee' or (event_type = 'handover' and thread.status <> 'finished') then
+    perform app.record_activity(
+      thread, (new.event ->> 'assignee_id')::uuid, 'assignment', new.author_id, new.id
+    );
+  elsif event_type = 'status' then
+    for follower in
+      select user_id from public.thread_reads
+      where thread_id = thread.id and follow = 'following' and user_id <> new.author_id
+        and app.takes_part(thread, user_id) and app.role_of(thread.workspace_id, user_id) is not null
+    loop
+      perform app.record_activity(thread, follower, 'status', new.author_id, new.id);
+      perform app.retire_old_statuses(thread.workspace_id, follower);
+    end loop;
+  end if;
+  return null;
+end $$;
+
+create trigger record_event after insert on public.messages
+  for each row when (new.event is not null) execute function app.record_event();
+
+-- Devices load every unread entry at start, and few people open each thread that was finished.
+create function app.retire_old_statuses(ws uuid, person uuid) returns void
+language plpgsql set search_path = '' as $$
+begin
+  update public.activity set read_at = app.now()
+  where id in (
+    select id from public.activity
+    where user_id = person and read_at is null and not removed and workspace_id = ws and kind = 'status'
+    order by created_at desc offset 100
+  );
+end $$;
+
+create function workspace_mutations.read_activity(m app.mutation) returns void
+language plpgsql set search_path = '' as $$
+begin
+  perform app.require(jsonb_array_length(m.args -> 'ids') between 1 and 200, 'invalid');
+  update public.activity set read_at = coalesce(read_at, app.now())
+  where id = any (array(select jsonb_array_elements_text(m.args -> 'ids')::uuid))
+    and user_id = m.user_id and workspace_id = m.stream_id;
+  perform app.require(found, 'no_such_message');
+end $$;
+
+create function app.remove_thread_activity() returns trigger
+language plpgsql set search_path = '' as $$
+begin
+  update public.activity set removed = true
+  where thread_id = new.thread_id and user_id = new.user_id and not removed;
+  return null;
+end $$;
+
+create trigger remove_thread_activity after update of granted on public.thread_access
+  for each row when (not new.granted) execute function app.remove_thread_activity();
+
+create function app.remove_workspace_activity() returns trigger
+language plpgsql set search_path = '' as $$
+begin
+  update public.activity set removed = true
+  where user_id = new.user_id and workspace_id = new.workspace_id and not removed;
+  return null;
+end $$;
+
+create trigger remove_workspace_activity after update of removed on public.user_workspaces
+  for each row when (new.removed and not old.removed) execute function app.remove_workspace_activity();

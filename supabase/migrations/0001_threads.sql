@@ -146,7 +146,9 @@ create table public.messages (
   -- 1, 2, 3 within the thread: the order on screen, and how a device finds what it lacks.
   seq integer not null,
   author_id uuid not null,
-  body text not null check (char_length(body) <= 5000),
+  -- With mentions it is measured by app.resolve_mentions, since their tokens are longer than names.
+  body text not null check (char_length(body) <= 5000 or mention_ids <> '{}'),
+  mention_ids uuid[] not null default '{}',
   -- Set on system messages, which the app words.
   event jsonb,
   private boolean not null,

@@ -47,7 +47,7 @@ begin
   return jsonb_build_object(
     'id', message.id, 'author_id', message.author_id, 'snippet', left(message.body, 140),
     'event', message.event, 'deleted', message.deleted
-  );
+  ) || case when message.mention_ids = '{}' then '{}' else app.mention_preview(message) end;
 end $$;
 
 -- Every message gets a later time than the thread's last activity, so a read mark is exact.
@@ -58,16 +58,17 @@ create function app.append_message(
   author uuid,
   body text,
   event jsonb default null,
-  quiet boolean default false
+  quiet boolean default false,
+  mention_ids uuid[] default '{}'
 ) returns public.messages
 language plpgsql set search_path = '' as $$
 declare
   message public.messages;
 begin
   insert into public.messages
-    (id, workspace_id, thread_id, seq, author_id, body, event, private, created_at)
+    (id, workspace_id, thread_id, seq, author_id, body, mention_ids, event, private, created_at)
   select
-    message_id, workspace_id, id, message_count + 1, author, body, event, private,
+    message_id, workspace_id, id, message_count + 1, author, body, mention_ids, event, private,
     greatest(app.now(), last_activity_at + interval '1 millisecond')
   from public.threads where id = thread.id
   returning * into message;
@@ -125,8 +126,13 @@ create function workspace_mutations.send_message(m app.mutation) returns void
 language plpgsql set search_path = '' as $$
 declare
   thread public.threads := app.thread_of(m);
+  body text := app.body_of(m);
+  mentioned uuid[] := '{}';
 begin
-  perform app.append_message(thread, (m.args ->> 'id')::uuid, m.user_id, app.body_of(m));
+  if m.args ? 'mentions' then
+    select * into body, mentioned from app.resolve_mentions(m, body);
+  end if;
+  perform app.append_message(thread, (m.args ->> 'id')::uuid, m.user_id, body, mention_ids => mentioned);
   perform app.follow(thread, m.user_id);
 end $$;
 
@@ -134,11 +140,14 @@ create function workspace_mutations.edit_message(m app.mutation) returns void
 language plpgsql set search_path = '' as $$
 declare
   message public.messages := app.own_message_of(m);
-  new_body text := app.body_of(m);
+  new_body text;
+  mentioned uuid[];
 begin
+  select * into new_body, mentioned from app.resolve_mentions(m, app.body_of(m));
   perform app.require(not message.deleted, 'no_such_message');
-  if new_body <> message.body then
-    update public.messages set body = new_body, edited_at = app.now() where id = message.id
+  if new_body <> message.body or mentioned <> message.mention_ids then
+    update public.messages set body = new_body, mention_ids = mentioned, edited_at = app.now()
+    where id = message.id
     returning * into message;
     perform app.refresh_preview(message);
   end if;
@@ -149,7 +158,8 @@ language plpgsql set search_path = '' as $$
 declare
   message public.messages := app.own_message_of(m);
 begin
-  update public.messages set body = '', deleted = true, edited_at = null where id = message.id
+  update public.messages set body = '', mention_ids = '{}', deleted = true, edited_at = null
+  where id = message.id
   returning * into message;
   perform app.refresh_preview(message);
   perform app.forget_broadcasts(m.stream_id, mentioning => message.id);

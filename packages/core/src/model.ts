@@ -1,3 +1,5 @@
+import { readActivity } from './activity/mutations.ts';
+import { activity } from './activity/tables.ts';
 import { finishedCounts } from './archive/tables.ts';
 import { invites } from './invites/tables.ts';
 import { deleteMessage, editMessage, sendMessage } from './messages/mutations.ts';
@@ -19,6 +21,7 @@ import { memberships, userWorkspaces, workspaces } from './workspaces/tables.ts'
 export const model: Model = {
   workspaceIds,
   tables: [
+    activity,
     fetchedThreads,
     finishedCounts,
     invites,
@@ -38,6 +41,7 @@ export const model: Model = {
     deleteMessage,
     editMessage,
     markRead,
+    readActivity,
     removeParticipant,
     renameThread,
     renameWorkspace,

@@ -8,7 +8,9 @@ export interface ActivityFilter {
 }
 
 const entriesIn = (view: View, { workspaceId, kind }: ActivityFilter) =>
-  view.list(activity, workspaceId).filter((entry) => !entry.removed && (!kind || entry.kind === kind));
+  view
+    .list(activity, workspaceId)
+    .filter((entry) => !entry.removed && (!kind || entry.kind === kind));
 
 /** Newest first. Read entries are there once `loadActivity` has brought them. */
 export const activityEntries = (view: View, filter: ActivityFilter): ActivityEntry[] =>

@@ -1,19 +1,22 @@
+import type { Written } from '../mentions/predict.ts';
 import { change, type SyncClient } from '../sync/client.ts';
 import type { Thread } from '../threads/tables.ts';
 import { deleteMessage, editMessage, sendMessage } from './mutations.ts';
 import type { Message } from './tables.ts';
 
-export const reply = (client: SyncClient, thread: Thread, body: string) =>
+const argsOf = (text: string | Written) => (typeof text === 'string' ? { body: text } : text);
+
+export const reply = (client: SyncClient, thread: Thread, text: string | Written) =>
   client.mutate(
     thread.workspace_id,
-    change(sendMessage, { id: client.newId(), thread_id: thread.id, body }),
+    change(sendMessage, { id: client.newId(), thread_id: thread.id, ...argsOf(text) }),
   );
 
 export const rewrite = (
   client: SyncClient,
   { id, thread_id, workspace_id }: Message,
-  body: string,
-) => client.mutate(workspace_id, change(editMessage, { id, thread_id, body }));
+  text: string | Written,
+) => client.mutate(workspace_id, change(editMessage, { id, thread_id, ...argsOf(text) }));
 
 export const erase = (client: SyncClient, { id, thread_id, workspace_id }: Message) =>
   client.mutate(workspace_id, change(deleteMessage, { id, thread_id }));

@@ -1,11 +1,14 @@
+import { dequal } from 'dequal/lite';
 import { z } from 'zod';
 import { instant } from '../instants.ts';
+import { resolveMentions, type Written } from '../mentions/predict.ts';
+import { mentions, MOST_STORED_CHARACTERS, shortestText } from '../mentions/schema.ts';
 import { follow } from '../reads/predict.ts';
 import { defineMutation } from '../sync/mutation.ts';
 import { id, multilineText } from '../text.ts';
 import { inThread } from '../threads/mutations.ts';
 import { threads } from '../threads/tables.ts';
-import { appendMessage, newMessage, replaceMessage } from './predict.ts';
+import { appendMessage, replaceMessage, sentMessage } from './predict.ts';
 import { messages } from './tables.ts';
 
 export const MOST_BODY_CHARACTERS = 5000;
@@ -17,9 +20,16 @@ export const body = multilineText({
 });
 export const optionalBody = multilineText({ min: 0, max: MOST_BODY_CHARACTERS });
 
+/** A body as it is stored, with tokens for its mentions. The limit is on what the user sees. */
+const storedBody = multilineText({ min: 1, max: MOST_STORED_CHARACTERS });
+const fits = z.refine<Written>(
+  (written) => optionalBody.safeParse(shortestText(written)).success,
+  'Use at most 5,000 characters.',
+);
+
 export const sendMessage = defineMutation({
   name: 'send_message',
-  args: z.object({ id, thread_id: id, body }),
+  args: z.object({ id, thread_id: id, body: storedBody, mentions }).check(fits),
   ...inThread,
   text: (args) => args.body,
   predict(draft, args, context) {
@@ -27,19 +37,21 @@ export const sendMessage = defineMutation({
     if (!thread) return;
     follow(draft, thread, context.userId);
     if (draft.get(messages, args.id)) return;
-    appendMessage(draft, thread, newMessage(thread, { ...args, event: null }, context));
+    appendMessage(draft, thread, sentMessage(draft, thread, args, context));
   },
 });
 
 export const editMessage = defineMutation({
   name: 'edit_message',
-  args: z.object({ id, thread_id: id, body }),
+  args: z.object({ id, thread_id: id, body: storedBody, mentions }).check(fits),
   ...inThread,
   text: (args) => args.body,
   predict(draft, args, { at }) {
     const message = draft.get(messages, args.id);
-    if (!message || message.deleted || message.body === args.body) return;
-    replaceMessage(draft, { ...message, body: args.body, edited_at: instant(at) });
+    const thread = draft.get(threads, args.thread_id);
+    if (!thread || !message || message.deleted) return;
+    const edited = { ...message, ...resolveMentions(draft, thread, args) };
+    if (!dequal(edited, message)) replaceMessage(draft, { ...edited, edited_at: instant(at) });
   },
 });
 
@@ -49,6 +61,13 @@ export const deleteMessage = defineMutation({
   ...inThread,
   predict(draft, args) {
     const message = draft.get(messages, args.id);
-    if (message) replaceMessage(draft, { ...message, body: '', deleted: true, edited_at: null });
+    if (message)
+      replaceMessage(draft, {
+        ...message,
+        body: '',
+        mention_ids: [],
+        deleted: true,
+        edited_at: null,
+      });
   },
 });

@@ -1,23 +1,27 @@
 import { instant, millis } from '../instants.ts';
+import { mentionPreview, resolveMentions, type Written } from '../mentions/predict.ts';
+import type { Rows } from '../sync/row-index.ts';
 import type { Draft, MutationContext } from '../sync/mutation.ts';
 import { firstCharacters } from '../text.ts';
 import { threads, type Thread } from '../threads/tables.ts';
 import { messages, type Message, type Preview, type ThreadEvent } from './tables.ts';
 
-const previewOf = ({ id, author_id, body, event, deleted }: Message): Preview => ({
-  id,
-  author_id,
-  snippet: firstCharacters(body, 140),
-  event,
-  deleted,
+const previewOf = (message: Message): Preview => ({
+  id: message.id,
+  author_id: message.author_id,
+  snippet: firstCharacters(message.body, 140),
+  event: message.event,
+  deleted: message.deleted,
+  ...mentionPreview(message),
 });
 
 export function newMessage(
   thread: Thread,
-  content: Pick<Message, 'id' | 'body' | 'event'>,
+  content: Pick<Message, 'id' | 'body' | 'event'> & Partial<Message>,
   { userId, at }: Pick<MutationContext, 'userId' | 'at'>,
 ): Message {
   return {
+    mention_ids: [],
     ...content,
     workspace_id: thread.workspace_id,
     thread_id: thread.id,
@@ -30,6 +34,19 @@ export function newMessage(
     version: 0,
   };
 }
+
+/** The message that the arguments of `send_message` make. */
+export const sentMessage = (
+  rows: Rows,
+  thread: Thread,
+  { mentions, ...args }: Written & { id: string },
+  context: Pick<MutationContext, 'userId' | 'at'>,
+) =>
+  newMessage(
+    thread,
+    { ...args, ...resolveMentions(rows, thread, { body: args.body, mentions }), event: null },
+    context,
+  );
 
 /** Predicts `app.append_message`, and gives the thread after it. */
 export function appendMessage(draft: Draft, thread: Thread, message: Message): Thread {

@@ -4,7 +4,7 @@ import type { SendState } from '../sync/send-machine.ts';
 import type { View } from '../sync/view.ts';
 import { threads } from '../threads/tables.ts';
 import { sendMessage } from './mutations.ts';
-import { newMessage } from './predict.ts';
+import { sentMessage } from './predict.ts';
 import { messages, type Message } from './tables.ts';
 
 export interface ConversationItem {
@@ -46,7 +46,7 @@ export function conversation(view: View, threadId: string): Conversation {
     .filter(({ state, args }) => state === 'failed' && !view.get(messages, args.id))
     .map(({ id: entryId, args, at, state, refusal }) => ({
       id: args.id,
-      message: newMessage(thread, { ...args, event: null }, { userId: view.userId, at }),
+      message: sentMessage(view, thread, args, { userId: view.userId, at }),
       delivery: state,
       failure: { entryId, refusal },
     }));

@@ -13,7 +13,10 @@ export type ThreadEvent =
 
 export type Message = RowOf<'messages', { event: ThreadEvent | null }>;
 
-export type Preview = Pick<Message, 'id' | 'author_id' | 'event' | 'deleted'> & { snippet: string };
+export type Preview = Pick<Message, 'id' | 'author_id' | 'event' | 'deleted'> & {
+  snippet: string;
+  mention_ids?: string[];
+};
 
 export const messageShelf = (threadId: string) => `thread/${threadId}`;
 

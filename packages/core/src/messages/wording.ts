@@ -1,3 +1,4 @@
+import { plainText } from '../mentions/body.ts';
 import { statusLabel } from '../threads/statuses.ts';
 import type { Preview, ThreadEvent } from './tables.ts';
 
@@ -41,5 +42,6 @@ export function describeEvent(event: ThreadEvent, actorId: string, { me, nameOf 
 export function describePreview(preview: Preview, names: Names): string {
   if (preview.event) return describeEvent(preview.event, preview.author_id, names);
   const author = preview.author_id === names.me ? 'You' : names.nameOf(preview.author_id);
-  return `${author}: ${preview.deleted ? DELETED_MESSAGE : preview.snippet.replace(/\s+/g, ' ')}`;
+  const text = plainText({ ...preview, body: preview.snippet }, names.nameOf);
+  return `${author}: ${preview.deleted ? DELETED_MESSAGE : text.replace(/\s+/g, ' ')}`;
 }

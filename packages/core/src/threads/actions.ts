@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { spans, written } from '../mentions/typed.ts';
 import { optionalBody, sendMessage } from '../messages/mutations.ts';
 import { change, type SyncClient } from '../sync/client.ts';
 import { id } from '../text.ts';
@@ -7,7 +8,12 @@ import type { Status, Thread } from './tables.ts';
 
 export const newThreadForm = z.object({
   subject,
-  body: optionalBody,
+  // Not tidied here, since the spans of its mentions are places in the text as it was typed.
+  body: z.string().superRefine((text, context) => {
+    for (const { message } of optionalBody.safeParse(text).error?.issues ?? [])
+      context.addIssue(message);
+  }),
+  spans: spans.default([]),
   assignee_id: id,
   private: z.boolean().default(false),
 });
@@ -18,12 +24,13 @@ export async function startThread(
   workspaceId: string,
   form: z.input<typeof newThreadForm>,
 ): Promise<string> {
-  const { body, ...fields } = newThreadForm.parse(form);
+  const { body: text, spans: marked, ...fields } = newThreadForm.parse(form);
+  const first = { id: client.newId(), ...written({ text, spans: marked }) };
   const threadId = client.newId();
   await client.mutate(
     workspaceId,
     change(createThread, { ...fields, id: threadId }),
-    ...(body ? [change(sendMessage, { id: client.newId(), thread_id: threadId, body })] : []),
+    ...(optionalBody.parse(text) ? [change(sendMessage, { ...first, thread_id: threadId })] : []),
   );
   return threadId;
 }

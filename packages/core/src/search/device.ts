@@ -1,0 +1,90 @@
+import { deviceClock } from '../clock.ts';
+import { millis } from '../instants.ts';
+import { messages, messageShelf, type Message } from '../messages/tables.ts';
+import type { SyncClient } from '../sync/client.ts';
+import type { View } from '../sync/view.ts';
+import { listThreads } from '../threads/queries.ts';
+import { ARCHIVE_SHELF, type Thread } from '../threads/tables.ts';
+import { snippetOf } from './highlight.ts';
+import type { Hit, SearchRequest } from './request.ts';
+import { hasAll, termsOf, wordList } from './words.ts';
+
+const THREADS_A_STEP = 100;
+
+/** Cutting a snippet is costly, so it waits until the match is shown. */
+export interface Match {
+  at: number;
+  hit: () => Hit;
+}
+
+/**
+ * What the device holds, unsent work included, in the server's order. Threads are read from the
+ * store in steps, newest first. Each step gives the matches that no older thread can precede.
+ */
+export async function* searchDevice(client: SyncClient, request: SearchRequest) {
+  const { view } = client;
+  const terms = termsOf(request.text);
+  await client.loadShelf(ARCHIVE_SHELF);
+
+  const subjects: Match[] = [];
+  const unread: Thread[] = [];
+  for (const { thread } of listThreads(view, { ...request, view: 'everyone' })) {
+    if (!hasAll(wordsIn(thread, subjectText), terms)) unread.push(thread);
+    else subjects.push({ at: millis(thread.created_at), hit: () => hitOf(thread) });
+  }
+  subjects.sort(newestFirst);
+
+  let waiting: Match[] = [];
+  do {
+    const step = unread.splice(0, THREADS_A_STEP);
+    await Promise.all(step.map(({ id }) => client.loadShelf(messageShelf(id))));
+    const found = [...waiting, ...step.flatMap((thread) => newestMatch(view, thread, terms))];
+    const newestUnread = millis(unread[0]?.last_activity_at);
+    waiting = found.filter(({ at }) => at < newestUnread);
+    yield [...subjects.splice(0), ...found.filter(({ at }) => at >= newestUnread).sort(newestFirst)];
+    // Shelves that are in memory resolve at once, which would leave no turn for typing.
+    await new Promise<void>((resolve) => deviceClock.after(0, resolve));
+  } while (unread.length > 0);
+}
+
+function newestMatch(view: View, thread: Thread, terms: string[]): Match[] {
+  const message = view
+    .list(messages, thread.id)
+    .sort((a, b) => b.seq - a.seq)
+    .find((held) => !held.deleted && !held.event && hasAll(wordsIn(held, messageText), terms));
+  if (!message) return [];
+
+  const hit = () => ({
+    ...hitOf(thread),
+    message_id: message.id,
+    author_id: message.author_id,
+    written_at: message.created_at,
+    snippet: snippetOf(messageText(message), terms),
+  });
+  return [{ at: millis(message.created_at), hit }];
+}
+
+const hitOf = (thread: Thread): Hit => ({
+  thread_id: thread.id,
+  subject: thread.subject,
+  status: thread.status,
+  assignee_id: thread.assignee_id,
+  private: thread.private,
+  message_id: null,
+  author_id: null,
+  written_at: thread.created_at,
+  snippet: thread.subject,
+});
+
+const newestFirst = (a: Match, b: Match) => b.at - a.at;
+const subjectText = (thread: Thread) => thread.subject;
+const messageText = (message: Message) => message.body;
+
+/** A row never changes in place, so its words are worked out once. */
+const wordLists = new WeakMap<object, string>();
+
+function wordsIn<Row extends object>(row: Row, textOf: (row: Row) => string) {
+  let list = wordLists.get(row);
+  if (list === undefined) wordLists.set(row, (list = wordList(textOf(row))));
+  return list;
+}

@@ -1,9 +1,10 @@
 -- Starts each indexed word, so that a search reads only its own workspace's part of the index.
 -- Workspaces that share a tag cost each other time and nothing else.
 create function app.search_tag(ws uuid, in_subject boolean) returns text
-language sql immutable as $$
-  select left(md5(ws::text), 5) || case when in_subject then 's' else 'm' end
-$$;
+language plpgsql immutable set search_path = '' as $$
+begin
+  return left(md5(ws::text), 5) || case when in_subject then 's' else 'm' end;
+end $$;
 
 create function app.search_vector(tag text, typed text) returns tsvector
 language plpgsql immutable set search_path = '' as $$

@@ -4,10 +4,11 @@
 
 -- Scripts whose words run together: Thai, Lao, Myanmar, Khmer, kana, Han and Hangul.
 create function app.unspaced_letter() returns text
-language sql immutable as $$
-  select '[\u0E00-\u0EFF\u1000-\u109F\u1780-\u17FF\u3005-\u3007\u3040-\u30FF\u3400-\u9FFF'
-    '\uAC00-\uD7AF\uF900-\uFAFF\U00020000-\U0003FFFF]'
-$$;
+language plpgsql immutable set search_path = '' as $$
+begin
+  return '[\u0E00-\u0EFF\u1000-\u109F\u1780-\u17FF\u3005-\u3007\u3040-\u30FF\u3400-\u9FFF'
+    '\uAC00-\uD7AF\uF900-\uFAFF\U00020000-\U0003FFFF]';
+end $$;
 
 create function app.lower_beyond_ascii(typed text) returns text
 language plpgsql immutable set search_path = '' as $$

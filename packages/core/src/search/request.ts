@@ -5,7 +5,7 @@ import type { Thread } from '../threads/tables.ts';
 /** `search_threads` gives this many at a time. */
 export const PAGE_SIZE = 30;
 
-export const searchText = oneLineText({ min: 2, max: 200 });
+export const searchText = oneLineText({ min: 2, max: 200, missing: 'Type at least 2 characters.' });
 
 export interface SearchRequest {
   workspaceId: string;

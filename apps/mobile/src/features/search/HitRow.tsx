@@ -1,0 +1,72 @@
+import { millis } from '@ttt/core/instants';
+import { shortTime } from '@ttt/core/messages/times';
+import type { ShownHit } from '@ttt/core/search/queries';
+import { statusLabel } from '@ttt/core/threads/statuses';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { Avatar } from '../../ui/Avatar';
+import { Badge } from '../../ui/Badge';
+import { Text } from '../../ui/Text';
+import { createStyles, space } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { statusLook } from '../threads/status-look';
+import { Highlighted } from './Highlighted';
+
+interface HitRowProps {
+  hit: ShownHit;
+  terms: string[];
+  today: number;
+  onOpen: (hit: ShownHit) => void;
+}
+
+export const HitRow = memo(function HitRow({ hit, terms, today, onOpen }: HitRowProps) {
+  const styles = useStyles();
+  const { subject, status, snippet, author, assignee } = hit;
+  const time = shortTime(millis(hit.written_at), today);
+  const owner = `Assigned to ${assignee}`;
+  const spoken = [subject, statusLabel[status], owner, author && `${author}: ${snippet}`, time];
+  return (
+    <Touchable
+      aria-label={spoken.filter(Boolean).join(', ')}
+      onPress={() => onOpen(hit)}
+      style={styles.row}
+    >
+      <Avatar {...hit.person} />
+      <View style={styles.fill}>
+        <View style={styles.line}>
+          <Text numberOfLines={author ? 1 : 3} style={styles.fill}>
+            <Highlighted text={subject} terms={terms} />
+          </Text>
+          <Text variant="caption" color="muted">
+            {time}
+          </Text>
+        </View>
+        {author ? (
+          <Text variant="secondary" color="muted" numberOfLines={3}>
+            {author}: <Highlighted text={snippet} terms={terms} />
+          </Text>
+        ) : null}
+        <View style={[styles.line, styles.facts]}>
+          <Badge label={statusLabel[status]} {...statusLook[status]} />
+          <Text variant="caption" color="muted" numberOfLines={1} style={styles.fill}>
+            {owner}
+          </Text>
+        </View>
+      </View>
+    </Touchable>
+  );
+});
+
+const useStyles = createStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.line,
+  },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  facts: { marginTop: space.xs },
+  fill: { flex: 1 },
+}));

@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import type { Hit, SearchRequest } from '@ttt/core/search/request';
+import { termsOf } from '@ttt/core/search/words';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useCallback, useMemo } from 'react';
+import { Platform } from 'react-native';
+import { Banner } from '../../ui/Banner';
+import { EmptyState } from '../../ui/EmptyState';
+import { Loading } from '../../ui/Loading';
+import { useToday } from '../../ui/useToday';
+import { useSyncStatus } from '../sync/useQuery';
+import { FetchNotice } from '../threads/FetchNotice';
+import { HitRow } from './HitRow';
+import { useSearch } from './useSearch';
+
+interface ResultsProps {
+  request: SearchRequest;
+  onClearFilters: () => void;
+}
+
+export function Results({ request, onClearFilters }: ResultsProps) {
+  const { workspaceId, text } = request;
+  const navigation = useNavigation();
+  const today = useToday();
+  const isOffline = useSyncStatus().connection === 'offline';
+  const { hits, searching, deviceOnly, loadMore } = useSearch(request);
+  const terms = useMemo(() => termsOf(text), [text]);
+  const open = useCallback(
+    ({ thread_id: threadId, message_id }: Hit) =>
+      navigation.navigate('Thread', {
+        workspaceId,
+        threadId,
+        ...(message_id && { messageId: message_id }),
+      }),
+    [navigation, workspaceId],
+  );
+
+  const isFiltered = request.status !== 'all' || request.assigneeId !== undefined;
+  const nothing = (
+    <EmptyState
+      icon={SearchX}
+      title={deviceOnly ? 'Nothing found on this device' : 'Nothing found'}
+      message="All the words must be in one subject or one message. Try fewer, or only their beginnings."
+      action={isFiltered ? { label: 'Clear filters', onPress: onClearFilters } : undefined}
+    />
+  );
+
+  return (
+    <>
+      {hits.length === 0 ? (
+        searching ? <Loading label="Searching" /> : nothing
+      ) : (
+        <FlashList
+          data={hits}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <HitRow hit={item} terms={terms} today={today} onOpen={open} />}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+          onEndReached={loadMore}
+          onEndReachedThreshold={1}
+          ListFooterComponent={
+            searching ? <FetchNotice what="more results" failed={false} onRetry={loadMore} /> : null
+          }
+        />
+      )}
+      {/* Under the list, so that no row moves when the server turns out to be unreachable. */}
+      {deviceOnly && (
+        <Banner
+          flush
+          icon={HardDrive}
+          message="Searched only what is on this device."
+          action={isOffline ? undefined : { label: 'Retry', onPress: loadMore }}
+        />
+      )}
+    </>
+  );
+}

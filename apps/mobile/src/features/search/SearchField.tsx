@@ -1,0 +1,70 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useRef, useState, type ComponentRef } from 'react';
+import { TextInput, View } from 'react-native';
+import { Icon } from '../../ui/Icon';
+import { IconButton } from '../../ui/IconButton';
+import { createStyles, radius, size, space, typography, useColors } from '../../ui/theme';
+
+interface SearchFieldProps {
+  value: string;
+  onChange: (text: string) => void;
+}
+
+export function SearchField({ value, onChange }: SearchFieldProps) {
+  const styles = useStyles();
+  const colors = useColors();
+  const input = useRef<ComponentRef<typeof TextInput>>(null);
+  const [focused, setFocused] = useState(false);
+
+  function clear() {
+    onChange('');
+    input.current?.focus();
+  }
+
+  return (
+    <View style={[styles.box, focused && styles.focused]}>
+      <Icon icon={Search} size={18} />
+      <TextInput
+        ref={input}
+        role="searchbox"
+        aria-label="Search"
+        placeholder="Subjects, messages and files"
+        placeholderTextColor={colors.muted}
+        value={value}
+        onChangeText={onChange}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        // oxlint-disable-next-line jsx-a11y/no-autofocus -- Typing is all that this tab is for.
+        autoFocus
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={styles.input}
+      />
+      {value ? <IconButton icon={X} label="Clear search" color="muted" onPress={clear} /> : null}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    marginHorizontal: space.lg,
+    paddingLeft: space.md,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.md,
+  },
+  focused: { borderColor: colors.accent, boxShadow: `0 0 0 3px ${colors.accent}40` },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.touch,
+    fontSize: typography.body.fontSize,
+    color: colors.text,
+  },
+}));

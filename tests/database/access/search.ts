@@ -1,0 +1,13 @@
+import { members, PRIVATE_TEXT, TEAM_TEXT } from '../access-world.ts';
+
+export const tables = { 'private.search_entries': [] };
+
+const searching = (q) => (w) => ({ ws: w.ws, q });
+
+export const functions = {
+  'public.search_threads': [
+    { args: searching(TEAM_TEXT), reveals: (w) => w.thread, to: members },
+    { args: searching(PRIVATE_TEXT), reveals: (w) => w.privateThread, to: ['member'] },
+    { args: (w) => ({ ws: w.elsewhere, q: TEAM_TEXT }), to: ['outsider'] },
+  ],
+};

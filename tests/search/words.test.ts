@@ -1,6 +1,6 @@
 import { highlights } from '@ttt/core/search/highlight';
 import { hasAll, termsOf, wordList, wordsOf } from '@ttt/core/search/words';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { server } from './support.ts';
 

@@ -5,11 +5,20 @@ import { ana, ben, marked, newWorkspace, server, threadIds } from './support.ts'
 const filler = 'Nothing of note so far. '.repeat(90);
 
 test.each([
-  ['Paid INV-2027-0042', { '0042': ['0042'], 'INV-2027-0042': ['INV', '2027', '0042'], '042': null }],
+  [
+    'Paid INV-2027-0042',
+    { '0042': ['0042'], 'INV-2027-0042': ['INV', '2027', '0042'], '042': null },
+  ],
   ['Write to accounts.payable@nordbau.example', { nordbau: ['nordbau'] }],
   [
     '明日までに請求書を送ってください',
-    { 請求書: ['請求書'], 請求: ['請求'], 請求書を送っ: ['請求書を送っ'], さい: ['さい'], 書請: null },
+    {
+      請求書: ['請求書'],
+      請求: ['請求'],
+      請求書を送っ: ['請求書を送っ'],
+      さい: ['さい'],
+      書請: null,
+    },
   ],
   ["Réunion avec l'équipe", { reunion: ['Réunion'], EQUIPE: ['équipe'] }],
   ['Re\u0301union au cafe\u0301', { réunion: ['Re\u0301union'], cafe: ['cafe\u0301'] }],
@@ -26,7 +35,10 @@ test.each([
   await team.thread('Misc', body);
   for (const [query, marks] of Object.entries(queries)) {
     const hits = await team.onBoth(device, query);
-    expect(hits.map((hit) => marked(hit, query)), query).toEqual(marks ? [marks] : []);
+    expect(
+      hits.map((hit) => marked(hit, query)),
+      query,
+    ).toEqual(marks ? [marks] : []);
   }
 });
 
@@ -50,7 +62,10 @@ test('old wording, deleted messages and system messages never match', async () =
   const team = await newWorkspace();
   const device = await team.device();
   const thread_id = await team.thread('Birch');
-  const [edited, deleted] = [await team.say(thread_id, 'maple'), await team.say(thread_id, 'cedar')];
+  const [edited, deleted] = [
+    await team.say(thread_id, 'maple'),
+    await team.say(thread_id, 'cedar'),
+  ];
   await team.push(
     ['edit_message', { thread_id, id: edited, body: 'walnut' }],
     ['delete_message', { thread_id, id: deleted }],

@@ -51,7 +51,9 @@ test('the device’s matches show first and keep their places when the server an
   await device.settle();
   const { promise: released, resolve: release } = Promise.withResolvers();
   const call = device.client.call.bind(device.client);
-  vi.spyOn(device.client, 'call').mockImplementation((...args) => released.then(() => call(...args)));
+  vi.spyOn(device.client, 'call').mockImplementation((...args) =>
+    released.then(() => call(...args)),
+  );
 
   const search = team.start(device, 'invoice');
   await expect.poll(() => threadIds(search.get().hits)).toEqual([held]);

@@ -33,7 +33,12 @@ export async function newWorkspace() {
   }
 
   const onServer = async (q, more = {}, user = ana) =>
-    (await server.supabase(user).rpc('search_threads', { ws, q, ...more }).throwOnError()).data;
+    (
+      await server
+        .supabase(user)
+        .rpc('search_threads', { ws, q, ...more })
+        .throwOnError()
+    ).data;
 
   /** A device that has followed the workspace from now on. */
   async function device(user = ana) {
@@ -62,7 +67,10 @@ export async function newWorkspace() {
     await held.settle();
     held.goOffline();
     await held.restart();
-    const [remote, local] = [await onServer(text, args, held.user), await onDevice(held, text, filters)];
+    const [remote, local] = [
+      await onServer(text, args, held.user),
+      await onDevice(held, text, filters),
+    ];
     const essence = (hits) => hits.map((hit) => [hit.thread_id, hit.message_id, marked(hit, text)]);
     expect(essence(local)).toEqual(essence(remote));
     return remote;

@@ -7,20 +7,29 @@ import { server } from './support.ts';
 const awkward = Array.from(
   `abAB019 \n.-_'"\\:*&|!()<>%éÉøØłßẞæİıΣςΆЖйёǅﬁ½™Ｒ２ｶﾞがカー請求書𠮷한글ใบแจ้งกำकिंשָׁمَ’—。😀\u0301\u00AD\u200B\u200D\u00A0`,
 );
-const text = (maxLength) => fc.string({ unit: fc.constantFrom(...awkward), maxLength, size: 'max' });
+const text = (maxLength) =>
+  fc.string({ unit: fc.constantFrom(...awkward), maxLength, size: 'max' });
 
 test('the device and the server split, match and highlight alike', async () => {
   const pair = fc.tuple(text(60), text(4), fc.nat(60), fc.nat(6), fc.boolean());
   await fc.assert(
     fc.asyncProperty(pair, async ([body, other, from, length, related]) => {
-      const query = related ? Array.from(body).slice(from, from + length).join('') : other;
+      const query = related
+        ? Array.from(body)
+            .slice(from, from + length)
+            .join('')
+        : other;
       const { rows } = await server.sql.query(
         `select app.words($1) as words, app.words($2, true) as terms,
            coalesce(app.search_vector('t', $1) @@ app.search_query('t', app.words($2, true)), false) as found`,
         [body, query],
       );
       const terms = termsOf(query);
-      expect(rows[0]).toEqual({ words: wordsOf(body), terms, found: hasAll(wordList(body), terms) });
+      expect(rows[0]).toEqual({
+        words: wordsOf(body),
+        terms,
+        found: hasAll(wordList(body), terms),
+      });
       if (rows[0].found) expect(highlights(body, terms)).not.toEqual([]);
     }),
     { numRuns: 1500 },

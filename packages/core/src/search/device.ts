@@ -41,7 +41,10 @@ export async function* searchDevice(client: SyncClient, request: SearchRequest) 
     const found = [...waiting, ...step.flatMap((thread) => newestMatch(view, thread, terms))];
     const newestUnread = millis(unread[0]?.last_activity_at);
     waiting = found.filter(({ at }) => at < newestUnread);
-    yield [...subjects.splice(0), ...found.filter(({ at }) => at >= newestUnread).sort(newestFirst)];
+    yield [
+      ...subjects.splice(0),
+      ...found.filter(({ at }) => at >= newestUnread).sort(newestFirst),
+    ];
     // Shelves that are in memory resolve at once, which would leave no turn for typing.
     await new Promise<void>((resolve) => deviceClock.after(0, resolve));
   } while (unread.length > 0);

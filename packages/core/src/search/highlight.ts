@@ -18,7 +18,8 @@ export function highlights(text: string, terms: string[]): Span[] {
   const origins: Span[] = [];
   for (const { 0: letter, index } of text.matchAll(LETTER)) {
     folded += fold(letter);
-    while (origins.length < folded.length) origins.push({ start: index, end: index + letter.length });
+    while (origins.length < folded.length)
+      origins.push({ start: index, end: index + letter.length });
   }
 
   const found: Span[] = [];

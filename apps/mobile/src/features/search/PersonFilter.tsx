@@ -28,7 +28,12 @@ export function PersonFilter({ value, onChange }: PersonFilterProps) {
         onPress={() => setChoosing(true)}
       />
       {value && (
-        <IconButton icon={X} label="Show everyone’s" color="muted" onPress={() => onChange(undefined)} />
+        <IconButton
+          icon={X}
+          label="Show everyone’s"
+          color="muted"
+          onPress={() => onChange(undefined)}
+        />
       )}
       {choosing && (
         <AssigneeSheet

@@ -50,7 +50,11 @@ export function Results({ request, onClearFilters }: ResultsProps) {
   return (
     <>
       {hits.length === 0 ? (
-        searching ? <Loading label="Searching" /> : nothing
+        searching ? (
+          <Loading label="Searching" />
+        ) : (
+          nothing
+        )
       ) : (
         <FlashList
           data={hits}

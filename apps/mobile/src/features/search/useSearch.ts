@@ -11,7 +11,10 @@ export function useSearch(request: SearchRequest) {
   const [search] = useState(() => new Search(client, request));
   const { hits, searching, deviceOnly } = useSyncExternalStore(search.subscribe, search.get);
   const { workspaceId } = request;
-  const current = useMemo(() => client.query((view) => currentHits(view, workspaceId, hits)), [client, workspaceId, hits]);
+  const current = useMemo(
+    () => client.query((view) => currentHits(view, workspaceId, hits)),
+    [client, workspaceId, hits],
+  );
 
   const { connection } = useSyncStatus();
   useEffect(() => {

@@ -12,13 +12,20 @@ const FITS_AT_A_GLANCE = 7;
 export const assigneeLabel = ({ name, isMe }: Assignee) => (isMe ? `${name} (you)` : name);
 
 interface AssigneeSheetProps {
+  title?: string;
   people: Assignee[];
   value: string;
   onChange: (userId: string) => void;
   onClose: () => void;
 }
 
-export function AssigneeSheet({ people, value, onChange, onClose }: AssigneeSheetProps) {
+export function AssigneeSheet({
+  title = 'Assign to',
+  people,
+  value,
+  onChange,
+  onClose,
+}: AssigneeSheetProps) {
   const [typed, setTyped] = useState('');
   const choices = matchingPeople(people, typed).map((person) => ({
     key: person.id,
@@ -29,7 +36,7 @@ export function AssigneeSheet({ people, value, onChange, onClose }: AssigneeShee
     onPress: () => onChange(person.id),
   }));
   return (
-    <ChoiceSheet title="Assign to" choices={choices} onClose={onClose}>
+    <ChoiceSheet title={title} choices={choices} onClose={onClose}>
       {people.length > FITS_AT_A_GLANCE && (
         <View style={styles.search}>
           <TextField

@@ -10,6 +10,14 @@ import { updateProfile } from './profiles/mutations.ts';
 import { users } from './profiles/tables.ts';
 import { markRead, setFollow } from './reads/mutations.ts';
 import { threadReads } from './reads/tables.ts';
+import {
+  completeReminder,
+  createReminder,
+  deleteReminder,
+  editReminder,
+  reopenReminder,
+} from './reminders/mutations.ts';
+import { reminders } from './reminders/tables.ts';
 import type { Model } from './sync/mutation.ts';
 import { assignThread, createThread, renameThread, setStatus } from './threads/mutations.ts';
 import { threads } from './threads/tables.ts';
@@ -27,6 +35,7 @@ export const model: Model = {
     invites,
     memberships,
     messages,
+    reminders,
     threadAccess,
     threadReads,
     threads,
@@ -37,14 +46,19 @@ export const model: Model = {
   mutations: [
     addParticipant,
     assignThread,
+    completeReminder,
+    createReminder,
     createThread,
     deleteMessage,
+    deleteReminder,
     editMessage,
+    editReminder,
     markRead,
     readActivity,
     removeParticipant,
     renameThread,
     renameWorkspace,
+    reopenReminder,
     sendMessage,
     setFollow,
     setStatus,

@@ -16,6 +16,7 @@ export const refusalWording: Record<string, string> = {
   not_participant: 'That person is not in this private thread.',
   still_assigned: 'Assign the thread to someone else first.',
   no_such_message: 'That message no longer exists.',
+  no_such_reminder: 'That reminder was deleted.',
   not_author: 'Only its author can change a message.',
 };
 

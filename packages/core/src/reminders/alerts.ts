@@ -1,0 +1,35 @@
+import { millis } from '../instants.ts';
+import type { View } from '../sync/view.ts';
+import { linkedSubject, myReminders, repeatAfter } from './queries.ts';
+
+/** iOS keeps no more pending alerts than this. */
+export const MOST_ALERTS = 64;
+
+export const alertingReminders = (view: View) =>
+  myReminders(view)
+    .filter(({ alert, done }) => alert && !done)
+    .map((reminder) => ({
+      id: reminder.id,
+      reminder,
+      about: linkedSubject(view, reminder.thread_id),
+    }));
+
+/** The soonest alerts after `from`. A repeating reminder has one for each repeat, ticked or not. */
+export function planAlerts(alerting: ReturnType<typeof alertingReminders>, from: number) {
+  const waiting = alerting.flatMap((item) => {
+    const due = millis(item.reminder.due_at);
+    const at = due > from ? due : repeatAfter(item.reminder, from);
+    return at ? { ...item, at } : [];
+  });
+
+  const plan = [];
+  while (plan.length < MOST_ALERTS) {
+    const soonest = waiting.sort((a, b) => b.at - a.at).pop();
+    if (!soonest) break;
+    const { id, reminder, about, at } = soonest;
+    plan.push({ id: `${id}@${at}`, at, title: reminder.title, body: about ?? 'Reminder' });
+    const next = repeatAfter(reminder, at);
+    if (next) waiting.push({ ...soonest, at: next });
+  }
+  return plan;
+}

@@ -1,0 +1,137 @@
+call app.sync_table('reminders', 'user',
+  stream_column => 'owner_id',
+  first_load => 'not done and not deleted');
+
+-- Someone else's reminder is refused like one that does not exist.
+create function app.reminder_of(m app.mutation) returns public.reminders
+language plpgsql set search_path = '' as $$
+declare
+  reminder public.reminders;
+begin
+  select * into reminder from public.reminders where id = (m.args ->> 'id')::uuid;
+  perform app.require(reminder.owner_id = m.user_id, 'no_such_reminder');
+  return reminder;
+end $$;
+
+-- A zone that PostgreSQL does not know is refused when a repeat is set, not when it is ticked off.
+create function app.check_repeat() returns trigger
+language plpgsql set search_path = '' as $$
+begin
+  perform app.next_occurrence(new.repeat, new.anchor_at, new.zone, new.due_at);
+  return null;
+end $$;
+
+create trigger check_repeat after insert or update of repeat, zone on public.reminders
+  for each row execute function app.check_repeat();
+
+create function user_mutations.create_reminder(m app.mutation) returns void
+language plpgsql set search_path = '' as $$
+declare
+  given public.reminders := jsonb_populate_record(null::public.reminders, m.args);
+begin
+  insert into public.reminders (
+    id, owner_id, title, due_at, alert, done, done_at, repeat, anchor_at, zone,
+    workspace_id, thread_id, created_at
+  ) values (
+    given.id, m.user_id, app.one_line(given.title), given.due_at, coalesce(given.alert, false),
+    coalesce(given.done, false), case when given.done then app.now() end,
+    given.repeat, coalesce(given.anchor_at, given.due_at), coalesce(given.zone, 'UTC'),
+    given.workspace_id, given.thread_id, app.now()
+  );
+end $$;
+
+-- `changes` holds only the fields that the user changed. For each, the last write wins, by the
+-- device's time (`at`) capped at the time of receipt.
+create function user_mutations.edit_reminder(m app.mutation) returns void
+language plpgsql set search_path = '' as $$
+declare
+  reminder public.reminders := app.reminder_of(m);
+  decided bigint := least((m.args ->> 'at')::bigint, extract(epoch from app.now()) * 1000);
+  changes jsonb;
+  decisions jsonb;
+begin
+  perform app.require(not reminder.deleted, 'no_such_reminder');
+  select jsonb_object_agg(key, value), jsonb_object_agg(key, decided) into changes, decisions
+  from jsonb_each(m.args -> 'changes')
+  where key in ('title', 'due_at', 'alert', 'repeat')
+    and decided >= coalesce((reminder.decided_at ->> key)::bigint, 0);
+  if changes is null then
+    return;
+  end if;
+
+  reminder := jsonb_populate_record(reminder, changes);
+  if changes ?| array['due_at', 'repeat'] then
+    reminder.anchor_at := reminder.due_at;
+    reminder.zone := coalesce(m.args ->> 'zone', reminder.zone);
+  end if;
+  update public.reminders
+  set title = app.one_line(reminder.title), due_at = reminder.due_at, alert = reminder.alert,
+    repeat = reminder.repeat, anchor_at = reminder.anchor_at, zone = reminder.zone,
+    decided_at = decided_at || decisions
+  where id = reminder.id;
+end $$;
+
+-- Ticking a repeating reminder moves it on instead, past whatever was missed. `due_at` says which
+-- repeat was ticked, so two devices that tick the same one move it once.
+create function user_mutations.complete_reminder(m app.mutation) returns void
+language plpgsql set search_path = '' as $$
+declare
+  reminder public.reminders := app.reminder_of(m);
+  ticked timestamptz := least(to_timestamp((m.args ->> 'at')::bigint / 1000.0), app.now());
+begin
+  if reminder.deleted or reminder.done then
+    return;
+  elsif reminder.repeat is null then
+    update public.reminders set done = true, done_at = app.now() where id = reminder.id;
+  elsif reminder.due_at = (m.args ->> 'due_at')::timestamptz then
+    update public.reminders
+    set due_at = app.next_occurrence(repeat, anchor_at, zone, greatest(due_at, ticked))
+    where id = reminder.id;
+  end if;
+end $$;
+
+-- Takes a tick back. A repeating reminder returns to the repeat that `due_at` names.
+create function user_mutations.reopen_reminder(m app.mutation) returns void
+language plpgsql set search_path = '' as $$
+declare
+  reminder public.reminders := app.reminder_of(m);
+  ticked timestamptz := m.args ->> 'due_at';
+begin
+  update public.reminders
+  set done = false, done_at = null,
+    due_at = case when repeat is not null and ticked between anchor_at and due_at then ticked else due_at end
+  where id = reminder.id and not deleted;
+end $$;
+
+create function user_mutations.delete_reminder(m app.mutation) returns void
+language plpgsql set search_path = '' as $$
+declare
+  reminder public.reminders := app.reminder_of(m);
+begin
+  update public.reminders set deleted = true, title = '', workspace_id = null, thread_id = null
+  where id = reminder.id;
+  perform app.forget_broadcasts(m.user_id, reminder.id);
+end $$;
+
+-- One page of the caller's done reminders, newest first, in the shape of `finished_threads`.
+create function public.done_reminders(
+  before_at timestamptz default 'infinity',
+  before_id uuid default '00000000-0000-0000-0000-000000000000'
+) returns jsonb
+language sql stable set search_path = '' as $$
+  with page as (
+    select id, done_at, signed_in.wire_row('reminders', reminders) as wire_row
+    from public.reminders
+    where done and not deleted and (done_at, id) < (before_at, before_id)
+    order by done_at desc, id desc
+    limit 50
+  )
+  select jsonb_build_object(
+    'rows', (select coalesce(jsonb_agg(wire_row), '[]') from page),
+    'next', (
+      select jsonb_build_object('before_at', done_at, 'before_id', id)
+      from page order by done_at desc, id desc offset 49
+    )
+  )
+$$;
+call app.expose('public.done_reminders');

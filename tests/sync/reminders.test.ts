@@ -1,0 +1,165 @@
+import {
+  addReminder,
+  formOf,
+  loadDoneReminders,
+  removeReminder,
+  restoreReminder,
+  saveReminder,
+  tickReminder,
+  untickReminder,
+} from '@ttt/core/reminders/actions';
+import { alertingReminders, planAlerts } from '@ttt/core/reminders/alerts';
+import { myReminders, reminderSections } from '@ttt/core/reminders/queries';
+import { DateTime, Settings } from 'luxon';
+import { expect, onTestFinished, test } from 'vitest';
+import { mutation, newId, newPerson, server, sql, times } from '../database/support.ts';
+import { Device } from './support/device.ts';
+
+Settings.defaultZone = 'Europe/Berlin';
+const at = (time) => DateTime.fromISO(time).toMillis();
+const form = { title: 'Call', day: '2090-01-31', time: '09:00', alert: true, repeat: null };
+const only = (device) => myReminders(device.view)[0];
+
+async function deviceOf(person) {
+  const device = await new Device(server, {
+    ...person,
+    token: await server.tokenFor(person.id),
+  }).start();
+  onTestFinished(() => device.crash());
+  await device.settle();
+  return device;
+}
+
+/** Two devices that hold one reminder and are offline until `meet`. */
+async function apart(fields = {}) {
+  const person = await newPerson('Ana');
+  const phone = await deviceOf(person);
+  await addReminder(phone.client, { ...form, ...fields });
+  await phone.settle();
+  const laptop = await deviceOf(person);
+  phone.goOffline();
+  laptop.goOffline();
+  async function meet() {
+    for (const device of [phone, laptop, phone]) {
+      device.goOnline();
+      await device.settle();
+    }
+    expect(only(phone)).toEqual(only(laptop));
+    return formOf(only(phone));
+  }
+  return { person, phone, laptop, meet };
+}
+
+const edit = (device, changes) =>
+  saveReminder(device.client, only(device), { ...formOf(only(device)), ...changes });
+
+test('edits of different fields on two devices both survive', async () => {
+  const { phone, laptop, meet } = await apart();
+  await edit(phone, { title: 'Call Ben' });
+  await edit(laptop, { time: '11:30' });
+  expect(await meet()).toEqual({ ...form, title: 'Call Ben', time: '11:30' });
+});
+
+test('of two edits of one field the later wins, though it arrives first', async () => {
+  const { phone, laptop, meet } = await apart();
+  laptop.skew = -60_000;
+  await edit(laptop, { title: 'Earlier' });
+  laptop.skew = 0;
+  await edit(phone, { title: 'Later' });
+  expect((await meet()).title).toBe('Later');
+});
+
+test('a repeat ticked on two devices moves once, and keeps its day of the month', async () => {
+  const { phone, laptop, meet } = await apart({ repeat: 'monthly' });
+  for (const device of [phone, laptop]) await tickReminder(device.client, only(device));
+  expect((await meet()).day).toBe('2090-02-28');
+
+  const february = only(phone);
+  await tickReminder(phone.client, february);
+  await untickReminder(phone.client, february);
+  expect((await meet()).day).toBe('2090-02-28');
+  await tickReminder(phone.client, only(phone));
+  expect(await meet()).toMatchObject({ day: '2090-03-31', time: '09:00' });
+});
+
+test('one tick catches up with every missed repeat', async () => {
+  const { phone, meet } = await apart({ repeat: 'daily', day: '2020-01-01' });
+  const before = Date.now();
+  await tickReminder(phone.client, only(phone));
+  await meet();
+  const hoursAhead = (Date.parse(only(phone).due_at) - before) / 3_600_000;
+  expect(hoursAhead).toBeGreaterThan(-1);
+  expect(hoursAhead).toBeLessThan(26);
+});
+
+test('deleting erases the title, and undoing brings the reminder back', async () => {
+  const { phone, meet } = await apart({ repeat: 'weekly' });
+  const reminder = only(phone);
+  await removeReminder(phone.client, reminder);
+  expect(only(phone)).toBeUndefined();
+  await restoreReminder(phone.client, reminder);
+  expect(await meet()).toEqual({ ...form, repeat: 'weekly' });
+  expect(await sql('select title from reminders where id = $1', reminder.id)).toEqual([
+    { title: '' },
+  ]);
+});
+
+test('sections follow the clock and the zone', async () => {
+  const { phone } = await apart();
+  const sectionAt = (time) =>
+    Object.entries(reminderSections(phone.view, at(time))).find(([, rows]) => rows.length > 0)[0];
+  expect(sectionAt('2090-01-30T23:59')).toBe('upcoming');
+  expect(sectionAt('2090-01-31T00:00')).toBe('today');
+  expect(sectionAt('2090-01-31T09:00')).toBe('overdue');
+  Settings.defaultZone = 'America/New_York';
+  onTestFinished(() => void (Settings.defaultZone = 'Europe/Berlin'));
+  expect(sectionAt('2090-01-31T00:00+01:00')).toBe('upcoming');
+});
+
+test('a repeating reminder keeps alerting unticked, among the soonest 64', async () => {
+  const { phone } = await apart({ repeat: 'daily' });
+  await addReminder(phone.client, { ...form, title: 'Once', day: '2090-02-11', time: '08:00' });
+  await addReminder(phone.client, { ...form, title: 'Silent', day: '2090-02-11', alert: false });
+  const plan = planAlerts(alertingReminders(phone.view), at('2090-02-10T08:00'));
+  expect(plan).toHaveLength(64);
+  expect(plan.slice(0, 3)).toMatchObject([
+    { title: 'Call', at: at('2090-02-10T09:00') },
+    { title: 'Once', at: at('2090-02-11T08:00') },
+    { title: 'Call', at: at('2090-02-11T09:00') },
+  ]);
+  expect(plan.map(({ title }) => title)).not.toContain('Silent');
+});
+
+test('old done reminders come in pages, and not at start-up', async () => {
+  const person = await newPerson('Ana');
+  const done = () =>
+    mutation('create_reminder', { id: newId(), title: 'Old', due_at: '2020-01-01Z', done: true });
+  await person.mutateAll(person.id, times(470, done));
+  const device = await deviceOf(person);
+  expect(myReminders(device.view).length).toBeLessThan(470);
+  await device.restart();
+  expect(myReminders(device.view)).toEqual([]);
+
+  let place;
+  do place = await loadDoneReminders(device.client, place);
+  while (place);
+  expect(myReminders(device.view)).toHaveLength(470);
+});
+
+test.each([
+  [{ title: '😀'.repeat(200) }, null],
+  [{ title: 'a'.repeat(201) }, 'invalid'],
+  [{ title: ' ' }, 'invalid'],
+  [{ due_at: 'infinity', repeat: 'daily' }, 'invalid'],
+  [{ repeat: 'hourly' }, 'invalid'],
+  [{ repeat: 'daily', zone: 'Mars/Olympus' }, 'invalid'],
+])('the server checks a reminder’s fields (%#)', async (fields, refusal) => {
+  const person = await newPerson('Ana');
+  const args = { id: newId(), title: 'Call', due_at: '2027-01-01Z' };
+  expect(
+    await person.attempt(person.id, 'create_reminder', { ...args, ...fields, id: newId() }),
+  ).toBe(refusal);
+  await person.mutate(person.id, 'create_reminder', args);
+  const edited = { id: args.id, zone: fields.zone, changes: fields };
+  expect(await person.attempt(person.id, 'edit_reminder', edited)).toBe(refusal);
+});

@@ -2,7 +2,7 @@ import { defineConfig } from 'tsdown';
 
 // Dependencies go in too: one bundle starts faster than thousands of files.
 export default defineConfig({
-  entry: 'src/cli/main.ts',
+  entry: { main: 'src/cli/main.ts', serverless: 'src/serverless.ts' },
   platform: 'node',
   target: 'node24',
   deps: { alwaysBundle: [/./], onlyBundle: false },

@@ -1,3 +1,4 @@
+import { sharedSecretKey } from '@ttt/server/gateway/signing-key';
 import { mintAccessToken } from '@ttt/server/gateway/tokens';
 import { loadSecrets } from '@ttt/server/secrets';
 import { SignJWT } from 'jose';
@@ -124,7 +125,7 @@ describe('identity', () => {
     const exp = Math.floor(Date.now() / 1000) + 600;
     for (const token of [
       'nonsense',
-      await mintAccessToken('another secret'.repeat(3), ann.id, 600),
+      await mintAccessToken(sharedSecretKey('another secret'.repeat(3)), ann.id, 600),
       await sign({ sub: ann.id, role: 'service_role', exp }),
       await sign({ sub: ann.id, role: 'authenticated' }),
     ]) {

@@ -3,6 +3,7 @@ import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createClient, type SupabaseClient } from '@supabase/supabase-js';
+import { sharedSecretKey } from '@ttt/server/gateway/signing-key';
 import { anonKey, mintAccessToken } from '@ttt/server/gateway/tokens';
 import { mailFolder } from '@ttt/server/mail/mail-folder';
 import type { Mail } from '@ttt/server/mail/mailer';
@@ -11,6 +12,7 @@ import { startServer, type Server } from '@ttt/server/server';
 import { readSettings, type Settings } from '@ttt/server/settings';
 import { Pool } from 'pg';
 import { createTestDatabase } from './cluster.ts';
+import { givenProject } from './project.ts';
 
 export interface TestUser {
   id: string;
@@ -21,12 +23,17 @@ export interface TestUser {
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
-/** The real server on a free port, with a database and a data folder of its own. */
+/**
+ * The real server on a free port, with a database and a data folder of its own; or hosted, on the
+ * project that TEST_SUPABASE_URL names.
+ */
 export async function startTestServer(overrides: Partial<Settings> = {}) {
-  const database = await createTestDatabase();
+  const project = givenProject();
+  const database = project?.database ?? (await createTestDatabase());
   const dataDir = mkdtempSync(join(tmpdir(), 'ttt-data-'));
   const settings = {
     ...readSettings({ port: 0, dataDir }, { LOG_LEVEL: process.env.LOG_LEVEL ?? 'error' }),
+    supabase: project?.supabase,
     ...overrides,
   };
   const start = () => startServer(settings, { databaseUrl: database.url });
@@ -37,8 +44,12 @@ export async function startTestServer(overrides: Partial<Settings> = {}) {
   const sql = openPool(database.url);
   const adminSql = openPool(database.adminUrl);
   const clients: SupabaseClient[] = [];
-  const { jwt } = loadSecrets(settings.dataDir);
-  const tokenFor = (userId: string, seconds = 86_400) => mintAccessToken(jwt, userId, seconds);
+  const key = settings.supabase?.signingKey ?? sharedSecretKey(loadSecrets(settings.dataDir).jwt);
+  const tokenFor = (userId: string, seconds = 86_400) => mintAccessToken(key, userId, seconds);
+  const config = {
+    supabaseUrl: settings.supabase?.url ?? url,
+    supabaseKey: settings.supabase?.publishableKey ?? anonKey,
+  };
 
   function current(): Server {
     if (!running) throw new Error('The test server is paused.');
@@ -57,6 +68,7 @@ export async function startTestServer(overrides: Partial<Settings> = {}) {
   return {
     url,
     settings,
+    config,
     databaseUrl: database.url,
     /** As the owner. Its broadcasts reach nobody: for those, use `database.asOwner`. */
     sql,
@@ -83,7 +95,9 @@ export async function startTestServer(overrides: Partial<Settings> = {}) {
 
     /** Stock supabase-js, anonymous if given no user. `stop` disconnects it. */
     supabase(user?: Pick<TestUser, 'token'>): SupabaseClient {
-      const client = createClient(url, anonKey, { accessToken: async () => user?.token ?? null });
+      const client = createClient(config.supabaseUrl, config.supabaseKey, {
+        accessToken: async () => user?.token ?? null,
+      });
       clients.push(client);
       return client;
     },

@@ -1,28 +1,27 @@
 import { Hono } from 'hono';
 import { HTTPException } from 'hono/http-exception';
 import type { Accounts } from './accounts/accounts.ts';
-import type { Database } from './database/database.ts';
-import { publicOrigin } from './gateway/origin.ts';
-import { rpcRoutes } from './gateway/rpc.ts';
-import { anonKey, type VerifyToken } from './gateway/tokens.ts';
+import { supabaseOrigin } from './gateway/origin.ts';
+import { anonKey } from './gateway/tokens.ts';
 import type { Log } from './log.ts';
+import type { Platform } from './platform.ts';
 import type { Settings } from './settings.ts';
 import { securityHeaders } from './web/security-headers.ts';
 import { webAppRoutes } from './web/web-app.ts';
 
 interface Parts {
   settings: Settings;
-  database: Database;
+  platform: Platform;
   accounts: Accounts;
-  verifyToken: VerifyToken;
   log: Log;
 }
 
 /** Everything that the server answers over HTTP, as a fetch handler. */
-export async function createRoutes({ settings, database, accounts, verifyToken, log }: Parts) {
+export function createRoutes({ settings, platform, accounts, log }: Parts) {
+  const { database, gateway } = platform;
   const app = new Hono();
-  // First, so that the busiest route passes through no middleware. It sets its own headers.
-  app.route('/rest/v1/rpc', await rpcRoutes(database, verifyToken, log));
+  // First, so that the busiest routes pass through no middleware. They set their own headers.
+  if (gateway) app.route('/', gateway.routes);
 
   app.use(securityHeaders(settings));
   app.get('/health', (c) =>
@@ -33,7 +32,10 @@ export async function createRoutes({ settings, database, accounts, verifyToken, 
   );
   app.get('/config', (c) => {
     c.header('Cache-Control', 'no-store');
-    return c.json({ supabaseUrl: publicOrigin(c, settings), supabaseKey: anonKey });
+    return c.json({
+      supabaseUrl: supabaseOrigin(c, settings),
+      supabaseKey: settings.supabase?.publishableKey ?? anonKey,
+    });
   });
   app.route('/auth', accounts.routes);
   app.route('/', webAppRoutes(settings.webDir));

@@ -1,17 +1,12 @@
-import { createAccounts, type Accounts } from './accounts/accounts.ts';
-import { bootstrap } from './database/bootstrap.ts';
-import { openDatabase, type Database } from './database/database.ts';
-import { migrate } from './database/migrate.ts';
-import { createAuthorizer } from './gateway/realtime/authorize.ts';
-import { serveRealtime } from './gateway/realtime/realtime.ts';
-import { Topics } from './gateway/realtime/topics.ts';
-import { createTokenVerifier } from './gateway/tokens.ts';
+import type { Accounts } from './accounts/accounts.ts';
+import { createApi } from './api.ts';
+import type { Database } from './database/database.ts';
+import { checkMigrated } from './database/migrate.ts';
+import { openGateway, type GatewayOptions } from './gateway/gateway.ts';
+import { openSupabase } from './hosted/supabase.ts';
 import { listen } from './http-server.ts';
 import { startWorker } from './jobs/worker.ts';
 import { createLog } from './log.ts';
-import { createMailer } from './mail/mailer.ts';
-import { createRoutes } from './routes.ts';
-import { loadSecrets } from './secrets.ts';
 import type { Settings } from './settings.ts';
 import { createInviteMailHandler } from './workspaces/invite-mail.ts';
 
@@ -23,33 +18,25 @@ export interface Server {
   stop(): Promise<void>;
 }
 
-/** Brings the database up to date, then serves the API, Realtime and the web app on one port. */
-export async function startServer(
-  settings: Settings,
-  { databaseUrl }: { databaseUrl: string },
-): Promise<Server> {
+/** Serves the API and the web app on one port, with the gateway unless hosted, and runs jobs. */
+export async function startServer(settings: Settings, options: GatewayOptions): Promise<Server> {
   const log = createLog(settings);
-  const secrets = loadSecrets(settings.dataDir);
-  await bootstrap(databaseUrl);
-  const files = await migrate(databaseUrl);
-  log.debug({ files }, 'The database is up to date');
-
-  const topics = new Topics();
-  const database = openDatabase(databaseUrl, log, (broadcast) => topics.deliver(broadcast));
+  // Copies never migrate: during a roll-out, an old one would put its old definitions back.
+  if (settings.supabase) await checkMigrated(settings.supabase.databaseUrl);
+  const platform = settings.supabase
+    ? openSupabase(settings.supabase, log)
+    : await openGateway(settings, options, log);
+  const { database } = platform;
   try {
-    const mailer = createMailer(settings, log);
-    const accounts = createAccounts({ database, settings, secrets, mailer, log });
-    const verifyToken = createTokenVerifier(secrets.jwt);
-    const routes = await createRoutes({ settings, database, accounts, verifyToken, log });
+    const { routes, accounts, mailer } = await createApi(settings, platform, log);
     const http = await listen(routes, settings);
-    const authorize = createAuthorizer(database.pool, verifyToken, log);
-    const realtime = serveRealtime(http.server, topics, authorize);
+    const realtime = platform.gateway?.serveRealtime(http.server);
     const handlers = { invite_mail: createInviteMailHandler({ database, settings, mailer }) };
     const worker = startWorker(database.pool, handlers, log);
 
     let stopped: Promise<void> | undefined;
     const stop = async () => {
-      realtime.close();
+      realtime?.close();
       await Promise.all([http.close(), worker.stop()]);
       await database.close();
     };

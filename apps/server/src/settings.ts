@@ -1,6 +1,12 @@
 import { resolve } from 'node:path';
 import { dataHome } from '@ttt/launcher/folders';
 import { z } from 'zod';
+import {
+  readSupabaseSettings,
+  readSuperTokensSettings,
+  type SupabaseSettings,
+  type SuperTokensSettings,
+} from './hosted/settings.ts';
 import { builtWebDir } from './paths.ts';
 import { StartupError } from './startup-error.ts';
 
@@ -54,7 +60,10 @@ const schema = z.object({
   accessTokenSeconds: wholeNumber('ACCESS_TOKEN_SECONDS', 1, 604_800).default(3600),
 });
 
-export type Settings = z.output<typeof schema>;
+export interface Settings extends z.output<typeof schema> {
+  supabase?: SupabaseSettings;
+  superTokens?: SuperTokensSettings;
+}
 
 export interface Flags {
   port?: string | number;
@@ -79,5 +88,9 @@ export function readSettings(flags: Flags, env: NodeJS.ProcessEnv = process.env)
     accessTokenSeconds: variable('ACCESS_TOKEN_SECONDS'),
   });
   if (!result.success) throw new StartupError(result.error.issues[0]?.message);
-  return result.data;
+  return {
+    ...result.data,
+    supabase: readSupabaseSettings(variable),
+    superTokens: readSuperTokensSettings(variable),
+  };
 }

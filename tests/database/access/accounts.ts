@@ -1,5 +1,6 @@
 export const tables = {
   'accounts.account': [],
+  'accounts.code_requests': [],
   'accounts.session': [],
   'accounts.throttle': [],
   'accounts.user': [],

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { openClient, type Client } from '@ttt/core/client';
 import { workspaceIds } from '@ttt/core/workspaces/queries';
-import { anonKey } from '@ttt/server/gateway/tokens';
 import { expect } from 'vitest';
 import type { TestServer, TestUser } from '../../support/server.ts';
 import { Disk } from './disk.ts';
@@ -44,7 +43,7 @@ export class Device {
       newId: randomUUID,
       wrapTransport: this.network.wrap,
       credentials: {
-        config: async () => ({ supabaseUrl: this.server.url, supabaseKey: anonKey }),
+        config: async () => this.server.config,
         accessToken: async () => this.user.token,
         invalidate() {},
       },

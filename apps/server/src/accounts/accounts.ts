@@ -1,26 +1,24 @@
 import { email as emailSchema } from '@ttt/core/accounts/schemas';
-import type { Database } from '../database/database.ts';
 import { mintAccessToken } from '../gateway/tokens.ts';
 import type { Log } from '../log.ts';
 import type { Mailer } from '../mail/mailer.ts';
-import type { Secrets } from '../secrets.ts';
+import type { Platform } from '../platform.ts';
 import type { Settings } from '../settings.ts';
 import type { OpenSession } from './backend.ts';
-import { createBetterAuthBackend } from './better-auth.ts';
 import { createRoutes } from './routes.ts';
 import { createThrottle } from './throttle.ts';
 import { createTokenCarrier } from './token-carrier.ts';
 
 interface AccountsOptions {
-  database: Database;
+  platform: Platform;
   settings: Settings;
-  secrets: Secrets;
   mailer: Mailer;
   log: Log;
 }
 
-export function createAccounts({ database, settings, secrets, mailer, log }: AccountsOptions) {
-  const backend = createBetterAuthBackend(database.pool, secrets.accounts);
+export async function createAccounts({ platform, settings, mailer, log }: AccountsOptions) {
+  const { database, signingKey, accountsSecret } = platform;
+  const backend = await loadBackend(platform, settings);
 
   async function ensureUser({ userId, email }: OpenSession, displayName?: string) {
     await database.asOwner((client) =>
@@ -33,13 +31,12 @@ export function createAccounts({ database, settings, secrets, mailer, log }: Acc
     routes: createRoutes({
       backend,
       throttle: createThrottle(database.pool),
-      carrier: createTokenCarrier(secrets.accounts),
+      carrier: createTokenCarrier(accountsSecret),
       mailer,
       settings,
       log,
       ensureUser,
-      mintAccessToken: (userId) =>
-        mintAccessToken(secrets.jwt, userId, settings.accessTokenSeconds),
+      mintAccessToken: (userId) => mintAccessToken(signingKey, userId, settings.accessTokenSeconds),
     }),
 
     /** Makes an account without mailing its code, as for the demo. Gives the user's id. */
@@ -55,4 +52,14 @@ export function createAccounts({ database, settings, secrets, mailer, log }: Acc
   };
 }
 
-export type Accounts = ReturnType<typeof createAccounts>;
+export type Accounts = Awaited<ReturnType<typeof createAccounts>>;
+
+/** Each library is large, so only the one in use is loaded. */
+async function loadBackend({ database, accountsSecret }: Platform, { superTokens }: Settings) {
+  if (superTokens) {
+    const { createSuperTokensBackend } = await import('./supertokens/backend.ts');
+    return createSuperTokensBackend(database.pool, accountsSecret, superTokens);
+  }
+  const { createBetterAuthBackend } = await import('./better-auth.ts');
+  return createBetterAuthBackend(database.pool, accountsSecret);
+}

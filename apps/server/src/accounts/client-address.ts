@@ -5,5 +5,7 @@ import type { Context } from 'hono';
 export function clientAddress(c: Context, proxyHeader: string | undefined): string {
   // A proxy appends what it saw. Earlier entries are the client's own claims.
   const forwarded = proxyHeader && c.req.header(proxyHeader)?.split(',').at(-1)?.trim();
-  return forwarded || (getConnInfo(c).remote.address ?? '');
+  if (forwarded) return forwarded;
+  // A serverless function is given no connection.
+  return (c.env && getConnInfo(c).remote.address) ?? '';
 }

@@ -38,7 +38,9 @@ export async function serve({ port, data, host, demo }: Options): Promise<void> 
   if (crash) throw crash;
 }
 
-async function prepareDatabase({ dataDir, databaseUrl }: Settings, running: AsyncDisposableStack) {
+async function prepareDatabase(settings: Settings, running: AsyncDisposableStack) {
+  const { dataDir, databaseUrl, supabase } = settings;
+  if (supabase) return { databaseUrl: supabase.databaseUrl };
   if (databaseUrl) {
     running.defer(lockDataFolder(dataDir));
     return { databaseUrl };

@@ -8,13 +8,14 @@ const LOOPBACK = /^(localhost$|127\.|::1$)/;
 const EVERY_ADDRESS = ['0.0.0.0', '::'];
 
 /** What the operator is told once the server answers. */
-export function welcome({ host, dataDir, publicUrl, smtpUrl }: Settings, url: string): string {
+export function welcome(settings: Settings, url: string): string {
+  const { host, dataDir, publicUrl, smtpUrl, supabase } = settings;
   const lines = [`Team Task Threads is running at ${url}`];
   const shared = publicUrl ? [publicUrl] : networkUrls(host, new URL(url).port);
   if (shared.length > 0) lines.push(`Others reach it at ${shared.join(' or ')}`);
-  lines.push(`Its data is in ${dataDir}`);
+  lines.push(`Its data is in ${supabase?.url ?? dataDir}`);
 
-  if (isDemoFolder(dataDir)) {
+  if (!supabase && isDemoFolder(dataDir)) {
     const { ana, ben, ida } = PEOPLE;
     lines.push(`Sign in as ${ana.email}, ${ben.email} or ${ida.email}, password ${PASSWORD}`);
   }

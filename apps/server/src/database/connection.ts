@@ -30,5 +30,8 @@ async function connect(url: string): Promise<Client> {
 
 /** Starts a transaction that waits for any other server that is setting up this database. */
 export async function beginSetUp(client: Client): Promise<void> {
-  await client.query(`begin; select pg_advisory_xact_lock(hashtext('team-task-threads set-up'))`);
+  await client.query(`
+    begin;
+    set local statement_timeout = 0; -- Supabase has a limit, which a new index may need longer than.
+    select pg_advisory_xact_lock(hashtext('team-task-threads set-up'))`);
 }

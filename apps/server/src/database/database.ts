@@ -18,10 +18,14 @@ export interface Database {
   close(): Promise<void>;
 }
 
+/**
+ * Without `deliver`, broadcasts are the database's own business, as on Supabase, and nothing
+ * outlives a transaction, so that a pooler in transaction mode may stand in between.
+ */
 export function openDatabase(
   url: string,
   log: Log,
-  deliver: (broadcast: Broadcast) => void = () => {},
+  deliver?: (broadcast: Broadcast) => void,
 ): Database {
   const pool = new Pool({
     connectionString: url,
@@ -52,9 +56,9 @@ export function openDatabase(
       try {
         await client.query('begin');
         const result = await work(client);
-        const { rows } = await client.query<{ lines: string }>(collectBroadcasts.text);
+        const sent = deliver && (await client.query<{ lines: string }>(collectBroadcasts.text));
         await client.query('commit');
-        parseBroadcasts(rows[0]?.lines).forEach(deliver);
+        if (deliver) parseBroadcasts(sent?.rows[0]?.lines).forEach(deliver);
         return result;
       } catch (error) {
         // This fails only on a dead connection, which the pool then discards.
@@ -73,6 +77,7 @@ export function openDatabase(
         return work(client);
       }),
     async call(identity, { text, values }) {
+      if (!deliver) return asOwner((client) => callUnprepared(client, identity, { text, values }));
       // Roles must not share a plan: the right to run an inlined function is checked at planning.
       const statement = { text: `/* ${identity.role} */ ${text}`, values };
       const [, result = null, lines] = await withClient((client) =>
@@ -83,4 +88,16 @@ export function openDatabase(
     },
     close: () => pool.end(),
   };
+}
+
+const asText = { getTypeParser: () => (value: string) => value };
+
+async function callUnprepared(client: PoolClient, identity: Identity, statement: Statement) {
+  await client.query(assume(identity));
+  const { rows } = await client.query<[string | null]>({
+    ...statement,
+    rowMode: 'array',
+    types: asText,
+  });
+  return rows[0]?.[0] ?? null;
 }

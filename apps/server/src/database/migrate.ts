@@ -12,11 +12,11 @@ const definitionsRow = 'definitions';
  * Gives the names of the files that it ran.
  */
 export async function migrate(url: string, root = sqlDir): Promise<string[]> {
-  const migrations = readSqlFolder(root, 'migrations');
-  const definitions = [...readSqlFolder(root, 'sql/foundation'), ...readSqlFolder(root, 'sql')];
+  const { migrations, definitions } = readRelease(root);
 
   return withConnection(url, async (client) => {
     await beginSetUp(client);
+    await createLedger(client);
     const applied = await readApplied(client);
     checkHistory(applied, migrations);
     const pending = migrations.filter(({ name }) => !applied.has(name));
@@ -31,20 +31,50 @@ export async function migrate(url: string, root = sqlDir): Promise<string[]> {
   });
 }
 
-async function readApplied(client: Client): Promise<Map<string, string>> {
+/** For a server that must not migrate by itself. */
+export async function checkMigrated(url: string): Promise<void> {
+  const { migrations, definitions } = readRelease(sqlDir);
+  const applied = await withConnection(url, async (client) =>
+    (await hasLedger(client)) ? readApplied(client) : new Map<string, string>(),
+  );
+  checkHistory(applied, migrations);
+  const current =
+    migrations.every(({ name }) => applied.has(name)) &&
+    applied.get(definitionsRow) === checksum(...definitions);
+  if (!current) {
+    throw new StartupError(
+      'The database does not match this release, so run `npm start -- migrate` first.',
+    );
+  }
+}
+
+function readRelease(root: string) {
+  return {
+    migrations: readSqlFolder(root, 'migrations'),
+    definitions: [...readSqlFolder(root, 'sql/foundation'), ...readSqlFolder(root, 'sql')],
+  };
+}
+
+async function hasLedger(client: Client): Promise<boolean> {
   const table = await client.query(
     `select from pg_tables where schemaname = 'private' and tablename = 'migrations'`,
   );
-  if (!table.rowCount) {
-    await client.query(`
-      create schema if not exists private;
-      create table private.migrations (
-        name text primary key,
-        checksum text not null,
-        applied_at timestamptz not null default now()
-      );
-      alter table private.migrations enable row level security`);
-  }
+  return table.rowCount === 1;
+}
+
+async function createLedger(client: Client) {
+  if (await hasLedger(client)) return;
+  await client.query(`
+    create schema if not exists private;
+    create table private.migrations (
+      name text primary key,
+      checksum text not null,
+      applied_at timestamptz not null default now()
+    );
+    alter table private.migrations enable row level security`);
+}
+
+async function readApplied(client: Client): Promise<Map<string, string>> {
   const { rows } = await client.query<{ name: string; checksum: string }>(
     'select name, checksum from private.migrations order by name',
   );

@@ -7,3 +7,8 @@ export function publicOrigin(c: Context, settings: Pick<Settings, 'publicUrl'>):
   const { protocol, host } = new URL(c.req.url);
   return `${c.req.header('x-forwarded-proto') === 'https' ? 'https:' : protocol}//${host}`;
 }
+
+/** Where this client reaches RPC, Storage and Realtime. */
+export function supabaseOrigin(c: Context, settings: Pick<Settings, 'publicUrl' | 'supabase'>) {
+  return settings.supabase?.url ?? publicOrigin(c, settings);
+}

@@ -1,5 +1,6 @@
 import { errors, jwtVerify, SignJWT } from 'jose';
 import { anonymous, type Identity } from '../database/identity.ts';
+import type { SigningKey } from './signing-key.ts';
 
 /** The key that supabase-js sends when it has no token. Like Supabase's own, it is no secret. */
 export const anonKey = 'sb_publishable_local';
@@ -21,20 +22,19 @@ export class TokenError extends Error {
 }
 
 /** The token with which a user reaches the database. */
-export function mintAccessToken(secret: string, userId: string, seconds: number): Promise<string> {
+export function mintAccessToken(key: SigningKey, userId: string, seconds: number): Promise<string> {
   return new SignJWT({ role: 'authenticated' })
-    .setProtectedHeader({ alg: 'HS256', typ: 'JWT' })
+    .setProtectedHeader({ ...key.header, typ: 'JWT' })
     .setSubject(userId)
     .setIssuedAt()
     .setExpirationTime(Math.ceil(Date.now() / 1000) + seconds)
-    .sign(Buffer.from(secret));
+    .sign(key.signWith);
 }
 
 /** Tells who holds a token, or throws TokenError. */
 export type VerifyToken = (token: string | null | undefined) => Promise<Caller>;
 
-export function createTokenVerifier(secret: string): VerifyToken {
-  const key = Buffer.from(secret);
+export function createTokenVerifier(key: SigningKey): VerifyToken {
   const nobody = { ...anonymous, expiresAt: Infinity };
   const verified = new Map<string, Caller>();
 
@@ -53,8 +53,8 @@ export function createTokenVerifier(secret: string): VerifyToken {
   };
 }
 
-async function verify(token: string, key: Uint8Array): Promise<Caller> {
-  const { payload } = await jwtVerify(token, key, { algorithms: ['HS256'] }).catch(
+async function verify(token: string, { verifyWith, header }: SigningKey): Promise<Caller> {
+  const { payload } = await jwtVerify(token, verifyWith, { algorithms: [header.alg] }).catch(
     (error: unknown) => {
       throw new TokenError(error instanceof errors.JWTExpired);
     },

@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Pool } from 'pg';
 import type { Log } from '../log.ts';
+import { within } from '../within.ts';
 import { finishJob, leaseJobs, leaseSeconds, retryJob, type Job } from './queue.ts';
 
 /** Throws to be tried again. A crash can repeat a job, so `id` serves as an idempotency key. */
@@ -66,10 +67,4 @@ export function startWorker(pool: Pool, handlers: Record<string, JobHandler>, lo
       });
     },
   };
-}
-
-async function within(ms: number, work: Promise<unknown>) {
-  const late = Promise.withResolvers<never>();
-  const timer = setTimeout(() => late.reject(new Error(`No result after ${ms} ms`)), ms).unref();
-  await Promise.race([work, late.promise]).finally(() => clearTimeout(timer));
 }

@@ -1,10 +1,10 @@
 import type { Context } from 'hono';
 import { secureHeaders } from 'hono/secure-headers';
-import { publicOrigin } from '../gateway/origin.ts';
+import { supabaseOrigin } from '../gateway/origin.ts';
 import type { Settings } from '../settings.ts';
 
-export function securityHeaders(settings: Pick<Settings, 'publicUrl'>) {
-  const gateway = (c: Context) => publicOrigin(c, settings);
+export function securityHeaders(settings: Pick<Settings, 'publicUrl' | 'supabase'>) {
+  const gateway = (c: Context) => supabaseOrigin(c, settings);
   // Not every browser counts a WebSocket to the page's own host as 'self'.
   const realtime = (c: Context) => gateway(c).replace(/^http/, 'ws');
 
@@ -14,7 +14,7 @@ export function securityHeaders(settings: Pick<Settings, 'publicUrl'>) {
       scriptSrc: ["'self'"],
       // react-native-web writes its styles into the page.
       styleSrc: ["'self'", "'unsafe-inline'"],
-      imgSrc: ["'self'", 'data:', 'blob:'],
+      imgSrc: ["'self'", 'data:', 'blob:', gateway],
       connectSrc: ["'self'", gateway, realtime],
       objectSrc: ["'none'"],
       baseUri: ["'none'"],

@@ -1,0 +1,13 @@
+import { createAccounts } from './accounts/accounts.ts';
+import type { Log } from './log.ts';
+import { createMailer } from './mail/mailer.ts';
+import type { Platform } from './platform.ts';
+import { createRoutes } from './routes.ts';
+import type { Settings } from './settings.ts';
+
+/** What a server and a serverless function have in common. It listens on nothing and runs no job. */
+export async function createApi(settings: Settings, platform: Platform, log: Log) {
+  const mailer = createMailer(settings, log);
+  const accounts = await createAccounts({ platform, settings, mailer, log });
+  return { mailer, accounts, routes: createRoutes({ settings, platform, accounts, log }) };
+}

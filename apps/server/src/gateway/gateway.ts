@@ -1,0 +1,51 @@
+import { Hono } from 'hono';
+import { bootstrap } from '../database/bootstrap.ts';
+import { openDatabase } from '../database/database.ts';
+import { migrate } from '../database/migrate.ts';
+import type { Log } from '../log.ts';
+import type { Platform } from '../platform.ts';
+import { loadSecrets } from '../secrets.ts';
+import type { Settings } from '../settings.ts';
+import { createAuthorizer } from './realtime/authorize.ts';
+import { serveRealtime } from './realtime/realtime.ts';
+import { Topics } from './realtime/topics.ts';
+import { rpcRoutes } from './rpc.ts';
+import { sharedSecretKey, type SigningKey } from './signing-key.ts';
+import { createTokenVerifier } from './tokens.ts';
+
+export interface GatewayOptions {
+  databaseUrl: string;
+  /** By default, the data folder's secret. */
+  signingKey?: SigningKey;
+}
+
+/** Brings plain PostgreSQL up to date, and stands in front of it as Supabase would. */
+export async function openGateway(
+  settings: Settings,
+  options: GatewayOptions,
+  log: Log,
+): Promise<Platform> {
+  const secrets = loadSecrets(settings.dataDir);
+  const { databaseUrl, signingKey = sharedSecretKey(secrets.jwt) } = options;
+  await bootstrap(databaseUrl);
+  log.debug({ files: await migrate(databaseUrl) }, 'The database is up to date');
+
+  const topics = new Topics();
+  const database = openDatabase(databaseUrl, log, (broadcast) => topics.deliver(broadcast));
+  try {
+    const verifyToken = createTokenVerifier(signingKey);
+    const authorize = createAuthorizer(database.pool, verifyToken, log);
+    const routes = new Hono();
+    routes.route('/rest/v1/rpc', await rpcRoutes(database, verifyToken, log));
+    return {
+      database,
+      signingKey,
+      verifyToken,
+      accountsSecret: secrets.accounts,
+      gateway: { routes, serveRealtime: (server) => serveRealtime(server, topics, authorize) },
+    };
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}

@@ -1,0 +1,16 @@
+import { openDatabase } from '../database/database.ts';
+import { createTokenVerifier } from '../gateway/tokens.ts';
+import type { Log } from '../log.ts';
+import type { Platform } from '../platform.ts';
+import type { SupabaseSettings } from './settings.ts';
+
+/** A Supabase project serves the app's data itself. This touches no file and keeps no state. */
+export function openSupabase(supabase: SupabaseSettings, log: Log): Platform {
+  const { databaseUrl, signingKey, accountsSecret } = supabase;
+  return {
+    database: openDatabase(databaseUrl, log),
+    signingKey,
+    verifyToken: createTokenVerifier(signingKey),
+    accountsSecret,
+  };
+}

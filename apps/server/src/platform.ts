@@ -1,0 +1,19 @@
+import type { Server } from 'node:http';
+import type { Hono } from 'hono';
+import type { Database } from './database/database.ts';
+import type { SigningKey } from './gateway/signing-key.ts';
+import type { VerifyToken } from './gateway/tokens.ts';
+
+/** All that differs between the built-in gateway and a Supabase project. */
+export interface Platform {
+  database: Database;
+  signingKey: SigningKey;
+  verifyToken: VerifyToken;
+  /** Signs sessions and hashes codes. */
+  accountsSecret: string;
+  /** What this process serves in Supabase's place. */
+  gateway?: {
+    routes: Hono;
+    serveRealtime(server: Server): { close(): void };
+  };
+}

@@ -6,6 +6,7 @@ create type public.member_role as enum ('admin', 'member');
 create type public.invite_status as enum ('pending', 'accepted', 'declined', 'revoked');
 create type public.thread_status as enum ('in_progress', 'resolved', 'finished');
 create type public.follow_state as enum ('none', 'following', 'muted');
+create type public.repeat_rule as enum ('daily', 'weekdays', 'weekly', 'monthly');
 
 -- One per workspace and one per user, under the same id.
 create table private.streams (
@@ -104,6 +105,12 @@ create table public.threads (
   assignee_id uuid not null,
   status public.thread_status not null default 'in_progress',
   status_changed_at timestamptz(3) not null,
+  reassigned_at timestamptz(3),
+  nudged_at timestamptz(3),
+  -- A calendar day, the same in every zone.
+  due_on date check (due_on between '1901-01-01' and '2998-12-31'),
+  -- Held by the newest thread of a series, and counted from its due day.
+  repeat public.repeat_rule,
   private boolean not null default false,
   -- Who can read a private thread; empty for the others.
   participant_ids uuid[] not null default '{}',

@@ -1,5 +1,3 @@
-create type public.repeat_rule as enum ('daily', 'weekdays', 'weekly', 'monthly');
-
 create table public.reminders (
   id uuid primary key,
   owner_id uuid not null references public.users on delete cascade,

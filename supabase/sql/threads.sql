@@ -45,11 +45,12 @@ declare
 begin
   perform app.require(app.role_of(m.stream_id, assignee) is not null, 'no_such_member');
   insert into public.threads (
-    id, workspace_id, subject, created_by, assignee_id, private,
+    id, workspace_id, subject, created_by, assignee_id, private, due_on, repeat,
     status_changed_at, last_activity_at, last_actor_id, created_at
   ) values (
     (m.args ->> 'id')::uuid, m.stream_id, app.one_line(m.args ->> 'subject'), m.user_id, assignee,
-    coalesce((m.args ->> 'private')::boolean, false), created, created, m.user_id, created
+    coalesce((m.args ->> 'private')::boolean, false), app.day_of(m.args ->> 'due_on'),
+    (m.args ->> 'repeat')::public.repeat_rule, created, created, m.user_id, created
   )
   returning * into thread;
 
@@ -95,7 +96,7 @@ begin
   perform app.require(app.role_of(m.stream_id, assignee) is not null, 'no_such_member');
   perform app.require(app.takes_part(thread, assignee), 'not_participant');
   if app.claim_field(m, thread, 'assignee_id', assignee <> thread.assignee_id) then
-    update public.threads set assignee_id = assignee where id = thread.id;
+    update public.threads set assignee_id = assignee, reassigned_at = app.now() where id = thread.id;
     perform app.follow(thread, assignee);
     perform app.log_event(m, thread, jsonb_build_object('type', 'assignee', 'assignee_id', assignee));
   end if;
@@ -120,7 +121,7 @@ begin
     limit 1;
     continue when not found;
 
-    update public.threads set assignee_id = heir where id = thread.id;
+    update public.threads set assignee_id = heir, reassigned_at = app.now() where id = thread.id;
     perform app.follow(thread, heir);
     perform app.append_message(
       thread, gen_random_uuid(), m.user_id, '',

@@ -16,7 +16,7 @@ const visible = (row) =>
       if (key === 'version' || key === 'archived') return undefined;
       if (key === 'decided_at') return Object.keys(value).toSorted();
       const serverTimes =
-        /^(created|edited|status_changed|last_activity|others_activity|read|done)_at$/;
+        /^(created|edited|status_changed|reassigned|nudged|last_activity|others_activity|read|done)_at$/;
       return value && serverTimes.test(key)
         ? 'some time'
         : key.endsWith('_at') && value

@@ -1,6 +1,7 @@
 import { readActivity } from './activity/mutations.ts';
 import { activity } from './activity/tables.ts';
 import { finishedCounts } from './archive/tables.ts';
+import { setDue, setRepeat } from './due/mutations.ts';
 import { invites } from './invites/tables.ts';
 import { deleteMessage, editMessage, sendMessage } from './messages/mutations.ts';
 import { fetchedThreads, messages } from './messages/tables.ts';
@@ -60,7 +61,9 @@ export const model: Model = {
     renameWorkspace,
     reopenReminder,
     sendMessage,
+    setDue,
     setFollow,
+    setRepeat,
     setStatus,
     updateProfile,
   ],

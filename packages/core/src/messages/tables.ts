@@ -1,3 +1,4 @@
+import type { RepeatRule } from '../dates/repeats.ts';
 import type { RowOf } from '../rows.ts';
 import type { Table } from '../sync/table.ts';
 import type { Status } from '../threads/tables.ts';
@@ -7,6 +8,11 @@ export type ThreadEvent =
   | { type: 'status'; status: Status }
   | { type: 'assignee'; assignee_id: string }
   | { type: 'subject'; subject: string }
+  | { type: 'due'; due_on: string | null }
+  | { type: 'repeat'; repeat: RepeatRule | null }
+  /** The schedule started this thread as the next of a series. */
+  | { type: 'repeated' }
+  | { type: 'nudge'; user_id: string }
   /** The assignee left the workspace or was removed from it. */
   | { type: 'handover'; assignee_id: string; leaver_id: string }
   | { type: 'added' | 'removed'; user_id: string };

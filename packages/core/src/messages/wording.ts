@@ -1,3 +1,4 @@
+import { describeDueChange, describeRepeatChange } from '../due/wording.ts';
 import { plainText } from '../mentions/body.ts';
 import { statusLabel } from '../threads/statuses.ts';
 import type { Preview, ThreadEvent } from './tables.ts';
@@ -22,6 +23,14 @@ export function describeEvent(event: ThreadEvent, actorId: string, { me, nameOf 
       return `${actor} assigned this to ${object(event.assignee_id)}`;
     case 'subject':
       return `${actor} changed the subject to “${event.subject}”`;
+    case 'due':
+      return `${actor} ${describeDueChange(event.due_on)}`;
+    case 'repeat':
+      return `${actor} ${describeRepeatChange(event.repeat)}`;
+    case 'repeated':
+      return 'Started automatically, as a repeat';
+    case 'nudge':
+      return `${actor} nudged ${object(event.user_id)}`;
     case 'handover': {
       const heir = event.assignee_id === me ? 'you' : nameOf(event.assignee_id);
       return `${nameOf(event.leaver_id)} left the workspace, so this went to ${heir}`;

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { countFinished } from '../archive/predict.ts';
+import { calendarDay } from '../dates/days.ts';
+import { repeatRules } from '../dates/repeats.ts';
 import { instant } from '../instants.ts';
 import { isLogged, logEvent } from '../messages/predict.ts';
 import { messageShelf, type ThreadEvent } from '../messages/tables.ts';
@@ -20,9 +22,19 @@ export const inThread = {
 /** `at` is when the user chose the value, in epoch milliseconds: the last write wins. */
 export const decision = z.object({ thread_id: id, at: z.int() });
 
+export const dueOn = calendarDay.nullable();
+export const repeat = z.enum(repeatRules).nullable();
+
 export const createThread = defineMutation({
   name: 'create_thread',
-  args: z.object({ id, subject, assignee_id: id, private: z.boolean().default(false) }),
+  args: z.object({
+    id,
+    subject,
+    assignee_id: id,
+    private: z.boolean().default(false),
+    due_on: dueOn.default(null),
+    repeat: repeat.default(null),
+  }),
   lane: (args) => args.id,
   text: (args) => args.subject,
   predict(draft, args, { stream, userId, at }) {
@@ -33,6 +45,8 @@ export const createThread = defineMutation({
       created_by: userId,
       status: 'in_progress',
       status_changed_at: instant(at),
+      reassigned_at: null,
+      nudged_at: null,
       participant_ids: args.private ? people : [],
       message_count: 0,
       last_message: null,
@@ -65,7 +79,9 @@ export const assignThread = defineMutation({
   predict(draft, { assignee_id, ...args }, context) {
     const event = { type: 'assignee', assignee_id } as const;
     const thread = decide(draft, args, 'assignee_id', assignee_id, event, context);
-    if (thread && assignee_id === context.userId) follow(draft, thread, assignee_id);
+    if (!thread) return;
+    draft.put(threads, { ...thread, reassigned_at: instant(context.at) });
+    if (assignee_id === context.userId) follow(draft, thread, assignee_id);
   },
 });
 

@@ -1,0 +1,35 @@
+// `today` is any instant of the device's current day.
+import { DateTime } from 'luxon';
+import { dayAndTime } from '../dates/days.ts';
+import type { RepeatRule } from '../dates/repeats.ts';
+
+/** Days are read in UTC, where each has 24 hours. */
+const onCalendar = (day: string) => DateTime.fromISO(day, { zone: 'utc' });
+
+export const daysUntil = (day: string, today: number) =>
+  (Date.parse(day) - Date.parse(dayAndTime(today).day)) / 86_400_000;
+
+const nearDays: Record<number, string> = { [-1]: 'yesterday', 0: 'today', 1: 'tomorrow' };
+
+/** "Due today", "Due Fri", "Due 22 Jan". */
+export function dueLabel(day: string, today: number): string {
+  const days = daysUntil(day, today);
+  const year = day.startsWith(dayAndTime(today).day.slice(0, 4)) ? undefined : 'numeric';
+  const format: Intl.DateTimeFormatOptions =
+    days > 0 && days < 7 ? { weekday: 'short' } : { day: 'numeric', month: 'short', year };
+  return `Due ${nearDays[days] ?? onCalendar(day).toLocaleString(format)}`;
+}
+
+export function overdueLabel(day: string, today: number): string {
+  const late = -daysUntil(day, today);
+  return late > 1 ? `${late} days overdue` : dueLabel(day, today);
+}
+
+/** For the record, which must read the same on any later day. */
+export const describeDueChange = (day: string | null) =>
+  day
+    ? `set the due date to ${onCalendar(day).toLocaleString(DateTime.DATE_MED_WITH_WEEKDAY)}`
+    : 'removed the due date';
+
+export const describeRepeatChange = (rule: RepeatRule | null) =>
+  rule ? `set this to repeat ${rule === 'weekdays' ? 'on weekdays' : rule}` : 'stopped the repeat';

@@ -1,0 +1,33 @@
+-- Only as 2027-02-03: PostgreSQL would also take "tomorrow" or "3/2", by the server's settings.
+create function app.day_of(typed text) returns date
+language plpgsql set search_path = '' as $$
+begin
+  perform app.require(typed is null or typed ~ '^\d{4}-\d\d-\d\d$', 'invalid');
+  return typed::date;
+end $$;
+
+create function workspace_mutations.set_due(m app.mutation) returns void
+language plpgsql set search_path = '' as $$
+declare
+  thread public.threads := app.thread_of(m);
+  day date := app.day_of(m.args ->> 'due_on');
+begin
+  perform app.require(m.args ? 'due_on', 'invalid');
+  if app.claim_field(m, thread, 'due_on', day is distinct from thread.due_on) then
+    update public.threads set due_on = day where id = thread.id;
+    perform app.log_event(m, thread, jsonb_build_object('type', 'due', 'due_on', day));
+  end if;
+end $$;
+
+create function workspace_mutations.set_repeat(m app.mutation) returns void
+language plpgsql set search_path = '' as $$
+declare
+  thread public.threads := app.thread_of(m);
+  rule public.repeat_rule := m.args ->> 'repeat';
+begin
+  perform app.require(m.args ? 'repeat', 'invalid');
+  if app.claim_field(m, thread, 'repeat', rule is distinct from thread.repeat) then
+    update public.threads set repeat = rule where id = thread.id;
+    perform app.log_event(m, thread, jsonb_build_object('type', 'repeat', 'repeat', rule));
+  end if;
+end $$;

@@ -20,6 +20,25 @@ language sql immutable set search_path = '' as $$
   select string_agg(distinct '''' || tag || term || ''':*', ' & ')::tsquery from unnest(terms) term
 $$;
 
+-- What is searched of a message. A mention is left out of the index, where a rename could not
+-- follow it, and is a name in a snippet.
+create function app.searched_text(message public.messages, with_names boolean) returns text
+language plpgsql stable set search_path = '' as $$
+declare
+  searched text := message.body;
+  person uuid;
+  shown text := ' ';
+begin
+  foreach person in array message.mention_ids loop
+    if with_names then
+      select '@' || coalesce(nullif(display_name, ''), email) into shown from public.memberships
+      where workspace_id = message.workspace_id and user_id = person;
+    end if;
+    searched := replace(searched, app.mention_token(person), coalesce(shown, ' '));
+  end loop;
+  return searched;
+end $$;
+
 create function app.index_subject() returns trigger
 language plpgsql set search_path = '' as $$
 begin
@@ -43,7 +62,7 @@ begin
   if not new.deleted then
     insert into private.search_entries values (
       new.thread_id, new.seq, new.workspace_id, new.created_at,
-      app.search_vector(app.search_tag(new.workspace_id, false), new.body)
+      app.search_vector(app.search_tag(new.workspace_id, false), app.searched_text(new, false))
     );
   end if;
   return null;
@@ -54,9 +73,37 @@ create trigger index_message after insert or update on public.messages
 
 create type app.search_match as (thread_id uuid, seq integer);
 
+-- The threads that pass the filters if they are few enough to read through, or else null.
+create function app.few_threads(ws uuid, statuses public.thread_status[], assignee uuid)
+returns uuid[]
+language plpgsql stable set search_path = '' as $$
+declare
+  most_threads constant integer := 2000;
+  most_messages constant integer := 20000;
+  with_finished constant boolean := coalesce('finished' = any (statuses), true);
+begin
+  if with_finished and assignee is null then
+    return null;
+  end if;
+  return (
+    select coalesce(array_agg(id), '{}') from (
+      select id, message_count from public.threads
+      where workspace_id = ws and status <> 'finished'
+        and (statuses is null or status = any (statuses))
+        and (assignee is null or assignee_id = assignee)
+      union all
+      select id, message_count from public.threads
+      where with_finished and workspace_id = ws and status = 'finished' and assignee_id = assignee
+      limit most_threads
+    ) passing
+    having count(*) < most_threads and coalesce(sum(message_count), 0) < most_messages
+  );
+end $$;
+
 -- Each visible thread's newest match, newest first. A common word fills a page from the newest
 -- entries, and any other is quick in the word index. The planner cannot tell which a prefix is, so
--- this tries one and then the other.
+-- this tries one and then the other. Under a narrow filter even a common word fills no page, so
+-- there the second try reads the few threads instead.
 create function app.newest_matches(
   ws uuid,
   in_subject boolean,
@@ -73,10 +120,12 @@ declare
   newest_entries constant integer := 5000;
   query constant tsquery := app.search_query(app.search_tag(ws, in_subject), terms);
   me constant uuid := auth.uid();
-  by_index boolean;
+  is_second_try boolean;
+  few uuid[];
   matches app.search_match[];
 begin
-  foreach by_index in array array[false, true] loop
+  foreach is_second_try in array array[false, true] loop
+    few := case when is_second_try then app.few_threads(ws, statuses, assignee) end;
     matches := array(
       select (thread_id, seq)::app.search_match
       from (
@@ -84,13 +133,17 @@ begin
         from (
           select thread_id, seq, written_at from (
             select * from private.search_entries
-            where not by_index and workspace_id = ws and (seq = 0) = in_subject
+            where not is_second_try and workspace_id = ws and (seq = 0) = in_subject
             order by written_at desc limit newest_entries
           ) newest
           where words @@ query
           union all
           select thread_id, seq, written_at from private.search_entries
-          where by_index and words @@ query
+          where is_second_try and few is null and words @@ query
+          union all
+          select thread_id, seq, written_at from private.search_entries
+          -- `is true` keeps the word index out of this branch.
+          where thread_id = any (few) and (seq = 0) = in_subject and (words @@ query) is true
         ) entries
         group by thread_id
         order by 3 desc, 1 desc
@@ -180,7 +233,7 @@ begin
       'message_id', message.id, 'author_id', message.author_id,
       'written_at', coalesce(message.created_at, thread.created_at),
       'snippet', case when hit.seq = 0 then thread.subject
-        else app.snippet(message.body, terms)
+        else app.snippet(app.searched_text(message, true), terms)
       end
     ) order by place), '[]')
     from unnest(matches) with ordinality hit (thread_id, seq, place)

@@ -81,6 +81,17 @@ test('old wording, deleted messages and system messages never match', async () =
   expect((await server.sql.query(erased)).rowCount).toBe(0);
 });
 
+test('a mention shows as a name, and its id is not text', async () => {
+  const team = await newWorkspace();
+  const device = await team.device();
+  await team.say(await team.thread('Misc'), `<@${ben.id}> please pay`, { mentions: [ben.id] });
+
+  const [hit] = await team.onBoth(device, 'pay');
+  expect(hit.snippet).toBe('@Ben please pay');
+  expect(await team.onDevice(device, 'pay')).toMatchObject([{ snippet: hit.snippet }]);
+  expect(await team.onBoth(device, ben.id.slice(0, 8))).toEqual([]);
+});
+
 test('filters by status and assignee, also among finished threads', async () => {
   const team = await newWorkspace();
   const device = await team.device();

@@ -1,5 +1,7 @@
 import { deviceClock } from '../clock.ts';
 import { millis } from '../instants.ts';
+import { plainText, type NameOf } from '../mentions/body.ts';
+import { namesIn } from '../messages/names.ts';
 import { messages, messageShelf, type Message } from '../messages/tables.ts';
 import type { SyncClient } from '../sync/client.ts';
 import type { View } from '../sync/view.ts';
@@ -62,7 +64,7 @@ function newestMatch(view: View, thread: Thread, terms: string[]): Match[] {
     message_id: message.id,
     author_id: message.author_id,
     written_at: message.created_at,
-    snippet: snippetOf(messageText(message), terms),
+    snippet: snippetOf(messageText(message, namesIn(view, thread.workspace_id).nameOf), terms),
   });
   return [{ at: millis(message.created_at), hit }];
 }
@@ -81,7 +83,9 @@ const hitOf = (thread: Thread): Hit => ({
 
 const newestFirst = (a: Match, b: Match) => b.at - a.at;
 const subjectText = (thread: Thread) => thread.subject;
-const messageText = (message: Message) => message.body;
+
+/** Like `app.searched_text` in SQL: without names, a mention holds no word. */
+const messageText = (message: Message, nameOf: NameOf = () => ' ') => plainText(message, nameOf);
 
 /** A row never changes in place, so its words are worked out once. */
 const wordLists = new WeakMap<object, string>();

@@ -15,6 +15,8 @@ import { FetchNotice } from '../threads/FetchNotice';
 import { HitRow } from './HitRow';
 import { useSearch } from './useSearch';
 
+const scope = { flush: true, icon: HardDrive, message: 'Searched only what is on this device.' };
+
 interface ResultsProps {
   request: SearchRequest;
   onClearFilters: () => void;
@@ -49,6 +51,7 @@ export function Results({ request, onClearFilters }: ResultsProps) {
 
   return (
     <>
+      {deviceOnly && isOffline && <Banner {...scope} />}
       {hits.length === 0 ? (
         searching ? (
           <Loading label="Searching" />
@@ -69,15 +72,8 @@ export function Results({ request, onClearFilters }: ResultsProps) {
           }
         />
       )}
-      {/* Under the list, so that no row moves when the server turns out to be unreachable. */}
-      {deviceOnly && (
-        <Banner
-          flush
-          icon={HardDrive}
-          message="Searched only what is on this device."
-          action={isOffline ? undefined : { label: 'Retry', onPress: loadMore }}
-        />
-      )}
+      {/* Under the list, so that no row moves when a call fails late. */}
+      {deviceOnly && !isOffline && <Banner {...scope} action={{ label: 'Retry', onPress: loadMore }} />}
     </>
   );
 }

@@ -30,12 +30,19 @@ const PLAIN: Record<string, string> = {
 const UNUSUAL = new RegExp(`[${Object.keys(PLAIN).join('')}]`, 'g');
 const LONGEST_WORD = 40;
 
-export const plainLetters = (lowerCase: string) => lowerCase.replace(UNUSUAL, (letter) => PLAIN[letter] ?? letter);
+export const plainLetters = (lowerCase: string) =>
+  lowerCase.replace(UNUSUAL, (letter) => PLAIN[letter] ?? letter);
 
 /** Lower case with no accents, and spaces in place of punctuation. */
 export function fold(text: string): string {
   const letters = /[^\0-\x7F]/.test(text)
-    ? plainLetters(text.normalize('NFKD').replace(ACCENT, '').normalize('NFC').replace(CASED, (cased) => cased.toLowerCase()))
+    ? plainLetters(
+        text
+          .normalize('NFKD')
+          .replace(ACCENT, '')
+          .normalize('NFC')
+          .replace(CASED, (cased) => cased.toLowerCase()),
+      )
     : text.toLowerCase();
   return letters.replace(PUNCTUATION, ' ');
 }

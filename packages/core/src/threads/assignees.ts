@@ -1,3 +1,4 @@
+import { plainLetters } from '../search/words.ts';
 import type { View } from '../sync/view.ts';
 import { currentMembers, nameOf } from '../workspaces/queries.ts';
 import type { Thread } from './tables.ts';
@@ -42,23 +43,5 @@ export function matchingPeople<Person extends { name: string; email: string }>(
   });
 }
 
-/** Letters that Unicode does not split into a plain letter and an accent. */
-const plainLetters: Record<string, string> = {
-  ø: 'o',
-  ł: 'l',
-  đ: 'd',
-  ð: 'd',
-  ħ: 'h',
-  ı: 'i',
-  æ: 'ae',
-  œ: 'oe',
-  ß: 'ss',
-  þ: 'th',
-};
-
 const fold = (text: string) =>
-  text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/\p{M}/gu, '')
-    .replace(/\P{ASCII}/gu, (letter) => plainLetters[letter] ?? letter);
+  plainLetters(text.normalize('NFKD').toLowerCase().replace(/\p{M}/gu, ''));

@@ -73,7 +73,9 @@ export function Results({ request, onClearFilters }: ResultsProps) {
         />
       )}
       {/* Under the list, so that no row moves when a call fails late. */}
-      {deviceOnly && !isOffline && <Banner {...scope} action={{ label: 'Retry', onPress: loadMore }} />}
+      {deviceOnly && !isOffline && (
+        <Banner {...scope} action={{ label: 'Retry', onPress: loadMore }} />
+      )}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { AccountError } from '@ttt/core/accounts/account-error';
-import type { Pool } from 'pg';
+import type { Pool, QueryConfig } from 'pg';
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
 
 export interface Caller {
@@ -55,7 +55,8 @@ export class Throttled extends AccountError {
 /** Counts live in the database, so they hold across restarts and across copies of the server. */
 export function createThrottle(pool: Pool) {
   const counts = new RateLimiterPostgres({
-    storeClient: pool,
+    // The library names its statements, which a pooler in transaction mode cannot keep.
+    storeClient: { query: ({ text, values }: QueryConfig) => pool.query(text, values) },
     storeType: 'pool',
     schemaName: 'accounts',
     tableName: 'throttle',

@@ -14,6 +14,12 @@ const sessionData = z.object({
   renewedAt: z.number(),
 });
 
+interface SessionName {
+  handle: string;
+  /** The user's id in the core. */
+  owner: string;
+}
+
 type SessionData = z.output<typeof sessionData>;
 
 /**
@@ -22,46 +28,58 @@ type SessionData = z.output<typeof sessionData>;
  * the device holds the session's handle, signed.
  */
 export function createSessions(secret: string) {
-  const sign = (handle: string) =>
-    `${handle}.${createHmac('sha256', secret).update(`session ${handle}`).digest('base64url')}`;
+  function sign({ handle, owner }: SessionName): string {
+    const signature = createHmac('sha256', secret).update(`session ${handle} ${owner}`);
+    return `${handle}.${owner}.${signature.digest('base64url')}`;
+  }
 
-  function handleOf(token: string): string | undefined {
-    const [handle = ''] = token.split('.');
-    const [given, expected] = [Buffer.from(token), Buffer.from(sign(handle))];
-    return given.length === expected.length && timingSafeEqual(given, expected)
-      ? handle
-      : undefined;
+  function read(token: string): SessionName | undefined {
+    const [handle = '', owner = ''] = token.split('.');
+    const [given, expected] = [Buffer.from(token), Buffer.from(sign({ handle, owner }))];
+    const signed = given.length === expected.length && timingSafeEqual(given, expected);
+    return signed ? { handle, owner } : undefined;
   }
 
   return {
     async open(coreUser: RecipeUserId, userId: string, email: string): Promise<OpenSession> {
       const session = await Session.createNewSessionWithoutRequestResponse(tenantId, coreUser);
+      const handle = session.getHandle();
       // Only the use of a successor extends a session, so one is fetched straight away.
-      await renew(session.getHandle(), { userId, email, coreToken: coreTokenOf(session) });
-      return { userId, email, refreshToken: sign(session.getHandle()) };
+      await renew(handle, { userId, email, coreToken: coreTokenOf(session) });
+      return { userId, email, refreshToken: sign({ handle, owner: coreUser.getAsString() }) };
     },
 
     async refresh(refreshToken: string): Promise<OpenSession | null> {
-      const handle = handleOf(refreshToken);
-      const session = handle && (await Session.getSessionInformation(handle));
+      const name = read(refreshToken);
+      const session = name && (await find(name));
       if (!session || session.expiry < Date.now()) return null;
       const data = sessionData.parse(session.sessionDataInDatabase);
       if (Date.now() - data.renewedAt > RENEW_AFTER_MS) {
         // The core has just vouched for the session. A later refresh tries this again.
-        await renew(handle, data).catch(() => {});
+        await renew(session.sessionHandle, data).catch(() => {});
       }
       return { userId: data.userId, email: data.email, refreshToken };
     },
 
     async end(refreshToken: string): Promise<void> {
-      const handle = handleOf(refreshToken);
-      if (handle) await Session.revokeSession(handle);
+      const name = read(refreshToken);
+      if (name) await Session.revokeSession(name.handle);
     },
 
     async endAll(coreUser: RecipeUserId): Promise<void> {
       await Session.revokeAllSessionsForUser(coreUser.getAsString());
     },
   };
+}
+
+async function find({ handle, owner }: SessionName) {
+  const session = await Session.getSessionInformation(handle);
+  if (session) return session;
+  // The SDK reads any odd reply, such as a proxy's page, as "no such session". A list is proof.
+  const alive = z.array(z.string()).parse(await Session.getAllSessionHandlesForUser(owner));
+  if (alive.includes(handle))
+    throw new Error('SuperTokens did not describe a session that it has.');
+  return undefined;
 }
 
 async function renew(handle: string, data: Omit<SessionData, 'renewedAt'>) {

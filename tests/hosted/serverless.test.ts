@@ -1,0 +1,54 @@
+import { createClient } from '@supabase/supabase-js';
+import { LIMITS } from '@ttt/server/accounts/throttle';
+import { afterAll, afterEach, expect, test, vi } from 'vitest';
+import { newAddress } from '../accounts/helpers.ts';
+import { startProject } from './support.ts';
+
+const project = await startProject();
+afterAll(() => project.stop());
+afterEach(() => vi.unstubAllEnvs());
+
+/** A new instance of the function, which is handed bare requests as its host would. */
+async function coldStart(changes = {}) {
+  const env = { ...project.env, CLIENT_ADDRESS_HEADER: 'X-Real-IP', LOG_LEVEL: 'silent' };
+  for (const [name, value] of Object.entries({ ...env, ...changes })) vi.stubEnv(name, value);
+  vi.resetModules();
+  const { default: handler } = await import('@ttt/server/serverless');
+  return (path, body?, headers = {}) => {
+    const init = body && { method: 'POST', body: JSON.stringify(body), headers };
+    return handler.fetch(new Request(`https://tasks.example${path}`, init));
+  };
+}
+
+test('signs someone in, and a later instance carries on their session', async () => {
+  const call = await coldStart();
+  expect((await call('/health')).status).toBe(200);
+  const email = newAddress();
+  await call('/auth/code', { email });
+  const signedIn = await call('/auth/sign-in-with-code', { email, code: project.codeFor(email) });
+  const [setCookie] = signedIn.headers.getSetCookie();
+  expect(setCookie).toContain('Secure');
+
+  const later = await coldStart();
+  const grant = await (
+    await later('/auth/refresh', {}, { cookie: setCookie.split(';')[0] })
+  ).json();
+  const { supabaseUrl, supabaseKey } = await (await later('/config')).json();
+  const client = createClient(supabaseUrl, supabaseKey, {
+    accessToken: async () => grant.accessToken,
+  });
+  expect(await client.rpc('my_workspaces')).toMatchObject({ data: [], error: null });
+});
+
+test("throttles each client by the host's header", async () => {
+  const call = await coldStart();
+  const guess = { email: newAddress(), code: '000000' };
+  const from = async (address) =>
+    (await call('/auth/sign-in-with-code', guess, { 'X-Real-IP': address })).status;
+  for (let count = 0; count < LIMITS.code[0].count; count++) await from('192.0.2.1');
+  expect([await from('192.0.2.1'), await from('192.0.2.2')]).toEqual([429, 401]);
+});
+
+test.each(['SUPABASE_URL', 'CLIENT_ADDRESS_HEADER'])('does not start without %s', async (name) => {
+  await expect(coldStart({ [name]: '' })).rejects.toThrow(name);
+});

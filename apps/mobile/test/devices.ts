@@ -3,6 +3,7 @@ import { afterAll, jest } from '@jest/globals';
 import { eraseDatabases } from './expo-sqlite';
 
 jest.mock('expo-sqlite', () => require('./expo-sqlite'));
+jest.mock('expo-notifications', () => require('./expo-notifications'));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),

@@ -5,6 +5,7 @@ import { useColorScheme } from 'react-native';
 import { ThreadScreen } from '../features/messages/ThreadScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { UnsentScreen } from '../features/sync/UnsentScreen';
+import { MemberThreadsScreen } from '../features/team/MemberThreadsScreen';
 import { NewThreadScreen } from '../features/threads/NewThreadScreen';
 import { CurrentWorkspaceGate, LinkedWorkspaceGate } from '../features/workspaces/WorkspaceGate';
 import { WorkspaceSettingsScreen } from '../features/workspaces/WorkspaceSettingsScreen';
@@ -13,12 +14,14 @@ import { Loading } from '../ui/Loading';
 import { useColors } from '../ui/theme';
 import { linking, type StackRoutes } from './routes';
 import { Tabs } from './Tabs';
+import { useNotificationTaps } from './useNotificationTaps';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
 export function Navigation() {
   return (
     <NavigationContainer
+      {...useNotificationTaps()}
       linking={linking}
       theme={useNavigationTheme()}
       fallback={<Loading />}
@@ -44,6 +47,12 @@ export function Navigation() {
           component={NewThreadScreen}
           layout={inLinkedWorkspace}
           options={{ title: 'New thread' }}
+        />
+        <Stack.Screen
+          name="MemberThreads"
+          component={MemberThreadsScreen}
+          layout={inLinkedWorkspace}
+          options={{ title: 'Member threads' }}
         />
         <Stack.Screen
           name="WorkspaceSettings"

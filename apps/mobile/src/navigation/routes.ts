@@ -14,7 +14,8 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Thread: { workspaceId: string; threadId: string; messageId?: string };
-  NewThread: { workspaceId: string };
+  NewThread: { workspaceId: string; assigneeId?: string };
+  MemberThreads: { workspaceId: string; memberId: string };
   WorkspaceSettings: { workspaceId: string };
   Workspaces: undefined;
   Settings: undefined;
@@ -49,6 +50,7 @@ export const linking: LinkingOptions<StackRoutes> = {
       },
       Thread: 'w/:workspaceId/t/:threadId/:messageId?',
       NewThread: 'w/:workspaceId/new',
+      MemberThreads: 'w/:workspaceId/team/:memberId',
       WorkspaceSettings: 'w/:workspaceId/settings',
       Workspaces: 'workspaces',
       Settings: 'settings',

@@ -1,9 +1,11 @@
 import type { Session } from '@ttt/core/accounts/session';
 import { openClient } from '@ttt/core/client';
+import { wipeAlerts } from '../../platform/alerts';
 import { onNetworkChange } from '../../platform/connectivity';
 import { onForegroundChange } from '../../platform/foreground';
 import { newId } from '../../platform/ids';
 import { openStore } from '../../platform/store';
+import { keepAlerts } from '../reminders/keep-alerts';
 
 export type DeviceClient = Awaited<ReturnType<typeof openDeviceClient>>;
 
@@ -20,8 +22,16 @@ export async function openDeviceClient(session: Session, userId: string) {
   // Also on losing the network: the failed try is what raises the offline banner.
   client.onClose(onNetworkChange(() => void client.wake()));
   client.onClose(onForegroundChange((inForeground) => inForeground && void client.wake()));
+  client.onClose(keepAlerts(client));
 
   let closing: Promise<void> | undefined;
   const close = () => (closing ??= client.close().then(() => store.close()));
-  return { client, close, erase: () => close().then(() => store.destroy()) };
+  return {
+    client,
+    close,
+    erase: () =>
+      close()
+        .then(() => store.destroy())
+        .finally(wipeAlerts),
+  };
 }

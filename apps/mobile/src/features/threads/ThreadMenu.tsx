@@ -6,6 +6,7 @@ import { explainError } from '@ttt/core/refusals';
 import { changeSubject } from '@ttt/core/threads/actions';
 import { subject } from '@ttt/core/threads/mutations';
 import type { Thread } from '@ttt/core/threads/tables';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Bell from 'lucide-react-native/icons/bell';
 import BellMinus from 'lucide-react-native/icons/bell-minus';
 import BellOff from 'lucide-react-native/icons/bell-off';
@@ -18,6 +19,7 @@ import { ChoiceSheet, type Choice } from '../../ui/ChoiceSheet';
 import { IconButton } from '../../ui/IconButton';
 import { PromptSheet } from '../../ui/PromptSheet';
 import { useSession } from '../accounts/useSession';
+import { NewReminderSheet } from '../reminders/NewReminderSheet';
 import { attempt } from '../sync/attempt';
 import { useClient } from '../sync/useClient';
 import { useQuery } from '../sync/useQuery';
@@ -27,12 +29,13 @@ export function ThreadMenu({ thread }: { thread: Thread }) {
   const client = useClient();
   const { serverUrl } = useSession().session;
   const follow = useQuery(followState, thread);
-  const [open, setOpen] = useState<'menu' | 'subject'>();
+  const [open, setOpen] = useState<'menu' | 'reminder' | 'subject'>();
   const close = () => setOpen(undefined);
 
   const setFollow = (state: FollowState, done: string) => () =>
     attempt(changeFollow(client, thread, state), done);
   const choices: Choice[] = [
+    { label: 'Remind me', icon: AlarmClock, onPress: () => setOpen('reminder') },
     follow === 'following'
       ? { label: 'Unfollow', icon: BellMinus, onPress: setFollow('none', 'No longer following') }
       : { label: 'Follow', icon: Bell, onPress: setFollow('following', 'Following this thread') },
@@ -53,6 +56,7 @@ export function ThreadMenu({ thread }: { thread: Thread }) {
     <>
       <IconButton icon={Ellipsis} label="Thread menu" onPress={() => setOpen('menu')} />
       {open === 'menu' && <ChoiceSheet title={thread.subject} choices={choices} onClose={close} />}
+      {open === 'reminder' && <NewReminderSheet thread={thread} onClose={close} />}
       {open === 'subject' && (
         <PromptSheet
           title="Edit subject"

@@ -1,0 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+import { isAdmin } from '@ttt/core/workspaces/queries';
+import Users from 'lucide-react-native/icons/users';
+import { EmptyState } from '../../ui/EmptyState';
+import { useQuery } from '../sync/useQuery';
+import { useWorkspace } from '../workspaces/useWorkspace';
+
+export function EmptyTeam() {
+  const navigation = useNavigation();
+  const workspaceId = useWorkspace().id;
+  const admin = useQuery(isAdmin, workspaceId);
+  const onPress = () => navigation.navigate('WorkspaceSettings', { workspaceId });
+  return (
+    <EmptyState
+      icon={Users}
+      title="Just you so far"
+      message="Once colleagues join, this shows what you have delegated to each of them."
+      action={admin ? { label: 'Invite people', onPress } : undefined}
+    />
+  );
+}

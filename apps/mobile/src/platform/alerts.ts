@@ -1,0 +1,93 @@
+import {
+  cancelAllScheduledNotificationsAsync,
+  cancelScheduledNotificationAsync,
+  dismissAllNotificationsAsync,
+  getAllScheduledNotificationsAsync,
+  getExactAlarmPermissionsAsync,
+  requestExactAlarmPermissionsAsync,
+  SchedulableTriggerInputTypes,
+  scheduleNotificationAsync,
+  setNotificationHandler,
+} from 'expo-notifications';
+import {
+  askNotificationPermission,
+  notificationPermission,
+  openChannel,
+  openNotificationSettings,
+} from './notification-permission';
+
+export interface LocalAlert {
+  id: string;
+  /** In epoch milliseconds. */
+  at: number;
+  title: string;
+  body: string;
+  /** Where a tap leads. */
+  path: string;
+}
+
+const CHANNEL = 'reminders';
+
+// Without a handler, nothing shows while the app is open.
+setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
+let queue: Promise<unknown> = Promise.resolve();
+
+/** One at a time, or an older list could be scheduled after a newer one. */
+function inTurn(work: () => Promise<void>) {
+  const turn = queue.then(work);
+  queue = turn.catch(() => {});
+  return turn;
+}
+
+/** Makes these the device's only pending alerts. One whose time has passed is kept, but never added. */
+export const setAlerts = (alerts: LocalAlert[]) =>
+  inTurn(async () => {
+    const missing = new Map(alerts.map((alert) => [alert.id, alert]));
+    for (const { identifier, content } of await getAllScheduledNotificationsAsync()) {
+      const wanted = missing.get(identifier);
+      if (wanted?.title === content.title && wanted.body === content.body)
+        missing.delete(identifier);
+      else await cancelScheduledNotificationAsync(identifier);
+    }
+    if (missing.size === 0 || (await notificationPermission()) !== 'granted') return;
+
+    await openChannel(CHANNEL, 'Reminders');
+    for (const { id, at, title, body, path } of missing.values()) {
+      if (at <= Date.now()) continue;
+      await scheduleNotificationAsync({
+        identifier: id,
+        content: { title, body, sound: true, data: { path } },
+        trigger: { type: SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL },
+      });
+    }
+  });
+
+/** Also takes away those that are already on show. */
+export const wipeAlerts = () =>
+  inTurn(async () => {
+    await cancelAllScheduledNotificationsAsync();
+    await dismissAllNotificationsAsync();
+  });
+
+export interface AlertObstacle {
+  kind: 'blocked' | 'late';
+  remove: () => unknown;
+}
+
+/** What keeps alerts from coming on time. From Android 14, exact times need a permission of their own. */
+export async function alertObstacle(): Promise<AlertObstacle | undefined> {
+  const permission = await notificationPermission();
+  if (permission === 'askable') return { kind: 'blocked', remove: askNotificationPermission };
+  if (permission === 'denied')
+    return { kind: 'blocked', remove: () => openNotificationSettings?.() };
+  const exact = await getExactAlarmPermissionsAsync();
+  return exact.granted ? undefined : { kind: 'late', remove: requestExactAlarmPermissionsAsync };
+}

@@ -7,6 +7,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActivityScreen } from '../features/activity/ActivityScreen';
+import { useActivityBadge } from '../features/activity/useActivityBadge';
 import { RemindersScreen } from '../features/reminders/RemindersScreen';
 import { SearchScreen } from '../features/search/SearchScreen';
 import { TeamScreen } from '../features/team/TeamScreen';
@@ -20,6 +21,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 /** A tab mounts on its first visit. */
 export function Tabs() {
   const colors = useColors();
+  const badge = useActivityBadge();
   const insets = useSafeAreaInsets();
   const margin = Math.max(
     (useWindowDimensions().width - size.content) / 2,
@@ -38,7 +40,11 @@ export function Tabs() {
     >
       <Tab.Screen name="Inbox" component={InboxScreen} options={withIcon(Inbox)} />
       <Tab.Screen name="Team" component={TeamScreen} options={withIcon(Users)} />
-      <Tab.Screen name="Activity" component={ActivityScreen} options={withIcon(AtSign)} />
+      <Tab.Screen
+        name="Activity"
+        component={ActivityScreen}
+        options={{ ...withIcon(AtSign), ...badge }}
+      />
       <Tab.Screen name="Reminders" component={RemindersScreen} options={withIcon(AlarmClock)} />
       <Tab.Screen name="Search" component={SearchScreen} options={withIcon(Search)} />
     </Tab.Navigator>

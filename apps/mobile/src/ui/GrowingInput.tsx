@@ -1,9 +1,12 @@
 import type { Ref } from 'react';
-import { TextInput, type TextInputInstance } from 'react-native';
+import { TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
 import { useGrowingInputStyles } from './growing-input-styles';
 import { useColors } from './theme';
 
-export interface GrowingInputProps {
+export interface GrowingInputProps extends Pick<
+  TextInputProps,
+  'selection' | 'onSelectionChange' | 'onKeyPress'
+> {
   ref?: Ref<TextInputInstance>;
   label: string;
   placeholder: string;

@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { StyleSheet, Text, TextInput, View } from 'react-native';
+import { StyleSheet, Text, TextInput, View, type TextInputKeyPressEvent } from 'react-native';
+import { plainKey } from '../platform/keys';
 import { useGrowingInputStyles } from './growing-input-styles';
 import type { GrowingInputProps } from './GrowingInput';
 import { useColors } from './theme';
@@ -22,7 +23,8 @@ export function GrowingInput({ label, onSubmit, ...input }: GrowingInputProps) {
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         onKeyPress={(event) => {
-          if (!isSubmit(event.nativeEvent as unknown as KeyboardEvent)) return;
+          input.onKeyPress?.(event);
+          if (event.isDefaultPrevented() || !isSubmit(event)) return;
           event.preventDefault();
           onSubmit();
         }}
@@ -32,9 +34,9 @@ export function GrowingInput({ label, onSubmit, ...input }: GrowingInputProps) {
   );
 }
 
-function isSubmit({ key, shiftKey, ctrlKey, metaKey, isComposing, keyCode }: KeyboardEvent) {
-  // Safari ends an input method's conversion before its Enter arrives, and marks it only by 229.
-  if (key !== 'Enter' || shiftKey || isComposing || keyCode === 229) return false;
+function isSubmit(event: TextInputKeyPressEvent) {
+  if (plainKey(event) !== 'Enter') return false;
+  const { ctrlKey, metaKey } = event.nativeEvent as Partial<KeyboardEvent>;
   // An on-screen keyboard has no other way to make a new line.
   return ctrlKey || metaKey || !matchMedia('(pointer: coarse)').matches;
 }

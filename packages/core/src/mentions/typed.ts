@@ -1,4 +1,5 @@
 // A field shows a mention as the plain text "@Name". Spans say which stretches of it are mentions.
+import { dequal } from 'dequal/lite';
 import { z } from 'zod';
 import { bodyParts, mentionToken, TOKENS, type NameOf, type StoredText } from './body.ts';
 import type { Written } from './predict.ts';
@@ -12,6 +13,8 @@ export const typedText = z.object({ text: z.string(), spans });
 export type Typed = z.output<typeof typedText>;
 
 export const NOTHING_TYPED: Typed = { text: '', spans: [] };
+
+export const isSame = (a: Typed, b: Typed) => dequal(a, b);
 
 /** Scripts without spaces have no case, so their letters may touch a mention. */
 const WORD_START = /^[\p{Lu}\p{Ll}\p{Nd}]/u;

@@ -43,5 +43,5 @@ export function matchingPeople<Person extends { name: string; email: string }>(
   });
 }
 
-const fold = (text: string) =>
+export const fold = (text: string) =>
   plainLetters(text.normalize('NFKD').toLowerCase().replace(/\p{M}/gu, ''));

@@ -1,6 +1,12 @@
 import { z } from 'zod';
+import { spans } from '../mentions/typed.ts';
 
-const stored = z.object({ subject: z.string(), body: z.string(), assignee_id: z.string() });
+const stored = z.object({
+  subject: z.string(),
+  body: z.string(),
+  spans: spans.optional(),
+  assignee_id: z.string(),
+});
 
 export type NewThreadDraft = z.output<typeof stored>;
 

@@ -1,4 +1,6 @@
 import { replyDraftKey } from '@ttt/core/drafts/drafts';
+import type { Written } from '@ttt/core/mentions/predict';
+import { joined, NOTHING_TYPED, written } from '@ttt/core/mentions/typed';
 import { body, optionalBody } from '@ttt/core/messages/mutations';
 import { characterCount } from '@ttt/core/text';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
@@ -8,12 +10,14 @@ import { GrowingInput } from '../../ui/GrowingInput';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { createStyles, space } from '../../ui/theme';
+import { MentionList } from '../mentions/MentionList';
+import { useMentions } from '../mentions/useMentions';
 import { useDraft } from './useDraft';
 
 interface ComposerProps {
   threadId: string;
   /** Gives whether the message is safe on the device. If not, its text comes back. */
-  onSend: (text: string) => Promise<boolean>;
+  onSend(this: void, text: string | Written): Promise<boolean>;
 }
 
 /** Holds its own text, so that typing renders nothing else. */
@@ -21,33 +25,35 @@ export function Composer({ threadId, onSend }: ComposerProps) {
   const styles = useStyles();
   const input = useRef<TextInputInstance>(null);
   const draft = useDraft(replyDraftKey(threadId));
-  const { data: sendable, error } = optionalBody.safeParse(draft.text);
+  const mentions = useMentions({ threadId, input, ...draft });
+  const { data: sendable, error } = optionalBody.safeParse(draft.typed.text);
 
   async function send() {
-    const text = draft.current();
-    if (!body.safeParse(text).success) return;
+    const typed = draft.current();
+    if (!body.safeParse(typed.text).success) return;
     // The message goes to the store before its draft leaves it.
-    const saved = onSend(text);
-    draft.write('');
+    const saved = onSend(written(typed));
+    draft.write(NOTHING_TYPED);
     input.current?.focus();
-    if (!(await saved)) draft.write([text, draft.current()].filter(Boolean).join('\n'));
+    if (!(await saved)) draft.write(joined(typed, draft.current(), '\n'));
   }
 
   return (
     <View style={styles.composer}>
       {error && (
         <Text variant="caption" color="danger" role="alert" style={styles.problem}>
-          {error.issues[0]?.message} This has {characterCount(draft.text).toLocaleString('en')}, so
-          shorten it or send it in parts.
+          {error.issues[0]?.message} This has{' '}
+          {characterCount(draft.typed.text).toLocaleString('en')}, so shorten it or send it in
+          parts.
         </Text>
       )}
+      <MentionList mentions={mentions} />
       <View style={styles.row}>
         <GrowingInput
           ref={input}
           label="Reply"
-          placeholder="Reply"
-          value={draft.text}
-          onChangeText={draft.write}
+          placeholder="Reply, or @ to mention"
+          {...mentions.field}
           onSubmit={send}
         />
         <IconButton icon={ArrowUp} label="Send" filled disabled={!sendable} onPress={send} />

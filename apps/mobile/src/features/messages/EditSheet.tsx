@@ -1,42 +1,54 @@
 import { editDraftKey } from '@ttt/core/drafts/drafts';
+import type { Written } from '@ttt/core/mentions/predict';
+import { isSame, typedFrom, written } from '@ttt/core/mentions/typed';
 import { body } from '@ttt/core/messages/mutations';
+import { namesIn } from '@ttt/core/messages/names';
 import type { Message } from '@ttt/core/messages/tables';
+import { useRef } from 'react';
+import type { TextInputInstance } from 'react-native';
 import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
 import { TextField } from '../../ui/TextField';
+import { MentionList } from '../mentions/MentionList';
+import { useMentions } from '../mentions/useMentions';
+import { useClient } from '../sync/useClient';
 import { useDraft } from './useDraft';
 
 interface EditSheetProps {
   message: Message;
   /** Gives whether it was saved. If not, the sheet stays open. */
-  onSave: (text: string) => Promise<boolean>;
+  onSave: (text: Written) => Promise<boolean>;
   onClose: () => void;
 }
 
 /** Closing it keeps the text for next time. Only Save and Discard let it go. */
 export function EditSheet({ message, onSave, onClose }: EditSheetProps) {
-  const draft = useDraft(editDraftKey(message.id), message.body);
-  const { data: text, error } = body.safeParse(draft.text);
+  const original = typedFrom(message, namesIn(useClient().view, message.workspace_id).nameOf);
+  const draft = useDraft(editDraftKey(message.id), original);
+  const input = useRef<TextInputInstance>(null);
+  const mentions = useMentions({ threadId: message.thread_id, input, ...draft });
+  const { error } = body.safeParse(draft.typed.text);
 
   function finish() {
-    draft.write(message.body);
+    draft.write(original);
     onClose();
   }
 
   async function save() {
-    if (text !== undefined && (text === message.body || (await onSave(text)))) finish();
+    if (!error && (isSame(draft.typed, original) || (await onSave(written(draft.typed))))) finish();
   }
 
   return (
     <Sheet title="Edit message" onClose={onClose}>
       <TextField
+        ref={input}
         label="Message"
         multiline
         autoFocus
-        value={draft.text}
-        onChangeText={draft.write}
+        {...mentions.field}
         error={error?.issues[0]?.message}
       />
+      <MentionList mentions={mentions} />
       <Button label="Save" onPress={save} />
       <Button label="Discard changes" variant="plain" onPress={finish} />
     </Sheet>

@@ -2,6 +2,7 @@ import type { Message } from '@ttt/core/messages/tables';
 import { DELETED_MESSAGE } from '@ttt/core/messages/wording';
 import { StyleSheet } from 'react-native';
 import { Text } from '../../ui/Text';
+import { MentionedText } from '../mentions/MentionedText';
 
 export function MessageBody({ message, unsent }: { message: Message; unsent: boolean }) {
   if (message.deleted) {
@@ -13,7 +14,7 @@ export function MessageBody({ message, unsent }: { message: Message; unsent: boo
   }
   return (
     <Text testID="message-body" color={unsent ? 'muted' : 'text'}>
-      {message.body}
+      {message.mention_ids.length > 0 ? <MentionedText message={message} /> : message.body}
       {message.edited_at && (
         <Text variant="caption" color="muted">
           {' (edited)'}

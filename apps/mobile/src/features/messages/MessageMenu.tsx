@@ -1,5 +1,8 @@
 import { editDraftKey } from '@ttt/core/drafts/drafts';
+import { plainText } from '@ttt/core/mentions/body';
+import type { Written } from '@ttt/core/mentions/predict';
 import { erase, rewrite } from '@ttt/core/messages/actions';
+import { namesIn } from '@ttt/core/messages/names';
 import type { MessageRow } from '@ttt/core/messages/timeline';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -27,7 +30,7 @@ export function MessageMenu({ row, step, onStep, onClose }: MessageMenuProps) {
   const { message, author, mine, failure } = row;
 
   if (step === 'edit') {
-    const save = (text: string) => attempt(rewrite(client, message, text));
+    const save = (text: Written) => attempt(rewrite(client, message, text));
     return <EditSheet message={message} onSave={save} onClose={onClose} />;
   }
   if (step === 'delete') {
@@ -58,8 +61,9 @@ export function MessageMenu({ row, step, onStep, onClose }: MessageMenuProps) {
     );
   }
 
+  const { nameOf } = namesIn(client.view, message.workspace_id);
   const choices: Choice[] = [
-    { label: 'Copy text', icon: Copy, onPress: () => copy('Text', message.body) },
+    { label: 'Copy text', icon: Copy, onPress: () => copy('Text', plainText(message, nameOf)) },
   ];
   if (failure) {
     choices.push(

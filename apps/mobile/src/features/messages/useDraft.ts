@@ -1,22 +1,20 @@
+import { isSame, NOTHING_TYPED, typedText, type Typed } from '@ttt/core/mentions/typed';
 import { useRef, useState } from 'react';
 import { useClient } from '../sync/useClient';
 
-/** Text that survives a restart. `key` must not change, and text equal to `blank` is no draft. */
-export function useDraft(key: string, blank = '') {
+/** Text and mentions that survive a restart. `key` must not change, and `blank` is no draft. */
+export function useDraft(key: string, blank = NOTHING_TYPED) {
   const { drafts } = useClient();
-  const [text, setText] = useState(() => {
-    const saved = drafts.get(key);
-    return typeof saved === 'string' ? saved : blank;
-  });
-  const latest = useRef(text);
+  const [typed, setTyped] = useState(() => typedText.safeParse(drafts.get(key)).data ?? blank);
+  const latest = useRef(typed);
 
   return {
-    text,
-    /** The text as it is now, for a handler that may run before the next render. */
+    typed,
+    /** The draft as it is now, for a handler that may run before the next render. */
     current: () => latest.current,
-    write: (next: string) => {
-      setText((latest.current = next));
-      drafts.set(key, next === blank ? undefined : next);
+    write: (next: Typed) => {
+      setTyped((latest.current = next));
+      drafts.set(key, isSame(next, blank) ? undefined : next);
     },
   };
 }

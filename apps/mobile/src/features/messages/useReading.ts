@@ -17,12 +17,16 @@ const unreadSince = (view: View, thread: Thread) =>
 const newestUnread = (view: View, thread: Thread) =>
   isUnread(view, thread) ? (unbrokenRun(view.confirmed, thread.id).at(-1) ?? thread).id : undefined;
 
+/** Whether this screen is before the user's eyes. */
+export function useWatched() {
+  const focused = useIsFocused();
+  return useSyncExternalStore(onForegroundChange, isInForeground) && focused;
+}
+
 /** Marks the thread read while its end is before the user's eyes, and remembers where unread began. */
 export function useReading(thread: Thread, atEnd: boolean) {
   const client = useClient();
-  const focused = useIsFocused();
-  const inForeground = useSyncExternalStore(onForegroundChange, isInForeground);
-  const watching = atEnd && focused && inForeground;
+  const watching = useWatched() && atEnd;
   const unreadAfter = useQuery(unreadSince, thread);
 
   // What arrives while the user watches gets no line, and a line once drawn stays where it is.

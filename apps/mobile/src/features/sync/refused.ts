@@ -1,3 +1,5 @@
+import { plainText } from '@ttt/core/mentions/body';
+import { namesIn } from '@ttt/core/messages/names';
 import { explainRefusal } from '@ttt/core/refusals';
 import type { SyncClient } from '@ttt/core/sync/client';
 import type { OutboxEntry } from '@ttt/core/sync/outbox';
@@ -21,8 +23,13 @@ export const refusedChanges = (view: View, client: SyncClient): Refused[] =>
       id: entry.id,
       reason: explainRefusal(entry.refusal),
       subject: subjectOf(view, entry),
-      text: client.textOf(entry),
+      text: withNames(view, entry, client.textOf(entry)),
     }));
+
+function withNames(view: View, { stream, args }: OutboxEntry, body: string | undefined) {
+  const { mentions } = args as { mentions?: string[] };
+  return body && plainText({ body, mention_ids: mentions }, namesIn(view, stream).nameOf);
+}
 
 function subjectOf(view: View, { args }: OutboxEntry) {
   const { thread_id } = args as { thread_id?: string };

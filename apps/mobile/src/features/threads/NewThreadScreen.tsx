@@ -4,6 +4,7 @@ import { Button } from '../../ui/Button';
 import { FormField } from '../../ui/FormField';
 import { FormScreen } from '../../ui/FormScreen';
 import { Header } from '../../ui/Header';
+import { FirstMessageField } from '../mentions/FirstMessageField';
 import { SyncBanner } from '../sync/SyncBanner';
 import { AssigneeField } from './AssigneeField';
 import { useNewThreadForm } from './useNewThreadForm';
@@ -45,9 +46,8 @@ export function NewThreadScreen({ navigation, route: { params } }: ScreenProps<'
           <AssigneeField {...{ people, value, onChange }} error={error?.message} />
         )}
       />
-      <FormField
+      <FirstMessageField
         control={control}
-        name="body"
         label="First message"
         placeholder="Add the details, if there are any"
         hint="Everyone in this workspace can read this thread."

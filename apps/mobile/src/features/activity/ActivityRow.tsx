@@ -1,0 +1,73 @@
+import type { ActivitySummary } from '@ttt/core/activity/summaries';
+import { shortTime } from '@ttt/core/messages/times';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { Avatar } from '../../ui/Avatar';
+import { Text } from '../../ui/Text';
+import { createStyles, radius, space } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+
+interface ActivityRowProps {
+  summary: ActivitySummary;
+  today: number;
+  offline: boolean;
+  onOpen: (summary: ActivitySummary) => void;
+}
+
+export const ActivityRow = memo(function ActivityRow(props: ActivityRowProps) {
+  const styles = useStyles();
+  const { summary, today, offline, onOpen } = props;
+  const { entry, unread, actor, headline, subject, lacksText } = summary;
+  const time = shortTime(summary.at, today);
+  const snippet = lacksText && offline ? 'Not on this device yet' : summary.snippet;
+  return (
+    <Touchable
+      aria-label={[headline, unread && 'unread', subject, snippet, time].filter(Boolean).join(', ')}
+      onPress={() => onOpen(summary)}
+      style={styles.row}
+    >
+      {unread && <View style={styles.dot} />}
+      <Avatar id={entry.actor_id} name={actor} />
+      <View style={styles.words}>
+        <View style={styles.line}>
+          <Text variant="caption" color="muted" numberOfLines={2} style={styles.words}>
+            {headline}
+          </Text>
+          <Text variant="caption" color="muted">
+            {time}
+          </Text>
+        </View>
+        <Text weight={unread ? 'bold' : 'regular'} numberOfLines={1}>
+          {subject ?? '…'}
+        </Text>
+        {snippet ? (
+          <Text variant="secondary" color="muted" numberOfLines={2}>
+            {snippet}
+          </Text>
+        ) : null}
+      </View>
+    </Touchable>
+  );
+});
+
+const useStyles = createStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.line,
+  },
+  dot: {
+    position: 'absolute',
+    top: space.md + 16,
+    left: space.xs,
+    width: space.sm,
+    height: space.sm,
+    borderRadius: radius.full,
+    backgroundColor: colors.accent,
+  },
+  words: { flex: 1 },
+  line: { flexDirection: 'row', gap: space.sm },
+}));

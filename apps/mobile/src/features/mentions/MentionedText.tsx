@@ -1,0 +1,40 @@
+import { bodyParts } from '@ttt/core/mentions/body';
+import { namesIn } from '@ttt/core/messages/names';
+import type { Message } from '@ttt/core/messages/tables';
+import type { View } from '@ttt/core/sync/view';
+import { useCallback } from 'react';
+import { Text } from '../../ui/Text';
+import { createStyles, space } from '../../ui/theme';
+import { useClient } from '../sync/useClient';
+import { useQuery } from '../sync/useQuery';
+
+/** A message's text with its mentions under today's names. Goes inside a `Text`. */
+export function MentionedText({ message }: { message: Message }) {
+  const styles = useStyles();
+  const { userId } = useClient();
+  const parts = useQuery(
+    useCallback(
+      (view: View) => bodyParts(message, namesIn(view, message.workspace_id).nameOf),
+      [message],
+    ),
+  );
+  return parts.map((part, place) =>
+    part.userId ? (
+      <Text
+        key={place}
+        color={part.userId === userId ? 'warning' : 'accent'}
+        weight="medium"
+        style={[styles.mention, part.userId === userId && styles.ofMe]}
+      >
+        {part.text}
+      </Text>
+    ) : (
+      part.text
+    ),
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  mention: { paddingHorizontal: 2, borderRadius: space.xs, backgroundColor: colors.accentTint },
+  ofMe: { backgroundColor: colors.warningTint },
+}));

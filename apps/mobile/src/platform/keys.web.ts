@@ -1,0 +1,7 @@
+import type { TextInputKeyPressEvent } from 'react-native';
+
+export function plainKey(event: TextInputKeyPressEvent): string | undefined {
+  const { key, shiftKey, isComposing, keyCode } = event.nativeEvent as Partial<KeyboardEvent>;
+  // Safari ends an input method's conversion before its Enter arrives, and marks it only by 229.
+  return shiftKey || isComposing || keyCode === 229 ? undefined : key;
+}

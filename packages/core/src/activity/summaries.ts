@@ -1,0 +1,61 @@
+import { millis } from '../instants.ts';
+import { plainText } from '../mentions/body.ts';
+import { namesIn } from '../messages/names.ts';
+import { messages, type Message } from '../messages/tables.ts';
+import { describeEvent, type Names } from '../messages/wording.ts';
+import type { View } from '../sync/view.ts';
+import { firstCharacters } from '../text.ts';
+import { threads } from '../threads/tables.ts';
+import { activityEntries, type ActivityFilter } from './queries.ts';
+import { isNew, type ActivityEntry } from './tables.ts';
+
+/** What a row of Activity shows. */
+export interface ActivitySummary {
+  entry: ActivityEntry;
+  unread: boolean;
+  at: number;
+  actor: string;
+  /** Who did what: "Ana mentioned you". */
+  headline: string;
+  subject: string | undefined;
+  snippet: string | undefined;
+  /** Its thread or message is not in the view; `loadActivityTexts` brings them. */
+  lacksText: boolean;
+}
+
+export function activitySummaries(view: View, filter: ActivityFilter, most: number) {
+  const names = namesIn(view, filter.workspaceId);
+  return activityEntries(view, filter)
+    .slice(0, most)
+    .map((entry): ActivitySummary => {
+      const thread = view.get(threads, entry.thread_id);
+      const message = view.get(messages, entry.message_id ?? '');
+      const text = message && plainText(message, names.nameOf).replace(/\s+/g, ' ');
+      return {
+        entry,
+        unread: isNew(entry),
+        at: millis(entry.created_at),
+        actor: names.nameOf(entry.actor_id),
+        headline: headline(entry, message, names),
+        subject: thread?.subject,
+        snippet: text && firstCharacters(text, 200),
+        lacksText: !thread || (entry.message_id !== null && !message),
+      };
+    });
+}
+
+function headline({ kind, actor_id }: ActivityEntry, message: Message | undefined, names: Names) {
+  if (message?.event) return describeEvent(message.event, actor_id, names);
+  const actor = names.nameOf(actor_id);
+  switch (kind) {
+    case 'mention':
+      return `${actor} mentioned you`;
+    case 'assignment':
+      return `${actor} assigned this to you`;
+    case 'status':
+      return `${actor} changed the status`;
+    default:
+      // A newer server may record kinds that this app does not know.
+      return `News from ${actor}`;
+  }
+}

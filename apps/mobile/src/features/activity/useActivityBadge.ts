@@ -1,5 +1,5 @@
 import { unreadActivityCount } from '@ttt/core/activity/queries';
-import { useColors } from '../../ui/theme';
+import { space, useColors } from '../../ui/theme';
 import { useQuery } from '../sync/useQuery';
 import { useWorkspace } from '../workspaces/useWorkspace';
 
@@ -10,7 +10,12 @@ export function useActivityBadge() {
   if (count === 0) return {};
   return {
     tabBarBadge: count > 99 ? '99+' : count,
-    tabBarBadgeStyle: { backgroundColor: colors.accent, color: colors.onAccent },
+    tabBarBadgeStyle: {
+      backgroundColor: colors.accent,
+      color: colors.onAccent,
+      end: -space.sm,
+      fontSize: 11,
+    },
     tabBarAccessibilityLabel: `Activity, ${count} unread`,
   };
 }

@@ -1,5 +1,5 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { Platform, Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
 import { hapticTick } from '../platform/haptics';
 import { Icon } from './Icon';
@@ -25,7 +25,10 @@ export function MenuTarget(props: MenuTargetProps) {
   const [focused, setFocused] = useState(false);
   const offered = hovered || focused || alwaysOffered;
 
+  const held = useRef(false);
+
   function longPress() {
+    held.current = true;
     hapticTick();
     onMenu?.();
   }
@@ -33,6 +36,9 @@ export function MenuTarget(props: MenuTargetProps) {
   return (
     <View
       onPointerEnter={({ nativeEvent }) => setHovered(nativeEvent.pointerType === 'mouse')}
+      onTouchStart={() => (held.current = false)}
+      // A browser would follow the lifted finger with a click, on whatever the menu put there.
+      onTouchEnd={(event) => held.current && event.preventDefault()}
       onPointerLeave={() => setHovered(false)}
     >
       <Pressable

@@ -1,6 +1,7 @@
 import { loadThreads } from '../archive/pages.ts';
 import type { SyncClient } from '../sync/client.ts';
 import type { WireRow } from '../sync/protocol.ts';
+import { id as anId } from '../text.ts';
 import { threads } from '../threads/tables.ts';
 import { conversation, unbrokenRun } from './queries.ts';
 import { messageShelf } from './tables.ts';
@@ -10,10 +11,13 @@ const ENOUGH_TO_OPEN = 20;
 
 /**
  * Brings a thread and its latest messages into the view: from the device, and from the server only
- * if something is missing. With `messageId`, it goes on back to that message. Resolves to false if
+ * if something is missing. With `linkedId`, it goes on back to that message. Resolves to false if
  * the thread cannot be seen; fails with a `CallError`, leaving what the device had in the view.
  */
-export async function openThread(client: SyncClient, threadId: string, messageId?: string) {
+export async function openThread(client: SyncClient, threadId: string, linkedId?: string) {
+  // A link may have been cut short.
+  if (!anId.safeParse(threadId).success) return false;
+  const messageId = anId.safeParse(linkedId).data;
   await Promise.all([client.loadShelf(messageShelf(threadId)), loadThreads(client, [threadId])]);
   if (!client.view.get(threads, threadId)) return false;
 

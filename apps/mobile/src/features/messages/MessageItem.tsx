@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../ui/Avatar';
 import { MenuTarget } from '../../ui/MenuTarget';
 import { Text } from '../../ui/Text';
-import { space } from '../../ui/theme';
+import { size, space } from '../../ui/theme';
 import { UnsentMark } from '../threads/UnsentMark';
 import { FailedNotice } from './FailedNotice';
 import { AVATAR_SIZE, rowFrame } from './layout';
@@ -28,7 +28,7 @@ export function MessageItem({ row, highlighted, onMenu, onRetry }: MessageItemPr
       onMenu={message.deleted ? undefined : openMenu}
       highlighted={highlighted}
       alwaysOffered={failure !== undefined}
-      style={[styles.row, !continues && styles.first]}
+      style={[styles.row, !continues && styles.first, failure && styles.besideButton]}
     >
       <View style={styles.avatar}>
         {!continues && <Avatar id={message.author_id} name={author} size={AVATAR_SIZE} />}
@@ -70,6 +70,7 @@ export function MessageItem({ row, highlighted, onMenu, onRetry }: MessageItemPr
 const styles = StyleSheet.create({
   row: { ...rowFrame, paddingVertical: 2 },
   first: { marginTop: space.sm, paddingTop: space.xs },
+  besideButton: { paddingRight: size.touch + space.sm },
   avatar: { width: AVATAR_SIZE },
   words: { flex: 1 },
   byline: { flexDirection: 'row', alignItems: 'center', gap: space.sm },

@@ -2,20 +2,26 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { TimelineRow } from '@ttt/core/messages/timeline';
 import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { PausedWhileCovered } from '../../ui/PausedWhileCovered';
 import { size, space } from '../../ui/theme';
 import { useToday } from '../../ui/useToday';
 import { TimelineItem } from './TimelineItem';
+import { useScrollPlace } from './useScrollPlace';
 
-/** Within this share of a screen from its end, the list follows new messages. */
-const NEAR_END = 0.15;
 /** Leaves some of what came before in view above a linked message. */
 const ABOVE_TARGET = { viewOffset: -120 };
+/** Without it, a last message that is taller than the screen would open at its top. */
+const VERY_END = { viewOffset: 100_000 };
 
-const position = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: NEAR_END,
-  animateAutoScrollToBottom: false,
-};
+const FROM_BOTTOM = { startRenderingFromBottom: true };
+
+/** FlashList guesses a row's height from others of its type, so rows are typed by their size too. */
+function typeOf(row: TimelineRow) {
+  if (row.kind !== 'message') return row.kind;
+  const { body } = row.message;
+  const lines = body.length / 40 + body.split('\n').length;
+  return `${row.continues}/${Math.floor(Math.log2(lines))}`;
+}
 
 export interface MessageListHandle {
   showLatest: () => void;
@@ -40,48 +46,38 @@ export function MessageList(props: MessageListProps) {
   const list = useRef<FlashListRef<TimelineRow>>(null);
   const [targetIndex] = useState(() => rows.findIndex(({ id }) => id === targetId));
 
-  useImperativeHandle(ref, () => ({
-    showLatest: () => list.current?.scrollToEnd({ animated: false }),
-  }));
-
-  function reportPosition() {
-    if (!list.current) return;
-    const { height } = list.current.getWindowSize();
-    const end =
-      list.current.getFirstItemOffset() + list.current.getChildContainerDimensions().height;
-    const below = end - height - list.current.getAbsoluteLastScrollOffset();
-    onAtEndChange(below <= height * NEAR_END);
-  }
+  const { handlers, showLatest } = useScrollPlace(list, targetIndex < 0, onAtEndChange);
+  useImperativeHandle(ref, () => ({ showLatest }));
 
   return (
-    <FlashList
-      ref={list}
-      testID="messages"
-      data={rows}
-      keyExtractor={({ id }) => id}
-      getItemType={({ kind }) => kind}
-      renderItem={({ item }) => (
-        <TimelineItem
-          row={item}
-          highlighted={item.id === targetId}
-          {...{ today, onMenu, onRetry }}
-        />
-      )}
-      maintainVisibleContentPosition={position}
-      {...(targetIndex >= 0 && {
-        initialScrollIndex: targetIndex,
-        initialScrollIndexParams: ABOVE_TARGET,
-      })}
-      onLoad={reportPosition}
-      onScroll={reportPosition}
-      onStartReached={onNearStart}
-      onStartReachedThreshold={0.5}
-      // Keeps its height when the last page has come, so that nothing moves.
-      ListHeaderComponent={<View style={styles.header}>{header}</View>}
-      ListFooterComponent={<View style={styles.footer} />}
-      keyboardDismissMode={Platform.select({ ios: 'interactive', android: 'on-drag' })}
-      keyboardShouldPersistTaps="handled"
-    />
+    <PausedWhileCovered>
+      <FlashList
+        ref={list}
+        testID="messages"
+        data={rows}
+        keyExtractor={({ id }) => id}
+        getItemType={typeOf}
+        renderItem={({ item }) => (
+          <TimelineItem
+            row={item}
+            highlighted={item.id === targetId}
+            {...{ today, onMenu, onRetry }}
+          />
+        )}
+        maintainVisibleContentPosition={FROM_BOTTOM}
+        initialScrollIndex={targetIndex >= 0 ? targetIndex : undefined}
+        initialScrollIndexParams={targetIndex >= 0 ? ABOVE_TARGET : VERY_END}
+        {...handlers}
+        drawDistance={1000}
+        onStartReached={onNearStart}
+        onStartReachedThreshold={0.5}
+        // Keeps its height when the last page has come, so that nothing moves.
+        ListHeaderComponent={<View style={styles.header}>{header}</View>}
+        ListFooterComponent={<View style={styles.footer} />}
+        keyboardDismissMode={Platform.select({ ios: 'interactive', android: 'on-drag' })}
+        keyboardShouldPersistTaps="handled"
+      />
+    </PausedWhileCovered>
   );
 }
 

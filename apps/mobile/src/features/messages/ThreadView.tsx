@@ -1,4 +1,5 @@
 import { reply } from '@ttt/core/messages/actions';
+import { conversation } from '@ttt/core/messages/queries';
 import { useRef } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardAvoider } from '../../platform/keyboard';
@@ -33,9 +34,13 @@ export function ThreadView({ onBack, ...address }: ThreadAddress & { onBack: () 
   }
 
   const send = async (text: string) => {
+    // The toast would cover a run of messages, so only the first gets one.
+    const isFirst = conversation(client.view, thread.id).items.every(
+      ({ delivery }) => delivery === 'sent' || delivery === 'failed',
+    );
     if (!(await attempt(reply(client, thread, text)))) return false;
     list.current?.showLatest();
-    if (client.view.status().connection === 'offline')
+    if (isFirst && client.view.status().connection === 'offline')
       showToast('Saved. It will be sent when you are back online.');
     return true;
   };

@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: space.sm,
-    marginTop: -space.sm,
+    marginTop: -space.xs,
     paddingHorizontal: space.lg,
     paddingBottom: space.xs,
   },

@@ -1,14 +1,14 @@
-import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { View } from '@ttt/core/sync/view';
 import type { ThreadFilter } from '@ttt/core/threads/queries';
 import { threadSummaries } from '@ttt/core/threads/summaries';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../ui/EmptyState';
 import { FAB_CLEARANCE } from '../../ui/Fab';
 import { Loading } from '../../ui/Loading';
+import { PausedWhileCovered } from '../../ui/PausedWhileCovered';
 import { useToday } from '../../ui/useToday';
 import { useQuery } from '../sync/useQuery';
 import { FetchNotice } from './FetchNotice';
@@ -25,11 +25,7 @@ interface ThreadListProps {
 }
 
 export function ThreadList(props: ThreadListProps) {
-  // Under a screen opened by a link the list has no size, and FlashList would draw every row.
-  const focused = useIsFocused();
-  const [shown, setShown] = useState(focused);
-  if (focused && !shown) setShown(true);
-  return shown ? <FilteredList key={JSON.stringify(props.filter)} {...props} /> : null;
+  return <FilteredList key={JSON.stringify(props.filter)} {...props} />;
 }
 
 const summariesFrom = (view: View, filter: ThreadFilter, from: number) =>
@@ -55,24 +51,26 @@ function FilteredList({ filter, empty, onOpen }: ThreadListProps) {
   }
 
   return (
-    <FlashList
-      data={summaries}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <ThreadRow summary={item} today={today} onOpen={onOpen} />}
-      // Otherwise a thread that moves to the top would land out of sight.
-      maintainVisibleContentPosition={{ disabled: true }}
-      refreshing={refreshing}
-      onRefresh={refresh}
-      onEndReached={failed ? undefined : loadMore}
-      onEndReachedThreshold={1}
-      ListEmptyComponent={whenEmpty()}
-      ListFooterComponent={
-        loadMore && summaries.length > 0 ? (
-          <FetchNotice what="more finished threads" failed={failed} onRetry={loadMore} />
-        ) : null
-      }
-      contentContainerStyle={styles.content}
-    />
+    <PausedWhileCovered>
+      <FlashList
+        data={summaries}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <ThreadRow summary={item} today={today} onOpen={onOpen} />}
+        // Otherwise a thread that moves to the top would land out of sight.
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshing={refreshing}
+        onRefresh={refresh}
+        onEndReached={failed ? undefined : loadMore}
+        onEndReachedThreshold={1}
+        ListEmptyComponent={whenEmpty()}
+        ListFooterComponent={
+          loadMore && summaries.length > 0 ? (
+            <FetchNotice what="more finished threads" failed={failed} onRetry={loadMore} />
+          ) : null
+        }
+        contentContainerStyle={styles.content}
+      />
+    </PausedWhileCovered>
   );
 }
 

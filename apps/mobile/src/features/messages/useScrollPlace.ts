@@ -1,0 +1,97 @@
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
+import type { TimelineRow } from '@ttt/core/messages/timeline';
+import { useRef, type RefObject } from 'react';
+import { Platform, type ScrollViewInstance } from 'react-native';
+
+/** Closer to the end than this, in points, the list follows what arrives. */
+const AT_END = 24;
+
+type List = FlashListRef<TimelineRow>;
+
+/** A row on screen: where it lies in the content, and how far below the top of the list. */
+interface Anchor {
+  id: string;
+  y: number;
+  fromTop: number;
+}
+
+/**
+ * Holds a list at its end, or else at what the user is reading. FlashList's own following gives up
+ * in a burst of messages, and it loses its place when a row turns out far taller than it guessed.
+ */
+export function useScrollPlace(
+  list: RefObject<List | null>,
+  opensAtEnd: boolean,
+  onAtEndChange: (atEnd: boolean) => void,
+) {
+  const following = useRef(opensAtEnd);
+  const lastOffset = useRef(0);
+  const lastEnd = useRef<number>(undefined);
+  const anchor = useRef<Anchor>(undefined);
+
+  function follow() {
+    // FlashList's own `scrollToEnd` waits a frame, and its types give the component for the instance.
+    const scroller = list.current?.getNativeScrollRef() as unknown as ScrollViewInstance | null;
+    if (following.current) scroller?.scrollToEnd({ animated: false });
+  }
+
+  function setFollowing(next: boolean) {
+    following.current = next;
+    onAtEndChange(next);
+  }
+
+  const handlers = {
+    onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
+      const { y } = contentOffset;
+      // Growing content also leaves the end behind, but only the user scrolls up.
+      if (contentSize.height - layoutMeasurement.height - y <= AT_END) setFollowing(true);
+      else if (y < lastOffset.current) setFollowing(false);
+      lastOffset.current = y;
+      if (list.current) anchor.current = anchorAt(list.current, y);
+    },
+    onCommitLayoutEffect() {
+      if (!list.current) return;
+      const end = endOffset(list.current);
+      if (end === lastEnd.current) return;
+      lastEnd.current = end;
+      setFollowing(following.current || end <= AT_END);
+      if (following.current) follow();
+      // On a phone, setting the offset would stop a fling.
+      else if (Platform.OS === 'web') anchor.current &&= returnTo(list.current, anchor.current);
+    },
+    // A phone's scroll view learns its new size after the commit.
+    onContentSizeChange: follow,
+    onLayout: follow,
+  } satisfies Partial<FlashListProps<TimelineRow>>;
+
+  function showLatest() {
+    setFollowing(true);
+    follow();
+  }
+
+  return { handlers, showLatest };
+}
+
+const endOffset = (list: List) =>
+  list.getFirstItemOffset() +
+  list.getChildContainerDimensions().height -
+  list.getWindowSize().height;
+
+function topOf(list: List, index: number) {
+  const layout = index < 0 ? undefined : list.getLayout(index);
+  return layout && list.getFirstItemOffset() + layout.y;
+}
+
+function anchorAt(list: List, offset: number): Anchor | undefined {
+  const index = list.getFirstVisibleIndex();
+  const id = list.props.data?.[index]?.id;
+  const y = topOf(list, index);
+  return id === undefined || y === undefined ? undefined : { id, y, fromTop: y - offset };
+}
+
+function returnTo(list: List, anchor: Anchor): Anchor | undefined {
+  const y = topOf(list, list.props.data?.findIndex(({ id }) => id === anchor.id) ?? -1);
+  if (y === undefined) return undefined;
+  if (y !== anchor.y) list.scrollToOffset({ offset: y - anchor.fromTop, animated: false });
+  return { ...anchor, y };
+}

@@ -1,0 +1,126 @@
+import { randomUUID } from 'node:crypto';
+import { afterAll, beforeAll, expect, jest, test } from '@jest/globals';
+import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import '@shopify/flash-list/jestSetup';
+import * as times from '@ttt/core/messages/times';
+import { AppState } from 'react-native';
+import { App } from '../src/App';
+import * as today from '../src/ui/useToday';
+import { otherFetch, setAirplaneMode } from './network';
+import { startServer } from './server';
+
+jest.mock('expo-linking', () => ({ createURL: () => 'teamtaskthreads://' }));
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map();
+  return {
+    getItemAsync: async (key) => keychain.get(key) ?? null,
+    setItemAsync: async (key, value) => void keychain.set(key, value),
+  };
+});
+
+configure({ asyncUtilTimeout: 15_000 });
+AppState.currentState = 'active';
+
+let server;
+beforeAll(async () => void (server = await startServer()));
+afterAll(() => server.stop());
+
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+/** Asks the server as Ana on another device. */
+async function rpc(name, args) {
+  const { supabaseKey } = await (await otherFetch(`${server.url}/config`)).json();
+  const reply = await otherFetch(`${server.url}/rest/v1/rpc/${name}`, {
+    method: 'POST',
+    headers: {
+      apikey: supabaseKey,
+      Authorization: `Bearer ${server.user.token}`,
+      'Content-Type': 'application/json',
+    },
+    body: JSON.stringify(args),
+  });
+  return reply.json();
+}
+
+async function stored(table) {
+  const [workspace] = await rpc('my_workspaces', {});
+  const { rows } = await rpc('pull', { stream: workspace.id, since: 0 });
+  return rows.filter((wire) => wire.table === table).map(({ row }) => row);
+}
+
+const storedBodies = async () => (await stored('messages')).flatMap(({ body }) => body || []);
+
+test('the main flow, from the first start to a restart with no network', async () => {
+  // A real server answers when it will, so its updates cannot be wrapped in `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  await render(<App />);
+  await type('Server address', server.url);
+  await press('Continue');
+  await type('E-mail', server.user.email);
+  await type('Password', server.user.password);
+  await press('Sign in');
+
+  await press('Create workspace');
+  await type('Workspace name', 'Ops');
+  await press('Create');
+  await screen.findByText('Nothing assigned to you');
+
+  await press('New thread');
+  await type('Subject', 'Quote for client');
+  await type('First message', 'Oak or laminate?');
+  await press('Save');
+  await screen.findByRole('heading', { name: 'Quote for client' });
+  await type('Reply', 'Oak comes to 8,400');
+  await press('Send');
+  await press('Status: In progress');
+  await press(/^Resolved/);
+  await screen.findAllByText('You set status to Resolved');
+  await waitFor(async () =>
+    expect(await stored('threads')).toMatchObject([{ status: 'resolved' }]),
+  );
+  expect(await storedBodies()).toEqual(['Oak or laminate?', 'Oak comes to 8,400']);
+  await waitFor(() =>
+    expect(screen.queryByText('Sending', { includeHiddenElements: true })).toBeNull(),
+  );
+
+  // Each list asks for the day once when it renders.
+  const listRenders = jest.spyOn(today, 'useToday');
+  await type('Reply', 'Sent from the cellar');
+  expect(listRenders).not.toHaveBeenCalled();
+
+  await screen.unmount();
+  setAirplaneMode(true);
+  await render(<App />);
+  await screen.findByText(/You’re offline/);
+  await press(/^Quote for client, Resolved/);
+  await screen.findByText('Oak or laminate?');
+  await screen.findByText('Oak comes to 8,400');
+  expect(screen.getByLabelText('Reply')).toHaveDisplayValue('Sent from the cellar');
+  await press('Send');
+  await screen.findByText('Sending');
+
+  setAirplaneMode(false);
+  await press('Retry');
+  await waitFor(async () =>
+    expect(await storedBodies()).toEqual([
+      'Oak or laminate?',
+      'Oak comes to 8,400',
+      'Sent from the cellar',
+    ]),
+  );
+
+  // What comes from another device draws only the row that it changes.
+  await press('Back');
+  const [{ workspace_id: stream }] = await stored('threads');
+  const push = (name, args) =>
+    rpc('push', { stream, mutations: [{ id: randomUUID(), name, args }] });
+  const id = randomUUID();
+  await push('create_thread', { id, subject: 'Van insurance', assignee_id: server.user.id });
+  await screen.findByText('Van insurance');
+  await waitFor(() => expect(screen.queryByText('Sending')).toBeNull());
+  const rowRenders = jest.spyOn(times, 'shortTime');
+  await push('send_message', { id: randomUUID(), thread_id: id, body: 'Two quotes are in' });
+  await screen.findByText('You: Two quotes are in');
+  expect(rowRenders).toHaveBeenCalledTimes(1);
+}, 120_000);

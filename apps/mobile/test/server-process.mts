@@ -1,0 +1,6 @@
+// Jest cannot load the server's modules, so it runs here. It stops when its parent does.
+import { startTestServer } from '../../../tests/support/server.ts';
+
+const server = await startTestServer();
+process.once('disconnect', () => void server.stop());
+process.send?.({ url: server.url, user: await server.createUser('Ana') });

@@ -9,6 +9,7 @@ import * as today from '../src/ui/useToday';
 import { otherFetch, setAirplaneMode } from './network';
 import { startServer } from './server';
 
+jest.mock('@react-native-community/datetimepicker', () => () => null);
 jest.mock('expo-linking', () => ({ createURL: () => 'teamtaskthreads://' }));
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();

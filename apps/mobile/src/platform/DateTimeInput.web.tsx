@@ -19,7 +19,8 @@ export function DateTimeInput({ mode, label, value, onChange }: DateTimeInputPro
         background: 'none',
         color: colors.text,
         colorScheme: useColorScheme() === 'dark' ? 'dark' : 'light',
-        fontFamily: 'system-ui, sans-serif',
+        fontFamily:
+          '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
         fontSize: typography.body.fontSize,
       }}
     />

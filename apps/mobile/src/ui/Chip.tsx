@@ -64,7 +64,8 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: space.md,
     paddingVertical: 6,
     borderRadius: radius.full,
-    backgroundColor: colors.surface,
+    // Translucent, so that it also shows on a sheet.
+    backgroundColor: colors.highlight,
   },
   selected: { backgroundColor: colors.text },
 }));

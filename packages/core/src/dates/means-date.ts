@@ -21,6 +21,8 @@ export function meansDate({ start, index, text: found }: ParsedResult, text: str
     return false;
   if (/^\d/.test(words) && NUMBERED_THING.test(before)) return false;
   if (/^(?:now|24\/7|(?:for|last|past)\b.*|.*\bago)$/.test(words)) return false;
+  // A name or a habit, not one day.
+  if (/\b(?:black|good|cyber|every|each)\s+$/i.test(before)) return false;
   // "aisle 4 may be wet"
   if (/\bmay$/.test(words) && /^\s+(?:i|we|be|not|have|need|want)\b/i.test(after)) return false;
   // "sun cream", "sat nav"

@@ -55,6 +55,8 @@ test.each([
   'support is 24/7',
   'file Monday’s notes',
   'March figures',
+  'Black Friday sale',
+  'bins out every Monday',
   'do it now',
   'night shift rota',
   `${'a '.repeat(300)}tomorrow`,

@@ -3,6 +3,7 @@ import { timeline } from '@ttt/core/messages/timeline';
 import type { Thread } from '@ttt/core/threads/tables';
 import { useCallback, useState, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSeenActivity } from '../activity/useSeenActivity';
 import { attempt } from '../sync/attempt';
 import { useClient } from '../sync/useClient';
 import { useQuery } from '../sync/useQuery';
@@ -26,6 +27,7 @@ export function Conversation({ thread, targetId, opening, list }: ConversationPr
   const client = useClient();
   const [atEnd, setAtEnd] = useState<boolean>();
   const { newAfter, unread } = useReading(thread, atEnd ?? thread.message_count === 0);
+  const onInSight = useSeenActivity(thread);
   const [seamId, setSeamId] = useState<string>();
   const { rows, hasEarlier, hasLatest } = useQuery(timeline, thread.id, { newAfter, seamId });
   const earlier = useFetch(() => {
@@ -53,6 +55,7 @@ export function Conversation({ thread, targetId, opening, list }: ConversationPr
         }
         onNearStart={hasEarlier ? earlier.run : undefined}
         onAtEndChange={setAtEnd}
+        onInSight={onInSight}
         onMenu={openMenu}
         onRetry={retry}
       />

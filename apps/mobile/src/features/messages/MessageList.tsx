@@ -36,6 +36,7 @@ interface MessageListProps {
   header: ReactElement | null;
   onNearStart: (() => void) | undefined;
   onAtEndChange: (atEnd: boolean) => void;
+  onInSight: (rowIds: string[]) => void;
   onMenu: (messageId: string) => void;
   onRetry: (entryId: string) => void;
 }
@@ -69,6 +70,9 @@ export function MessageList(props: MessageListProps) {
         initialScrollIndexParams={targetIndex >= 0 ? ABOVE_TARGET : VERY_END}
         {...handlers}
         drawDistance={1000}
+        onViewableItemsChanged={({ viewableItems }) =>
+          props.onInSight(viewableItems.map(({ item }) => item.id))
+        }
         onStartReached={onNearStart}
         onStartReachedThreshold={0.5}
         // Keeps its height when the last page has come, so that nothing moves.

@@ -1,0 +1,50 @@
+import { fileRefusals, MOST_ATTACHMENTS } from '@ttt/core/attachments/limits';
+import FileText from 'lucide-react-native/icons/file-text';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import { useState } from 'react';
+import { pickDocuments } from '../../platform/pickers';
+import { Button } from '../../ui/Button';
+import { ChoiceSheet } from '../../ui/ChoiceSheet';
+import { IconButton } from '../../ui/IconButton';
+import { showToast } from '../../ui/toast';
+import type { DraftFiles } from './useDraftFiles';
+import { usePicker } from './usePicker';
+
+const LABEL = 'Attach files';
+
+export function AttachButton({ files, worded }: { files: DraftFiles; worded?: boolean }) {
+  const [choosing, setChoosing] = useState(false);
+  const { pick, photoChoices, denial } = usePicker(files.add, 'You can still attach documents.');
+  const room = MOST_ATTACHMENTS - files.list.length;
+
+  function press() {
+    if (room > 0) setChoosing(true);
+    else showToast(fileRefusals.too_many_files, { error: true });
+  }
+
+  return (
+    <>
+      {worded ? (
+        <Button label={LABEL} icon={Paperclip} variant="secondary" onPress={press} />
+      ) : (
+        <IconButton icon={Paperclip} label={LABEL} color="muted" onPress={press} />
+      )}
+      {choosing && (
+        <ChoiceSheet
+          title={LABEL}
+          onClose={() => setChoosing(false)}
+          choices={[
+            ...photoChoices(room),
+            {
+              label: 'Document',
+              description: 'PDF, Word, Excel, PowerPoint, TXT or CSV, up to 25 MB',
+              icon: FileText,
+              onPress: () => pick(pickDocuments()),
+            },
+          ]}
+        />
+      )}
+      {denial}
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import type { DraftFile } from '@ttt/core/attachments/attachment';
+import { describeSize, extensionOf } from '@ttt/core/attachments/limits';
+import FileText from 'lucide-react-native/icons/file-text';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { createStyles, radius, space } from '../../ui/theme';
+
+/** A file's icon, name, type and size. `face` takes the icon's place. */
+export function FileLabel({ file, face }: { file: DraftFile; face?: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.label}>
+      <View style={styles.face}>{face || <Icon icon={FileText} color="accent" />}</View>
+      <View style={styles.words}>
+        <Text variant="secondary" weight="medium" numberOfLines={1} ellipsizeMode="middle">
+          {file.file_name}
+        </Text>
+        <Text variant="caption" color="muted" numberOfLines={1}>
+          {extensionOf(file.file_name).toUpperCase()} · {describeSize(file.size_bytes)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  label: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.sm },
+  face: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.sm,
+    backgroundColor: colors.accentTint,
+  },
+  words: { flexShrink: 1 },
+}));

@@ -1,0 +1,89 @@
+import type { Attachment } from '@ttt/core/attachments/attachment';
+import { attachmentFile } from '@ttt/core/attachments/stored-file';
+import type { Message } from '@ttt/core/messages/tables';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import X from 'lucide-react-native/icons/x';
+import { ActivityIndicator, Modal, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useReturnFocus } from '../../platform/focus';
+import { Picture } from '../../platform/Picture';
+import { IconButton } from '../../ui/IconButton';
+import { Text } from '../../ui/Text';
+import { createStyles, space } from '../../ui/theme';
+import { Zoomable } from '../../ui/Zoomable';
+import { ShareButton } from './ShareButton';
+import { useFileActions } from './useFileActions';
+import { useImage } from './useImage';
+
+interface ImageViewerProps {
+  message: Message;
+  images: Attachment[];
+  index: number;
+  /** Shows another image, or with none closes the viewer. */
+  onView: (id: string | undefined) => void;
+}
+
+export function ImageViewer({ message, images, index, onView }: ImageViewerProps) {
+  const styles = useStyles();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const image = images[index] as Attachment;
+  const file = attachmentFile(message, image);
+  const { uri, failed } = useImage(file.id, file);
+  const { share } = useFileActions(file, image.file_name);
+  const close = () => onView(undefined);
+  const step = (by: number) => () => onView(images.at((index + by) % images.length)?.id);
+  useReturnFocus();
+
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={image.file_name}
+      onRequestClose={close}
+    >
+      <View
+        onAccessibilityEscape={close}
+        style={[styles.viewer, { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}
+      >
+        <View style={styles.bar}>
+          <IconButton icon={X} label="Close" onPress={close} />
+          <Text weight="semibold" numberOfLines={1} centered style={styles.title}>
+            {image.file_name}
+          </Text>
+          <ShareButton name={image.file_name} onPress={share} />
+        </View>
+        <View style={styles.stage}>
+          {uri && (
+            <Zoomable key={uri} label={image.file_name}>
+              <Picture uri={uri} fit="contain" />
+            </Zoomable>
+          )}
+          {!uri && !failed && <ActivityIndicator aria-label="Loading" />}
+          {failed && (
+            <Text color="muted" centered>
+              This image is not on this device yet. It appears once the server can be reached.
+            </Text>
+          )}
+        </View>
+        {images.length > 1 && (
+          <View style={styles.bar}>
+            <IconButton icon={ChevronLeft} label="Previous image" onPress={step(-1)} />
+            <Text variant="secondary" color="muted" aria-live="polite">
+              {index + 1} of {images.length}
+            </Text>
+            <IconButton icon={ChevronRight} label="Next image" onPress={step(1)} />
+          </View>
+        )}
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  viewer: { flex: 1, backgroundColor: colors.background },
+  bar: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm, padding: space.sm },
+  title: { flex: 1 },
+  stage: { flex: 1, justifyContent: 'center', backgroundColor: colors.surface },
+}));

@@ -1,0 +1,85 @@
+import type { Attachment } from '@ttt/core/attachments/attachment';
+import { attachmentFile } from '@ttt/core/attachments/stored-file';
+import type { Message } from '@ttt/core/messages/tables';
+import { useState } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { createStyles, radius, space } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { FileLabel } from './FileLabel';
+import { ImageViewer } from './ImageViewer';
+import { ShareButton } from './ShareButton';
+import { Thumbnail } from './Thumbnail';
+import { UploadStatus } from './UploadStatus';
+import { useFileActions } from './useFileActions';
+
+interface MessageFilesProps {
+  message: Message;
+  sending: boolean;
+  onLongPress: () => void;
+}
+
+export function MessageFiles({ message, sending, onLongPress }: MessageFilesProps) {
+  const styles = useStyles();
+  const [viewed, setViewed] = useState<string>();
+  const files = message.attachments ?? [];
+  const images = files.filter(({ kind }) => kind === 'image');
+  const documents = files.filter(({ kind }) => kind !== 'image');
+  const index = images.findIndex(({ id }) => id === viewed);
+
+  return (
+    <View style={styles.files}>
+      {images.length > 0 && (
+        <View style={styles.images}>
+          {images.map((image) => (
+            <Thumbnail
+              key={image.id}
+              {...{ message, image, onLongPress }}
+              alone={images.length === 1}
+              onPress={() => setViewed(image.id)}
+            />
+          ))}
+        </View>
+      )}
+      {documents.map((file) => (
+        <Document key={file.id} {...{ message, file, onLongPress }} />
+      ))}
+      {sending && <UploadStatus message={message} />}
+      {index >= 0 && <ImageViewer {...{ message, images, index }} onView={setViewed} />}
+    </View>
+  );
+}
+
+function Document(props: { message: Message; file: Attachment; onLongPress: () => void }) {
+  const { message, file, onLongPress } = props;
+  const styles = useStyles();
+  const { busy, open, share } = useFileActions(attachmentFile(message, file), file.file_name);
+  return (
+    <View style={styles.document}>
+      <Touchable
+        aria-label={`Open ${file.file_name}`}
+        aria-busy={busy}
+        onPress={open}
+        onLongPress={onLongPress}
+        style={styles.open}
+      >
+        <FileLabel file={file} face={busy && <ActivityIndicator aria-label="Downloading" />} />
+      </Touchable>
+      <ShareButton name={file.file_name} onPress={share} />
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  files: { maxWidth: 360, gap: space.xs, paddingVertical: space.xs },
+  images: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  document: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: space.xs,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: radius.md,
+    backgroundColor: colors.background,
+  },
+  open: { flex: 1, borderRadius: radius.md },
+}));

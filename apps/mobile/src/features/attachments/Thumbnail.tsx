@@ -1,0 +1,50 @@
+import type { Attachment } from '@ttt/core/attachments/attachment';
+import { fitWithin } from '@ttt/core/attachments/limits';
+import { attachmentFile } from '@ttt/core/attachments/stored-file';
+import type { Message } from '@ttt/core/messages/tables';
+import ImageIcon from 'lucide-react-native/icons/image';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { Picture } from '../../platform/Picture';
+import { Icon } from '../../ui/Icon';
+import { createStyles, radius } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { useImage } from './useImage';
+
+const TILE = { width: 116, height: 116 };
+const LONE_SIDE = 236;
+
+interface ThumbnailProps {
+  message: Message;
+  image: Attachment;
+  /** A lone image keeps its shape; several are square tiles. */
+  alone: boolean;
+  onPress: () => void;
+  onLongPress: () => void;
+}
+
+/** Has its size before the image comes, so the list never shifts. */
+export function Thumbnail({ message, image, alone, ...touch }: ThumbnailProps) {
+  const styles = useStyles();
+  const { uri, failed } = useImage(image.id, attachmentFile(message, image));
+  const { width, height } = image;
+  const shape = alone && width && height ? fitWithin({ width, height }, LONE_SIDE) : TILE;
+  return (
+    <Touchable aria-label={`View ${image.file_name}`} feedback="fade" style={[styles.frame, shape]} {...touch}>
+      {uri ? <Picture uri={uri} fit="cover" /> : <Icon icon={failed ? ImageOff : ImageIcon} />}
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  frame: {
+    minWidth: 64,
+    minHeight: 64,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: radius.md,
+    backgroundColor: colors.surface,
+  },
+}));

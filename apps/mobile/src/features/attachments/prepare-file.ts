@@ -1,0 +1,37 @@
+import { draftFile } from '@ttt/core/attachments/attachment';
+import { extensionOf, fileProblem, MOST_IMAGE_PIXELS } from '@ttt/core/attachments/limits';
+import type { ImageFormat, PickedFile } from '../../platform/file-types';
+import { shrinkImage } from '../../platform/images';
+
+/** A file that cannot be attached. The message is for the user. */
+export class Rejected extends Error {}
+
+/** Screenshots and drawings stay sharp and transparent. */
+const formats = new Map<string, ImageFormat>([
+  ...['png', 'gif'].map((extension) => [extension, 'png'] as const),
+  ...['jpg', 'jpeg', 'jfif', 'heic', 'heif', 'webp', 'avif', 'bmp'].map(
+    (extension) => [extension, 'jpeg'] as const,
+  ),
+]);
+
+/** Compresses an image, and holds the result to the limits. */
+export async function prepareFile(id: string, picked: PickedFile) {
+  const format = formats.get(extensionOf(picked.name));
+  const file_name = format ? renamed(picked.name, format) : picked.name;
+  const { content, ...shape } = format
+    ? await shrink(picked, MOST_IMAGE_PIXELS, format)
+    : { content: picked.content };
+  const problem = fileProblem(file_name, content.size);
+  if (problem) throw new Rejected(problem);
+  return { file: draftFile({ id, file_name, size_bytes: content.size, ...shape }), content };
+}
+
+export const shrink = ({ name, content }: PickedFile, side: number, format: ImageFormat) =>
+  shrinkImage(content, side, format).catch(() => {
+    throw new Rejected(`“${name}” could not be read as an image.`);
+  });
+
+function renamed(name: string, format: ImageFormat) {
+  const extensions = format === 'png' ? ['png'] : ['jpg', 'jpeg'];
+  return extensions.includes(extensionOf(name)) ? name : name.replace(/[^.]+$/, `${extensions[0]}`);
+}

@@ -1,0 +1,42 @@
+import type { StoredFile } from '@ttt/core/attachments/stored-file';
+import type { View } from '@ttt/core/sync/view';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useSync } from '../sync/useClient';
+import { useQuery } from '../sync/useQuery';
+
+const RETRY_MS = 10_000;
+
+const isOffline = (view: View) => view.status().connection === 'offline';
+
+/** An image from the device's own files. Given `source`, it is first fetched into them. */
+export function useImage(id: string, source?: StoredFile) {
+  const { client, cabinet } = useSync();
+  const offline = useQuery(isOffline);
+  const [shown, setShown] = useState<{ id: string; uri?: string }>();
+  // Lists recycle their rows, so the state may be another image's.
+  const current = shown?.id === id ? shown : undefined;
+  const failed = current !== undefined && !current.uri;
+  const [tries, setTries] = useState(0);
+  const fetchIt = useEffectEvent(async () => source && client.files.fetch(source));
+
+  useEffect(() => {
+    let wanted = true;
+    const lending = fetchIt()
+      .then(() => cabinet.lend(id))
+      .catch(() => undefined);
+    void lending.then((lent) => wanted && setShown({ id, uri: lent?.uri }));
+    return () => {
+      wanted = false;
+      void lending.then((lent) => lent?.release());
+    };
+    // oxlint-disable-next-line react/exhaustive-effect-dependencies -- `tries` asks for another run.
+  }, [cabinet, id, tries]);
+
+  useEffect(() => {
+    if (!failed || offline) return;
+    const timer = setTimeout(() => setTries(tries + 1), Math.min(250 * 2 ** tries, RETRY_MS));
+    return () => clearTimeout(timer);
+  }, [failed, offline, tries]);
+
+  return { uri: current?.uri, failed };
+}

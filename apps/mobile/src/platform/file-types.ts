@@ -1,0 +1,40 @@
+import type { DeviceFiles } from '@ttt/core/attachments/device-files';
+
+export interface PickedFile {
+  name: string;
+  content: Blob;
+}
+
+export interface ShrunkImage {
+  content: Blob;
+  width: number;
+  height: number;
+}
+
+export type ImageFormat = 'jpeg' | 'png';
+
+export interface NamedFile {
+  id: string;
+  name: string;
+  mime: string;
+}
+
+export interface FileCabinet extends DeviceFiles {
+  /** An address for an image view, valid until it is released. */
+  lend(id: string): Promise<{ uri: string; release: () => void }>;
+  open(file: NamedFile): Promise<void>;
+  /** The share sheet on a phone, and a download in a browser. */
+  share(file: NamedFile): Promise<void>;
+  close(): void;
+  /** Closes the cabinet and erases everything in it. */
+  destroy(): Promise<void>;
+}
+
+export class AccessDenied extends Error {
+  readonly to: 'photos' | 'camera';
+
+  constructor(to: AccessDenied['to']) {
+    super(`Access to the ${to} was denied.`);
+    this.to = to;
+  }
+}

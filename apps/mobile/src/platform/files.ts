@@ -1,0 +1,67 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import type { FileCabinet, NamedFile } from './file-types';
+import { storeName, type StoreOwner } from './store-name';
+
+export const shareLabel: 'Share' | 'Download' = 'Share';
+
+/** Among the app's documents, since the system may empty its cache while a file waits to be sent. */
+export async function openFiles(owner: StoreOwner): Promise<FileCabinet> {
+  const folder = new Directory(Paths.document, `${storeName(owner)}-files`);
+  const scratch = new Directory(Paths.cache, `${storeName(owner)}-files`);
+  const fileOf = (id: string) => new File(made(folder), id);
+  const scratchOf = (id: string) => new Directory(scratch, id);
+
+  /** Other apps go by a file's name. */
+  async function namedCopy({ id, name }: NamedFile) {
+    const copy = new File(made(scratchOf(id)), name);
+    await fileOf(id).copy(copy, { overwrite: true });
+    return copy;
+  }
+
+  const share = async (file: NamedFile) =>
+    shareAsync((await namedCopy(file)).uri, { mimeType: file.mime, dialogTitle: file.name });
+
+  return {
+    // What the pickers give is the app's own copy, in its cache.
+    keep: (id, content) => (content as File).move(fileOf(id)),
+    has: async (id) => fileOf(id).exists,
+    remove: async (id) => erase(fileOf(id), scratchOf(id)),
+
+    upload: (id, { url, onProgress, ...options }) =>
+      fileOf(id).upload(url, {
+        ...options,
+        httpMethod: 'POST',
+        onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / (totalBytes || 1)),
+      }),
+
+    async download(id, url) {
+      const part = new File(made(scratchOf(id)), 'part');
+      await File.downloadFileAsync(url, part, { idempotent: true });
+      await part.move(fileOf(id));
+      return fileOf(id).size;
+    },
+
+    lend: async (id) => ({ uri: fileOf(id).uri, release() {} }),
+
+    async open(file) {
+      const copy = await namedCopy(file);
+      const options = { mimeType: file.mime };
+      if (await copy.canPreview(options)) await copy.preview(options);
+      else await share(file);
+    },
+    share,
+
+    close() {},
+    destroy: async () => erase(folder, scratch),
+  };
+}
+
+function made(directory: Directory) {
+  directory.create({ intermediates: true, idempotent: true });
+  return directory;
+}
+
+function erase(...entries: (File | Directory)[]) {
+  for (const entry of entries) if (entry.exists) entry.delete();
+}

@@ -1,0 +1,93 @@
+import { fetchBlob, type UploadRequest } from '@ttt/core/attachments/device-files';
+import { deleteDB, openDB, type DBSchema, type IDBPDatabase } from 'idb';
+import type { FileCabinet, NamedFile } from './file-types';
+import { storeName, type StoreOwner } from './store-name';
+
+interface Schema extends DBSchema {
+  files: { key: string; value: ArrayBuffer };
+}
+
+/** Long enough for another tab or a download to have read it. */
+const URL_MS = 60_000;
+
+export const shareLabel: 'Share' | 'Download' = 'Download';
+
+export async function openFiles(owner: StoreOwner): Promise<FileCabinet> {
+  const name = `${storeName(owner)}-files`;
+  const database: IDBPDatabase<Schema> = await openDB<Schema>(name, 1, {
+    upgrade: (created) => void created.createObjectStore('files'),
+    blocking: () => database.close(),
+  });
+
+  // As bytes: a picked File only points at the user's disk, and private windows refuse Blobs.
+  const keep = async (id: string, content: Blob) =>
+    void (await database.put('files', await content.arrayBuffer(), id));
+
+  // These URLs have the app's origin, so no type is ever left for the browser to guess.
+  async function read(id: string, type = 'application/octet-stream') {
+    const bytes = await database.get('files', id);
+    if (!bytes) throw new Error('The file is not on this device.');
+    return new Blob([bytes], { type });
+  }
+
+  async function briefUrl(id: string, type?: string) {
+    const url = URL.createObjectURL(await read(id, type));
+    setTimeout(() => URL.revokeObjectURL(url), URL_MS);
+    return url;
+  }
+
+  async function share(file: NamedFile) {
+    const link = { href: await briefUrl(file.id), download: file.name };
+    Object.assign(document.createElement('a'), link).click();
+  }
+
+  return {
+    keep,
+    has: async (id) => (await database.count('files', id)) > 0,
+    remove: (id) => database.delete('files', id),
+    upload: async (id, request) => post(await read(id), request),
+
+    async download(id, url) {
+      const content = await fetchBlob(url);
+      await keep(id, content);
+      return content.size;
+    },
+
+    async lend(id) {
+      const uri = URL.createObjectURL(await read(id));
+      return { uri, release: () => URL.revokeObjectURL(uri) };
+    },
+
+    async open(file) {
+      const viewable = file.mime === 'application/pdf' && navigator.pdfViewerEnabled;
+      // After a slow download, the browser no longer allows a new tab.
+      if (!viewable || !window.open(await briefUrl(file.id, file.mime))) await share(file);
+    },
+    share,
+
+    close: () => database.close(),
+    async destroy() {
+      database.close();
+      await deleteDB(name);
+    },
+  };
+}
+
+/** `fetch` cannot report an upload's progress. */
+function post(body: Blob, { url, headers, signal, onProgress }: UploadRequest) {
+  return new Promise<{ status: number; body: string }>((resolve, reject) => {
+    signal.throwIfAborted();
+    const request = new XMLHttpRequest();
+    request.open('POST', url);
+    for (const [header, value] of Object.entries(headers)) request.setRequestHeader(header, value);
+    request.upload.addEventListener('progress', ({ loaded, total }) =>
+      onProgress(loaded / (total || 1)),
+    );
+    request.addEventListener('loadend', () => {
+      if (request.status) resolve({ status: request.status, body: request.responseText });
+      else reject(new Error('The upload got no answer.'));
+    });
+    signal.addEventListener('abort', () => request.abort());
+    request.send(body);
+  });
+}

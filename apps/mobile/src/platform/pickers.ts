@@ -1,0 +1,39 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import { Linking } from 'react-native';
+import ImagePicker, { type Image } from 'react-native-image-crop-picker';
+import { AccessDenied, type PickedFile } from './file-types';
+
+export const hasCamera = () => true;
+
+export const openSystemSettings = () => Linking.openSettings();
+
+// `shrinkImage` compresses. The picker's own compression leaves Android's photos on their side.
+const untouched = { mediaType: 'photo', compressImageQuality: 1 } as const;
+
+/** Each picker gives nothing when it is cancelled. */
+export const pickPhotos = (most: number) =>
+  photos(ImagePicker.openPicker({ ...untouched, multiple: most > 1, maxFiles: most }));
+
+export const takePhoto = () => photos(ImagePicker.openCamera(untouched));
+
+// Every type is offered: providers label a CSV in many ways, and a refusal names its reason.
+export async function pickDocuments(): Promise<PickedFile[]> {
+  const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory: true });
+  return (assets ?? []).map(({ name, uri }) => ({ name, content: new File(uri) }));
+}
+
+async function photos(picking: Promise<Image | Image[]>): Promise<PickedFile[]> {
+  try {
+    return [await picking].flat().map(({ path, filename }) => ({
+      name: `${filename?.replace(/\.\w+$/, '') ?? 'Photo'}.${/\.png$/i.test(path) ? 'png' : 'jpg'}`,
+      content: new File(path.startsWith('/') ? `file://${path}` : path),
+    }));
+  } catch (error) {
+    const { code } = error as { code?: string };
+    if (code === 'E_PICKER_CANCELLED') return [];
+    if (code === 'E_NO_LIBRARY_PERMISSION') throw new AccessDenied('photos');
+    if (code === 'E_NO_CAMERA_PERMISSION') throw new AccessDenied('camera');
+    throw error;
+  }
+}

@@ -1,0 +1,36 @@
+import { randomUUID } from 'node:crypto';
+import type { Database } from '../database/database.ts';
+import type { Blobs } from '../gateway/storage/blobs.ts';
+import { findObject, insertObject } from '../gateway/storage/objects.ts';
+import type { FileStore } from './file-store.ts';
+
+/** The files that the built-in gateway serves. */
+export function diskFileStore(database: Database, blobs: Blobs): FileStore {
+  return {
+    async put({ body, ...file }) {
+      if (await findObject(database.pool, file)) return;
+      const id = randomUUID();
+      await blobs.receive(id, [body], (size, place) =>
+        database.asOwner(async (sql) => {
+          await insertObject(sql, { ...file, id, size });
+          await place();
+        }),
+      );
+    },
+
+    async read(address) {
+      const object = await findObject(database.pool, address);
+      return object && blobs.read(object.id);
+    },
+
+    // The rows go last, so that a crash leaves no bytes that nothing knows of.
+    remove: (bucket, paths) =>
+      database.asOwner(async (sql) => {
+        const { rows } = await sql.query<{ id: string }>(
+          'delete from storage.objects where bucket_id = $1 and name = any ($2) returning id',
+          [bucket, paths],
+        );
+        await Promise.all(rows.map(({ id }) => blobs.remove(id)));
+      }),
+  };
+}

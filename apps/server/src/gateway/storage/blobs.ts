@@ -1,0 +1,57 @@
+import { mkdirSync, rmSync } from 'node:fs';
+import { open, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { Readable } from 'node:stream';
+
+export interface ByteRange {
+  start: number;
+  /** Inclusive. */
+  end: number;
+}
+
+export const filesFolder = (dataDir: string) => join(dataDir, 'files');
+
+export type Blobs = ReturnType<typeof openBlobs>;
+
+/** The bytes of stored files. Each lies under its row's id, so no path from a client reaches the disk. */
+export function openBlobs(dataDir: string) {
+  const folder = filesFolder(dataDir);
+  const incoming = join(dataDir, 'incoming');
+  // Whatever a crash interrupted.
+  rmSync(incoming, { recursive: true, force: true });
+  for (const path of [folder, incoming]) mkdirSync(path, { recursive: true, mode: 0o700 });
+
+  return {
+    /**
+     * Streams a body to the disk, then lets `record` write its row. That must call `place` before
+     * it commits, so that a row never lacks its bytes.
+     */
+    async receive(
+      id: string,
+      body: AsyncIterable<Uint8Array> | Iterable<Uint8Array>,
+      record: (size: number, place: () => Promise<void>) => Promise<void>,
+    ) {
+      const part = join(incoming, id);
+      try {
+        await writeFile(part, body, { mode: 0o600, flush: true });
+        await record((await stat(part)).size, async () => {
+          await rename(part, join(folder, id));
+          const entries = await open(folder);
+          await entries.sync().finally(() => entries.close());
+        });
+      } finally {
+        await rm(part, { force: true });
+      }
+    },
+
+    async read(id: string, range?: ByteRange) {
+      const file = await open(join(folder, id)).catch((error: NodeJS.ErrnoException) => {
+        if (error.code !== 'ENOENT') throw error;
+      });
+      if (!file) return undefined;
+      return Readable.toWeb(file.createReadStream(range)) as ReadableStream<Uint8Array>;
+    },
+
+    remove: (id: string) => rm(join(folder, id), { force: true }),
+  };
+}

@@ -1,0 +1,44 @@
+import type { Blobs, ByteRange } from './blobs.ts';
+import type { StoredObject } from './objects.ts';
+import { noSuchObject } from './storage-error.ts';
+
+/** Whatever a file holds, a browser saves it, and gives it neither scripts nor our origin. */
+const inert = {
+  'content-security-policy': "default-src 'none'; sandbox",
+  'x-content-type-options': 'nosniff',
+  'cache-control': 'private, no-store',
+  'accept-ranges': 'bytes',
+};
+
+export async function download(blobs: Blobs, { id, mime, size }: StoredObject, request: Request) {
+  const range = rangeOf(request.headers.get('range'), size);
+  if (range && range.start > range.end) {
+    return new Response(null, { status: 416, headers: { 'content-range': `bytes */${size}` } });
+  }
+  const body = request.method === 'HEAD' ? null : await blobs.read(id, range);
+  if (body === undefined) throw noSuchObject();
+
+  return new Response(body, {
+    status: range ? 206 : 200,
+    headers: {
+      ...inert,
+      'content-type': mime,
+      'content-disposition': disposition(new URL(request.url).searchParams.get('download')),
+      'content-length': String(range ? range.end - range.start + 1 : size),
+      ...(range && { 'content-range': `bytes ${range.start}-${range.end}/${size}` }),
+    },
+  });
+}
+
+/** One range of bytes. Any other header is ignored, as HTTP allows. */
+function rangeOf(header: string | null, size: number): ByteRange | undefined {
+  const [, first, last] = /^bytes=(\d*)-(\d*)$/.exec(header ?? '') ?? [];
+  if (first) return { start: Number(first), end: Math.min(Number(last || size), size - 1) };
+  if (last) return { start: Math.max(size - Number(last), 0), end: size - 1 };
+}
+
+function disposition(name: string | null) {
+  if (!name) return 'attachment';
+  const escape = (character: string) => `%${character.charCodeAt(0).toString(16)}`;
+  return `attachment; filename*=UTF-8''${encodeURIComponent(name).replace(/['()*]/g, escape)}`;
+}

@@ -1,0 +1,47 @@
+import { DatabaseError } from 'pg';
+import { TokenError } from '../tokens.ts';
+
+const statusCodes = {
+  InvalidRequest: 400,
+  InvalidJWT: 400,
+  AccessDenied: 403,
+  NoSuchBucket: 404,
+  NoSuchKey: 404,
+  KeyAlreadyExists: 409,
+  EntityTooLarge: 413,
+  InvalidMimeType: 415,
+  InternalError: 500,
+};
+
+/** A refusal in Supabase Storage's terms, where the HTTP status is 400 and the body has the real one. */
+export class StorageError extends Error {
+  readonly code: keyof typeof statusCodes;
+
+  constructor(code: StorageError['code'], message: string) {
+    super(message);
+    this.code = code;
+  }
+
+  toResponse() {
+    const { code, message } = this;
+    const body = { statusCode: String(statusCodes[code]), code, error: code, message };
+    return Response.json(body, { status: code === 'InternalError' ? 500 : 400 });
+  }
+}
+
+export const noSuchObject = () => new StorageError('NoSuchKey', 'Object not found');
+
+export function toStorageError(error: unknown): StorageError {
+  if (error instanceof StorageError) return error;
+  if (error instanceof TokenError) return new StorageError('AccessDenied', error.message);
+  switch (error instanceof DatabaseError && error.code) {
+    case '42501':
+      return new StorageError('AccessDenied', 'new row violates row-level security policy');
+    case '23505':
+      return new StorageError('KeyAlreadyExists', 'The resource already exists');
+    case '22021':
+      return new StorageError('InvalidRequest', 'The path is not valid');
+    default:
+      return new StorageError('InternalError', 'Internal server error');
+  }
+}

@@ -1,0 +1,56 @@
+import { randomUUID } from 'node:crypto';
+import type { ClientBase } from 'pg';
+import type { Database } from '../../database/database.ts';
+import type { FileAddress } from '../../files/file-store.ts';
+import type { Blobs } from './blobs.ts';
+import { findBucket, insertObject } from './objects.ts';
+import { StorageError } from './storage-error.ts';
+
+/** Stores a request's raw body as a new object, if the bucket and the policies allow it. */
+export async function upload(
+  { database, blobs }: { database: Database; blobs: Blobs },
+  { ownerId, ...address }: FileAddress & { ownerId: string },
+  request: Request,
+) {
+  const bucket = await findBucket(database.pool, address.bucket);
+  if (!bucket) throw new StorageError('NoSuchBucket', 'Bucket not found');
+  const mime = request.headers.get('content-type')?.split(';')[0]?.trim().toLowerCase() ?? '';
+  if (bucket.mimes && !bucket.mimes.includes(mime)) {
+    throw new StorageError('InvalidMimeType', `mime type ${mime} is not supported`);
+  }
+  const mostBytes = bucket.mostBytes ?? Infinity;
+  if (Number(request.headers.get('content-length')) > mostBytes) throw tooLarge();
+
+  const id = randomUUID();
+  const insert = (sql: ClientBase, size: number) =>
+    insertObject(sql, { ...address, id, ownerId, mime, size });
+
+  // The policies are asked before any byte is taken, and again when the last has come.
+  await database.asUser(ownerId, async (sql) => {
+    await sql.query('savepoint probe');
+    await insert(sql, 0);
+    await sql.query('rollback to probe');
+  });
+  await blobs.receive(id, limited(request, mostBytes), (size, place) =>
+    database.asUser(ownerId, (sql) => insert(sql, size).then(place)),
+  );
+  return { Id: id, Key: `${address.bucket}/${address.path}` };
+}
+
+const tooLarge = () =>
+  new StorageError('EntityTooLarge', 'The object exceeded the maximum allowed size');
+
+async function* limited({ body }: Request, mostBytes: number) {
+  let size = 0;
+  try {
+    // Cancelling would cut the connection before the refusal is sent.
+    for await (const chunk of body?.values({ preventCancel: true }) ?? []) {
+      size += chunk.length;
+      if (size > mostBytes) break;
+      yield chunk;
+    }
+  } catch {
+    throw new StorageError('InvalidRequest', 'The upload was interrupted');
+  }
+  if (size > mostBytes) throw tooLarge();
+}

@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import { characterCount, firstCharacters, id } from '../text.ts';
+import { extensionOf, mimeOf, MOST_ATTACHMENTS, MOST_FILE_BYTES } from './limits.ts';
+
+const MOST_NAME_CHARACTERS = 255;
+
+const attachment = z.object({
+  id,
+  kind: z.enum(['image', 'document']),
+  file_name: z.string(),
+  mime: z.string(),
+  size_bytes: z.int().max(MOST_FILE_BYTES),
+  storage_path: z.string(),
+  width: z.int().optional(),
+  height: z.int().optional(),
+});
+
+export const attachments = z.array(attachment).max(MOST_ATTACHMENTS);
+
+export type Attachment = z.output<typeof attachment>;
+
+/** A file that has no thread yet. */
+export type DraftFile = Omit<Attachment, 'storage_path'>;
+
+/** Describes a file in which `fileProblem` found none. */
+export function draftFile(
+  file: Pick<DraftFile, 'id' | 'file_name' | 'size_bytes' | 'width' | 'height'>,
+): DraftFile {
+  const mime = mimeOf(file.file_name) ?? 'application/octet-stream';
+  const kind = mime.startsWith('image/') ? 'image' : 'document';
+  return { ...file, file_name: safeName(file.file_name), mime, kind };
+}
+
+export const attachTo = (thread: { id: string; workspace_id: string }, files: DraftFile[]) =>
+  files.map((file): Attachment => {
+    return { ...file, storage_path: `ws/${thread.workspace_id}/${thread.id}/${file.id}` };
+  });
+
+/** Without what would make it a path, or show its extension as another. */
+function safeName(name: string) {
+  const safe = name.replace(/[/\\\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]/gu, '_');
+  if (characterCount(safe) <= MOST_NAME_CHARACTERS) return safe;
+  const ending = `.${extensionOf(safe)}`;
+  return firstCharacters(safe, MOST_NAME_CHARACTERS - ending.length) + ending;
+}
+
+/** What a thread's row knows of its last message's files. */
+export interface FilesPreview {
+  count: number;
+  first: string;
+}
+
+export const previewFiles = ([first, ...others]: Attachment[]) =>
+  first && { files: { count: others.length + 1, first: first.file_name } };
+
+export const describeFiles = ({ count, first }: FilesPreview) =>
+  count === 1 ? `attached ${first}` : `attached ${count} files`;

@@ -1,0 +1,42 @@
+export interface UploadRequest {
+  url: string;
+  headers: Record<string, string>;
+  signal: AbortSignal;
+  /** From 0 to 1. */
+  onProgress: (fraction: number) => void;
+}
+
+/** The bytes of one user's files on a device, each under the UUID that ends its path. */
+export interface DeviceFiles {
+  keep(id: string, content: Blob): Promise<void>;
+  has(id: string): Promise<boolean>;
+  remove(id: string): Promise<void>;
+  /** Posts the file as the raw body. Rejects only if there is no answer. */
+  upload(id: string, request: UploadRequest): Promise<{ status: number; body: string }>;
+  /** Keeps the whole file or none of it, and gives its size. */
+  download(id: string, url: string): Promise<number>;
+}
+
+/** For clients with no disk of their own, such as scripts. */
+export function memoryFiles(blobs = new Map<string, Blob>()): DeviceFiles {
+  return {
+    keep: async (id, content) => void blobs.set(id, content),
+    has: async (id) => blobs.has(id),
+    remove: async (id) => void blobs.delete(id),
+    async upload(id, { url, headers, signal }) {
+      const response = await fetch(url, { method: 'POST', headers, signal, body: blobs.get(id) });
+      return { status: response.status, body: await response.text() };
+    },
+    async download(id, url) {
+      const content = await fetchBlob(url);
+      blobs.set(id, content);
+      return content.size;
+    },
+  };
+}
+
+export async function fetchBlob(url: string): Promise<Blob> {
+  const response = await fetch(url);
+  if (!response.ok) throw new Error(`The download ended with status ${response.status}.`);
+  return response.blob();
+}

@@ -1,0 +1,99 @@
+import type { Clock } from '../clock.ts';
+import type { SyncClient } from '../sync/client.ts';
+import { CallError, Refusal } from '../sync/protocol.ts';
+import type { DraftFile } from './attachment.ts';
+import type { DeviceFiles } from './device-files.ts';
+import type { HeldFiles } from './held-files.ts';
+import type { Storage } from './storage.ts';
+import { filesOf, type StoredFile } from './stored-file.ts';
+import { unwantedFiles } from './tidy.ts';
+import type { Uploads } from './uploads.ts';
+
+const TIDY_AFTER_MS = 1000;
+
+interface FilesParts {
+  client: SyncClient;
+  device: DeviceFiles;
+  storage: Storage;
+  held: HeldFiles;
+  uploads: Uploads;
+  clock: Clock;
+}
+
+export type Files = ReturnType<typeof createFiles>;
+
+/** A user's files on one device: in drafts, on their way up, and fetched to be shown. */
+export function createFiles({ client, device, storage, held, uploads, clock }: FilesParts) {
+  const fetching = new Map<string, Promise<void>>();
+  let cancelTidy: (() => void) | undefined;
+  let closed = false;
+
+  async function keep(id: string, content: Blob, draft?: { key: string; file: DraftFile }) {
+    const at = Math.max(clock.now(), (held.all.at(-1)?.at ?? 0) + 1);
+    const bytes = content.size;
+    await device.keep(id, content);
+    await held.put({ id, bytes, at, draft });
+  }
+
+  async function forget(id: string) {
+    await held.remove(id);
+    await device.remove(id);
+  }
+
+  async function download(file: StoredFile) {
+    if (await device.has(file.id)) return;
+    const unreachable = (cause: unknown) => {
+      throw cause instanceof CallError ? cause : new CallError('unreachable', { cause });
+    };
+    const url = await storage.signedUrl(file).catch(unreachable);
+    if (!url) throw new Refusal('no_such_file');
+    const bytes = await device.download(file.id, url).catch(unreachable);
+    await held.put({ id: file.id, home: file.home, bytes, at: clock.now() });
+  }
+
+  // A file leaves its draft by being in the outbox, so no crash leaves it in both or in neither.
+  const outbox = client.query((view) => view.outbox());
+  let seen: unknown;
+  function follow() {
+    if (closed) return;
+    if (held.all.length > 0) cancelTidy ??= clock.after(TIDY_AFTER_MS, tidy);
+    if (outbox.get() === seen) return;
+    seen = outbox.get();
+    uploads.keepOnly(outbox.get());
+    for (const { id, home } of filesOf(outbox.get())) {
+      const file = held.all.find((other) => other.id === id);
+      if (file?.draft) held.put({ ...file, draft: undefined, home }).catch(() => {});
+    }
+  }
+
+  function tidy() {
+    cancelTidy = undefined;
+    for (const id of unwantedFiles(client.view, held.all)) forget(id).catch(() => {});
+  }
+
+  follow();
+  client.onClose(outbox.subscribe(follow));
+  client.onClose(() => {
+    closed = true;
+    cancelTidy?.();
+    uploads.keepOnly([]);
+  });
+
+  return {
+    held,
+    uploads,
+    /** Holds a file that a mutation is about to name. */
+    keep: (id: string, content: Blob) => keep(id, content),
+    addToDraft: (key: string, file: DraftFile, content: Blob) =>
+      keep(file.id, content, { key, file }),
+    inDraft: (key: string, among = held.all) =>
+      among.flatMap(({ draft }) => (draft?.key === key ? [draft.file] : [])),
+    forget,
+    /** Resolves once the device holds the file. Fails with a `CallError` or a `Refusal`. */
+    fetch(file: StoredFile): Promise<void> {
+      const done = fetching.get(file.id) ?? download(file).finally(() => fetching.delete(file.id));
+      fetching.set(file.id, done);
+      return done;
+    },
+  };
+}

@@ -1,0 +1,56 @@
+import { z } from 'zod';
+import { CallError, Refusal } from '../sync/protocol.ts';
+import type { Credentials, SupabaseTransport } from '../sync/supabase-transport.ts';
+import type { DeviceFiles, UploadRequest } from './device-files.ts';
+import type { StoredFile } from './stored-file.ts';
+
+/** A URL is used at once, and on Supabase it outlives its reader's access. */
+const URL_SECONDS = 60;
+
+const refusalBody = z.object({ statusCode: z.coerce.string(), message: z.string() });
+
+export type Storage = ReturnType<typeof openStorage>;
+
+/** Supabase Storage, or the gateway. Uploads bypass supabase-js, which reports no progress. */
+export function openStorage(
+  credentials: Credentials,
+  network: Pick<SupabaseTransport, 'supabase'>,
+  device: DeviceFiles,
+) {
+  // Storage has no 401: a token that it does not accept is a 400 or a 403 in the body.
+  function failure(token: string, statusCode: string | undefined) {
+    if (statusCode === '400' || statusCode === '403') credentials.invalidate(token);
+    return new CallError(statusCode ? 'failed' : 'unreachable');
+  }
+
+  return {
+    /** Undefined if there is no such file, or none that the user may read. */
+    async signedUrl({ bucket, path }: StoredFile): Promise<string | undefined> {
+      const token = await credentials.accessToken();
+      const { storage } = await network.supabase();
+      const { data, error } = await storage.from(bucket).createSignedUrl(path, URL_SECONDS);
+      if (error && error.statusCode !== '404') throw failure(token, error.statusCode);
+      return data?.signedUrl;
+    },
+
+    async upload(file: StoredFile, watch: Pick<UploadRequest, 'signal' | 'onProgress'>) {
+      const { supabaseUrl, supabaseKey } = await credentials.config();
+      const token = await credentials.accessToken();
+      const { status, body } = await device.upload(file.id, {
+        ...watch,
+        url: `${supabaseUrl}/storage/v1/object/${file.bucket}/${file.path}`,
+        headers: { apikey: supabaseKey, authorization: `Bearer ${token}`, 'content-type': file.mime },
+      });
+      if (status === 200) return;
+      // From a proxy, with a body of its own.
+      if (status === 413) throw new Refusal('file_too_large');
+
+      const { statusCode, message } = refusalBody.parse(JSON.parse(body));
+      // It is there already; or access is lost, for which the push gets the reason.
+      if (statusCode === '409' || message.includes('row-level security')) return;
+      if (statusCode === '413') throw new Refusal('file_too_large');
+      if (statusCode === '415') throw new Refusal('file_type');
+      throw failure(token, statusCode);
+    },
+  };
+}

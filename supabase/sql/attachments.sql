@@ -1,0 +1,99 @@
+-- What can be attached, by lower-cased extension. The type that a device declares counts for nothing.
+create function app.file_types() returns jsonb
+language sql immutable set search_path = '' as $$
+  select '{
+    "jpg": "image/jpeg",
+    "jpeg": "image/jpeg",
+    "png": "image/png",
+    "gif": "image/gif",
+    "webp": "image/webp",
+    "pdf": "application/pdf",
+    "doc": "application/msword",
+    "docx": "application/vnd.openxmlformats-officedocument.wordprocessingml.document",
+    "xls": "application/vnd.ms-excel",
+    "xlsx": "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
+    "ppt": "application/vnd.ms-powerpoint",
+    "pptx": "application/vnd.openxmlformats-officedocument.presentationml.presentation",
+    "txt": "text/plain",
+    "csv": "text/csv"
+  }'::jsonb
+$$;
+
+select app.define_bucket(
+  'attachments', 25 * 1024 * 1024, array(select distinct value from jsonb_each_text(app.file_types()))
+);
+
+-- Whether a path is `ws/{workspace}/{thread}/{uuid}`, of a thread that the caller can see.
+create function signed_in.may_attach(path text) returns boolean
+language plpgsql stable security definer set search_path = '' as $$
+begin
+  if path !~ '^ws(/[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}){3}$' then
+    return false;
+  end if;
+  return exists (
+    select from public.threads
+    where id = split_part(path, '/', 3)::uuid
+      and workspace_id = split_part(path, '/', 2)::uuid
+      and app.role_of(workspace_id, auth.uid()) is not null
+      and app.takes_part(threads, auth.uid())
+  );
+end $$;
+
+create function signed_in.may_read_attachment(path text, uploader text) returns boolean
+language plpgsql stable security definer set search_path = '' as $$
+begin
+  return signed_in.may_attach(path) and app.file_is_open('attachments', path, uploader);
+end $$;
+
+-- There is no policy to update or delete: what was sent stays as it was.
+create policy attachment_uploaders on storage.objects for insert to authenticated
+  with check (bucket_id = 'attachments' and signed_in.may_attach(name));
+create policy attachment_readers on storage.objects for select to authenticated
+  using (bucket_id = 'attachments' and signed_in.may_read_attachment(name, owner_id));
+
+-- Checks and claims the files that a mutation lists, and gives them as a message keeps them.
+create function app.claim_attachments(m app.mutation, thread public.threads) returns jsonb
+language plpgsql set search_path = '' as $$
+declare
+  claimed jsonb := '[]';
+  file jsonb;
+  file_name text;
+  mime text;
+  path text;
+  bytes bigint;
+begin
+  perform app.require(jsonb_array_length(m.args -> 'attachments') <= 10, 'too_many_files');
+  for file in select jsonb_array_elements(m.args -> 'attachments') loop
+    file_name := file ->> 'file_name';
+    perform app.require(
+      char_length(file_name) <= 255 and file_name !~ '[/\\\u0001-\u001f\u202a-\u202e\u2066-\u2069]',
+      'invalid'
+    );
+    mime := app.file_types() ->> lower(substring(file_name from '\.([^.]+)$'));
+    perform app.require(mime is not null, 'file_type');
+
+    path := concat_ws('/', 'ws', thread.workspace_id, thread.id, (file ->> 'id')::uuid);
+    perform app.require(path = coalesce(file ->> 'storage_path', path), 'file_missing');
+    bytes := app.claim_file(m, 'attachments', path);
+    perform app.require(
+      bytes <= (select file_size_limit from storage.buckets where id = 'attachments'),
+      'file_too_large'
+    );
+
+    claimed := claimed || jsonb_strip_nulls(jsonb_build_object(
+      'id', (file ->> 'id')::uuid,
+      'kind', case when mime like 'image/%' then 'image' else 'document' end,
+      'file_name', file_name, 'mime', mime, 'size_bytes', bytes, 'storage_path', path,
+      'width', (file ->> 'width')::integer, 'height', (file ->> 'height')::integer
+    ));
+  end loop;
+  return claimed;
+end $$;
+
+create function app.release_attachments(message public.messages) returns void
+language plpgsql set search_path = '' as $$
+begin
+  perform app.release_files(
+    'attachments', array(select jsonb_array_elements(message.attachments) ->> 'storage_path')
+  );
+end $$;

@@ -44,6 +44,7 @@ create table public.users (
   id uuid primary key,
   email text not null unique,
   display_name text not null check (char_length(display_name) <= 60),
+  avatar_path text,
   created_at timestamptz(3) not null default now(),
   version bigint not null
 );
@@ -63,6 +64,7 @@ create table public.memberships (
   role public.member_role not null,
   email text not null,
   display_name text not null,
+  avatar_path text,
   joined_at timestamptz(3) not null,
   removed boolean not null default false,
   version bigint not null,
@@ -156,6 +158,8 @@ create table public.messages (
   -- With mentions it is measured by app.resolve_mentions, since their tokens are longer than names.
   body text not null check (char_length(body) <= 5000 or mention_ids <> '{}'),
   mention_ids uuid[] not null default '{}',
+  -- Null, or a list of { id, kind, file_name, mime, size_bytes, storage_path, width?, height? }.
+  attachments jsonb,
   -- Set on system messages, which the app words.
   event jsonb,
   private boolean not null,

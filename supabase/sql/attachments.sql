@@ -87,7 +87,15 @@ begin
       'width', (file ->> 'width')::integer, 'height', (file ->> 'height')::integer
     ));
   end loop;
-  return claimed;
+  return nullif(claimed, '[]');
+end $$;
+
+create function app.files_preview(message public.messages) returns jsonb
+language plpgsql immutable set search_path = '' as $$
+begin
+  return jsonb_build_object('files', jsonb_build_object(
+    'count', jsonb_array_length(message.attachments), 'first', message.attachments #> '{0,file_name}'
+  ));
 end $$;
 
 create function app.release_attachments(message public.messages) returns void

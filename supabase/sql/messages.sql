@@ -47,7 +47,8 @@ begin
   return jsonb_build_object(
     'id', message.id, 'author_id', message.author_id, 'snippet', left(message.body, 140),
     'event', message.event, 'deleted', message.deleted
-  ) || case when message.mention_ids = '{}' then '{}' else app.mention_preview(message) end;
+  ) || case when message.mention_ids = '{}' then '{}' else app.mention_preview(message) end
+    || case when message.attachments is null then '{}' else app.files_preview(message) end;
 end $$;
 
 -- Every message gets a later time than the thread's last activity, so a read mark is exact.
@@ -59,16 +60,17 @@ create function app.append_message(
   body text,
   event jsonb default null,
   quiet boolean default false,
-  mention_ids uuid[] default '{}'
+  mention_ids uuid[] default '{}',
+  attachments jsonb default null
 ) returns public.messages
 language plpgsql set search_path = '' as $$
 declare
   message public.messages;
 begin
   insert into public.messages
-    (id, workspace_id, thread_id, seq, author_id, body, mention_ids, event, private, created_at)
+    (id, workspace_id, thread_id, seq, author_id, body, mention_ids, attachments, event, private, created_at)
   select
-    message_id, workspace_id, id, message_count + 1, author, body, mention_ids, event, private,
+    message_id, workspace_id, id, message_count + 1, author, body, mention_ids, attachments, event, private,
     greatest(app.now(), last_activity_at + interval '1 millisecond')
   from public.threads where id = thread.id
   returning * into message;
@@ -94,13 +96,13 @@ begin
   perform app.append_message(thread, m.id, m.user_id, '', event);
 end $$;
 
-create function app.body_of(m app.mutation) returns text
+create function app.body_of(m app.mutation, may_be_empty boolean default false) returns text
 language plpgsql set search_path = '' as $$
 declare
   body text := btrim(regexp_replace(m.args ->> 'body', '\r\n?', E'\n', 'g'), app.white_space());
 begin
-  perform app.require(body <> '', 'invalid');
-  return body;
+  perform app.require(body <> '' or may_be_empty, 'invalid');
+  return coalesce(body, '');
 end $$;
 
 create function app.own_message_of(m app.mutation) returns public.messages
@@ -126,13 +128,16 @@ create function workspace_mutations.send_message(m app.mutation) returns void
 language plpgsql set search_path = '' as $$
 declare
   thread public.threads := app.thread_of(m);
-  body text := app.body_of(m);
+  files jsonb := case when m.args ? 'attachments' then app.claim_attachments(m, thread) end;
+  body text := app.body_of(m, may_be_empty => files is not null);
   mentioned uuid[] := '{}';
 begin
   if m.args ? 'mentions' then
     select * into body, mentioned from app.resolve_mentions(m, body);
   end if;
-  perform app.append_message(thread, (m.args ->> 'id')::uuid, m.user_id, body, mention_ids => mentioned);
+  perform app.append_message(
+    thread, (m.args ->> 'id')::uuid, m.user_id, body, mention_ids => mentioned, attachments => files
+  );
   perform app.follow(thread, m.user_id);
 end $$;
 
@@ -158,7 +163,9 @@ language plpgsql set search_path = '' as $$
 declare
   message public.messages := app.own_message_of(m);
 begin
-  update public.messages set body = '', mention_ids = '{}', deleted = true, edited_at = null
+  perform app.release_attachments(message);
+  update public.messages
+  set body = '', mention_ids = '{}', attachments = null, deleted = true, edited_at = null
   where id = message.id
   returning * into message;
   perform app.refresh_preview(message);

@@ -77,6 +77,9 @@ export async function startTestServer(overrides: Partial<Settings> = {}) {
     get database() {
       return current().database;
     },
+    get files() {
+      return current().files;
+    },
     get accounts() {
       return current().accounts;
     },

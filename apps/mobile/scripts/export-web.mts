@@ -30,7 +30,8 @@ async function writeServiceWorker() {
     globDirectory: build,
     globPatterns: ['**/*'],
     // The default leaves out `assets/node_modules`, where Metro puts libraries' images.
-    globIgnores: [],
+    // The HEIC decoder is large, and few ever need it.
+    globIgnores: ['**/heic-to-*.js'],
     maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
     dontCacheBustURLsMatching: /^_expo\/static\//,
     navigateFallback: '/index.html',

@@ -1,12 +1,14 @@
 import type { Server } from 'node:http';
 import type { Hono } from 'hono';
 import type { Database } from './database/database.ts';
+import type { FileStore } from './files/file-store.ts';
 import type { SigningKey } from './gateway/signing-key.ts';
 import type { VerifyToken } from './gateway/tokens.ts';
 
 /** All that differs between the built-in gateway and a Supabase project. */
 export interface Platform {
   database: Database;
+  files: FileStore;
   signingKey: SigningKey;
   verifyToken: VerifyToken;
   /** Signs sessions and hashes codes. */

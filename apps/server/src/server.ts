@@ -2,6 +2,8 @@ import type { Accounts } from './accounts/accounts.ts';
 import { createApi } from './api.ts';
 import type { Database } from './database/database.ts';
 import { checkMigrated } from './database/migrate.ts';
+import type { FileStore } from './files/file-store.ts';
+import { createFileRemovalHandler, startFileSweep } from './files/removal.ts';
 import { openGateway, type GatewayOptions } from './gateway/gateway.ts';
 import { openSupabase } from './hosted/supabase.ts';
 import { listen } from './http-server.ts';
@@ -14,6 +16,7 @@ export interface Server {
   url: string;
   database: Database;
   accounts: Accounts;
+  files: FileStore;
   /** Lets requests and jobs in progress finish. Safe to call twice. */
   stop(): Promise<void>;
 }
@@ -26,21 +29,26 @@ export async function startServer(settings: Settings, options: GatewayOptions): 
   const platform = settings.supabase
     ? openSupabase(settings.supabase, log)
     : await openGateway(settings, options, log);
-  const { database } = platform;
+  const { database, files } = platform;
   try {
     const { routes, accounts, mailer } = await createApi(settings, platform, log);
     const http = await listen(routes, settings);
     const realtime = platform.gateway?.serveRealtime(http.server);
-    const handlers = { invite_mail: createInviteMailHandler({ database, settings, mailer }) };
+    const handlers = {
+      remove_files: createFileRemovalHandler(database, files),
+      invite_mail: createInviteMailHandler({ database, settings, mailer }),
+    };
     const worker = startWorker(database.pool, handlers, log);
+    const stopSweep = startFileSweep(database, log);
 
     let stopped: Promise<void> | undefined;
     const stop = async () => {
       realtime?.close();
+      stopSweep();
       await Promise.all([http.close(), worker.stop()]);
       await database.close();
     };
-    return { url: http.url, database, accounts, stop: () => (stopped ??= stop()) };
+    return { url: http.url, database, accounts, files, stop: () => (stopped ??= stop()) };
   } catch (error) {
     await database.close();
     throw error;

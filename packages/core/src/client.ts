@@ -1,3 +1,8 @@
+import { memoryFiles, type DeviceFiles } from './attachments/device-files.ts';
+import { createFiles, type Files } from './attachments/files.ts';
+import { HeldFiles } from './attachments/held-files.ts';
+import { openStorage } from './attachments/storage.ts';
+import { Uploads } from './attachments/uploads.ts';
 import { deviceClock, type Clock } from './clock.ts';
 import { Drafts } from './drafts/drafts.ts';
 import { fetchAhead } from './messages/fetch-ahead.ts';
@@ -10,6 +15,8 @@ import { supabaseTransport, type Credentials } from './sync/supabase-transport.t
 export interface ClientOptions {
   userId: string;
   store: LocalStore;
+  /** By default, files last only as long as the process. */
+  files?: DeviceFiles;
   credentials: Credentials;
   newId: () => string;
   clock?: Clock;
@@ -17,14 +24,23 @@ export interface ClientOptions {
   wrapTransport?: (transport: Transport) => Transport;
 }
 
-export type Client = SyncClient & { readonly drafts: Drafts };
+export type Client = SyncClient & { readonly drafts: Drafts; readonly files: Files };
 
 /** The sync client with the product's features. Resolves from the device's store, with no network. */
 export async function openClient(options: ClientOptions): Promise<Client> {
   const { userId, store, credentials, newId, clock = deviceClock, wrapTransport } = options;
   const network = supabaseTransport(credentials);
   const transport = wrapTransport?.(network) ?? network;
-  const client = await SyncClient.open({ userId, model, store, transport, clock, newId });
+  const device = options.files ?? memoryFiles();
+  const storage = openStorage(credentials, network, device);
+  const uploads = new Uploads(storage, device, clock);
+  const { prepare } = uploads;
+  const client = await SyncClient.open({ userId, model, store, transport, clock, newId, prepare });
   client.onClose(fetchAhead(client, clock));
-  return Object.assign(client, { drafts: await Drafts.open(client.store) });
+  const [drafts, held] = await Promise.all([
+    Drafts.open(client.store),
+    HeldFiles.open(client.store),
+  ]);
+  const files = createFiles({ client, device, storage, held, uploads, clock });
+  return Object.assign(client, { drafts, files });
 }

@@ -7,7 +7,7 @@ import { deleteMessage, editMessage, sendMessage } from './messages/mutations.ts
 import { fetchedThreads, messages } from './messages/tables.ts';
 import { addParticipant, removeParticipant } from './participants/mutations.ts';
 import { threadAccess } from './participants/tables.ts';
-import { updateProfile } from './profiles/mutations.ts';
+import { setAvatar, updateProfile } from './profiles/mutations.ts';
 import { users } from './profiles/tables.ts';
 import { markRead, setFollow } from './reads/mutations.ts';
 import { threadReads } from './reads/tables.ts';
@@ -62,6 +62,7 @@ export const model: Model = {
     reopenReminder,
     sendMessage,
     setDue,
+    setAvatar,
     setFollow,
     setRepeat,
     setStatus,

@@ -1,3 +1,4 @@
+import { fileRefusals } from './attachments/limits.ts';
 import { CallError, Refusal } from './sync/protocol.ts';
 
 /** The codes that `app.require` gives in SQL, in the user's words. */
@@ -17,6 +18,7 @@ export const refusalWording: Record<string, string> = {
   still_assigned: 'Assign the thread to someone else first.',
   no_such_message: 'That message no longer exists.',
   no_such_reminder: 'That reminder was deleted.',
+  ...fileRefusals,
   not_author: 'Only its author can change a message.',
 };
 

@@ -9,7 +9,11 @@ export const sendFile: Action = {
   run({ client, random, thread, text }) {
     if (!thread) return;
     const content = new Blob([text]);
-    const file = draftFile({ id: client.newId(), file_name: `${text}.TXT`, size_bytes: content.size });
+    const file = draftFile({
+      id: client.newId(),
+      file_name: `${text}.TXT`,
+      size_bytes: content.size,
+    });
     // Not awaited, so that the message is in the outbox at once, as with every other action.
     client.files.addToDraft(thread.id, file, content).catch(() => {});
     return reply(client, thread, random.chance(0.5) ? text : '', [file]);

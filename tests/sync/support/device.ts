@@ -1,3 +1,4 @@
+import { memoryFiles } from '@ttt/core/attachments/device-files';
 import { randomUUID } from 'node:crypto';
 import { openClient, type Client } from '@ttt/core/client';
 import { workspaceIds } from '@ttt/core/workspaces/queries';
@@ -37,9 +38,14 @@ export class Device {
 
   async start() {
     this.store = this.disk.open();
+    const files = memoryFiles(this.disk.files);
     this.client = await openClient({
       userId: this.user.id,
       store: this.store,
+      files: {
+        ...files,
+        upload: (...args) => this.network.upload(() => files.upload(...args)),
+      },
       newId: randomUUID,
       wrapTransport: this.network.wrap,
       credentials: {

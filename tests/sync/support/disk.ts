@@ -3,6 +3,7 @@ import type { LocalStore, StoredRecord } from '@ttt/core/sync/store';
 /** A device's storage in memory. Each `open` is one tab's connection, which can crash. */
 export class Disk {
   records = new Map<string, StoredRecord>();
+  readonly files = new Map<string, Blob>();
   /** Asked before each write. */
   isFull = () => false;
   private queue: Promise<unknown> = Promise.resolve();

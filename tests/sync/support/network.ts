@@ -61,6 +61,15 @@ export class Network {
     },
   });
 
+  /** Counts as a call named `upload`. */
+  async upload<Reply>(send: () => Promise<Reply>): Promise<Reply> {
+    if (!this.online || this.fault()) throw new CallError('unreachable');
+    this.calls.push('upload');
+    const reply = await this.intercept('upload', {}, send);
+    if (!this.online || this.fault()) throw new CallError('unreachable');
+    return reply;
+  }
+
   private fault() {
     return this.faultRate > 0 && this.random.chance(this.faultRate);
   }

@@ -24,7 +24,7 @@ export async function openFiles(owner: StoreOwner): Promise<FileCabinet> {
 
   return {
     // What the pickers give is the app's own copy, in its cache.
-    keep: (id, content) => (content as File).move(fileOf(id)),
+    keep: (id, content) => onDisk(content).move(fileOf(id)),
     has: async (id) => fileOf(id).exists,
     remove: async (id) => erase(fileOf(id), scratchOf(id)),
 
@@ -55,6 +55,12 @@ export async function openFiles(owner: StoreOwner): Promise<FileCabinet> {
     close() {},
     destroy: async () => erase(folder, scratch),
   };
+}
+
+/** On a phone, a picked file's content is always a file, and is never read into memory. */
+export function onDisk(content: Blob): File {
+  if (content instanceof File) return content;
+  throw new TypeError('This content is not on the disk.');
 }
 
 function made(directory: Directory) {

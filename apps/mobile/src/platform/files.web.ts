@@ -20,8 +20,9 @@ export async function openFiles(owner: StoreOwner): Promise<FileCabinet> {
   });
 
   // As bytes: a picked File only points at the user's disk, and private windows refuse Blobs.
-  const keep = async (id: string, content: Blob) =>
-    void (await database.put('files', await content.arrayBuffer(), id));
+  async function keep(id: string, content: Blob) {
+    await database.put('files', await content.arrayBuffer(), id);
+  }
 
   // These URLs have the app's origin, so no type is ever left for the browser to guess.
   async function read(id: string, type = 'application/octet-stream') {

@@ -2,6 +2,7 @@ import { fitWithin } from '@ttt/core/attachments/limits';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import type { ImageFormat, ShrunkImage } from './file-types';
+import { onDisk } from './files';
 
 /** Draws an image anew, which turns it upright and leaves its EXIF data, position included, behind. */
 export async function shrinkImage(
@@ -9,7 +10,7 @@ export async function shrinkImage(
   side: number,
   format: ImageFormat,
 ): Promise<ShrunkImage> {
-  const context = ImageManipulator.manipulate((original as File).uri);
+  const context = ImageManipulator.manipulate(onDisk(original).uri);
   const upright = await context.renderAsync();
   const small = await context.resize(fitWithin(upright, side)).renderAsync();
   const { uri, width, height } = await small.saveAsync({

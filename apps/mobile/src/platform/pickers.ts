@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { Linking } from 'react-native';
-import ImagePicker, { type Image } from 'react-native-image-crop-picker';
+import { openCamera, openPicker, type Image } from 'react-native-image-crop-picker';
 import { AccessDenied, type PickedFile } from './file-types';
 
 export const hasCamera = () => true;
@@ -13,9 +13,9 @@ const untouched = { mediaType: 'photo', compressImageQuality: 1 } as const;
 
 /** Each picker gives nothing when it is cancelled. */
 export const pickPhotos = (most: number) =>
-  photos(ImagePicker.openPicker({ ...untouched, multiple: most > 1, maxFiles: most }));
+  photos(openPicker({ ...untouched, multiple: most > 1, maxFiles: most }));
 
-export const takePhoto = () => photos(ImagePicker.openCamera(untouched));
+export const takePhoto = () => photos(openCamera(untouched));
 
 // Every type is offered: providers label a CSV in many ways, and a refusal names its reason.
 export async function pickDocuments(): Promise<PickedFile[]> {

@@ -15,7 +15,14 @@ export const pickDocuments = () => choose({ multiple: true });
 export const picked = (files: FileList | null | undefined): PickedFile[] =>
   Array.from(files ?? [], (content) => ({ name: content.name, content }));
 
-function choose({ capture, ...options }: Partial<HTMLInputElement>) {
+function choose({
+  capture,
+  ...options
+}: {
+  accept?: string;
+  capture?: string;
+  multiple?: boolean;
+}) {
   const input = Object.assign(document.createElement('input'), options, { type: 'file' });
   if (capture) input.setAttribute('capture', capture);
   // Safari drops the events of an input that is not in the page.

@@ -1,3 +1,4 @@
+import { createContext, createElement, use, type ComponentType } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { avatarColors } from './theme';
 
@@ -10,6 +11,9 @@ interface AvatarProps {
   square?: boolean;
 }
 
+/** Draws the photo of the person with this id, if they have one, over their initial. */
+export const AvatarPhoto = createContext<ComponentType<{ id: string }>>(() => null);
+
 /** Decoration: the name belongs beside it, or in the label of whatever holds it. */
 export function Avatar({ id, name, size = 40, square }: AvatarProps) {
   const shape = { width: size, height: size, borderRadius: size / (square ? 4 : 2) };
@@ -18,6 +22,7 @@ export function Avatar({ id, name, size = 40, square }: AvatarProps) {
       <Text allowFontScaling={false} style={[styles.initial, { fontSize: size * 0.44 }]}>
         {initialOf(name)}
       </Text>
+      {!square && createElement(use(AvatarPhoto), { id })}
     </View>
   );
 }
@@ -33,6 +38,6 @@ function initialOf(name: string) {
 }
 
 const styles = StyleSheet.create({
-  avatar: { alignItems: 'center', justifyContent: 'center' },
+  avatar: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   initial: { color: avatarColors.initial, fontWeight: '600', userSelect: 'none' },
 });

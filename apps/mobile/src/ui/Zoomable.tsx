@@ -19,13 +19,17 @@ export function Zoomable({ label, children }: { label: string; children: ReactNo
       maximumZoomScale={4}
       showsVerticalScrollIndicator={false}
       onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
-      onContentSizeChange={() => down?.scrollTo({ y: (height - frame.height) / 2, animated: false })}
+      onContentSizeChange={() =>
+        down?.scrollTo({ y: (height - frame.height) / 2, animated: false })
+      }
     >
       <ScrollView
         ref={setAcross}
         horizontal
         showsHorizontalScrollIndicator={false}
-        onContentSizeChange={() => across?.scrollTo({ x: (width - frame.width) / 2, animated: false })}
+        onContentSizeChange={() =>
+          across?.scrollTo({ x: (width - frame.width) / 2, animated: false })
+        }
       >
         <Pressable
           role="button"

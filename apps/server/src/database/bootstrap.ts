@@ -17,6 +17,7 @@ export async function bootstrap(url: string): Promise<void> {
     await client
       .query(readSqlFile(sqlDir, 'local/bootstrap.sql').text)
       .catch(explainRefusal('The database user must own the database that DATABASE_URL names.'));
+    await client.query(readSqlFile(sqlDir, 'local/storage.sql').text);
     await client.query('commit');
   });
 }

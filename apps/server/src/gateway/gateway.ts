@@ -2,6 +2,7 @@ import { Hono } from 'hono';
 import { bootstrap } from '../database/bootstrap.ts';
 import { openDatabase } from '../database/database.ts';
 import { migrate } from '../database/migrate.ts';
+import { diskFileStore } from '../files/disk-store.ts';
 import type { Log } from '../log.ts';
 import type { Platform } from '../platform.ts';
 import { loadSecrets } from '../secrets.ts';
@@ -11,6 +12,8 @@ import { serveRealtime } from './realtime/realtime.ts';
 import { Topics } from './realtime/topics.ts';
 import { rpcRoutes } from './rpc.ts';
 import { sharedSecretKey, type SigningKey } from './signing-key.ts';
+import { openBlobs } from './storage/blobs.ts';
+import { storageRoutes } from './storage/storage.ts';
 import { createTokenVerifier } from './tokens.ts';
 
 export interface GatewayOptions {
@@ -37,8 +40,14 @@ export async function openGateway(
     const authorize = createAuthorizer(database.pool, verifyToken, log);
     const routes = new Hono();
     routes.route('/rest/v1/rpc', await rpcRoutes(database, verifyToken, log));
+    const blobs = openBlobs(settings.dataDir);
+    routes.route(
+      '/storage/v1',
+      storageRoutes({ database, blobs, verifyToken, secret: secrets.jwt, log }),
+    );
     return {
       database,
+      files: diskFileStore(database, blobs),
       signingKey,
       verifyToken,
       accountsSecret: secrets.accounts,

@@ -1,5 +1,6 @@
 import { openDatabase } from '../database/database.ts';
-import { createTokenVerifier } from '../gateway/tokens.ts';
+import { supabaseFileStore } from '../files/supabase-store.ts';
+import { createTokenVerifier, mintAccessToken } from '../gateway/tokens.ts';
 import type { Log } from '../log.ts';
 import type { Platform } from '../platform.ts';
 import type { SupabaseSettings } from './settings.ts';
@@ -9,6 +10,11 @@ export function openSupabase(supabase: SupabaseSettings, log: Log): Platform {
   const { databaseUrl, signingKey, accountsSecret } = supabase;
   return {
     database: openDatabase(databaseUrl, log),
+    files: supabaseFileStore({
+      supabaseUrl: supabase.url,
+      serviceKey: supabase.secretKey,
+      tokenFor: (userId) => mintAccessToken(signingKey, userId, 300),
+    }),
     signingKey,
     verifyToken: createTokenVerifier(signingKey),
     accountsSecret,

@@ -12,6 +12,8 @@ export function securityHeaders(settings: Pick<Settings, 'publicUrl' | 'supabase
     contentSecurityPolicy: {
       defaultSrc: ["'self'"],
       scriptSrc: ["'self'"],
+      // The HEIC decoder starts its worker from a blob.
+      workerSrc: ["'self'", 'blob:'],
       // react-native-web writes its styles into the page.
       styleSrc: ["'self'", "'unsafe-inline'"],
       imgSrc: ["'self'", 'data:', 'blob:', gateway],

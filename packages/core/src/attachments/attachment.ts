@@ -15,7 +15,7 @@ const attachment = z.object({
   height: z.int().optional(),
 });
 
-export const attachments = z.array(attachment).max(MOST_ATTACHMENTS);
+export const attachments = z.array(attachment).min(1).max(MOST_ATTACHMENTS);
 
 export type Attachment = z.output<typeof attachment>;
 
@@ -31,10 +31,12 @@ export function draftFile(
   return { ...file, file_name: safeName(file.file_name), mime, kind };
 }
 
-export const attachTo = (thread: { id: string; workspace_id: string }, files: DraftFile[]) =>
-  files.map((file): Attachment => {
-    return { ...file, storage_path: `ws/${thread.workspace_id}/${thread.id}/${file.id}` };
-  });
+/** What these files add to the arguments of `send_message`. */
+export function attachTo(thread: { id: string; workspace_id: string }, files: DraftFile[]) {
+  if (files.length === 0) return {};
+  const folder = `ws/${thread.workspace_id}/${thread.id}`;
+  return { attachments: files.map((file) => ({ ...file, storage_path: `${folder}/${file.id}` })) };
+}
 
 /** Without what would make it a path, or show its extension as another. */
 function safeName(name: string) {

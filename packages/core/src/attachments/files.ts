@@ -46,7 +46,7 @@ export function createFiles({ client, device, storage, held, uploads, clock }: F
       throw cause instanceof CallError ? cause : new CallError('unreachable', { cause });
     };
     const url = await storage.signedUrl(file).catch(unreachable);
-    if (!url) throw new Refusal('no_such_file');
+    if (!url) throw new Refusal('file_missing');
     const bytes = await device.download(file.id, url).catch(unreachable);
     await held.put({ id: file.id, home: file.home, bytes, at: clock.now() });
   }

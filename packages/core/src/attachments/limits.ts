@@ -31,7 +31,7 @@ export const fileRefusals = {
   too_many_files: `A message can have at most ${MOST_ATTACHMENTS} files.`,
   file_type: 'Attach a photo, or a PDF, Word, Excel, PowerPoint, TXT or CSV file.',
   file_too_large: 'A file can be at most 25 MB.',
-  file_missing: 'A file did not reach the server.',
+  file_missing: 'The server does not have the file.',
 };
 
 /** Why a file cannot be attached, in a sentence that names it. */

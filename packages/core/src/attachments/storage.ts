@@ -39,7 +39,11 @@ export function openStorage(
       const { status, body } = await device.upload(file.id, {
         ...watch,
         url: `${supabaseUrl}/storage/v1/object/${file.bucket}/${file.path}`,
-        headers: { apikey: supabaseKey, authorization: `Bearer ${token}`, 'content-type': file.mime },
+        headers: {
+          apikey: supabaseKey,
+          authorization: `Bearer ${token}`,
+          'content-type': file.mime,
+        },
       });
       if (status === 200) return;
       // From a proxy, with a body of its own.

@@ -1,6 +1,6 @@
 import { sendMessage } from '../messages/mutations.ts';
 import type { Message } from '../messages/tables.ts';
-import { setAvatar } from '../profiles/avatar.ts';
+import { setAvatar } from '../profiles/mutations.ts';
 import { entriesOf, type OutboxEntry } from '../sync/outbox.ts';
 import type { Attachment } from './attachment.ts';
 

@@ -1,3 +1,4 @@
+import { attachTo, type DraftFile } from '../attachments/attachment.ts';
 import type { Written } from '../mentions/predict.ts';
 import { change, type SyncClient } from '../sync/client.ts';
 import type { Thread } from '../threads/tables.ts';
@@ -6,10 +7,20 @@ import type { Message } from './tables.ts';
 
 const argsOf = (text: string | Written) => (typeof text === 'string' ? { body: text } : text);
 
-export const reply = (client: SyncClient, thread: Thread, text: string | Written) =>
+export const reply = (
+  client: SyncClient,
+  thread: Thread,
+  text: string | Written,
+  files: DraftFile[] = [],
+) =>
   client.mutate(
     thread.workspace_id,
-    change(sendMessage, { id: client.newId(), thread_id: thread.id, ...argsOf(text) }),
+    change(sendMessage, {
+      id: client.newId(),
+      thread_id: thread.id,
+      ...argsOf(text),
+      ...attachTo(thread, files),
+    }),
   );
 
 export const rewrite = (

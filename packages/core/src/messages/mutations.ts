@@ -1,5 +1,6 @@
 import { dequal } from 'dequal/lite';
 import { z } from 'zod';
+import { attachments } from '../attachments/attachment.ts';
 import { instant } from '../instants.ts';
 import { resolveMentions, type Written } from '../mentions/predict.ts';
 import { mentions, MOST_STORED_CHARACTERS, shortestText } from '../mentions/schema.ts';
@@ -21,15 +22,21 @@ export const body = multilineText({
 export const optionalBody = multilineText({ min: 0, max: MOST_BODY_CHARACTERS });
 
 /** A body as it is stored, with tokens for its mentions. The limit is on what the user sees. */
-const storedBody = multilineText({ min: 1, max: MOST_STORED_CHARACTERS });
+const storedBody = multilineText({ min: 0, max: MOST_STORED_CHARACTERS });
 const fits = z.refine<Written>(
   (written) => optionalBody.safeParse(shortestText(written)).success,
   'Use at most 5,000 characters.',
 );
+const saysSomething = z.refine<{ body: string; attachments?: unknown[] }>(
+  (message) => message.body !== '' || message.attachments !== undefined,
+  'Write a message.',
+);
 
 export const sendMessage = defineMutation({
   name: 'send_message',
-  args: z.object({ id, thread_id: id, body: storedBody, mentions }).check(fits),
+  args: z
+    .object({ id, thread_id: id, body: storedBody, mentions, attachments: attachments.optional() })
+    .check(fits, saysSomething),
   ...inThread,
   text: (args) => args.body,
   predict(draft, args, context) {
@@ -43,7 +50,7 @@ export const sendMessage = defineMutation({
 
 export const editMessage = defineMutation({
   name: 'edit_message',
-  args: z.object({ id, thread_id: id, body: storedBody, mentions }).check(fits),
+  args: z.object({ id, thread_id: id, body: storedBody, mentions }).check(fits, saysSomething),
   ...inThread,
   text: (args) => args.body,
   predict(draft, args, { at }) {
@@ -66,6 +73,7 @@ export const deleteMessage = defineMutation({
         ...message,
         body: '',
         mention_ids: [],
+        attachments: null,
         deleted: true,
         edited_at: null,
       });

@@ -1,3 +1,4 @@
+import { previewFiles } from '../attachments/attachment.ts';
 import { instant, millis } from '../instants.ts';
 import { mentionPreview, resolveMentions, type Written } from '../mentions/predict.ts';
 import type { Rows } from '../sync/row-index.ts';
@@ -13,6 +14,7 @@ const previewOf = (message: Message): Preview => ({
   event: message.event,
   deleted: message.deleted,
   ...mentionPreview(message),
+  ...previewFiles(message.attachments ?? []),
 });
 
 export function newMessage(
@@ -22,6 +24,7 @@ export function newMessage(
 ): Message {
   return {
     mention_ids: [],
+    attachments: null,
     ...content,
     workspace_id: thread.workspace_id,
     thread_id: thread.id,

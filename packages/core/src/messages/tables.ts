@@ -1,3 +1,4 @@
+import type { Attachment, FilesPreview } from '../attachments/attachment.ts';
 import type { RepeatRule } from '../dates/repeats.ts';
 import type { RowOf } from '../rows.ts';
 import type { Table } from '../sync/table.ts';
@@ -17,11 +18,15 @@ export type ThreadEvent =
   | { type: 'handover'; assignee_id: string; leaver_id: string }
   | { type: 'added' | 'removed'; user_id: string };
 
-export type Message = RowOf<'messages', { event: ThreadEvent | null }>;
+export type Message = RowOf<
+  'messages',
+  { event: ThreadEvent | null; attachments: Attachment[] | null }
+>;
 
 export type Preview = Pick<Message, 'id' | 'author_id' | 'event' | 'deleted'> & {
   snippet: string;
   mention_ids?: string[];
+  files?: FilesPreview;
 };
 
 export const messageShelf = (threadId: string) => `thread/${threadId}`;

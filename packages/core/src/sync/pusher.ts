@@ -76,6 +76,8 @@ export class Pusher {
         this.backoff.reset();
       } catch {
         if (this.stopped) break;
+        // The next try may be weeks away, when what was prepared no longer holds.
+        for (const { id } of batch) this.preparation.delete(id);
         this.options.outbox.signal(idsOf(batch), 'interrupt');
         await this.backoff.pause();
       }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { attachTo, type DraftFile } from '../attachments/attachment.ts';
 import { spans, written } from '../mentions/typed.ts';
 import { optionalBody, sendMessage } from '../messages/mutations.ts';
 import { change, type SyncClient } from '../sync/client.ts';
@@ -23,14 +24,18 @@ export async function startThread(
   client: SyncClient,
   workspaceId: string,
   form: z.input<typeof newThreadForm>,
+  files: DraftFile[] = [],
 ): Promise<string> {
   const { body: text, spans: marked, ...fields } = newThreadForm.parse(form);
   const first = { id: client.newId(), ...written({ text, spans: marked }) };
   const threadId = client.newId();
+  const attached = attachTo({ id: threadId, workspace_id: workspaceId }, files);
   await client.mutate(
     workspaceId,
     change(createThread, { ...fields, id: threadId }),
-    ...(optionalBody.parse(text) ? [change(sendMessage, { ...first, thread_id: threadId })] : []),
+    ...(optionalBody.parse(text) || files.length > 0
+      ? [change(sendMessage, { ...first, ...attached, thread_id: threadId })]
+      : []),
   );
   return threadId;
 }

@@ -18,7 +18,10 @@ export function DraftTray({ files }: { files: DraftFiles }) {
   const focused = useIsFocused();
   const [hovering, setHovering] = useState(false);
   const add = useEffectEvent(files.add);
-  useEffect(() => (focused ? onDroppedFiles((all) => add(all), setHovering) : undefined), [focused]);
+  useEffect(
+    () => (focused ? onDroppedFiles((all) => add(all), setHovering) : undefined),
+    [focused],
+  );
 
   if (hovering) {
     return (

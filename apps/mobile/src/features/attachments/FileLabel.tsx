@@ -26,7 +26,13 @@ export function FileLabel({ file, face }: { file: DraftFile; face?: ReactNode })
 }
 
 const useStyles = createStyles((colors) => ({
-  label: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.sm },
+  label: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.sm,
+  },
   face: {
     width: 40,
     height: 40,

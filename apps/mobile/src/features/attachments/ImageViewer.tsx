@@ -45,7 +45,10 @@ export function ImageViewer({ message, images, index, onView }: ImageViewerProps
     >
       <View
         onAccessibilityEscape={close}
-        style={[styles.viewer, { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}
+        style={[
+          styles.viewer,
+          { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right },
+        ]}
       >
         <View style={styles.bar}>
           <IconButton icon={X} label="Close" onPress={close} />
@@ -83,7 +86,13 @@ export function ImageViewer({ message, images, index, onView }: ImageViewerProps
 
 const useStyles = createStyles((colors) => ({
   viewer: { flex: 1, backgroundColor: colors.background },
-  bar: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm, padding: space.sm },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    padding: space.sm,
+  },
   title: { flex: 1 },
   stage: { flex: 1, justifyContent: 'center', backgroundColor: colors.surface },
 }));

@@ -29,7 +29,12 @@ export function Thumbnail({ message, image, alone, ...touch }: ThumbnailProps) {
   const { width, height } = image;
   const shape = alone && width && height ? fitWithin({ width, height }, LONE_SIDE) : TILE;
   return (
-    <Touchable aria-label={`View ${image.file_name}`} feedback="fade" style={[styles.frame, shape]} {...touch}>
+    <Touchable
+      aria-label={`View ${image.file_name}`}
+      feedback="fade"
+      style={[styles.frame, shape]}
+      {...touch}
+    >
       {uri ? <Picture uri={uri} fit="cover" /> : <Icon icon={failed ? ImageOff : ImageIcon} />}
     </Touchable>
   );

@@ -44,7 +44,12 @@ export function UploadStatus({ message }: { message: Message }) {
       {percent === undefined ? (
         <InlineAction label="Try now" color="accent" onPress={() => client.wake()} />
       ) : (
-        <View role="progressbar" aria-label="Upload" aria-valuenow={percent} style={[styles.rest, styles.track]}>
+        <View
+          role="progressbar"
+          aria-label="Upload"
+          aria-valuenow={percent}
+          style={[styles.rest, styles.track]}
+        >
           <View style={[styles.bar, { width: `${percent}%` }]} />
         </View>
       )}

@@ -36,7 +36,8 @@ export function useDraftFiles(key: string) {
     }
     if (problems.length === 0) return;
     const [shown, others] = [problems.slice(0, 2), problems.slice(2)];
-    if (others.length > 0) shown.push(`${countOf(others.length, 'more file')} could not be attached.`);
+    if (others.length > 0)
+      shown.push(`${countOf(others.length, 'more file')} could not be attached.`);
     showToast(shown.join('\n'), { error: true });
   }
 
@@ -47,8 +48,8 @@ export function useDraftFiles(key: string) {
     /** The files as they are now, for a handler that may run before the next render. */
     current: () => files.inDraft(key),
     /** Resolves once every file that was picked so far is attached or rejected. */
-    ready: async () => void (await queue.current),
-    add(all: PickedFile[]) {
+    ready: async () => queue.current,
+    add: (all: PickedFile[]) => {
       setPreparing((count) => count + all.length);
       queue.current = Promise.resolve(queue.current).then(() => attachAll(all));
     },

@@ -24,7 +24,9 @@ export function usePicker(onPicked: (files: PickedFile[]) => unknown, alternativ
 
   const photoChoices = (most: number): Choice[] => [
     { label: 'Photo library', icon: Images, onPress: () => pick(pickPhotos(most)) },
-    ...(hasCamera() ? [{ label: 'Take a photo', icon: Camera, onPress: () => pick(takePhoto()) }] : []),
+    ...(hasCamera()
+      ? [{ label: 'Take a photo', icon: Camera, onPress: () => pick(takePhoto()) }]
+      : []),
   ];
 
   const denial = denied && (

@@ -1,3 +1,4 @@
+import type { DraftFile } from '@ttt/core/attachments/attachment';
 import { replyDraftKey } from '@ttt/core/drafts/drafts';
 import type { Written } from '@ttt/core/mentions/predict';
 import { joined, NOTHING_TYPED, written } from '@ttt/core/mentions/typed';
@@ -10,6 +11,9 @@ import { GrowingInput } from '../../ui/GrowingInput';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { createStyles, space } from '../../ui/theme';
+import { AttachButton } from '../attachments/AttachButton';
+import { DraftTray } from '../attachments/DraftTray';
+import { useDraftFiles } from '../attachments/useDraftFiles';
 import { MentionList } from '../mentions/MentionList';
 import { useMentions } from '../mentions/useMentions';
 import { useDraft } from './useDraft';
@@ -17,7 +21,7 @@ import { useDraft } from './useDraft';
 interface ComposerProps {
   threadId: string;
   /** Gives whether the message is safe on the device. If not, its text comes back. */
-  onSend(this: void, text: string | Written): Promise<boolean>;
+  onSend(this: void, text: Written, files: DraftFile[]): Promise<boolean>;
 }
 
 /** Holds its own text, so that typing renders nothing else. */
@@ -25,14 +29,17 @@ export function Composer({ threadId, onSend }: ComposerProps) {
   const styles = useStyles();
   const input = useRef<TextInputInstance>(null);
   const draft = useDraft(replyDraftKey(threadId));
+  const files = useDraftFiles(replyDraftKey(threadId));
   const mentions = useMentions({ threadId, input, ...draft });
-  const { data: sendable, error } = optionalBody.safeParse(draft.typed.text);
+  const { data: text, error } = optionalBody.safeParse(draft.typed.text);
+  const sendable = !error && (text !== '' || files.list.length + files.preparing > 0);
 
   async function send() {
-    const typed = draft.current();
-    if (!body.safeParse(typed.text).success) return;
+    if (files.preparing > 0) await files.ready();
+    const [typed, attached] = [draft.current(), files.current()];
+    if (!(attached.length > 0 ? optionalBody : body).safeParse(typed.text).success) return;
     // The message goes to the store before its draft leaves it.
-    const saved = onSend(written(typed));
+    const saved = onSend(written(typed), attached);
     draft.write(NOTHING_TYPED);
     input.current?.focus();
     if (!(await saved)) draft.write(joined(typed, draft.current(), '\n'));
@@ -47,8 +54,10 @@ export function Composer({ threadId, onSend }: ComposerProps) {
           parts.
         </Text>
       )}
+      <DraftTray files={files} />
       <MentionList mentions={mentions} />
       <View style={styles.row}>
+        <AttachButton files={files} />
         <GrowingInput
           ref={input}
           label="Reply"

@@ -6,6 +6,7 @@ import { Avatar } from '../../ui/Avatar';
 import { MenuTarget } from '../../ui/MenuTarget';
 import { Text } from '../../ui/Text';
 import { size, space } from '../../ui/theme';
+import { MessageFiles } from '../attachments/MessageFiles';
 import { UnsentMark } from '../threads/UnsentMark';
 import { FailedNotice } from './FailedNotice';
 import { AVATAR_SIZE, rowFrame } from './layout';
@@ -51,7 +52,12 @@ export function MessageItem({ row, highlighted, onMenu, onRetry }: MessageItemPr
         {/* Beside the text, so that the row keeps its height when the message arrives. */}
         <View style={styles.line}>
           <View style={styles.words}>
-            <MessageBody message={message} unsent={delivery !== 'sent'} />
+            {(message.body !== '' || message.deleted) && (
+              <MessageBody message={message} unsent={delivery !== 'sent'} />
+            )}
+            {message.attachments && (
+              <MessageFiles message={message} sending={sending} onLongPress={openMenu} />
+            )}
           </View>
           {continues && sending && <UnsentMark state="sending" />}
         </View>

@@ -37,7 +37,7 @@ export function MessageMenu({ row, step, onStep, onClose }: MessageMenuProps) {
     return (
       <ConfirmDialog
         title="Delete this message?"
-        message="Its text is erased for everyone. This cannot be undone."
+        message={`Its text ${message.attachments ? 'and files are' : 'is'} erased for everyone. This cannot be undone.`}
         confirmLabel="Delete"
         danger
         onClose={onClose}

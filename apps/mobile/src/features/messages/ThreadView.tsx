@@ -1,3 +1,5 @@
+import type { DraftFile } from '@ttt/core/attachments/attachment';
+import type { Written } from '@ttt/core/mentions/predict';
 import { reply } from '@ttt/core/messages/actions';
 import { conversation } from '@ttt/core/messages/queries';
 import { useRef } from 'react';
@@ -33,12 +35,12 @@ export function ThreadView({ onBack, ...address }: ThreadAddress & { onBack: () 
     );
   }
 
-  const send = async (text: string) => {
+  const send = async (text: Written, files: DraftFile[]) => {
     // The toast would cover a run of messages, so only the first gets one.
     const isFirst = conversation(client.view, thread.id).items.every(
       ({ delivery }) => delivery === 'sent' || delivery === 'failed',
     );
-    if (!(await attempt(reply(client, thread, text)))) return false;
+    if (!(await attempt(reply(client, thread, text, files)))) return false;
     list.current?.showLatest();
     if (isFirst && client.view.status().connection === 'offline')
       showToast('Saved. It will be sent when you are back online.');

@@ -1,4 +1,5 @@
-import { AVATAR_PIXELS, avatarPath, setAvatar } from '@ttt/core/profiles/avatar';
+import { AVATAR_PIXELS, avatarPath } from '@ttt/core/profiles/avatar';
+import { setAvatar } from '@ttt/core/profiles/mutations';
 import { explainError } from '@ttt/core/refusals';
 import { change } from '@ttt/core/sync/client';
 import Camera from 'lucide-react-native/icons/camera';
@@ -33,7 +34,12 @@ export function AvatarEditor() {
   }
 
   const { photoChoices, denial } = usePicker(adopt);
-  const remove = { label: 'Remove photo', icon: Trash, danger: true, onPress: () => attempt(save(null)) };
+  const remove = {
+    label: 'Remove photo',
+    icon: Trash,
+    danger: true,
+    onPress: () => attempt(save(null)),
+  };
   return (
     <>
       <ListRow

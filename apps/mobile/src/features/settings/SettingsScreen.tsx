@@ -16,6 +16,7 @@ import { ListRow } from '../../ui/ListRow';
 import { PromptSheet } from '../../ui/PromptSheet';
 import { Screen } from '../../ui/Screen';
 import { SectionTitle } from '../../ui/SectionTitle';
+import { AvatarEditor } from '../profiles/AvatarEditor';
 import { nameField } from '../profiles/name-field';
 import { useProfile } from '../profiles/useProfile';
 import { SignOutButton } from '../sync/SignOutButton';
@@ -35,6 +36,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
       <SyncBanner />
       <ScrollView keyboardShouldPersistTaps="handled">
         <ProfileRow />
+        <AvatarEditor />
         <SectionTitle>{workspace?.name ?? 'Workspace'}</SectionTitle>
         {workspace && (
           <ListRow

@@ -41,13 +41,15 @@ export function SignOutButton({ asRow }: { asRow?: boolean }) {
   );
 }
 
-function unsentWork({ view, drafts }: Client): string {
+function unsentWork({ view, drafts, files }: Client): string {
   const changes = view
     .outbox()
     .filter(({ name, state }) => state !== 'sent' && name !== markRead.name);
+  const attached = files.held.all.filter(({ draft }) => draft);
   return [
     changes.length > 0 && countOf(changes.length, 'unsent change'),
     drafts.size > 0 && countOf(drafts.size, 'draft'),
+    attached.length > 0 && countOf(attached.length, 'unsent file'),
   ]
     .filter(Boolean)
     .join(' and ');

@@ -1,11 +1,13 @@
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import { useEffect, useState, type ReactNode } from 'react';
 import { forgetLink } from '../../platform/links';
+import { AvatarPhoto } from '../../ui/Avatar';
 import { EmptyState } from '../../ui/EmptyState';
 import { Loading } from '../../ui/Loading';
 import { Screen } from '../../ui/Screen';
 import { showToast } from '../../ui/toast';
 import { useSession } from '../accounts/useSession';
+import { PersonPhoto } from '../profiles/PersonPhoto';
 import { openDeviceClient, type DeviceClient } from './device-client';
 import { reportRefusals } from './report-refusals';
 import { SyncContext, type Sync } from './useClient';
@@ -37,7 +39,7 @@ function OpenData({ children, onRetry }: { children: ReactNode; onRetry: () => v
     const opening = openDeviceClient(session, userId).then(
       (device) => {
         device.client.onClose(reportRefusals(device.client));
-        setSync({ client: device.client, signOut: () => signOut(device) });
+        setSync({ client: device.client, cabinet: device.cabinet, signOut: () => signOut(device) });
         return device;
       },
       () => setSync('failed'),
@@ -46,7 +48,13 @@ function OpenData({ children, onRetry }: { children: ReactNode; onRetry: () => v
   }, [session, userId]);
 
   if (sync === 'busy') return <Loading />;
-  if (sync !== 'failed') return <SyncContext value={sync}>{children}</SyncContext>;
+  if (sync !== 'failed') {
+    return (
+      <SyncContext value={sync}>
+        <AvatarPhoto value={PersonPhoto}>{children}</AvatarPhoto>
+      </SyncContext>
+    );
+  }
   return (
     <Screen>
       <EmptyState

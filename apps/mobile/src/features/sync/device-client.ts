@@ -2,6 +2,7 @@ import type { Session } from '@ttt/core/accounts/session';
 import { openClient } from '@ttt/core/client';
 import { wipeAlerts } from '../../platform/alerts';
 import { onNetworkChange } from '../../platform/connectivity';
+import { openFiles } from '../../platform/files';
 import { onForegroundChange } from '../../platform/foreground';
 import { newId } from '../../platform/ids';
 import { openStore } from '../../platform/store';
@@ -11,9 +12,11 @@ export type DeviceClient = Awaited<ReturnType<typeof openDeviceClient>>;
 
 /** The sync client on this device's store, woken by this device's events. */
 export async function openDeviceClient(session: Session, userId: string) {
-  const store = await openStore({ server: session.serverUrl, userId });
-  const client = await openClient({ userId, store, credentials: session, newId }).catch(
+  const owner = { server: session.serverUrl, userId };
+  const [store, files] = await Promise.all([openStore(owner), openFiles(owner)]);
+  const client = await openClient({ userId, store, files, credentials: session, newId }).catch(
     async (error: unknown) => {
+      files.close();
       await store.close();
       throw error;
     },
@@ -25,13 +28,18 @@ export async function openDeviceClient(session: Session, userId: string) {
   client.onClose(keepAlerts(client));
 
   let closing: Promise<void> | undefined;
-  const close = () => (closing ??= client.close().then(() => store.close()));
+  const close = () =>
+    (closing ??= client
+      .close()
+      .then(() => store.close())
+      .then(() => files.close()));
   return {
     client,
+    cabinet: files,
     close,
     erase: () =>
       close()
-        .then(() => store.destroy())
+        .then(() => Promise.all([store.destroy(), files.destroy()]))
         .finally(wipeAlerts),
   };
 }

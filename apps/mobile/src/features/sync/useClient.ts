@@ -1,8 +1,11 @@
 import type { Client } from '@ttt/core/client';
 import { createContext, use } from 'react';
+import type { FileCabinet } from '../../platform/file-types';
 
 export interface Sync {
   client: Client;
+  /** The device's side of `client.files`. */
+  cabinet: FileCabinet;
   /** Erases the device's copy, unsent work included, and ends the session. */
   signOut: () => Promise<void>;
 }

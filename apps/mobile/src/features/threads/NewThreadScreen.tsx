@@ -4,13 +4,15 @@ import { Button } from '../../ui/Button';
 import { FormField } from '../../ui/FormField';
 import { FormScreen } from '../../ui/FormScreen';
 import { Header } from '../../ui/Header';
+import { AttachButton } from '../attachments/AttachButton';
+import { DraftTray } from '../attachments/DraftTray';
 import { FirstMessageField } from '../mentions/FirstMessageField';
 import { SyncBanner } from '../sync/SyncBanner';
 import { AssigneeField } from './AssigneeField';
 import { useNewThreadForm } from './useNewThreadForm';
 
 export function NewThreadScreen({ navigation, route: { params } }: ScreenProps<'NewThread'>) {
-  const { control, people, save, setFocus } = useNewThreadForm({
+  const { control, files, people, save, setFocus } = useNewThreadForm({
     ...params,
     onStarted: (threadId) =>
       navigation.replace('Thread', { workspaceId: params.workspaceId, threadId }),
@@ -53,6 +55,8 @@ export function NewThreadScreen({ navigation, route: { params } }: ScreenProps<'
         hint="Everyone in this workspace can read this thread."
         multiline
       />
+      <DraftTray files={files} />
+      <AttachButton files={files} worded />
     </FormScreen>
   );
 }

@@ -6,6 +6,7 @@ import { assignees } from '@ttt/core/threads/assignees';
 import { resumeDraft, worthKeeping } from '@ttt/core/threads/draft';
 import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { useDraftFiles } from '../attachments/useDraftFiles';
 import { attempt } from '../sync/attempt';
 import { useClient } from '../sync/useClient';
 import { useQuery } from '../sync/useQuery';
@@ -21,6 +22,7 @@ interface NewThreadOptions {
 export function useNewThreadForm({ workspaceId, assigneeId, onStarted }: NewThreadOptions) {
   const client = useClient();
   const draftKey = newThreadDraftKey(workspaceId);
+  const files = useDraftFiles(draftKey);
   const people = useQuery(assignees, workspaceId);
   const [defaultValues] = useState(() =>
     resumeDraft(client.drafts.get(draftKey), people, assigneeId),
@@ -47,13 +49,14 @@ export function useNewThreadForm({ workspaceId, assigneeId, onStarted }: NewThre
       if (!people.some(({ id }) => id === form.assignee_id))
         return setError('assignee_id', { message: explainRefusal('no_such_member') });
       started.current = true;
+      await files.ready();
       started.current = await attempt(
-        startThread(client, workspaceId, form).then((threadId) => {
+        startThread(client, workspaceId, form, files.current()).then((threadId) => {
           client.drafts.set(draftKey, undefined);
           onStarted(threadId);
         }),
       );
     })();
 
-  return { control, people, save, setFocus };
+  return { control, files, people, save, setFocus };
 }

@@ -43,18 +43,23 @@ export function storageRoutes({ database, blobs, verifyToken, secret, log }: Sto
 
   return new Hono()
     .use(cors({ allowMethods: ['GET', 'POST'], maxAge: 86_400 }))
-    .post('/object/sign/:bucket/:path{.+}', bodyLimit({ maxSize: 1024, onError: invalid }), async (c) => {
-      const userId = await userOf(c);
-      const { expiresIn } = await c.req.json().then(signRequest.parse).catch(invalid);
-      const address = c.req.param();
-      await readable(userId, address);
-      const url = `${address.bucket}/${address.path}`;
-      const token = await new SignJWT({ url, reader: userId })
-        .setProtectedHeader({ alg: 'HS256' })
-        .setExpirationTime(Math.ceil(Date.now() / 1000) + expiresIn)
-        .sign(key);
-      return c.json({ signedURL: `/object/sign/${url}?token=${token}` });
-    })
+    .post(
+      '/object/sign/:bucket/:path{.+}',
+      bodyLimit({ maxSize: 1024, onError: invalid }),
+      async (c) => {
+        const userId = await userOf(c);
+        const { expiresIn } =
+          signRequest.safeParse(await c.req.json().catch(invalid)).data ?? invalid();
+        const address = c.req.param();
+        await readable(userId, address);
+        const url = `${address.bucket}/${address.path}`;
+        const token = await new SignJWT({ url, reader: userId })
+          .setProtectedHeader({ alg: 'HS256' })
+          .setExpirationTime(Math.ceil(Date.now() / 1000) + expiresIn)
+          .sign(key);
+        return c.json({ signedURL: `/object/sign/${url}?token=${token}` });
+      },
+    )
     .get('/object/sign/:bucket/:path{.+}', async (c) => {
       const address = c.req.param();
       const { url, reader } = await jwtVerify(c.req.query('token') ?? '', key).then(

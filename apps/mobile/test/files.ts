@@ -1,0 +1,97 @@
+// Stand-ins for the file system, the pickers and the image manipulator. Contents are text, and an
+// image's is its size, such as "4000x3000".
+import { jest } from '@jest/globals';
+
+export const disk = new Map<string, string>();
+
+type Part = string | { uri: string };
+
+class Directory {
+  uri: string;
+
+  constructor(...parts: Part[]) {
+    this.uri = parts.map((part) => (typeof part === 'string' ? part : part.uri)).join('/');
+  }
+
+  private get entries() {
+    return [...disk.keys()].filter((uri) => `${uri}/`.startsWith(`${this.uri}/`));
+  }
+
+  get exists() {
+    return this.entries.length > 0;
+  }
+
+  create() {}
+
+  delete() {
+    for (const uri of this.entries) disk.delete(uri);
+  }
+}
+
+export const viewer = { canPreview: jest.fn(async () => true), preview: jest.fn() };
+
+class File extends Directory {
+  static async downloadFileAsync(url: string, to: File) {
+    disk.set(to.uri, `from ${url}`);
+  }
+
+  get size() {
+    return disk.get(this.uri)?.length ?? 0;
+  }
+
+  async copy(to: File) {
+    const content = disk.get(this.uri);
+    if (content === undefined) throw new Error(`${this.uri} does not exist.`);
+    disk.set(to.uri, content);
+  }
+
+  async move(to: File) {
+    await this.copy(to);
+    this.delete();
+    this.uri = to.uri;
+  }
+
+  canPreview = viewer.canPreview;
+  preview = async () => void viewer.preview(this.uri);
+}
+
+export const fileSystem = {
+  Directory,
+  File,
+  Paths: { document: 'file:///documents', cache: 'file:///cache' },
+};
+
+let saved = 0;
+
+function manipulate(source: string) {
+  let [width, height] = (disk.get(source) ?? '').split('x').map(Number);
+  const context = {
+    release() {},
+    resize(size: { width: number; height: number }) {
+      ({ width, height } = size);
+      return context;
+    },
+    async renderAsync() {
+      if (!height) throw new Error('Not an image.');
+      const size = { width, height };
+      async function saveAsync({ format }: { format: string }) {
+        const uri = `file:///cache/${++saved}.${format}`;
+        disk.set(uri, `${size.width}x${size.height} ${format}`);
+        return { uri, ...size };
+      }
+      return { ...size, saveAsync, release() {} };
+    },
+  };
+  return context;
+}
+
+export const imageManipulator = {
+  ImageManipulator: { manipulate },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
+};
+
+const picker = () => jest.fn<(options: object) => Promise<unknown>>();
+
+export const imagePicker = { openPicker: picker(), openCamera: picker() };
+export const documentPicker = { getDocumentAsync: picker() };
+export const sharing = { shareAsync: jest.fn() };

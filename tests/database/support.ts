@@ -108,13 +108,16 @@ export async function joinTopic(client, topic) {
   await client.realtime.setAuth();
   const subscription = client
     .channel(topic, { config: { private: true } })
-    .on('broadcast', { event: 'changes' }, ({ payload }) => channel.ranges.push(payload))
-    .on('broadcast', { event: 'rejoin' }, ({ payload }) => channel.notices.push(payload));
+    .on('broadcast', { event: 'changes' }, ({ payload }) => channel.ranges.push(asSent(payload)))
+    .on('broadcast', { event: 'rejoin' }, ({ payload }) => channel.notices.push(asSent(payload)));
   onTestFinished(() => client.removeChannel(subscription));
   channel.joined =
     (await new Promise((resolve) => subscription.subscribe(resolve))) === 'SUBSCRIBED';
   return channel;
 }
+
+/** Supabase adds an id to each payload. */
+const asSent = ({ id: _id, ...payload }) => payload;
 
 /** Listens to a stream from its `head`. `caughtUp` waits for all that has been written since. */
 export async function listen(person, stream) {

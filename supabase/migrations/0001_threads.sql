@@ -45,6 +45,16 @@ create table public.users (
   email text not null unique,
   display_name text not null check (char_length(display_name) <= 60),
   avatar_path text,
+  notify_assignments boolean not null default true,
+  notify_mentions boolean not null default true,
+  notify_replies boolean not null default true,
+  notify_statuses boolean not null default true,
+  time_zone text not null default 'UTC',
+  -- Minutes after midnight in that zone; equal for no quiet hours. Of the days, Monday is 1.
+  quiet_from smallint not null default 0 check (quiet_from between 0 and 1439),
+  quiet_to smallint not null default 0 check (quiet_to between 0 and 1439),
+  quiet_days smallint[] not null default '{}'
+    check (quiet_days <@ '{1,2,3,4,5,6,7}' and cardinality(quiet_days) < 7),
   created_at timestamptz(3) not null default now(),
   version bigint not null
 );

@@ -4,6 +4,7 @@ import type { Accounts } from './accounts/accounts.ts';
 import { supabaseOrigin } from './gateway/origin.ts';
 import { anonKey } from './gateway/tokens.ts';
 import type { Log } from './log.ts';
+import { pushRoutes } from './notifications/routes.ts';
 import type { Platform } from './platform.ts';
 import type { Settings } from './settings.ts';
 import { securityHeaders } from './web/security-headers.ts';
@@ -38,6 +39,7 @@ export function createRoutes({ settings, platform, accounts, log }: Parts) {
     });
   });
   app.route('/auth', accounts.routes);
+  app.route('/push', pushRoutes(database.pool));
   app.route('/', webAppRoutes(settings.webDir));
 
   app.notFound((c) => c.json({ message: 'Not found.' }, 404));

@@ -5,6 +5,7 @@ import { setDue, setRepeat } from './due/mutations.ts';
 import { invites } from './invites/tables.ts';
 import { deleteMessage, editMessage, sendMessage } from './messages/mutations.ts';
 import { fetchedThreads, messages } from './messages/tables.ts';
+import { setTimeZone, updateNotifications } from './notifications/mutations.ts';
 import { addParticipant, removeParticipant } from './participants/mutations.ts';
 import { threadAccess } from './participants/tables.ts';
 import { setAvatar, updateProfile } from './profiles/mutations.ts';
@@ -66,6 +67,8 @@ export const model: Model = {
     setFollow,
     setRepeat,
     setStatus,
+    setTimeZone,
+    updateNotifications,
     updateProfile,
   ],
 };

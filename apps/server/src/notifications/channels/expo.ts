@@ -1,0 +1,93 @@
+import { Expo, type ExpoPushMessage, type ExpoPushTicket } from 'expo-server-sdk';
+import { z } from 'zod';
+import { within } from '../../within.ts';
+import { ProviderError, type Channel, type ChannelParts } from '../channel.ts';
+import { devicesOf, forgetDevices, type Device } from '../devices.ts';
+import type { Notice } from '../notices.ts';
+import type { PushSettings } from '../settings.ts';
+
+const failure = z.object({ statusCode: z.number() });
+
+export function expoChannel({ pool, settings, log }: ChannelParts): Channel {
+  async function sendAll(notices: Notice[]): Promise<Map<Notice, Promise<void>>> {
+    const devices = await devicesOf(pool, notices);
+    const reachable = notices.flatMap((notice) => {
+      const device = devices.get(notice.deviceId);
+      return device ? [{ notice, device, message: toMessage(notice, device) }] : [];
+    });
+
+    const outcomes = new Map<Notice, Promise<void>>();
+    while (reachable.length) {
+      const chunk = reachable.splice(0, Expo.pushNotificationChunkSizeLimit);
+      const tickets = push(chunk.map(({ message }) => message));
+      for (const [index, { notice, device, message }] of chunk.entries()) {
+        const ticket = tickets.then(
+          (all) => all[index],
+          // One token from another Expo project fails a whole request, and must not block the rest.
+          async (error: unknown) => {
+            if (statusOf(error) !== 400 || chunk.length === 1) throw error;
+            return (await push([message]))[0];
+          },
+        );
+        outcomes.set(
+          notice,
+          ticket.then((given) => settle(given, device), rethrow),
+        );
+      }
+    }
+    return outcomes;
+  }
+
+  const push = (messages: ExpoPushMessage[]) =>
+    call(settings, (expo) => expo.sendPushNotificationsAsync(messages));
+
+  async function settle(ticket: ExpoPushTicket | undefined, device: Device) {
+    if (ticket?.status === 'ok') {
+      await pool.query(
+        'insert into private.push_tickets (id, device_id) values ($1, $2) on conflict do nothing',
+        [ticket.id, device.id],
+      );
+      return;
+    }
+    const reason = ticket?.details?.error ?? 'no reason';
+    if (reason === 'DeviceNotRegistered') await forgetDevices(pool, [device.id]);
+    else if (reason === 'MessageTooBig') log.warn({ reason }, 'Expo refused a push');
+    else throw new ProviderError(reason);
+  }
+
+  return {
+    send(notices) {
+      const outcomes = sendAll(notices);
+      return notices.map(async (notice) => (await outcomes).get(notice));
+    },
+  };
+}
+
+export function fetchReceipts(settings: PushSettings, ids: string[]) {
+  return call(settings, (expo) => expo.getPushNotificationReceiptsAsync(ids)).catch(rethrow);
+}
+
+function toMessage({ title, body, badge, data }: Notice, { token }: Device): ExpoPushMessage {
+  return {
+    to: token,
+    title,
+    body,
+    badge,
+    data: { ...data },
+    sound: 'default',
+    priority: 'high',
+    channelId: 'default',
+  };
+}
+
+/** The SDK has no time limit, and a hung request would keep one of a shared client's six slots. */
+function call<T>(settings: PushSettings, request: (expo: Expo) => Promise<T>): Promise<T> {
+  return within(settings.timeoutMs, request(new Expo({ accessToken: settings.expoAccessToken })));
+}
+
+const statusOf = (error: unknown) => failure.safeParse(error).data?.statusCode;
+
+function rethrow(error: unknown): never {
+  const status = statusOf(error);
+  throw status ? new ProviderError(status) : error;
+}

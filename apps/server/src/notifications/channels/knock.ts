@@ -1,0 +1,63 @@
+import { APIError, Knock } from '@knocklabs/node';
+import { ProviderError, type Channel, type ChannelParts } from '../channel.ts';
+import { phoneTokensOf } from '../devices.ts';
+import type { Notice } from '../notices.ts';
+
+/** Their files are in knock/workflows. Any other kind goes by `thread-update`. */
+export const workflows: Record<string, string> = {
+  assignment: 'thread-assigned',
+  mention: 'mentioned',
+  reply: 'replied',
+  status: 'status-changed',
+  summary: 'summary',
+};
+
+export function knockChannel({ pool, settings, log }: ChannelParts): Channel {
+  const knock = new Knock({
+    apiKey: settings.knockApiKey,
+    baseURL: settings.knockBaseUrl,
+    timeout: settings.timeoutMs,
+    maxRetries: 3,
+    logLevel: 'off',
+  });
+
+  /** Replaces Knock's copy before each trigger, so a token that has changed hands is never used. */
+  async function shareTokens(userId: string) {
+    if (!settings.knockChannelId) return;
+    const tokens = await phoneTokensOf(pool, userId);
+    await knock.users.setChannelData(userId, settings.knockChannelId, { data: { tokens } });
+  }
+
+  async function trigger({ id, userId, title, body, badge, data }: Notice) {
+    try {
+      await knock.workflows.trigger(
+        workflows[data.kind] ?? 'thread-update',
+        // As an object, the recipient need not be known to Knock yet.
+        { recipients: [{ id: userId }], data: { ...data, title, body, badge } },
+        { idempotencyKey: id },
+      );
+    } catch (error) {
+      // Also the answer when an attempt that seemed lost was taken, and the text has since changed.
+      if (!(error instanceof APIError && error.status === 422)) throw error;
+      log.warn({ status: 422, kind: data.kind }, 'Knock refused a trigger');
+    }
+  }
+
+  return {
+    send(notices) {
+      const people = new Set(notices.map(({ userId }) => userId));
+      const shared = new Map([...people].map((userId) => [userId, shareTokens(userId)]));
+      return notices.map(async (notice) => {
+        try {
+          await shared.get(notice.userId);
+          await trigger(notice);
+        } catch (error) {
+          if (!(error instanceof APIError) || typeof error.status !== 'number') throw error;
+          const headers: unknown = error.headers;
+          const retryAfter = headers instanceof Headers ? headers.get('retry-after') : null;
+          throw new ProviderError(error.status, retryAfter);
+        }
+      });
+    },
+  };
+}

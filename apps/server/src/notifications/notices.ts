@@ -1,0 +1,81 @@
+import { withPath, type PushData } from '@ttt/core/notifications/payload';
+import type { Alert } from './queue.ts';
+import { actorOf, shorten, wordAlert } from './wording.ts';
+
+/** One push, which stands for one or more alerts. */
+export interface Notice {
+  /** The same at each attempt. */
+  id: string;
+  alertIds: string[];
+  userId: string;
+  deviceId: string | null;
+  title: string;
+  body: string;
+  badge: number;
+  data: PushData;
+}
+
+/** More threads than this from one action, such as a leaver's hand-over, make one summary. */
+const mostAtOnce = 10;
+
+/** One notice for each person, thread and action, and one for all that quiet hours held back. */
+export function toNotices(alerts: Alert[]): Notice[] {
+  const occasions = groups(alerts, (alert) =>
+    [alert.user_id, alert.device_id, alert.held || alert.queued_at].join(),
+  );
+  return occasions.flatMap((occasion) => {
+    const threads = groups(occasion, (alert) => alert.thread_id);
+    const summarise = occasion[0].held ? occasion.length > 1 : threads.length > mostAtOnce;
+    return summarise ? [summary(occasion, threads)] : threads.map(single);
+  });
+}
+
+type Group = [Alert, ...Alert[]];
+
+function groups(alerts: Alert[], keyOf: (alert: Alert) => string): Group[] {
+  const byKey = new Map<string, Group>();
+  for (const alert of alerts) {
+    const group = byKey.get(keyOf(alert));
+    if (group) group.push(alert);
+    else byKey.set(keyOf(alert), [alert]);
+  }
+  return [...byKey.values()];
+}
+
+const weights: Record<string, number> = { assignment: 4, mention: 3, status: 1, reply: 0 };
+const weight = ({ kind }: Alert) => weights[kind] ?? 2;
+
+function single(alerts: Group): Notice {
+  const lead = alerts.reduce((best, alert) => (weight(alert) >= weight(best) ? alert : best));
+  const { kind, workspace_id, thread_id, message_id, subject } = lead;
+  return {
+    ...addressed(alerts),
+    title: subject,
+    body: wordAlert(lead),
+    data: withPath({
+      kind,
+      workspace_id,
+      thread_id,
+      ...(message_id && { message_id }),
+      subject,
+      actor_name: actorOf(lead),
+    }),
+  };
+}
+
+function summary(alerts: Group, threads: Group[]): Notice {
+  const { workspace_id, thread_id, subject, held } = alerts[0];
+  const several = threads.length > 1;
+  const title = `${alerts.length} updates${several ? ` in ${threads.length} threads` : ''}`;
+  return {
+    ...addressed(alerts),
+    title: held ? `${title} during quiet hours` : title,
+    body: shorten(threads.map(([first]) => first.subject).join(' · ')),
+    data: withPath({ kind: 'summary', workspace_id, ...(!several && { thread_id, subject }) }),
+  };
+}
+
+function addressed(alerts: Group) {
+  const { id, user_id: userId, device_id: deviceId, badge } = alerts[0];
+  return { id, alertIds: alerts.map((alert) => alert.id), userId, deviceId, badge };
+}

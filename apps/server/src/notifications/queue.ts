@@ -1,0 +1,62 @@
+import type { ThreadEvent } from '@ttt/core/messages/tables';
+import type { Pool } from 'pg';
+
+/** One thing that one person should hear of, as `app.lease_alerts` gives it. */
+export interface Alert {
+  id: string;
+  kind: string;
+  user_id: string;
+  device_id: string | null;
+  workspace_id: string;
+  thread_id: string;
+  message_id: string | null;
+  actor_id: string | null;
+  subject: string;
+  body: string | null;
+  event: ThreadEvent | null;
+  mention_ids: string[] | null;
+  /** The actor's and the mentioned people's, by id. */
+  names: Record<string, string>;
+  /** The person's unread Activity. */
+  badge: number;
+  /** Equal for alerts that one transaction caused. */
+  queued_at: string;
+  /** Quiet hours have held it back. */
+  held: boolean;
+}
+
+const routeBatch = 2000;
+
+/** Works out who hears of the oldest events. Gives whether more are waiting. */
+export async function routeAlerts(pool: Pool): Promise<boolean> {
+  const { rows } = await pool.query<{ taken: number }>('select app.route_alerts($1) as taken', [
+    routeBatch,
+  ]);
+  return rows[0]?.taken === routeBatch;
+}
+
+/** The channels with alerts to send now. */
+export async function dueChannels(pool: Pool): Promise<string[]> {
+  const { rows } = await pool.query<{ name: string }>(
+    `select name from private.alert_channels
+     where (select min(run_at) from private.alerts where channel = name) <= now()`,
+  );
+  return rows.map(({ name }) => name);
+}
+
+/** Oldest first. Each must be finished or retried within two minutes, or it comes due again. */
+export async function leaseAlerts(pool: Pool, channel: string, most: number): Promise<Alert[]> {
+  const { rows } = await pool.query<{ alerts: Alert[] | null }>(
+    'select app.lease_alerts($1, $2) as alerts',
+    [channel, most],
+  );
+  return rows[0]?.alerts ?? [];
+}
+
+export async function finishAlerts(pool: Pool, ids: string[]): Promise<void> {
+  await pool.query('select app.finish_alerts($1)', [ids]);
+}
+
+export async function retryAlerts(pool: Pool, ids: string[], atLeastSeconds = 0): Promise<void> {
+  await pool.query('select app.retry_alerts($1, $2)', [ids, atLeastSeconds]);
+}

@@ -1,0 +1,46 @@
+import { plainText } from '@ttt/core/mentions/body';
+import { describeEvent } from '@ttt/core/messages/wording';
+import { firstCharacters } from '@ttt/core/text';
+import type { Alert } from './queue.ts';
+
+const nameIn = (alert: Alert) => (userId: string) => alert.names[userId] ?? 'Someone';
+
+/** Undefined for what the schedule caused. */
+export const actorOf = (alert: Alert) =>
+  alert.actor_id ? nameIn(alert)(alert.actor_id) : undefined;
+
+/** The line under the thread's subject. */
+export function wordAlert(alert: Alert): string {
+  const actor = actorOf(alert) ?? 'Someone';
+  switch (alert.kind) {
+    case 'assignment':
+      return alert.event?.type === 'handover'
+        ? 'This is now yours, as its assignee left the workspace'
+        : `${actor} assigned this to you`;
+    case 'mention':
+      return `${actor} mentioned you: ${quote(alert)}`;
+    case 'reply':
+      return `${actor}: ${quote(alert) || 'Sent a file'}`;
+    case 'due':
+      return 'This is due today';
+    case 'overdue':
+      return 'This is overdue';
+    default: {
+      const names = { me: alert.user_id, nameOf: nameIn(alert) };
+      return alert.event && alert.actor_id
+        ? describeEvent(alert.event, alert.actor_id, names)
+        : 'There is news in this thread';
+    }
+  }
+}
+
+function quote(alert: Alert): string {
+  const stored = { body: alert.body ?? '', mention_ids: alert.mention_ids ?? [] };
+  return shorten(plainText(stored, nameIn(alert)).replace(/\s+/g, ' '));
+}
+
+/** Keeps a push well under the providers' 4,096 bytes, in any script. */
+export function shorten(text: string): string {
+  const start = firstCharacters(text, 180);
+  return start === text ? text : `${start}…`;
+}

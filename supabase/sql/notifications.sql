@@ -1,0 +1,217 @@
+-- An alert's way: a trigger queues an event, app.route_alerts() turns events into one alert for
+-- each person and channel, and app.lease_alerts() hands a channel those that still stand.
+
+-- Alerts one person about a thread, if the transaction commits. A kind that has no toggle of its
+-- own goes by the one for assignments.
+create function app.alert(
+  thread uuid,
+  person uuid,
+  kind text,
+  actor uuid default null,
+  message uuid default null,
+  happened_at timestamptz default null
+) returns void
+language plpgsql set search_path = '' as $$
+begin
+  if person is distinct from actor then
+    insert into private.alert_events (thread_id, message_id, actor_id, people, kind, happened_at)
+    values (thread, message, actor, array[person], kind, coalesce(alert.happened_at, app.now()));
+  end if;
+end $$;
+
+create function app.alert_of_thread() returns trigger
+language plpgsql set search_path = '' as $$
+begin
+  perform app.alert(new.id, new.assignee_id, 'assignment', new.created_by, null, new.created_at);
+  return null;
+end $$;
+
+create trigger alert_of_thread after insert on public.threads
+  for each row execute function app.alert_of_thread();
+
+create function app.alert_of_message() returns trigger
+language plpgsql set search_path = '' as $$
+begin
+  if new.event is null or new.event ->> 'type' = 'status' then
+    insert into private.alert_events
+      (thread_id, message_id, actor_id, people, kind, followers_kind, happened_at)
+    values (
+      new.thread_id, new.id, new.author_id, new.mention_ids, 'mention',
+      case when new.event is null then 'reply' else 'status' end, new.created_at
+    );
+  elsif new.event ->> 'type' in ('assignee', 'handover') then
+    perform app.alert(id, assignee_id, 'assignment', new.author_id, new.id, new.created_at)
+    from public.threads
+    where id = new.thread_id and (new.event ->> 'type' = 'assignee' or status <> 'finished');
+  end if;
+  return null;
+end $$;
+
+create trigger alert_of_message after insert on public.messages
+  for each row execute function app.alert_of_message();
+
+create function app.alert_of_edit() returns trigger
+language plpgsql set search_path = '' as $$
+begin
+  perform app.alert(new.thread_id, person, 'mention', new.author_id, new.id)
+  from (select unnest(new.mention_ids) except select unnest(old.mention_ids)) added (person);
+  return null;
+end $$;
+
+create trigger alert_of_edit after update of mention_ids on public.messages
+  for each row when (not new.mention_ids <@ old.mention_ids) execute function app.alert_of_edit();
+
+-- Takes the oldest events, and gives how many. Someone whom no channel reaches costs no write.
+create function app.route_alerts(most integer) returns integer
+language plpgsql set search_path = '' set jit = off as $$
+declare
+  taken integer;
+begin
+  with events as (
+    delete from private.alert_events
+    where id = any (array(
+      select id from private.alert_events order by id limit most for update skip locked
+    ))
+    returning *
+  ),
+  hearers as (
+    select events.id, person, kind from events, unnest(people) person
+    union all
+    select events.id, user_id, followers_kind
+    from events join public.thread_reads using (thread_id)
+    where followers_kind is not null and follow = 'following' and user_id <> all (people)
+  ),
+  routes as (
+    select person, name, delay, null::uuid as device_id
+    from (select distinct person from hearers) everyone, private.alert_channels
+    where platforms is null
+    union all
+    select user_id, name, delay, devices.id
+    from private.devices join private.alert_channels on platform = any (platforms)
+    where user_id in (select person from hearers)
+  ),
+  routed as (
+    insert into private.alerts (
+      channel, user_id, device_id, thread_id, message_id, actor_id, kind, happened_at, queued_at, run_at
+    )
+    select
+      name, person, device_id, thread_id, message_id, actor_id, hearers.kind, happened_at, queued_at,
+      now() + delay
+    from routes join hearers using (person) join events using (id)
+    where person is distinct from actor_id
+  )
+  select count(*) into taken from events;
+  return taken;
+end $$;
+
+-- Who may still be told what. Every channel goes by this, at each attempt to send.
+create view app.standing_alerts with (security_invoker) as
+select alert.*, thread.workspace_id, thread.subject, message.body, message.event, message.mention_ids
+from private.alerts alert
+join public.users person on person.id = alert.user_id
+join public.threads thread on thread.id = alert.thread_id
+join public.memberships member
+  on member.workspace_id = thread.workspace_id and member.user_id = alert.user_id
+left join public.messages message on message.id = alert.message_id
+left join public.thread_reads mark on mark.thread_id = alert.thread_id and mark.user_id = alert.user_id
+left join public.activity entry on entry.message_id = alert.message_id and entry.user_id = alert.user_id
+left join private.devices device on device.id = alert.device_id
+where not member.removed and app.takes_part(thread, alert.user_id)
+  and (alert.device_id is null or device.user_id = alert.user_id)
+  and message.deleted is not true
+  and (mark.last_read_at >= alert.happened_at) is not true
+  and entry.read_at is null
+  and case alert.kind
+    when 'assignment' then person.notify_assignments and thread.assignee_id = alert.user_id
+    when 'mention' then person.notify_mentions and alert.user_id = any (message.mention_ids)
+    when 'reply' then
+      person.notify_replies and mark.follow = 'following' and alert.user_id <> all (message.mention_ids)
+    when 'status' then person.notify_statuses and mark.follow = 'following'
+    else person.notify_assignments
+  end;
+
+-- Gives a channel its due alerts with what is needed to word them, or null if none was due. They
+-- move into the future, so those of a crashed sender come due again. It takes `most`, and with
+-- them all that the same transaction or the same quiet hours left for the same person.
+create function app.lease_alerts(by_channel text, most integer) returns jsonb
+language plpgsql set search_path = '' set jit = off as $$
+declare
+  ids uuid[];
+begin
+  -- Two senders must not each take half of a summary.
+  perform pg_advisory_xact_lock(hashtext('private.alerts'), hashtext(by_channel));
+
+  with oldest as (
+    select user_id, queued_at, held from private.alerts
+    where channel = by_channel and run_at <= now() order by run_at, queued_at limit most
+  )
+  select array_agg(id) into ids from (
+    select id from private.alerts
+    where (user_id, queued_at) in (select user_id, queued_at from oldest)
+      and channel = by_channel and run_at <= now()
+    union
+    select id from private.alerts
+    where user_id in (select user_id from oldest where held)
+      and channel = by_channel and run_at <= now() and held
+  ) due;
+  if ids is null then
+    return null;
+  end if;
+
+  delete from private.alerts where id in (
+    select unnest(ids) except select id from app.standing_alerts where id = any (ids)
+  );
+
+  with quiet as materialized (
+    select id, app.quiet_until(users, now()) as until from public.users
+    where id in (select user_id from private.alerts where id = any (ids))
+  )
+  update private.alerts
+  set run_at = coalesce(until, now() + interval '2 minutes'),
+    held = held or until is not null,
+    attempts = case when until is null then attempts + 1 else 0 end
+  from quiet where alerts.id = any (ids) and quiet.id = user_id;
+
+  return (
+    with leased as (select * from app.standing_alerts where id = any (ids) and attempts > 0),
+    badges as materialized (
+      select user_id, (
+        select count(*) from public.activity
+        where activity.user_id = people.user_id and read_at is null and not removed
+      ) as badge
+      from (select distinct user_id from leased) people
+    )
+    select coalesce(jsonb_agg(
+      to_jsonb(leased) || jsonb_build_object(
+        'badge', badge,
+        'names', (
+          select coalesce(jsonb_object_agg(member.user_id, coalesce(nullif(display_name, ''), email)), '{}')
+          from public.memberships member
+          where member.workspace_id = leased.workspace_id and member.user_id = any (mention_ids || actor_id)
+        )
+      )
+      order by happened_at, id
+    ), '[]')
+    from leased join badges using (user_id)
+  );
+end $$;
+
+create function app.finish_alerts(ids uuid[]) returns void
+language sql set search_path = '' as $$
+  delete from private.alerts where id = any (ids)
+$$;
+
+-- Waits 2, 4, 8 seconds and so on up to 15 minutes, and gives up after about four days. Alerts
+-- that failed together come due together.
+create function app.retry_alerts(ids uuid[], at_least_seconds integer default 0) returns void
+language plpgsql set search_path = '' as $$
+declare
+  jitter constant float := 1 + random() / 4;
+begin
+  delete from private.alerts where id = any (ids) and attempts >= 350;
+  update private.alerts
+  set run_at = now() + make_interval(secs => jitter * least(
+    greatest(2 ^ (select max(attempts) from private.alerts where id = any (ids)), at_least_seconds), 900
+  ))
+  where id = any (ids);
+end $$;

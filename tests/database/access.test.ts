@@ -7,14 +7,22 @@ const DENIED = '42501';
 
 const features = Object.values(import.meta.glob('./access/*.ts', { eager: true }));
 const listed = (kind) => features.flatMap((feature) => Object.entries(feature[kind] ?? {}));
-const names = (kind) => listed(kind).map(([name]) => name);
+// On a Supabase project, the platform's own objects are tested only for who reads our rows in them.
+const hosted = Boolean(server.settings.supabase);
+const inScope = (name) => !hosted || !/^(auth|realtime|storage)\./.test(name);
+const entries = (kind) => listed(kind).filter(([name]) => inScope(name));
+const names = (kind) => entries(kind).map(([name]) => name);
 const cases = (kind) =>
-  listed(kind).flatMap(([name, all]) => all.map((one, index) => [name, index + 1, one]));
+  (kind === 'tables' ? listed : entries)(kind).flatMap(([name, all]) =>
+    all.map((one, index) => [name, index + 1, one]),
+  );
 
 const world = await buildWorld();
 for (const feature of features) await feature.prepare?.(world);
 
-const ours = `nspname !~ '^pg_' and nspname <> 'information_schema'`;
+const ours = hosted
+  ? `nspname ~ '^(public|private|accounts|app|signed_in|\\w+_mutations)$'`
+  : `nspname !~ '^pg_' and nspname <> 'information_schema'`;
 const relations = await sql(`
   select nspname || '.' || relname as name, relkind as kind, relrowsecurity as guarded, reloptions,
     (select attname from pg_attribute where attrelid = c.oid and attnum > 0 and not attisdropped
@@ -88,7 +96,7 @@ describe('tables', () => {
     expect(granted).toEqual(name === 'storage.objects' ? [{ client: 'authenticated' }] : []);
   });
 
-  test.each(listed('tables'))('%s shows nobody a secret', async (name, own) => {
+  test.each(entries('tables'))('%s shows nobody a secret', async (name, own) => {
     for (const role of roles) {
       const result = await query(role, `select * from ${name.replace(/\.(.*)/, '."$1"')}`);
       expect(own.length ? [DENIED, undefined] : [DENIED], role).toContain(result.error);

@@ -20,7 +20,7 @@ language sql immutable set search_path = '' as $$
   select string_agg(distinct '''' || tag || term || ''':*', ' & ')::tsquery from unnest(terms) term
 $$;
 
--- What is searched of a message. A mention is left out of the index, where a rename could not
+-- A message's text and file names. A mention is left out of the index, where a rename could not
 -- follow it, and is a name in a snippet.
 create function app.searched_text(message public.messages, with_names boolean) returns text
 language plpgsql stable set search_path = '' as $$
@@ -36,6 +36,10 @@ begin
     end if;
     searched := replace(searched, app.mention_token(person), coalesce(shown, ' '));
   end loop;
+  if message.attachments is not null then
+    select concat_ws(' · ', nullif(searched, ''), string_agg(file ->> 'file_name', ' · '))
+    into searched from jsonb_array_elements(message.attachments) file;
+  end if;
   return searched;
 end $$;
 

@@ -1,4 +1,5 @@
 // Each case runs on the server and on a restarted device with no signal.
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { ana, ben, marked, newWorkspace, server, threadIds } from './support.ts';
 
@@ -90,6 +91,30 @@ test('a mention shows as a name, and its id is not text', async () => {
   expect(hit.snippet).toBe('@Ben please pay');
   expect(await team.onDevice(device, 'pay')).toMatchObject([{ snippet: hit.snippet }]);
   expect(await team.onBoth(device, ben.id.slice(0, 8))).toEqual([]);
+});
+
+test('file names match, until their message is deleted', async () => {
+  const team = await newWorkspace();
+  const device = await team.device();
+  const thread_id = await team.thread('Misc');
+  const attachments = ['SCAN01.PDF', '見積書 März #2.pdf'].map((file_name) => ({
+    id: randomUUID(),
+    file_name,
+  }));
+  const bucket = server.supabase(ana).storage.from('attachments');
+  for (const { id } of attachments)
+    await bucket.upload(`ws/${team.ws}/${thread_id}/${id}`, 'bytes', {
+      contentType: 'application/pdf',
+    });
+  const id = await team.say(thread_id, 'Signed', { attachments });
+
+  for (const query of ['scan01.pdf', '見積 marz', 'signed scan']) {
+    expect(await team.onBoth(device, query), query).toMatchObject([
+      { message_id: id, snippet: 'Signed · SCAN01.PDF · 見積書 März #2.pdf' },
+    ]);
+  }
+  await team.push(['delete_message', { thread_id, id }]);
+  expect(await team.onBoth(device, 'scan')).toEqual([]);
 });
 
 test('filters by status and assignee, also among finished threads', async () => {

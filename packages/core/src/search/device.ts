@@ -85,7 +85,10 @@ const newestFirst = (a: Match, b: Match) => b.at - a.at;
 const subjectText = (thread: Thread) => thread.subject;
 
 /** Like `app.searched_text` in SQL: without names, a mention holds no word. */
-const messageText = (message: Message, nameOf: NameOf = () => ' ') => plainText(message, nameOf);
+const messageText = (message: Message, nameOf: NameOf = () => ' ') =>
+  [plainText(message, nameOf), ...(message.attachments ?? []).map((file) => file.file_name)]
+    .filter(Boolean)
+    .join(' · ');
 
 /** A row never changes in place, so its words are worked out once. */
 const wordLists = new WeakMap<object, string>();

@@ -14,7 +14,7 @@ const STEPS = {
   lint: { command: ['npm', 'run', 'lint', '--'] },
   types: { command: ['npm', 'run', 'typecheck', '--'] },
   vitest: { command: ['vitest', 'run'], needs: [ensurePostgres, ensureBuilds] },
-  jest: { command: ['npm', 'test', '--workspace', '@ttt/mobile', '--'] },
+  jest: { command: ['npm', 'test', '--workspace', '@ttt/mobile', '--'], needs: [ensurePostgres] },
   native: { command: ['npm', 'run', 'test:native', '--workspace', '@ttt/mobile', '--'] },
   browser: {
     command: ['playwright', 'test'],

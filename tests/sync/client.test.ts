@@ -335,9 +335,10 @@ test('after a restore, devices reload and push again what they had not retired',
   await say(ben, 'second');
 
   await server.adminSql.query(`
-    set local session_replication_role = replica;
     delete from private.outcomes where user_id = '${ben.user.id}';
     delete from messages where thread_id = '${threadId}';
+    delete from private.search_entries where thread_id = '${threadId}' and seq > 0;
+    set local session_replication_role = replica;
     update threads set message_count = 0, last_message = null, version = ${rows[0].version} where id = '${threadId}';
     update private.streams set identity = gen_random_uuid(), version = ${rows[0].version} where id = '${workspaceId}'`);
   restored.resolve();

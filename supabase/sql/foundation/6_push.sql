@@ -53,6 +53,21 @@ exception
     return 'invalid';
 end $$;
 
+-- The version is null while the transaction has rows for the stream that are not stamped yet.
+create function app.head_of(stream private.streams) returns jsonb
+language plpgsql stable set search_path = '' as $$
+begin
+  return jsonb_build_object(
+    'stream', stream.id,
+    'identity', stream.identity,
+    'version', case
+      when position(stream.id::text in current_setting('app.unstamped', true)) > 0 then null
+      when current_setting('app.stream', true) = stream.id::text then current_setting('app.head')::bigint
+      else stream.version
+    end
+  );
+end $$;
+
 -- Applies a batch in order, each mutation at most once. `heads` says how far the pushed stream and
 -- the user's own must be read to hold the batch's effects.
 create function app.push(person uuid, stream uuid, mutations jsonb) returns jsonb
@@ -76,7 +91,7 @@ begin
   else
     -- Checked again under the lock; this look only keeps outsiders from taking it.
     locked := app.role_of(stream, person) is not null;
-    if locked then
+    if locked and current_setting('app.stream', true) is distinct from stream::text then
       perform app.open_stream(stream);
     end if;
   end if;
@@ -100,13 +115,14 @@ begin
     outcomes := outcomes || jsonb_build_object('id', m.id, 'refusal', outcome);
   end loop;
 
-  perform app.publish();
+  -- Our gateway runs waiting pushes to a stream as one transaction, whose last push publishes.
+  if current_setting('request.more_calls', true) is distinct from 'true' then
+    perform app.publish();
+  end if;
   return jsonb_build_object(
     'outcomes', outcomes,
     'heads', (
-      select coalesce(
-        jsonb_agg(jsonb_build_object('stream', id, 'identity', identity, 'version', version)), '[]'
-      )
+      select coalesce(jsonb_agg(app.head_of(streams)), '[]')
       from private.streams
       where id in (person, case when locked then stream end)
     )

@@ -6,6 +6,11 @@ import { assume, userIdentity, type Identity } from './identity.ts';
 
 type Work<T> = (client: PoolClient) => Promise<T>;
 
+export interface Call {
+  identity: Identity;
+  statement: Statement;
+}
+
 export interface Database {
   /** Connections as the owner. Whatever is broadcast straight through these reaches nobody. */
   pool: Pool;
@@ -15,6 +20,8 @@ export interface Database {
   asUser<T>(userId: string, work: Work<T>): Promise<T>;
   /** The same for one statement, in one round trip. Gives its first value as text. */
   call(identity: Identity, statement: Statement): Promise<string | null>;
+  /** Several calls as one transaction. All but the last see the setting `request.more_calls`. */
+  callTogether(calls: Call[]): Promise<(string | null)[]>;
   close(): Promise<void>;
 }
 
@@ -68,6 +75,19 @@ export function openDatabase(
     });
   }
 
+  async function callTogether(calls: Call[]) {
+    const statements = calls.flatMap(({ identity, statement: { text, values } }, index) => [
+      assume(identity, { moreCalls: index < calls.length - 1 }),
+      // Roles must not share a plan: the right to run an inlined function is checked at planning.
+      { text: `/* ${identity.role} */ ${text}`, values },
+    ]);
+    const values = deliver
+      ? await withClient((client) => runBatch(client, [...statements, collectBroadcasts]))
+      : await asOwner((client) => runUnprepared(client, statements));
+    if (deliver) parseBroadcasts(values.at(-1)).forEach(deliver);
+    return calls.map((_, index) => values[2 * index + 1] ?? null);
+  }
+
   return {
     pool,
     asOwner,
@@ -76,28 +96,22 @@ export function openDatabase(
         await client.query(assume(userIdentity(userId)));
         return work(client);
       }),
-    async call(identity, { text, values }) {
-      if (!deliver) return asOwner((client) => callUnprepared(client, identity, { text, values }));
-      // Roles must not share a plan: the right to run an inlined function is checked at planning.
-      const statement = { text: `/* ${identity.role} */ ${text}`, values };
-      const [, result = null, lines] = await withClient((client) =>
-        runBatch(client, [assume(identity), statement, collectBroadcasts]),
-      );
-      parseBroadcasts(lines).forEach(deliver);
+    async call(identity, statement) {
+      const [result = null] = await callTogether([{ identity, statement }]);
       return result;
     },
+    callTogether,
     close: () => pool.end(),
   };
 }
 
 const asText = { getTypeParser: () => (value: string) => value };
 
-async function callUnprepared(client: PoolClient, identity: Identity, statement: Statement) {
-  await client.query(assume(identity));
-  const { rows } = await client.query<[string | null]>({
-    ...statement,
-    rowMode: 'array',
-    types: asText,
-  });
-  return rows[0]?.[0] ?? null;
+async function runUnprepared(client: PoolClient, statements: Statement[]) {
+  const values: (string | null)[] = [];
+  for (const statement of statements) {
+    const query = { ...statement, rowMode: 'array', types: asText } as const;
+    values.push((await client.query<[string | null]>(query)).rows[0]?.[0] ?? null);
+  }
+  return values;
 }

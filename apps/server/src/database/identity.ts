@@ -12,10 +12,10 @@ export function userIdentity(userId: string): Identity {
 }
 
 /** The settings last until the transaction ends, so the connection's next user inherits nothing. */
-export function assume({ role, claims }: Identity) {
+export function assume({ role, claims }: Identity, { moreCalls = false } = {}) {
   return {
     text: `select set_config('role', $1, true), set_config('request.jwt.claims', $2, true),
-                  set_config('statement_timeout', '8s', true)`,
-    values: [role, claims],
+                  set_config('statement_timeout', '8s', true), set_config('request.more_calls', $3, true)`,
+    values: [role, claims, String(moreCalls)],
   };
 }

@@ -19,7 +19,7 @@ export const limitBody: MiddlewareHandler = (c, next) => {
 };
 
 /** Finds the names of the arguments. Their values go to PostgreSQL as the client wrote them. */
-export function readArguments(text: string): { text: string; keys: string[] } {
+export function readArguments(text: string): { text: string; keys: string[]; stream?: unknown } {
   if (!text) return { text, keys: [] };
   if (nestsTooDeep(text)) {
     throw new RestError(
@@ -32,7 +32,7 @@ export function readArguments(text: string): { text: string; keys: string[] } {
   if (typeof body !== 'object' || !body || Array.isArray(body)) {
     throw new RestError(400, 'PGRST102', 'The request body must be a JSON object.');
   }
-  return { text, keys: Object.keys(body) };
+  return { text, keys: Object.keys(body), stream: 'stream' in body ? body.stream : undefined };
 }
 
 function parse(text: string): unknown {

@@ -6,6 +6,7 @@ import type { Database } from '../database/database.ts';
 import type { Identity } from '../database/identity.ts';
 import type { Log } from '../log.ts';
 import { callStatement, readFunctions } from './functions.ts';
+import { groupCommit } from './group-commit.ts';
 import { toRestError } from './rest-error.ts';
 import { limitBody, readArguments } from './rpc-body.ts';
 import type { VerifyToken } from './tokens.ts';
@@ -24,6 +25,7 @@ const headers = {
 /** PostgREST's `POST /rpc/:name`. What the caller may do is PostgreSQL's decision. */
 export async function rpcRoutes(database: Database, verifyToken: VerifyToken, log: Log) {
   const functions = await readFunctions(database.pool);
+  const pushInLine = groupCommit(database);
 
   return new Hono<{ Variables: { role?: Identity['role'] } }>()
     .options('/:name', cors({ allowMethods: ['POST'], maxAge: 86_400 }))
@@ -31,7 +33,13 @@ export async function rpcRoutes(database: Database, verifyToken: VerifyToken, lo
       const caller = await verifyToken(c.req.header('authorization')?.replace(/^Bearer +/i, ''));
       c.set('role', caller.role);
       const body = readArguments(await c.req.text());
-      const json = await database.call(caller, callStatement(functions, c.req.param('name'), body));
+      const name = c.req.param('name');
+      const statement = callStatement(functions, name, body);
+      const json = await (name === 'push' &&
+      caller.role !== 'anon' &&
+      typeof body.stream === 'string'
+        ? pushInLine(body.stream, { identity: caller, statement })
+        : database.call(caller, statement));
 
       if (!json) return new Response(null, { status: 204, headers: { ...headers } });
       if (json.length < compressFromLength || !acceptsGzip(c.req.header('accept-encoding'))) {

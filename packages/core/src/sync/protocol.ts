@@ -35,7 +35,8 @@ export interface Range {
 export interface Head {
   stream: string;
   identity: string;
-  version: number;
+  /** Null when only a pull can tell. */
+  version: number | null;
 }
 
 export interface PushReply {

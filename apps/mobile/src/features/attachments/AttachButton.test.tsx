@@ -1,0 +1,120 @@
+import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { openClient } from '@ttt/core/client';
+import { Linking } from 'react-native';
+import { disk, documentPicker, imagePicker, sharing, viewer } from '../../../test/files';
+import { openFiles } from '../../platform/files';
+import { newId } from '../../platform/ids';
+import { openStore } from '../../platform/store';
+import { showToast } from '../../ui/toast';
+import { SyncContext, type Sync } from '../sync/useClient';
+import { AttachButton } from './AttachButton';
+import { useDraftFiles } from './useDraftFiles';
+
+jest.mock('../../ui/toast');
+
+let sync: Sync;
+const never = () => new Promise<never>(() => {});
+const attached = () => sync.client.files.inDraft('draft');
+const Draft = () => <AttachButton files={useDraftFiles('draft')} />;
+const refusal = (code: string) => Object.assign(new Error(code), { code });
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  disk.clear();
+  const owner = { server: 'https://tasks.example', userId: newId() };
+  const [store, cabinet] = await Promise.all([openStore(owner), openFiles(owner)]);
+  const credentials = { config: never, accessToken: never, invalidate() {} };
+  const client = await openClient({ ...owner, store, files: cabinet, credentials, newId });
+  sync = { client, cabinet, signOut: never };
+  await render(
+    <SyncContext value={sync}>
+      <Draft />
+    </SyncContext>,
+  );
+});
+afterEach(() => sync.client.close());
+
+async function choose(choice: string) {
+  await fireEvent.press(screen.getByRole('button', { name: 'Attach files' }));
+  await fireEvent.press(screen.getByText(choice));
+}
+
+async function pickDocument(name: string, content = 'text') {
+  disk.set('file:///cache/picked', content);
+  documentPicker.getDocumentAsync.mockResolvedValue({
+    assets: [{ name, uri: 'file:///cache/picked' }],
+  });
+  await choose('Document');
+}
+
+test('photos from the library become small JPEGs among the app’s documents', async () => {
+  disk.set('file:///tmp/1.heic', '3000x4000').set('file:///tmp/2.png', '300x200');
+  imagePicker.openPicker.mockResolvedValue([
+    { path: '/tmp/1.heic', filename: 'IMG_0042.HEIC' },
+    { path: 'file:///tmp/2.png' },
+  ]);
+  await choose('Photo library');
+  await waitFor(() => expect(attached()).toHaveLength(2));
+
+  expect(imagePicker.openPicker).toHaveBeenCalledWith(expect.objectContaining({ maxFiles: 10 }));
+  expect(attached()).toMatchObject([
+    { file_name: 'IMG_0042.jpg', mime: 'image/jpeg', width: 1536, height: 2048 },
+    { file_name: 'Photo.png', mime: 'image/png', width: 300, height: 200 },
+  ]);
+  const { uri } = await sync.cabinet.lend(attached()[0]!.id);
+  expect(uri).toMatch(/^file:\/\/\/documents\//);
+  expect(disk.get(uri)).toBe('1536x2048 jpeg');
+});
+
+test('the camera attaches a photo, and cancelling it says nothing', async () => {
+  imagePicker.openCamera.mockRejectedValueOnce(refusal('E_PICKER_CANCELLED'));
+  await choose('Take a photo');
+  await waitFor(() => expect(imagePicker.openCamera).toHaveBeenCalled());
+
+  disk.set('file:///tmp/shot.jpg', '4000x3000');
+  imagePicker.openCamera.mockResolvedValue({ path: '/tmp/shot.jpg' });
+  await choose('Take a photo');
+  await waitFor(() => expect(attached()).toMatchObject([{ kind: 'image', width: 2048 }]));
+  expect(showToast).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['Photo library', 'E_NO_LIBRARY_PERMISSION', 'Allow access to your photos'],
+  ['Take a photo', 'E_NO_CAMERA_PERMISSION', 'Allow access to the camera'],
+])('%s, denied, leads to the settings and leaves documents', async (choice, code, title) => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  imagePicker.openPicker.mockRejectedValue(refusal(code));
+  imagePicker.openCamera.mockRejectedValue(refusal(code));
+  await choose(choice);
+  await screen.findByText(title);
+  await fireEvent.press(screen.getByText('Open settings'));
+  expect(openSettings).toHaveBeenCalledTimes(1);
+
+  await pickDocument('hours.csv');
+  await waitFor(() => expect(attached()).toMatchObject([{ mime: 'text/csv', size_bytes: 4 }]));
+});
+
+test('a rejected document gets a toast with the reason', async () => {
+  await pickDocument('plans.pdf', 'x'.repeat(25 * 1024 * 1024 + 1));
+  const reason = '“plans.pdf” is too large (25.1 MB). A file can be at most 25 MB.';
+  await waitFor(() => expect(showToast).toHaveBeenCalledWith(reason, { error: true }));
+  expect(attached()).toEqual([]);
+});
+
+test('a document opens under its name, or goes to the share sheet, until sign-out', async () => {
+  const file = { id: newId(), name: '見積書 März #2.pdf', mime: 'application/pdf' };
+  await sync.cabinet.download(file.id, 'https://tasks.example/signed');
+  const named = expect.stringMatching(/\/見積書 März #2\.pdf$/);
+
+  await sync.cabinet.open(file);
+  expect(viewer.preview).toHaveBeenCalledWith(named);
+  viewer.canPreview.mockResolvedValueOnce(false);
+  await sync.cabinet.open(file);
+  expect(sharing.shareAsync.mock.calls).toEqual([
+    [named, expect.objectContaining({ mimeType: file.mime })],
+  ]);
+
+  await sync.cabinet.destroy();
+  expect(disk.size).toBe(0);
+});

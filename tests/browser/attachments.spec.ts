@@ -1,0 +1,194 @@
+import { expect, shellCached, submitSignIn } from './support/fixtures.ts';
+import {
+  attachDocuments,
+  attachPhotos,
+  choose,
+  download,
+  heic,
+  inspectImage,
+  jpeg,
+  pdf,
+  withExif,
+} from './support/files.ts';
+import { button, field, sheet, text } from './support/locators.ts';
+import { networkOf } from './support/network.ts';
+import { onDevice, row, test } from './support/threads.ts';
+
+const MB = 1024 * 1024;
+
+test('Acceptance 7: attachments', async ({ ops, quote, signIn }) => {
+  const ana = await signIn(ops.ana, quote.path);
+  await attachDocuments(ana, pdf('plans.pdf', 30 * MB));
+  await expect(ana.getByRole('alert')).toHaveText(
+    '“plans.pdf” is too large (30 MB). A file can be at most 25 MB.',
+  );
+  await expect(button(ana, 'Send')).toBeDisabled();
+
+  const file = pdf('quote.pdf', 2 * MB);
+  await attachDocuments(ana, file);
+  await button(ana, 'Send').click();
+
+  const ben = await signIn(ops.ben);
+  await expect(row(ben, 'Quote for client')).toContainText('Ana attached quote.pdf');
+  await row(ben, 'Quote for client').click();
+  // A browser with a PDF viewer gets a tab, and any other a download.
+  const viewer = await ben.evaluate(() => navigator.pdfViewerEnabled);
+  const opened = viewer ? ben.waitForEvent('popup') : ben.waitForEvent('download');
+  await button(ben, 'Open quote.pdf').click();
+  await expect.poll(async () => (await opened).url()).toMatch(/^blob:/);
+  expect((await download(ben, 'quote.pdf')).buffer.equals(file.buffer)).toBe(true);
+});
+
+test('a new thread takes documents by their extension, and gives the same names and bytes back', async ({
+  ops,
+  signIn,
+}) => {
+  const files = [
+    { name: 'hours.csv', mimeType: 'application/vnd.ms-excel', buffer: Buffer.from('day;hours') },
+    pdf('SCAN01.PDF'),
+    pdf('見積書 März #2.pdf'),
+  ];
+  const ana = await signIn(ops.ana, `/w/${ops.id}/new`);
+  await field(ana, 'Subject').fill('Papers');
+  await attachDocuments(ana, ...files, pdf('setup.exe'));
+  await expect(ana.getByRole('alert')).toContainText('“setup.exe” is not a supported type.');
+  await button(ana, 'Save').click();
+  await expect(button(ana, 'Open hours.csv')).toBeVisible();
+
+  const ben = await signIn(ops.ben, new URL(ana.url()).pathname);
+  for (const { name, buffer } of files) expect(await download(ben, name)).toEqual({ name, buffer });
+});
+
+test('photos arrive upright, small and without a position, and stay visible offline', async ({
+  ops,
+  quote,
+  signIn,
+  newDevice,
+}) => {
+  const ana = await signIn(ops.ana, quote.path);
+  await attachPhotos(ana, withExif(await jpeg(ana, 'site.jpg', 4000, 3000)), heic);
+  await button(ana, 'Send').click();
+
+  const ben = await newDevice();
+  const network = await networkOf(ben);
+  await ben.goto(quote.path);
+  await submitSignIn(ben, ops.ben);
+  const upright = { width: 1536, height: 2048, redTopRight: true };
+  expect(await inspectImage(ben, 'View site.jpg')).toEqual(upright);
+  expect(await inspectImage(ben, 'View IMG_0042.jpg')).toEqual({
+    width: 96,
+    height: 64,
+    redTopRight: true,
+  });
+
+  await shellCached(ben);
+  await onDevice(ben, 'IMG_0042.jpg');
+  await network.cut();
+  await ben.reload();
+  await button(ben, 'View site.jpg').click();
+  expect(await inspectImage(ben, 'Enlarge site.jpg')).toEqual(upright);
+  expect((await download(ben, 'site.jpg')).buffer.includes('Exif')).toBe(false);
+  await button(ben, 'Next image').click();
+  await expect(text(sheet(ben), '2 of 2')).toBeVisible();
+  await ben.keyboard.press('Escape');
+  await expect(sheet(ben)).toBeHidden();
+});
+
+test('files in the outbox and in a draft survive a restart, and are erased at sign-out', async ({
+  page,
+  ops,
+  quote,
+  signIn,
+}) => {
+  const network = await networkOf(page);
+  await page.goto(quote.path);
+  await submitSignIn(page, ops.ana);
+  await shellCached(page);
+  await expect(field(page, 'Reply')).toBeVisible();
+  await network.cut();
+
+  const file = pdf('queued.pdf');
+  await attachDocuments(page, file);
+  await button(page, 'Send').click();
+  await attachDocuments(page, pdf('draft.pdf'));
+  await onDevice(page, 'draft.pdf');
+  await page.reload();
+  await expect(text(page, 'Waiting to upload')).toBeVisible();
+  await expect(button(page, 'Remove draft.pdf')).toBeVisible();
+  await expect(button(page, 'Remove queued.pdf')).toBeHidden();
+
+  await network.restore();
+  const ben = await signIn(ops.ben, quote.path);
+  expect((await download(ben, 'queued.pdf')).buffer).toEqual(file.buffer);
+  expect(await quote.stored()).toEqual(['']);
+
+  await page.goto('/settings');
+  await button(page, 'Sign out').click();
+  await expect(sheet(page)).toContainText('1 unsent file');
+  await button(page, 'Erase and sign out').click();
+  await expect.poll(() => page.evaluate(() => indexedDB.databases())).toEqual([]);
+});
+
+test('an upload shows its progress, and can be cancelled and taken up again', async ({
+  ops,
+  quote,
+  signIn,
+}) => {
+  const ana = await signIn(ops.ana, quote.path);
+  const uploads = '**/storage/v1/object/attachments/**';
+  await ana.context().route(uploads, () => {});
+  await attachDocuments(ana, pdf('slow.pdf'));
+  await field(ana, 'Reply').fill('The plans');
+  await button(ana, 'Send').click();
+  await expect(ana.getByRole('progressbar', { name: 'Upload' })).toBeVisible();
+  await button(ana, 'Cancel').click();
+  await expect(button(ana, 'Open slow.pdf')).toBeHidden();
+
+  await ana.context().unroute(uploads);
+  await button(ana, 'Undo').click();
+  await expect.poll(quote.stored).toEqual(['The plans']);
+});
+
+test('files can be pasted and dropped, up to ten', async ({ ops, quote, signIn }) => {
+  const ana = await signIn(ops.ana, quote.path);
+  const give = (how: 'paste' | 'drop', names: string[]) =>
+    field(ana, 'Reply').evaluate(
+      (input, given) => {
+        const data = new DataTransfer();
+        for (const name of given.names) data.items.add(new File(['text'], name));
+        input.dispatchEvent(
+          given.how === 'paste'
+            ? new ClipboardEvent('paste', { clipboardData: data, bubbles: true })
+            : new DragEvent('drop', { dataTransfer: data, bubbles: true }),
+        );
+      },
+      { how, names },
+    );
+  await give('paste', ['pasted.txt', 'broken.png']);
+  await expect(ana.getByRole('alert')).toHaveText('“broken.png” could not be read as an image.');
+  await give(
+    'drop',
+    Array.from({ length: 10 }, (_, index) => `${index + 1}.txt`),
+  );
+  await expect(ana.getByRole('alert')).toHaveText(
+    '“10.txt” was left out. A message can have at most 10 files.',
+  );
+  await button(ana, 'Remove pasted.txt').click();
+  await expect(button(ana, /^Remove /)).toHaveCount(9);
+});
+
+test('a profile photo shows for colleagues, until it is removed', async ({
+  ops,
+  quote,
+  signIn,
+}) => {
+  await quote.post(ops.ana, 'Hello');
+  const [ana, ben] = [await signIn(ops.ana, '/settings'), await signIn(ops.ben, quote.path)];
+  await choose(ana, 'Add a photo', /^Photo library/, [await jpeg(ana, 'me.jpg', 900, 1200)]);
+  const photo = ben.getByTestId('messages').locator('img');
+  await expect(photo).toHaveJSProperty('naturalHeight', 384);
+
+  await button(ana, 'Change your photo').click();
+  await button(ana, 'Remove photo').click();
+  await expect(photo).toBeHidden();
+});

@@ -124,4 +124,12 @@ test('the main flow, from the first start to a restart with no network', async (
   await push('send_message', { id: randomUUID(), thread_id: id, body: 'Two quotes are in' });
   await screen.findByText('You: Two quotes are in');
   expect(rowRenders).toHaveBeenCalledTimes(1);
+
+  // A mention is chosen by touch, and outlasts an autocorrection.
+  await press(/^Van insurance/);
+  await type('Reply', 'teh @');
+  await fireEvent.press(await screen.findByRole('option'));
+  await type('Reply', screen.getByLabelText('Reply').props.value.replace('teh', 'For'));
+  await press('Send');
+  await waitFor(async () => expect(await storedBodies()).toContain(`For <@${server.user.id}>`));
 }, 120_000);

@@ -21,7 +21,7 @@ import { useDraft } from './useDraft';
 interface ComposerProps {
   threadId: string;
   /** Gives whether the message is safe on the device. If not, its text comes back. */
-  onSend(this: void, text: Written, files: DraftFile[]): Promise<boolean>;
+  onSend: (text: Written, files: DraftFile[]) => Promise<boolean>;
 }
 
 /** Holds its own text, so that typing renders nothing else. */

@@ -36,17 +36,19 @@ language sql stable set search_path = '' as $$
 $$;
 call app.expose('public.messages_by_id');
 
--- Every kind of entry is made here. The caller knows that `person` can read the thread.
+-- Every kind of entry is made here. The caller knows that `person` can read the thread. A
+-- `scheduled` entry is nobody's action, and its actor is only the thread's other party.
 create function app.record_activity(
   thread public.threads,
   person uuid,
   kind text,
   actor uuid,
-  message uuid default null
+  message uuid default null,
+  scheduled boolean default false
 ) returns void
 language plpgsql set search_path = '' as $$
 begin
-  if person <> actor then
+  if person <> actor or scheduled then
     insert into public.activity (user_id, workspace_id, thread_id, message_id, kind, actor_id, created_at)
     values (person, thread.workspace_id, thread.id, message, kind, actor, app.now())
     on conflict (message_id, user_id) do update

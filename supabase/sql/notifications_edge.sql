@@ -46,4 +46,5 @@ begin
   on conflict (only_row) do update set url = excluded.url;
   call app.install_wake_trigger();
   perform cron.schedule('dispatch-alerts', '* * * * *', 'select app.wake_dispatcher()');
+  perform cron.schedule('run-schedule', '* * * * *', 'select app.run_schedule()');
 end $$;

@@ -10,6 +10,7 @@ import { listen } from './http-server.ts';
 import { startWorker } from './jobs/worker.ts';
 import { createLog } from './log.ts';
 import { startAlertWorker } from './notifications/worker.ts';
+import { startSchedule } from './schedule/timer.ts';
 import type { Settings } from './settings.ts';
 import { createInviteMailHandler } from './workspaces/invite-mail.ts';
 
@@ -42,12 +43,13 @@ export async function startServer(settings: Settings, options: GatewayOptions): 
     const worker = startWorker(database.pool, handlers, log);
     const stopSweep = startFileSweep(database, log);
     const alerts = await startAlertWorker({ pool: database.pool, settings: settings.push, log });
+    const schedule = startSchedule(database, log);
 
     let stopped: Promise<void> | undefined;
     const stop = async () => {
       realtime?.close();
       stopSweep();
-      await Promise.all([http.close(), worker.stop(), alerts.stop()]);
+      await Promise.all([http.close(), worker.stop(), alerts.stop(), schedule.stop()]);
       await database.close();
     };
     return { url: http.url, database, accounts, files, stop: () => (stopped ??= stop()) };

@@ -1,0 +1,36 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Database } from '../database/database.ts';
+import type { Log } from '../log.ts';
+
+const everyMs = 60_000;
+
+/** Does all the chasing and repeats that are ripe at `now`, by default the database's time. */
+export async function runSchedule(database: Database, now?: Date, signal?: AbortSignal) {
+  for (let more = true; more;) {
+    const { rows } = await database.asOwner((db) =>
+      db.query<{ more: boolean }>('select app.run_schedule(coalesce($1, now())) as more', [now]),
+    );
+    more = rows[0]?.more === true && !signal?.aborted;
+  }
+}
+
+/** Runs the schedule at once, to catch up after downtime, and then every minute. */
+export function startSchedule(database: Database, log: Log) {
+  const stopping = new AbortController();
+  const { signal } = stopping;
+  async function loop() {
+    while (!signal.aborted) {
+      await runSchedule(database, undefined, signal).catch((err: unknown) => {
+        log.warn({ err }, 'Scheduled work failed, and will be tried again');
+      });
+      await sleep(everyMs, undefined, { signal }).catch(() => {});
+    }
+  }
+  const running = loop();
+  return {
+    stop() {
+      stopping.abort();
+      return running;
+    },
+  };
+}

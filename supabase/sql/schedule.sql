@@ -1,0 +1,81 @@
+-- Chasing and repeats. Rows of private.schedule are written only under their workspace's lock, and
+-- each is deleted in the transaction that acts on it, so nothing is doubled or skipped.
+
+create function app.arm_chases() returns trigger
+language plpgsql set search_path = '' as $$
+begin
+  if (new.due_on, new.assignee_id) is distinct from (old.due_on, old.assignee_id) then
+    delete from private.schedule where thread_id = new.id and kind <> 'repeat';
+    if new.due_on is not null then
+      insert into private.schedule (thread_id, kind, workspace_id, user_id, day) values
+        (new.id, 'due', new.workspace_id, new.assignee_id, new.due_on),
+        (new.id, 'overdue', new.workspace_id, new.created_by, new.due_on + 1);
+    end if;
+  end if;
+  update private.schedule set paused = not paused
+  where thread_id = new.id and kind <> 'repeat' and paused = (new.status = 'in_progress');
+  return null;
+end $$;
+
+create trigger arm_first_chases after insert on public.threads
+  for each row when (new.due_on is not null) execute function app.arm_chases();
+
+create trigger arm_chases after update of due_on, assignee_id, status on public.threads
+  for each row when (coalesce(new.due_on, old.due_on) is not null) execute function app.arm_chases();
+
+-- What has reached 08:00 on its day, in its person's zone. No zone is a whole day ahead of UTC.
+create function app.ripe_tasks(now timestamptz) returns setof private.schedule
+language sql stable set search_path = '' as $$
+  select schedule.* from private.schedule join public.users on users.id = user_id
+  where not paused and day <= (now at time zone 'UTC')::date + 1
+    and (day + time '08:00') at time zone time_zone <= now
+$$;
+
+create function app.chase(thread public.threads, task private.schedule) returns void
+language plpgsql set search_path = '' as $$
+begin
+  if app.can_read(thread, task.user_id) then
+    perform app.record_activity(
+      thread, task.user_id, task.kind,
+      case task.kind when 'due' then thread.created_by else thread.assignee_id end,
+      scheduled => true
+    );
+    perform app.alert(thread.id, task.user_id, task.kind);
+  end if;
+end $$;
+
+-- Does one batch of what is ripe at `now`, and gives whether to call again. Run it in a
+-- transaction of its own.
+create function app.run_schedule(now timestamptz default now()) returns boolean
+language plpgsql set search_path = '' as $$
+declare
+  batch_size constant integer := 100;
+  batch record;
+  task private.schedule;
+  thread public.threads;
+  worked boolean := false;
+begin
+  for batch in
+    select workspace_id, array_agg(thread_id) as thread_ids
+    from (select * from app.ripe_tasks(now) order by day, thread_id limit batch_size) oldest
+    group by workspace_id order by workspace_id
+  loop
+    worked := true;
+    perform app.open_stream(batch.workspace_id);
+    -- Read again under the lock: another worker, or a change to the thread, may have come first.
+    for task in
+      select * from app.ripe_tasks(now) where thread_id = any (batch.thread_ids) order by day, kind
+    loop
+      delete from private.schedule where thread_id = task.thread_id and kind = task.kind;
+      select * into thread from public.threads where id = task.thread_id;
+      if task.kind = 'repeat' then
+        perform app.repeat_thread(thread, task.anchor, (now at time zone time_zone)::date)
+        from public.users where id = task.user_id;
+      else
+        perform app.chase(thread, task);
+      end if;
+    end loop;
+  end loop;
+  perform app.publish();
+  return worked;
+end $$;

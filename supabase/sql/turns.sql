@@ -1,0 +1,62 @@
+call app.sync_table('thread_openings', 'user', first_load => 'not archived');
+
+create function app.can_read(thread public.threads, person uuid) returns boolean
+language plpgsql stable set search_path = '' as $$
+begin
+  return app.takes_part(thread, person) and app.role_of(thread.workspace_id, person) is not null;
+end $$;
+
+-- `assigned_at` is that of the assignment that the device showed, and `at` when it did, in epoch
+-- milliseconds. Only the earliest opening is kept.
+create function workspace_mutations.mark_opened(m app.mutation) returns void
+language plpgsql set search_path = '' as $$
+declare
+  thread public.threads := app.thread_of(m);
+  assigned constant timestamptz := coalesce(thread.reassigned_at, thread.created_at);
+  opened constant timestamptz := least(to_timestamp((m.args ->> 'at')::bigint / 1000.0), app.now());
+begin
+  perform app.require(m.user_id = thread.assignee_id, 'not_assignee');
+  if m.user_id <> thread.created_by
+    and (m.args ->> 'assigned_at')::timestamptz = assigned and app.can_read(thread, thread.created_by)
+  then
+    insert into public.thread_openings as opening (thread_id, user_id, assigned_at, opened_at, archived)
+    values (thread.id, thread.created_by, assigned, greatest(opened, assigned), thread.status = 'finished')
+    on conflict (thread_id) do update
+    set assigned_at = excluded.assigned_at, opened_at = excluded.opened_at, archived = excluded.archived
+    where opening.assigned_at <> excluded.assigned_at or excluded.opened_at < opening.opened_at;
+  end if;
+end $$;
+
+create function app.archive_opening() returns trigger
+language plpgsql set search_path = '' as $$
+begin
+  update public.thread_openings set archived = not archived
+  where thread_id = new.id and archived <> (new.status = 'finished') and app.can_read(new, user_id);
+  return null;
+end $$;
+
+create trigger archive_opening after update of status, participant_ids on public.threads
+  for each row execute function app.archive_opening();
+
+-- Goes to whoever the thread waits on, which `user_id` must still be.
+create function workspace_mutations.nudge(m app.mutation) returns void
+language plpgsql set search_path = '' as $$
+declare
+  thread public.threads := app.thread_of(m);
+  person constant uuid := case thread.status
+    when 'in_progress' then thread.assignee_id
+    when 'resolved' then thread.created_by
+  end;
+begin
+  perform app.require(
+    person = (m.args ->> 'user_id')::uuid and person <> m.user_id and app.can_read(thread, person),
+    'not_their_turn'
+  );
+  perform app.require(
+    thread.nudged_at is null or thread.nudged_at <= app.now() - interval '24 hours', 'already_nudged'
+  );
+  update public.threads set nudged_at = app.now() where id = thread.id;
+  perform app.log_event(m, thread, jsonb_build_object('type', 'nudge', 'user_id', person));
+  perform app.record_activity(thread, person, 'nudge', m.user_id, m.id);
+  perform app.alert(thread.id, person, 'nudge', m.user_id, m.id);
+end $$;

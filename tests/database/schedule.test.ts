@@ -1,0 +1,168 @@
+// Every day here is far ahead, so the server's own timer finds nothing to do.
+import { runSchedule } from '@ttt/server/schedule/timer';
+import { beforeEach, expect, test } from 'vitest';
+import {
+  listen,
+  messagesAs,
+  mutation,
+  newId,
+  newTeam,
+  newThread,
+  openTransaction,
+  rowsOf,
+  say,
+  server,
+  sql,
+  times,
+  untilBlocked,
+} from './support.ts';
+
+beforeEach(() => sql('delete from private.schedule'));
+
+const runAt = (time) => runSchedule(server.database, new Date(time));
+const moveTo = (person, time_zone) => person.mutate(person.id, 'set_time_zone', { time_zone });
+const chases = async (person) =>
+  (await person.load(person.id, 'activity'))
+    .map(({ kind }) => kind)
+    .filter((kind) => kind === 'due' || kind === 'overdue');
+const series = async (person, ws) =>
+  (await person.load(ws, 'threads')).toSorted((a, b) => a.due_on.localeCompare(b.due_on));
+const dueDays = async (person, ws) => (await series(person, ws)).map(({ due_on }) => due_on);
+
+test('the assignee hears on the due day and the creator the day after, at 8 in their zones', async () => {
+  const { ws, admin, member } = await newTeam();
+  await moveTo(member, 'Pacific/Kiritimati');
+  await moveTo(admin, 'America/New_York');
+  await newThread(ws, admin, member, { due_on: '2127-01-10' });
+  const own = await listen(member, member.id);
+
+  await runAt('2127-01-10T07:59+14:00');
+  expect(await chases(member)).toEqual([]);
+  await runAt('2127-01-10T08:00+14:00');
+  const [{ rows }] = await own.caughtUp();
+  expect(rowsOf(rows, 'activity')).toMatchObject([{ kind: 'due' }]);
+
+  await runAt('2127-01-11T07:59-05:00');
+  expect(await chases(admin)).toEqual([]);
+  await runAt('2127-01-11T08:00-05:00');
+  await runAt('2127-02-01');
+  expect([await chases(member), await chases(admin)]).toEqual([['due'], ['overdue']]);
+});
+
+test('each chase is an alert too, also for one’s own thread', async () => {
+  const { ws, admin } = await newTeam();
+  const thread = await newThread(ws, admin, admin, { due_on: '2127-01-10' });
+  // Uncommitted, so that the dispatcher cannot take them first.
+  const transaction = await openTransaction();
+  await transaction.query(`select app.run_schedule('2127-01-12Z')`);
+  const queued = 'select kind, people from private.alert_events where thread_id = $1 order by id';
+  expect((await transaction.query(queued, thread)).rows).toEqual([
+    { kind: 'due', people: [admin.id] },
+    { kind: 'overdue', people: [admin.id] },
+  ]);
+  await transaction.commit();
+  expect((await chases(admin)).toSorted()).toEqual(['due', 'overdue']);
+});
+
+test('a changed day or assignee arms them again, and a status change does not', async () => {
+  const { ws, admin, member, colleague } = await newTeam();
+  const thread_id = await newThread(ws, admin, member, { due_on: '2127-01-10' });
+  const thenRun = async (name, args) => {
+    await admin.mutate(ws, name, { thread_id, ...args });
+    await runAt('2127-02-01');
+    return Promise.all([member, colleague, admin].map(async (p) => (await chases(p)).length));
+  };
+  expect(await thenRun('set_status', { status: 'resolved' })).toEqual([0, 0, 0]);
+  expect(await thenRun('set_status', { status: 'in_progress' })).toEqual([1, 0, 1]);
+  await thenRun('set_status', { status: 'resolved' });
+  expect(await thenRun('set_status', { status: 'in_progress' })).toEqual([1, 0, 1]);
+  expect(await thenRun('set_due', { due_on: '2127-01-20' })).toEqual([2, 0, 2]);
+  expect(await thenRun('assign_thread', { assignee_id: colleague.id })).toEqual([2, 1, 3]);
+  expect(await thenRun('set_due', { due_on: null })).toEqual([2, 1, 3]);
+});
+
+test('a second worker waits for the first, and does what a crashed one left', async () => {
+  const { ws, admin, member } = await newTeam();
+  for (const [index, ending] of ['commit', 'rollback'].entries()) {
+    await newThread(ws, admin, member, { due_on: '2127-01-10' });
+    const first = await openTransaction();
+    await first.query(`select app.run_schedule('2127-01-10T12:00Z')`);
+    const second = runAt('2127-01-10T12:00Z');
+    await untilBlocked();
+    await first.query(ending);
+    await second;
+    expect(await chases(member)).toHaveLength(index + 1);
+  }
+});
+
+test('three workers share several batches while people write', async () => {
+  const teams = [await newTeam(), await newTeam()];
+  const start = (assignee_id) =>
+    mutation('create_thread', { id: newId(), subject: 'Q', assignee_id, due_on: '2127-01-10' });
+  for (const { ws, admin, member } of teams)
+    await admin.mutateAll(
+      ws,
+      times(120, () => start(member.id)),
+    );
+  await Promise.all([
+    ...times(3, () => runAt('2127-01-10T12:00Z')),
+    ...teams.flatMap(({ ws, admin, member }) => times(5, () => newThread(ws, admin, member))),
+  ]);
+  for (const { member } of teams) expect(await chases(member)).toHaveLength(120);
+});
+
+test('a creator who has left a private thread hears nothing, and its series ends', async () => {
+  const { ws, admin, member } = await newTeam();
+  const more = { private: true, due_on: '2127-01-10', repeat: 'daily' };
+  const thread_id = await newThread(ws, admin, member, more);
+  await admin.mutate(ws, 'remove_participant', { thread_id, user_id: admin.id });
+  await runAt('2127-02-01');
+  expect(await chases(admin)).toEqual([]);
+  expect(await series(member, ws)).toMatchObject([{ repeat: null }]);
+});
+
+test.each([
+  ['daily', ['2127-01-31', '2127-02-01', '2127-02-02']],
+  ['weekdays', ['2127-01-31', '2127-02-03', '2127-02-04']],
+  ['weekly', ['2127-03-24', '2127-03-31', '2127-04-07']],
+  ['monthly', ['2127-01-31', '2127-02-28', '2127-03-31', '2127-04-30']],
+])('a thread repeats %s', async (repeat, days) => {
+  const { ws, admin, member } = await newTeam();
+  await moveTo(member, 'Europe/Berlin');
+  await newThread(ws, admin, member, { due_on: days[0], repeat });
+  for (const [index, day] of days.slice(0, -1).entries()) {
+    await runAt(`${day}T20:00Z`);
+    expect(await dueDays(admin, ws)).toEqual(days.slice(0, index + 1));
+  }
+  await runAt(`${days.at(-1)}T20:00Z`);
+  expect(await dueDays(admin, ws)).toEqual(days);
+});
+
+test('after downtime one thread starts, with the brief and the same participants', async () => {
+  const { ws, admin, member, colleague } = await newTeam();
+  const more = { private: true, due_on: '2127-01-10', repeat: 'weekly' };
+  const thread_id = await newThread(ws, member, member, more);
+  await say(ws, member, thread_id, 'Count aisle 4');
+  await member.mutate(ws, 'add_participant', { thread_id, user_id: colleague.id });
+  const offline = { thread_id, repeat: 'daily', at: Date.now() - 1 };
+  await runAt('2127-03-04T12:00Z');
+  await runAt('2127-03-04T12:01Z');
+
+  const [old, next, ...others] = await series(colleague, ws);
+  expect([old.repeat, next.repeat, next.due_on, others]).toEqual([
+    null,
+    'weekly',
+    '2127-03-07',
+    [],
+  ]);
+  expect(await messagesAs(colleague, next.id)).toMatchObject([
+    { body: 'Count aisle 4' },
+    { event: { type: 'repeated' } },
+  ]);
+  expect(await series(admin, ws)).toEqual([]);
+  expect(await member.attempt(ws, 'set_repeat', offline)).toBe('superseded');
+
+  await member.mutate(ws, 'set_repeat', { thread_id: next.id, repeat: null });
+  await runAt('2127-06-01');
+  expect(await series(member, ws)).toHaveLength(2);
+});

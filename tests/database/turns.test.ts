@@ -1,0 +1,89 @@
+import { expect, test } from 'vitest';
+import { listen, messagesAs, newTeam, newThread, sql, threadAs } from './support.ts';
+
+async function open(ws, person, thread_id, at = Date.now()) {
+  const { reassigned_at, created_at } = await threadAs(person, thread_id);
+  await person.mutate(ws, 'mark_opened', {
+    thread_id,
+    assigned_at: reassigned_at ?? created_at,
+    at,
+  });
+}
+const openings = (person) => person.load(person.id, 'thread_openings');
+
+test('a due day is logged, can be removed, and must be a plain date', async () => {
+  const { ws, admin, member } = await newTeam();
+  const thread_id = await newThread(ws, admin, member, { due_on: '2127-02-03' });
+  expect((await threadAs(member, thread_id)).due_on).toBe('2127-02-03');
+  for (const due_on of ['tomorrow', '3/2/2127', '2127-02-30', '0001-01-01', undefined])
+    expect(await member.attempt(ws, 'set_due', { thread_id, due_on })).toBe('invalid');
+
+  await member.mutate(ws, 'set_due', { thread_id, due_on: '2127-02-04' });
+  await member.mutate(ws, 'set_due', { thread_id, due_on: null });
+  const early = { thread_id, due_on: '2127-02-05', at: Date.now() - 60_000 };
+  expect(await admin.attempt(ws, 'set_due', early)).toBe('superseded');
+  expect((await messagesAs(admin, thread_id)).map(({ event }) => event)).toEqual([
+    { type: 'due', due_on: '2127-02-04' },
+    { type: 'due', due_on: null },
+  ]);
+});
+
+test('only the assignee’s first opening is reported, and only to the delegator', async () => {
+  const { ws, admin, member, colleague } = await newTeam();
+  const thread = await newThread(ws, member, colleague);
+  const workspace = await listen(admin, ws);
+  await expect(open(ws, admin, thread)).rejects.toThrow('not_assignee');
+  expect(await openings(member)).toEqual([]);
+
+  await open(ws, colleague, thread);
+  const first = await openings(member);
+  expect(first).toMatchObject([{ thread_id: thread }]);
+  await open(ws, colleague, thread, Date.now() + 1000);
+  expect(await openings(member)).toEqual(first);
+  expect([...(await openings(admin)), ...(await openings(colleague))]).toEqual([]);
+  expect(await workspace.caughtUp()).toEqual([]);
+});
+
+test('an opening counts for one assignment only', async () => {
+  const { ws, admin, member, colleague } = await newTeam();
+  const thread_id = await newThread(ws, admin, member);
+  const { created_at } = await threadAs(admin, thread_id);
+  for (const { id } of [colleague, member])
+    await admin.mutate(ws, 'assign_thread', { thread_id, assignee_id: id });
+  await member.mutate(ws, 'mark_opened', { thread_id, assigned_at: created_at, at: Date.now() });
+  expect(await openings(admin)).toEqual([]);
+
+  await open(ws, member, thread_id);
+  const { reassigned_at } = await threadAs(admin, thread_id);
+  expect(await openings(admin)).toMatchObject([{ assigned_at: reassigned_at }]);
+});
+
+test('a creator who has left a private thread is not told of its opening', async () => {
+  const { ws, admin, member } = await newTeam();
+  const thread_id = await newThread(ws, admin, member, { private: true });
+  await admin.mutate(ws, 'remove_participant', { thread_id, user_id: admin.id });
+  await open(ws, member, thread_id);
+  expect(await openings(admin)).toEqual([]);
+});
+
+test('a nudge goes to whoever the thread waits on, once a day', async () => {
+  const { ws, admin, member, colleague } = await newTeam();
+  const thread_id = await newThread(ws, admin, member);
+  const nudge = (from, to) => from.attempt(ws, 'nudge', { thread_id, user_id: to.id });
+  const nudges = async (person) =>
+    (await person.load(person.id, 'activity')).filter(({ kind }) => kind === 'nudge');
+
+  expect(await nudge(member, admin)).toBe('not_their_turn');
+  expect(await nudge(admin, member)).toBeNull();
+  expect(await nudge(admin, member)).toBe('already_nudged');
+  expect(await nudge(colleague, member)).toBe('already_nudged');
+  expect(await nudges(member)).toHaveLength(1);
+
+  await sql(`select app.open_stream('${ws}');
+    update public.threads set nudged_at = nudged_at - interval '24 hours' where id = '${thread_id}';
+    select app.publish()`);
+  await member.mutate(ws, 'set_status', { thread_id, status: 'resolved' });
+  expect(await nudge(admin, member)).toBe('not_their_turn');
+  expect(await nudge(member, admin)).toBeNull();
+  expect(await nudges(admin)).toHaveLength(1);
+});

@@ -16,7 +16,7 @@ test('Acceptance 6: team count', async ({ server, ops: { id, ana, ben }, signIn 
   await expect(button(page, 'Ben 3 threads 2 in progress')).toBeVisible();
   await expect(button(page, /^Ana/)).toBeHidden();
   await setStatus(quote, 'resolved');
-  await button(page, 'Ben 3 threads 1 in progress').click();
+  await button(page, 'Ben 3 threads 1 to sign off 1 in progress').click();
 
   await expect(text(page, 'Stock count')).toBeVisible();
   await expect(text(page, /Lease|own$/)).toBeHidden();

@@ -23,6 +23,8 @@ import { reminders } from './reminders/tables.ts';
 import type { Model } from './sync/mutation.ts';
 import { assignThread, createThread, renameThread, setStatus } from './threads/mutations.ts';
 import { threads } from './threads/tables.ts';
+import { markOpened, nudge } from './turns/mutations.ts';
+import { threadOpenings } from './turns/tables.ts';
 import { renameWorkspace } from './workspaces/mutations.ts';
 import { workspaceIds } from './workspaces/queries.ts';
 import { memberships, userWorkspaces, workspaces } from './workspaces/tables.ts';
@@ -39,6 +41,7 @@ export const model: Model = {
     messages,
     reminders,
     threadAccess,
+    threadOpenings,
     threadReads,
     threads,
     users,
@@ -55,7 +58,9 @@ export const model: Model = {
     deleteReminder,
     editMessage,
     editReminder,
+    markOpened,
     markRead,
+    nudge,
     readActivity,
     removeParticipant,
     renameThread,

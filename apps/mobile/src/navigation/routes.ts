@@ -15,7 +15,7 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Thread: { workspaceId: string; threadId: string; messageId?: string };
   NewThread: { workspaceId: string; assigneeId?: string };
-  MemberThreads: { workspaceId: string; memberId: string };
+  MemberThreads: { workspaceId: string; memberId: string; view?: 'everyone' };
   WorkspaceSettings: { workspaceId: string };
   Workspaces: undefined;
   Settings: undefined;

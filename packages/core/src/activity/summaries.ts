@@ -54,6 +54,12 @@ function headline({ kind, actor_id }: ActivityEntry, message: Message | undefine
       return `${actor} assigned this to you`;
     case 'status':
       return `${actor} changed the status`;
+    case 'nudge':
+      return `${actor} nudged you`;
+    case 'due':
+      return 'Due day reached';
+    case 'overdue':
+      return actor_id === names.me ? 'Overdue' : `Overdue with ${actor}`;
     default:
       // A newer server may record kinds that this app does not know.
       return `News from ${actor}`;

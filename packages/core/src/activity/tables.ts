@@ -1,7 +1,7 @@
 import type { RowOf } from '../rows.ts';
 import { START_SHELF, type Table } from '../sync/table.ts';
 
-export type ActivityKind = 'mention' | 'assignment' | 'status';
+export type ActivityKind = 'mention' | 'assignment' | 'status' | 'nudge' | 'due' | 'overdue';
 
 export type ActivityEntry = RowOf<'activity', { kind: ActivityKind }>;
 

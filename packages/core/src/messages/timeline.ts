@@ -1,6 +1,8 @@
 import { millis } from '../instants.ts';
 import type { View } from '../sync/view.ts';
 import { threads } from '../threads/tables.ts';
+import { openedAt } from '../turns/queries.ts';
+import { seenWhen } from '../turns/wording.ts';
 import { namesIn } from './names.ts';
 import { conversation, type Conversation, type ConversationItem } from './queries.ts';
 import type { Message, ThreadEvent } from './tables.ts';
@@ -20,6 +22,7 @@ export interface MessageRow extends ConversationItem {
 export type TimelineRow =
   | MessageRow
   | { kind: 'event'; id: string; event: ThreadEvent; text: string; at: number }
+  | { kind: 'seen'; id: string; text: string }
   | { kind: 'day'; id: string; at: number }
   | { kind: 'new'; id: string };
 
@@ -37,7 +40,8 @@ export interface TimelineMarks {
 /** A conversation as it is drawn: with day dividers, the "New" line and grouped messages. */
 export function timeline(view: View, threadId: string, marks: TimelineMarks = {}): Timeline {
   const { items, ...extent } = conversation(view, threadId);
-  const names = namesIn(view, view.get(threads, threadId)?.workspace_id ?? '');
+  const thread = view.get(threads, threadId);
+  const names = namesIn(view, thread?.workspace_id ?? '');
   const { newAfter = Infinity, seamId } = marks;
   const firstNew = items.find(
     ({ message }) => message.author_id !== view.userId && millis(message.created_at) > newAfter,
@@ -45,9 +49,25 @@ export function timeline(view: View, threadId: string, marks: TimelineMarks = {}
 
   const rows: TimelineRow[] = [];
   let above: Message | undefined;
+  let opened = thread && openedAt(view, thread);
+  /** The assignee's first opening goes before the first message that is later. */
+  function placeOpening(nextAt: number) {
+    if (!thread || opened === undefined || opened >= nextAt) return;
+    if (above || !extent.hasEarlier) {
+      const when = seenWhen(opened, millis(above?.created_at));
+      rows.push({
+        kind: 'seen',
+        id: 'seen',
+        text: `Seen by ${names.nameOf(thread.assignee_id)} ${when}`,
+      });
+    }
+    opened = undefined;
+  }
+
   for (const item of items) {
     const { id, message } = item;
     const at = millis(message.created_at);
+    placeOpening(at);
     // What divides the first message from those not yet loaded is unknown.
     if (above || !extent.hasEarlier) {
       if (!above || !isSameDay(above, message)) rows.push({ kind: 'day', id: `day/${id}`, at });
@@ -67,6 +87,7 @@ export function timeline(view: View, threadId: string, marks: TimelineMarks = {}
     }
     above = message;
   }
+  if (above) placeOpening(Infinity);
   return { ...extent, rows };
 }
 

@@ -1,37 +1,56 @@
 import { finishedCountKey, finishedCounts } from '../archive/tables.ts';
+import { isOverdue } from '../due/queries.ts';
 import type { View } from '../sync/view.ts';
-import { isInView } from '../threads/queries.ts';
+import { isInView, type InboxView } from '../threads/queries.ts';
 import { threads, type Thread } from '../threads/tables.ts';
 import { currentMembers } from '../workspaces/queries.ts';
 import type { Member } from '../workspaces/tables.ts';
 
+export type TeamView = Extract<InboxView, 'delegated' | 'everyone'>;
+
 export interface Teammate {
   id: string;
   member: Member;
-  /** The threads that I started and they are assigned, of all three statuses. */
+  /** What I delegated to them, of all three statuses; or in Everyone, all their open threads. */
   total: number;
+  /** Includes the overdue ones. */
   inProgress: number;
+  overdue: number;
+  resolved: number;
 }
 
-/** Every other member, by name, with what I have delegated to them. */
-export function teammates(view: View, workspaceId: string): Teammate[] {
-  const open = openByAssignee(view, workspaceId);
+/** Members by name, with their load. I am among them only in Everyone. */
+export function teammates(
+  view: View,
+  workspaceId: string,
+  teamView: TeamView,
+  today: number,
+): Teammate[] {
+  const open = openByAssignee(view, workspaceId, teamView);
+  const everyone = teamView === 'everyone';
   return currentMembers(view, workspaceId)
-    .filter((member) => member.user_id !== view.userId)
+    .filter((member) => everyone || member.user_id !== view.userId)
     .map((member) => {
       const id = member.user_id;
       const theirs = open.get(id) ?? [];
       // The device holds only some finished threads, so those come as a count.
       const finished = view.get(finishedCounts, finishedCountKey(workspaceId, id))?.count ?? 0;
       const inProgress = theirs.filter(({ status }) => status === 'in_progress').length;
-      return { id, member, total: theirs.length + finished, inProgress };
+      return {
+        id,
+        member,
+        total: theirs.length + (everyone ? 0 : finished),
+        inProgress,
+        overdue: theirs.filter((thread) => isOverdue(thread, today)).length,
+        resolved: theirs.length - inProgress,
+      };
     });
 }
 
-function openByAssignee(view: View, workspaceId: string) {
+function openByAssignee(view: View, workspaceId: string, teamView: TeamView) {
   const groups = new Map<string, Thread[]>();
   for (const thread of view.list(threads, workspaceId)) {
-    if (thread.status === 'finished' || !isInView(view, thread, 'delegated')) continue;
+    if (thread.status === 'finished' || !isInView(view, thread, teamView)) continue;
     const group = groups.get(thread.assignee_id) ?? [];
     group.push(thread);
     groups.set(thread.assignee_id, group);

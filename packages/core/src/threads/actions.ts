@@ -4,7 +4,15 @@ import { spans, written } from '../mentions/typed.ts';
 import { optionalBody, sendMessage } from '../messages/mutations.ts';
 import { change, type SyncClient } from '../sync/client.ts';
 import { id } from '../text.ts';
-import { assignThread, createThread, renameThread, setStatus, subject } from './mutations.ts';
+import {
+  assignThread,
+  createThread,
+  dueOn,
+  renameThread,
+  repeat,
+  setStatus,
+  subject,
+} from './mutations.ts';
 import type { Status, Thread } from './tables.ts';
 
 export const newThreadForm = z.object({
@@ -17,6 +25,8 @@ export const newThreadForm = z.object({
   spans: spans.default([]),
   assignee_id: id,
   private: z.boolean().default(false),
+  due_on: dueOn.default(null),
+  repeat: repeat.default(null),
 });
 
 /** Gives the new thread's id. */
@@ -32,7 +42,7 @@ export async function startThread(
   const attached = attachTo({ id: threadId, workspace_id: workspaceId }, files);
   await client.mutate(
     workspaceId,
-    change(createThread, { ...fields, id: threadId }),
+    change(createThread, { ...fields, id: threadId, repeat: fields.due_on ? fields.repeat : null }),
     ...(optionalBody.parse(text) || files.length > 0
       ? [change(sendMessage, { ...first, ...attached, thread_id: threadId })]
       : []),

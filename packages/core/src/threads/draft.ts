@@ -1,11 +1,14 @@
 import { z } from 'zod';
 import { spans } from '../mentions/typed.ts';
+import { dueOn, repeat } from './mutations.ts';
 
 const stored = z.object({
   subject: z.string(),
   body: z.string(),
   spans: spans.optional(),
   assignee_id: z.string(),
+  due_on: dueOn.optional(),
+  repeat: repeat.optional(),
 });
 
 export type NewThreadDraft = z.output<typeof stored>;

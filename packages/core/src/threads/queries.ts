@@ -1,6 +1,8 @@
+import { byDueDay } from '../due/queries.ts';
 import { millis } from '../instants.ts';
 import { isFollowing, isUnread } from '../reads/queries.ts';
 import type { View } from '../sync/view.ts';
+import { isDelegatedBy } from '../turns/queries.ts';
 import { threads, type Status, type Thread } from './tables.ts';
 
 export const inboxViews = ['mine', 'delegated', 'following', 'everyone'] as const;
@@ -10,11 +12,16 @@ export type InboxView = (typeof inboxViews)[number];
 export const statusFilters = ['open', 'in_progress', 'resolved', 'finished', 'all'] as const;
 export type StatusFilter = (typeof statusFilters)[number];
 
+export type ThreadSort = 'activity' | 'due';
+
 export interface ThreadFilter {
   workspaceId: string;
   view: InboxView;
   status: StatusFilter;
   assigneeId?: string;
+  /** Only for open threads: pages of finished ones do not go by it. */
+  creatorId?: string;
+  sort?: ThreadSort;
 }
 
 export interface ThreadListItem {
@@ -25,18 +32,30 @@ export interface ThreadListItem {
 
 export const threadById = (view: View, threadId: string) => view.get(threads, threadId);
 
-/** By last activity. Finished threads are those at hand; see `archive/pages`. */
+/**
+ * By last activity unless sorted otherwise, and with waiting sign-offs leading Delegated. Finished
+ * threads are those at hand; see `archive/pages`.
+ */
 export function listThreads(view: View, filter: ThreadFilter): ThreadListItem[] {
+  const leads = ({ status }: Thread) =>
+    Number(filter.view === 'delegated' && status === 'resolved');
   return view
     .list(threads, filter.workspaceId)
     .filter(
       (thread) =>
         passes(thread.status, filter.status) &&
         (!filter.assigneeId || thread.assignee_id === filter.assigneeId) &&
+        (!filter.creatorId || thread.created_by === filter.creatorId) &&
         isInView(view, thread, filter.view),
     )
     .map((thread) => ({ thread, at: millis(thread.last_activity_at) }))
-    .sort((a, b) => b.at - a.at || (a.thread.id < b.thread.id ? 1 : -1))
+    .sort(
+      (a, b) =>
+        leads(b.thread) - leads(a.thread) ||
+        (filter.sort === 'due' && byDueDay(a.thread, b.thread)) ||
+        b.at - a.at ||
+        (a.thread.id < b.thread.id ? 1 : -1),
+    )
     .map(({ thread }) => ({ id: thread.id, thread, unread: isUnread(view, thread) }));
 }
 
@@ -58,7 +77,7 @@ export function isInView(view: View, thread: Thread, inboxView: InboxView): bool
     case 'mine':
       return thread.assignee_id === view.userId;
     case 'delegated':
-      return thread.created_by === view.userId && thread.assignee_id !== view.userId;
+      return isDelegatedBy(thread, view.userId);
     case 'following':
       return isFollowing(view, thread);
     case 'everyone':

@@ -1,9 +1,12 @@
+import { setDue, setRepeat } from '../due/mutations.ts';
 import { millis } from '../instants.ts';
 import { deleteMessage, editMessage, sendMessage } from '../messages/mutations.ts';
 import { namesIn } from '../messages/names.ts';
 import { describePreview, type Names } from '../messages/wording.ts';
 import type { OutboxEntry } from '../sync/outbox.ts';
 import type { View } from '../sync/view.ts';
+import { nudge } from '../turns/mutations.ts';
+import { isDelegatedBy, turnOf, type Turn } from '../turns/queries.ts';
 import { assignThread, createThread, renameThread, setStatus } from './mutations.ts';
 import { listThreads, type ThreadFilter } from './queries.ts';
 import type { Status, Thread } from './tables.ts';
@@ -20,6 +23,9 @@ export interface ThreadSummary {
   person: { id: string; name: string };
   /** "From Sam", "To Ben". */
   parties: string;
+  due_on: string | null;
+  turn: Turn | undefined;
+  delegated: boolean;
   /** My work on the thread that the server does not have. */
   unsent: 'sending' | 'failed' | undefined;
 }
@@ -40,6 +46,9 @@ export function threadSummaries(view: View, filter: ThreadFilter): ThreadSummary
         : 'No messages yet',
       person: { id: personId, name: names.nameOf(personId) },
       parties: describeParties(thread, names),
+      due_on: thread.due_on,
+      turn: turnOf(view, thread),
+      delegated: isDelegatedBy(thread, view.userId),
       unsent: unsent.get(id),
     };
   });
@@ -59,6 +68,9 @@ const sharedWork = new Set(
     renameThread,
     setStatus,
     assignThread,
+    setDue,
+    setRepeat,
+    nudge,
     sendMessage,
     editMessage,
     deleteMessage,

@@ -1,18 +1,23 @@
 import type { ThreadEvent } from '@ttt/core/messages/tables';
 import { clockTime } from '@ttt/core/messages/times';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Eye from 'lucide-react-native/icons/eye';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Repeat from 'lucide-react-native/icons/repeat';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { View } from 'react-native';
-import { Icon } from '../../ui/Icon';
+import { Icon, type Glyph } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { createStyles, space } from '../../ui/theme';
 import { statusLook } from '../threads/status-look';
 import { AVATAR_SIZE, rowFrame } from './layout';
 
 interface EventItemProps {
-  event: ThreadEvent;
+  /** Without one, the line is the assignee's first opening. */
+  event?: ThreadEvent;
   text: string;
-  at: number;
+  at?: number;
   highlighted: boolean;
 }
 
@@ -22,21 +27,29 @@ export function EventItem({ event, text, at, highlighted }: EventItemProps) {
   return (
     <View style={[styles.row, highlighted && styles.highlighted]}>
       <View style={styles.icon}>
-        <Icon icon={iconFor(event)} size={16} />
+        <Icon icon={event ? iconFor(event) : Eye} size={16} />
       </View>
       <Text variant="caption" color="muted" style={styles.words}>
         <Text variant="caption" color="muted">
           {text}
         </Text>
-        {` · ${clockTime(at)}`}
+        {at !== undefined && ` · ${clockTime(at)}`}
       </Text>
     </View>
   );
 }
 
+const icons: Partial<Record<ThreadEvent['type'], Glyph>> = {
+  subject: Pencil,
+  due: Calendar,
+  repeat: Repeat,
+  repeated: Repeat,
+  nudge: BellRing,
+};
+
 function iconFor(event: ThreadEvent) {
   if (event.type === 'status') return statusLook[event.status].icon;
-  return event.type === 'subject' ? Pencil : UserRound;
+  return icons[event.type] ?? UserRound;
 }
 
 const useStyles = createStyles((colors) => ({

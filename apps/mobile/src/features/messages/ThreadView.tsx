@@ -12,6 +12,7 @@ import { attempt } from '../sync/attempt';
 import { useClient } from '../sync/useClient';
 import { SyncBanner } from '../sync/SyncBanner';
 import { ThreadHeader } from '../threads/ThreadHeader';
+import { TurnBar } from '../turns/TurnBar';
 import { Composer } from './Composer';
 import { Conversation } from './Conversation';
 import type { MessageListHandle } from './MessageList';
@@ -57,6 +58,7 @@ export function ThreadView({ onBack, ...address }: ThreadAddress & { onBack: () 
       ) : (
         <Loading label="Loading messages" />
       )}
+      <TurnBar thread={thread} />
       <Composer threadId={thread.id} onSend={send} />
     </KeyboardAvoider>
   );

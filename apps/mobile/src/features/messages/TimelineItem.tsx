@@ -20,6 +20,8 @@ export const TimelineItem = memo(function TimelineItem(props: TimelineItemProps)
       return <MessageItem row={row} {...rest} />;
     case 'event':
       return <EventItem {...row} highlighted={rest.highlighted} />;
+    case 'seen':
+      return <EventItem text={row.text} highlighted={false} />;
     case 'day':
       return <DayDivider label={dayLabel(row.at, today)} />;
     case 'new':

@@ -1,13 +1,11 @@
 import { instantOf } from '@ttt/core/dates/days';
-import { repeatRules } from '@ttt/core/dates/repeats';
-import { dueTime, repeatLabel } from '@ttt/core/dates/wording';
+import { dueTime } from '@ttt/core/dates/wording';
 import type { ReminderForm } from '@ttt/core/reminders/actions';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
-import { ChipsField } from '../../ui/ChipsField';
 import { DayField, TimeField } from '../../ui/DateFields';
 import { FormField } from '../../ui/FormField';
 import { OfferChip } from '../../ui/OfferChip';
@@ -15,12 +13,8 @@ import { Sheet } from '../../ui/Sheet';
 import { SwitchField } from '../../ui/SwitchField';
 import { space } from '../../ui/theme';
 import { useToday } from '../../ui/useToday';
+import { RepeatField } from '../dates/RepeatField';
 import { useReminderForm } from './useReminderForm';
-
-const repeatOptions = [
-  { value: null, label: 'Never' },
-  ...repeatRules.map((value) => ({ value, label: repeatLabel[value] })),
-];
 
 const alertHint = Platform.OS === 'web' ? 'In a browser, only while the app is open' : undefined;
 
@@ -88,12 +82,7 @@ export function ReminderSheet({ initial, about, onSave, onDelete, onClose }: Rem
           error={errors.time?.message}
           onChange={(time) => choose({ time })}
         />
-        <ChipsField
-          label="Repeat"
-          options={repeatOptions}
-          value={values.repeat}
-          onChange={(repeat) => choose({ repeat })}
-        />
+        <RepeatField value={values.repeat} onChange={(repeat) => choose({ repeat })} />
         <SwitchField
           label="Alert me"
           hint={alertHint}

@@ -1,4 +1,6 @@
-import type { StatusFilter } from '@ttt/core/threads/queries';
+import type { StatusFilter, ThreadFilter, ThreadSort } from '@ttt/core/threads/queries';
+import { threadSummaries } from '@ttt/core/threads/summaries';
+import type { View } from '@ttt/core/sync/view';
 import { memberOf, nameOf } from '@ttt/core/workspaces/queries';
 import Forward from 'lucide-react-native/icons/forward';
 import { useCallback, useState } from 'react';
@@ -12,37 +14,55 @@ import { useQuery } from '../sync/useQuery';
 import { EmptyInbox } from '../threads/EmptyInbox';
 import { StatusChips } from '../threads/StatusChips';
 import { ThreadList } from '../threads/ThreadList';
+import { OwedThreads } from './OwedThreads';
+
+const owedTo = (view: View, creatorId: string, filter: Omit<ThreadFilter, 'view'>) =>
+  creatorId === view.userId
+    ? []
+    : threadSummaries(view, { ...filter, view: 'mine', creatorId }).filter(({ turn }) => turn);
 
 export function MemberThreadsScreen({ navigation, route }: ScreenProps<'MemberThreads'>) {
   const { workspaceId, memberId: assigneeId } = route.params;
+  const view = route.params.view === 'everyone' ? 'everyone' : 'delegated';
   const member = useQuery(memberOf, workspaceId, assigneeId);
   const name = nameOf(member);
   const present = member !== undefined && !member.removed;
   const [status, setStatus] = useState<StatusFilter>('open');
+  const [sort, setSort] = useState<ThreadSort>('activity');
+  const owed = useQuery(owedTo, assigneeId, { workspaceId, status, sort });
   const open = useCallback(
     (threadId: string) => navigation.navigate('Thread', { workspaceId, threadId }),
     [navigation, workspaceId],
   );
 
+  const relation = view === 'everyone' ? 'Assigned to' : 'Delegated to';
+  const nothing = `Nothing ${status === 'open' ? 'open with' : relation.toLowerCase()} ${name}`;
   const empty =
     status === 'open' || status === 'all' ? (
       <EmptyState
         icon={Forward}
-        title={`Nothing ${status === 'open' ? 'open with' : 'delegated to'} ${name}`}
+        title={nothing}
         message={present ? 'Hand over some work with +.' : 'They are no longer in this workspace.'}
       />
     ) : (
-      <EmptyInbox view="delegated" status={status} onShowAll={() => setStatus('all')} />
+      <EmptyInbox view={view} status={status} onShowAll={() => setStatus('all')} />
     );
 
   return (
     <Screen>
-      <Header title={`Delegated to ${name}`} onBack={() => navigation.goBack()} />
+      <Header title={`${relation} ${name}`} onBack={() => navigation.goBack()} />
       <SyncBanner />
-      <StatusChips value={status} onChange={setStatus} />
+      <StatusChips
+        value={status}
+        onChange={setStatus}
+        sort={{ workspaceId, value: sort, onChange: setSort }}
+      />
       <ThreadList
-        filter={{ workspaceId, view: 'delegated', status, assigneeId }}
+        filter={{ workspaceId, view, status, sort, assigneeId }}
         empty={empty}
+        footer={
+          owed.length > 0 ? <OwedThreads name={name} summaries={owed} onOpen={open} /> : undefined
+        }
         onOpen={open}
       />
       {present && (

@@ -1,27 +1,47 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { teammates } from '@ttt/core/team/queries';
+import { teammates, type TeamView } from '@ttt/core/team/queries';
+import { useState } from 'react';
 import { TabScreen } from '../../navigation/TabScreen';
+import { TabRow } from '../../ui/TabRow';
+import { useToday } from '../../ui/useToday';
 import { useQuery } from '../sync/useQuery';
 import { useWorkspace } from '../workspaces/useWorkspace';
 import { EmptyTeam } from './EmptyTeam';
 import { TeammateRow } from './TeammateRow';
 
+const views = [
+  { value: 'delegated', label: 'Delegated by me' },
+  { value: 'everyone', label: 'Everyone' },
+] as const;
+
+/** So that one or two threads never look like a full load. */
+const SMALLEST_SCALE = 10;
+
 export function TeamScreen() {
   const navigation = useNavigation();
   const workspaceId = useWorkspace().id;
-  const team = useQuery(teammates, workspaceId);
+  const [view, setView] = useState<TeamView>('delegated');
+  const team = useQuery(teammates, workspaceId, view, useToday());
+  const scale = Math.max(SMALLEST_SCALE, ...team.map((one) => one.inProgress + one.resolved));
   const open = (memberId: string) =>
-    navigation.navigate('MemberThreads', { workspaceId, memberId });
+    navigation.navigate('MemberThreads', {
+      workspaceId,
+      memberId,
+      ...(view === 'everyone' && { view }),
+    });
   return (
     <TabScreen title="Team">
+      {team.length > 0 && <TabRow label="View" options={views} value={view} onChange={setView} />}
       {team.length === 0 ? (
         <EmptyTeam />
       ) : (
         <FlashList
           data={team}
           keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <TeammateRow teammate={item} onOpen={open} />}
+          renderItem={({ item }) => (
+            <TeammateRow teammate={item} {...{ view, scale }} onOpen={open} />
+          )}
         />
       )}
     </TabScreen>

@@ -1,28 +1,77 @@
-import type { Teammate } from '@ttt/core/team/queries';
+import type { Teammate, TeamView } from '@ttt/core/team/queries';
 import { nameOf } from '@ttt/core/workspaces/queries';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { View } from 'react-native';
 import { Avatar } from '../../ui/Avatar';
 import { Badge } from '../../ui/Badge';
-import { ListRow } from '../../ui/ListRow';
+import { Icon } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { createStyles, space } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
 import { countOf } from '../../ui/words';
+import { LoadBar } from './LoadBar';
+
+const words = {
+  delegated: { none: 'Nothing delegated', unit: 'thread', resolved: 'to sign off' },
+  everyone: { none: 'Nothing open', unit: 'open thread', resolved: 'awaiting sign-off' },
+};
 
 interface TeammateRowProps {
   teammate: Teammate;
+  view: TeamView;
+  scale: number;
   onOpen: (memberId: string) => void;
 }
 
-export function TeammateRow({
-  teammate: { id, member, total, inProgress },
-  onOpen,
-}: TeammateRowProps) {
+export function TeammateRow({ teammate, view, scale, onOpen }: TeammateRowProps) {
+  const styles = useStyles();
+  const { id, member, total, inProgress, overdue, resolved } = teammate;
   const name = nameOf(member);
+  const count = total === 0 ? words[view].none : countOf(total, words[view].unit);
+  const late = overdue > 0 && `${overdue} overdue`;
+  const waiting = resolved > 0 && `${resolved} ${words[view].resolved}`;
+  const badge = inProgress > 0 && `${inProgress} in progress`;
   return (
-    <ListRow
-      leading={<Avatar id={id} name={name} size={44} />}
-      title={name}
-      subtitle={total === 0 ? 'Nothing delegated' : countOf(total, 'thread')}
-      trailing={inProgress > 0 && <Badge tone="warning" label={`${inProgress} in progress`} />}
-      chevron
+    <Touchable
+      aria-label={[name, count, late, waiting, badge].filter(Boolean).join(' ')}
       onPress={() => onOpen(id)}
-    />
+      style={styles.row}
+    >
+      <Avatar id={id} name={name} size={44} />
+      <View style={styles.fill}>
+        <View style={styles.line}>
+          <Text weight="medium" numberOfLines={1} style={styles.fill}>
+            {name}
+          </Text>
+          {badge && <Badge tone="warning" label={badge} />}
+        </View>
+        <Text variant="caption" color="muted">
+          {count}
+          {late && ' · '}
+          {late && (
+            <Text variant="caption" color="danger" weight="semibold">
+              {late}
+            </Text>
+          )}
+          {waiting && ` · ${waiting}`}
+        </Text>
+        <LoadBar teammate={teammate} scale={scale} />
+      </View>
+      <Icon icon={ChevronRight} size={18} />
+    </Touchable>
   );
 }
+
+const useStyles = createStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.line,
+  },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  fill: { flex: 1 },
+}));

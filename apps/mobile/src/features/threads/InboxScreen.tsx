@@ -1,5 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { inboxViews, type InboxView, type StatusFilter } from '@ttt/core/threads/queries';
+import {
+  inboxViews,
+  type InboxView,
+  type StatusFilter,
+  type ThreadSort,
+} from '@ttt/core/threads/queries';
 import { useCallback, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { TabScreen } from '../../navigation/TabScreen';
@@ -26,6 +31,7 @@ export function InboxScreen() {
   const workspaceId = useWorkspace().id;
   const [view, setView] = useState<InboxView>('mine');
   const [status, setStatus] = useState<StatusFilter>('open');
+  const [sort, setSort] = useState<ThreadSort>('activity');
   const open = useCallback(
     (threadId: string) => navigation.navigate('Thread', { workspaceId, threadId }),
     [navigation, workspaceId],
@@ -43,9 +49,13 @@ export function InboxScreen() {
           </View>
         )}
       </View>
-      <StatusChips value={status} onChange={setStatus} />
+      <StatusChips
+        value={status}
+        onChange={setStatus}
+        sort={{ workspaceId, value: sort, onChange: setSort }}
+      />
       <ThreadList
-        filter={{ workspaceId, view, status }}
+        filter={{ workspaceId, view, status, sort }}
         empty={<EmptyInbox view={view} status={status} onShowAll={() => setStatus('all')} />}
         onOpen={open}
       />

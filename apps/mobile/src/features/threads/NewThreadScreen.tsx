@@ -1,4 +1,5 @@
 import { Controller } from 'react-hook-form';
+import { View } from 'react-native';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { FormField } from '../../ui/FormField';
@@ -6,13 +7,15 @@ import { FormScreen } from '../../ui/FormScreen';
 import { Header } from '../../ui/Header';
 import { AttachButton } from '../attachments/AttachButton';
 import { DraftTray } from '../attachments/DraftTray';
+import { DueSelector } from '../due/DueSelector';
 import { FirstMessageField } from '../mentions/FirstMessageField';
 import { SyncBanner } from '../sync/SyncBanner';
 import { AssigneeField } from './AssigneeField';
+import { OneLineOffers } from './OneLineOffers';
 import { useNewThreadForm } from './useNewThreadForm';
 
 export function NewThreadScreen({ navigation, route: { params } }: ScreenProps<'NewThread'>) {
-  const { control, files, people, save, setFocus } = useNewThreadForm({
+  const { control, files, people, line, due, chooseDue, save, setFocus } = useNewThreadForm({
     ...params,
     onStarted: (threadId) =>
       navigation.replace('Thread', { workspaceId: params.workspaceId, threadId }),
@@ -30,24 +33,39 @@ export function NewThreadScreen({ navigation, route: { params } }: ScreenProps<'
   );
   return (
     <FormScreen header={header}>
-      <FormField
-        control={control}
-        name="subject"
-        label="Subject"
-        placeholder="What needs doing?"
-        autoFocus
-        autoComplete="off"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('body')}
-      />
+      <View>
+        <FormField
+          control={control}
+          name="subject"
+          label="Subject"
+          placeholder="What needs doing?"
+          autoFocus
+          autoComplete="off"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('body')}
+        />
+        <OneLineOffers line={line} />
+      </View>
       <Controller
         control={control}
         name="assignee_id"
         render={({ field: { value, onChange }, fieldState: { error } }) => (
-          <AssigneeField {...{ people, value, onChange }} error={error?.message} />
+          <AssigneeField
+            people={people}
+            value={line.assignee?.id ?? value}
+            error={error?.message}
+            onChange={(userId) => {
+              if (userId === line.assignee?.id) return;
+              line.dismissAssignee();
+              onChange(userId);
+            }}
+          />
         )}
       />
+      <View style={{ flexDirection: 'row' }}>
+        <DueSelector value={due} onChange={chooseDue} />
+      </View>
       <FirstMessageField
         control={control}
         label="First message"

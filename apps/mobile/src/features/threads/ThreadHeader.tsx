@@ -1,3 +1,4 @@
+import { changeDue } from '@ttt/core/due/actions';
 import { changeAssignee, changeStatus } from '@ttt/core/threads/actions';
 import { assignees } from '@ttt/core/threads/assignees';
 import type { Thread } from '@ttt/core/threads/tables';
@@ -5,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { hapticTick } from '../../platform/haptics';
 import { Header } from '../../ui/Header';
 import { space } from '../../ui/theme';
+import { DueSelector } from '../due/DueSelector';
 import { attempt } from '../sync/attempt';
 import { useClient } from '../sync/useClient';
 import { useQuery } from '../sync/useQuery';
@@ -29,6 +31,12 @@ export function ThreadHeader({ thread, onBack }: { thread: Thread; onBack: () =>
           people={people}
           value={thread.assignee_id}
           onChange={(userId) => apply(changeAssignee(client, thread, userId))}
+        />
+        <DueSelector
+          discreet
+          value={thread}
+          status={thread.status}
+          onChange={(due) => apply(changeDue(client, thread, due))}
         />
       </View>
     </Header>

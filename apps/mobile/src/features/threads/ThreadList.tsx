@@ -20,6 +20,8 @@ interface ThreadListProps {
   filter: ThreadFilter;
   /** Shown when it is certain that no thread passes the filter. */
   empty: ReactElement;
+  /** Goes below the threads, and takes the place of `empty`. */
+  footer?: ReactElement;
   /** Must keep its identity, or every row renders again. */
   onOpen: (threadId: string) => void;
 }
@@ -28,17 +30,23 @@ export function ThreadList(props: ThreadListProps) {
   return <FilteredList key={JSON.stringify(props.filter)} {...props} />;
 }
 
+/** Holds back what unfetched finished threads could come before. */
 const summariesFrom = (view: View, filter: ThreadFilter, from: number) =>
-  threadSummaries(view, filter).filter(({ activeAt }) => activeAt >= from);
+  threadSummaries(view, filter).filter(
+    ({ activeAt, status }) =>
+      activeAt >= from ||
+      (filter.sort === 'due' && status !== 'finished') ||
+      (filter.view === 'delegated' && status === 'resolved'),
+  );
 
-function FilteredList({ filter, empty, onOpen }: ThreadListProps) {
+function FilteredList({ filter, empty, footer, onOpen }: ThreadListProps) {
   const today = useToday();
   const { refreshing, refresh } = useRefresh();
   const { failed, loadMore, completeFrom } = useFinishedPages(filter);
   const summaries = useQuery(summariesFrom, filter, completeFrom);
 
   function whenEmpty() {
-    if (!loadMore) return empty;
+    if (!loadMore) return footer ? null : empty;
     if (!failed) return <Loading label="Loading threads" />;
     return (
       <EmptyState
@@ -64,9 +72,12 @@ function FilteredList({ filter, empty, onOpen }: ThreadListProps) {
         onEndReachedThreshold={1}
         ListEmptyComponent={whenEmpty()}
         ListFooterComponent={
-          loadMore && summaries.length > 0 ? (
-            <FetchNotice what="more finished threads" failed={failed} onRetry={loadMore} />
-          ) : null
+          <>
+            {loadMore && summaries.length > 0 && (
+              <FetchNotice what="more finished threads" failed={failed} onRetry={loadMore} />
+            )}
+            {footer}
+          </>
         }
         contentContainerStyle={styles.content}
       />

@@ -1,6 +1,7 @@
 import { shortTime } from '@ttt/core/messages/times';
 import { statusLabel } from '@ttt/core/threads/statuses';
 import type { ThreadSummary } from '@ttt/core/threads/summaries';
+import { rowNote } from '@ttt/core/turns/wording';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '../../ui/Avatar';
@@ -21,7 +22,16 @@ export const ThreadRow = memo(function ThreadRow({ summary, today, onOpen }: Thr
   const styles = useStyles();
   const { id, subject, status, unread, snippet, person, parties, unsent } = summary;
   const time = shortTime(summary.activeAt, today);
-  const spoken = [subject, unread && 'unread', statusLabel[status], parties, snippet, time];
+  const note = rowNote(summary, today);
+  const spoken = [
+    subject,
+    unread && 'unread',
+    statusLabel[status],
+    parties,
+    note?.text,
+    snippet,
+    time,
+  ];
   return (
     <Touchable
       aria-label={[...spoken, unsent && unsentLabel[unsent]].filter(Boolean).join(', ')}
@@ -44,9 +54,23 @@ export const ThreadRow = memo(function ThreadRow({ summary, today, onOpen }: Thr
         </Text>
         <View style={[styles.line, styles.facts]}>
           <Badge label={statusLabel[status]} {...statusLook[status]} />
-          <Text variant="caption" color="muted" numberOfLines={1} style={styles.fill}>
-            {parties}
-          </Text>
+          <View style={styles.standing}>
+            <Text variant="caption" color="muted" numberOfLines={1} style={styles.parties}>
+              {parties}
+            </Text>
+            {note && (
+              <Text variant="caption" color="muted" numberOfLines={1} style={styles.note}>
+                {'· '}
+                <Text
+                  variant="caption"
+                  color={note.tone ?? 'muted'}
+                  weight={note.tone ? 'semibold' : 'regular'}
+                >
+                  {note.text}
+                </Text>
+              </Text>
+            )}
+          </View>
           {unsent && <UnsentMark state={unsent} />}
         </View>
       </View>
@@ -75,5 +99,9 @@ const useStyles = createStyles((colors) => ({
   words: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   facts: { marginTop: space.xs },
+  standing: { flex: 1, flexDirection: 'row', gap: space.xs },
+  // Long names give way before the note does.
+  parties: { flexShrink: 1 },
+  note: { maxWidth: '85%' },
   fill: { flex: 1 },
 }));

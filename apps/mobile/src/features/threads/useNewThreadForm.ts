@@ -1,17 +1,26 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { newThreadDraftKey } from '@ttt/core/drafts/drafts';
+import type { Due } from '@ttt/core/due/actions';
 import { explainRefusal } from '@ttt/core/refusals';
 import { newThreadForm, startThread } from '@ttt/core/threads/actions';
 import { assignees } from '@ttt/core/threads/assignees';
-import { resumeDraft, worthKeeping } from '@ttt/core/threads/draft';
+import { resumeDraft, worthKeeping, type NewThreadDraft } from '@ttt/core/threads/draft';
 import { useEffect, useRef, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch, type Resolver } from 'react-hook-form';
+import type { z } from 'zod';
 import { useDraftFiles } from '../attachments/useDraftFiles';
 import { attempt } from '../sync/attempt';
 import { useClient } from '../sync/useClient';
 import { useQuery } from '../sync/useQuery';
+import { useOneLine } from './useOneLine';
 
-const resolver = zodResolver(newThreadForm);
+const check = zodResolver(newThreadForm);
+/** What was read from the subject lies over the fields, which keep their values for an undo. */
+const resolver: Resolver<NewThreadDraft, unknown, z.output<typeof newThreadForm>> = (
+  values,
+  overlay,
+  options,
+) => check(Object.assign({}, values, overlay), overlay, options);
 
 interface NewThreadOptions {
   workspaceId: string;
@@ -27,16 +36,37 @@ export function useNewThreadForm({ workspaceId, assigneeId, onStarted }: NewThre
   const [defaultValues] = useState(() =>
     resumeDraft(client.drafts.get(draftKey), people, assigneeId),
   );
-  const { control, handleSubmit, subscribe, setError, setFocus } = useForm({
+  const [subject, setSubject] = useState(defaultValues.subject);
+  const line = useOneLine(subject, people);
+  const { control, handleSubmit, subscribe, setError, setFocus, setValue } = useForm<
+    NewThreadDraft,
+    unknown,
+    z.output<typeof newThreadForm>
+  >({
     resolver,
+    context: line.overlay,
     defaultValues,
   });
+  const [due_on = null, repeat = null] = useWatch({ control, name: ['due_on', 'repeat'] });
+  const due = { due_on: line.overlay.due_on ?? due_on, repeat };
+
+  /** Choosing another day than the typed one leaves the words in the subject. */
+  function chooseDue(chosen: Due) {
+    if (chosen.due_on !== line.overlay.due_on) {
+      line.dismissDay();
+      setValue('due_on', chosen.due_on);
+    }
+    setValue('repeat', chosen.repeat);
+  }
 
   useEffect(
     () =>
       subscribe({
         formState: { values: true },
-        callback: ({ values }) => client.drafts.set(draftKey, worthKeeping(values)),
+        callback: ({ values }) => {
+          setSubject(values.subject);
+          client.drafts.set(draftKey, worthKeeping(values));
+        },
       }),
     [client, draftKey, subscribe],
   );
@@ -58,5 +88,5 @@ export function useNewThreadForm({ workspaceId, assigneeId, onStarted }: NewThre
       );
     })();
 
-  return { control, files, people, save, setFocus };
+  return { control, files, people, line, due, chooseDue, save, setFocus };
 }

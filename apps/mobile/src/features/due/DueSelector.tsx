@@ -1,0 +1,62 @@
+import { repeatLabel } from '@ttt/core/dates/wording';
+import type { Due } from '@ttt/core/due/actions';
+import { isOverdue } from '@ttt/core/due/queries';
+import { dueLabel, overdueLabel } from '@ttt/core/due/wording';
+import type { Status } from '@ttt/core/threads/tables';
+import Calendar from 'lucide-react-native/icons/calendar';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Repeat from 'lucide-react-native/icons/repeat';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { IconButton } from '../../ui/IconButton';
+import { Pill } from '../../ui/Pill';
+import { useToday } from '../../ui/useToday';
+import { DueSheet } from './DueSheet';
+
+interface DueSelectorProps {
+  value: Due;
+  status?: Status;
+  /** With no due date, shows only an icon. */
+  discreet?: boolean;
+  onChange: (due: Due) => unknown;
+}
+
+const ADD = 'Add due date';
+
+export function DueSelector(props: DueSelectorProps) {
+  const { value, status = 'in_progress', discreet, onChange } = props;
+  const { due_on, repeat } = value;
+  const today = useToday();
+  const [choosing, setChoosing] = useState(false);
+  const late = isOverdue({ status, due_on }, today);
+
+  function choose() {
+    Keyboard.dismiss();
+    setChoosing(true);
+  }
+
+  function pill() {
+    if (!due_on) return <Pill label={ADD} icon={CalendarPlus} onPress={choose} />;
+    const day = (late ? overdueLabel : dueLabel)(due_on, today);
+    return (
+      <Pill
+        label={day}
+        aria-label={`Due date: ${day}${repeat ? `, ${repeatLabel[repeat]}` : ''}`}
+        icon={repeat ? Repeat : Calendar}
+        tone={late ? 'danger' : 'neutral'}
+        onPress={choose}
+      />
+    );
+  }
+
+  return (
+    <>
+      {!due_on && discreet ? (
+        <IconButton icon={CalendarPlus} label={ADD} onPress={choose} />
+      ) : (
+        pill()
+      )}
+      {choosing && <DueSheet {...{ value, onChange }} onClose={() => setChoosing(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import { calendarDay } from '@ttt/core/dates/days';
+import type { Due } from '@ttt/core/due/actions';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../ui/Button';
+import { DayField } from '../../ui/DateFields';
+import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
+import { RepeatField } from '../dates/RepeatField';
+
+interface DueSheetProps {
+  value: Due;
+  onChange: (due: Due) => unknown;
+  onClose: () => void;
+}
+
+export function DueSheet({ value, onChange, onClose }: DueSheetProps) {
+  const [day, setDay] = useState(value.due_on ?? '');
+  const [repeat, setRepeat] = useState(value.repeat);
+  const [submitted, setSubmitted] = useState(false);
+  const error = calendarDay.safeParse(day).error?.issues[0]?.message;
+
+  function apply(due: Due) {
+    onClose();
+    onChange(due);
+  }
+
+  return (
+    <Sheet title="Due date" onClose={onClose}>
+      <DayField label="Day" value={day} onChange={setDay} error={submitted ? error : undefined} />
+      <View>
+        <RepeatField value={repeat} onChange={setRepeat} />
+        {repeat && (
+          <Text variant="caption" color="muted">
+            Once this day has passed, a new thread starts for the next.
+          </Text>
+        )}
+      </View>
+      <View style={styles.buttons}>
+        {value.due_on && (
+          <Button
+            label="Remove"
+            variant="secondary"
+            onPress={() => apply({ due_on: null, repeat: null })}
+          />
+        )}
+        <Button
+          label="Set due date"
+          style={styles.save}
+          onPress={() => (error ? setSubmitted(true) : apply({ due_on: day, repeat }))}
+        />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: space.sm },
+  save: { flex: 1 },
+});

@@ -1,0 +1,24 @@
+import type { ThreadSummary } from '@ttt/core/threads/summaries';
+import { View } from 'react-native';
+import { SectionTitle } from '../../ui/SectionTitle';
+import { useToday } from '../../ui/useToday';
+import { ThreadRow } from '../threads/ThreadRow';
+
+interface OwedThreadsProps {
+  name: string;
+  summaries: ThreadSummary[];
+  onOpen: (threadId: string) => void;
+}
+
+/** The other half of a one-to-one: what that person has delegated to me. */
+export function OwedThreads({ name, summaries, onOpen }: OwedThreadsProps) {
+  const today = useToday();
+  return (
+    <View>
+      <SectionTitle>{`What you owe ${name}`}</SectionTitle>
+      {summaries.map((summary) => (
+        <ThreadRow key={summary.id} {...{ summary, today, onOpen }} />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import { changeStatus } from '@ttt/core/threads/actions';
+import type { Thread } from '@ttt/core/threads/tables';
+import { forHowLong } from '@ttt/core/turns/wording';
+import { View } from 'react-native';
+import { hapticTick } from '../../platform/haptics';
+import { Button } from '../../ui/Button';
+import { Text } from '../../ui/Text';
+import { createStyles, radius, space } from '../../ui/theme';
+import { useMinute } from '../../ui/useMinute';
+import { attempt } from '../sync/attempt';
+import { useClient } from '../sync/useClient';
+
+interface SignOffBarProps {
+  thread: Thread;
+  since: number;
+  onSendBack: () => void;
+}
+
+export function SignOffBar({ thread, since, onSendBack }: SignOffBarProps) {
+  const styles = useStyles();
+  const client = useClient();
+  const now = useMinute();
+  const finish = async () => {
+    if (await attempt(changeStatus(client, thread, 'finished'))) hapticTick();
+  };
+  return (
+    <View style={styles.bar}>
+      <View style={styles.words}>
+        <Text variant="secondary" weight="semibold">
+          Your sign-off
+        </Text>
+        <Text variant="caption" color="muted">
+          Waiting{forHowLong(since, now)}
+        </Text>
+      </View>
+      <Button label="Send back" variant="secondary" compact onPress={onSendBack} />
+      <Button label="Finish" compact onPress={finish} />
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.sm,
+    marginHorizontal: space.md,
+    marginBottom: space.sm,
+    padding: space.sm,
+    paddingLeft: space.md,
+    borderRadius: radius.md,
+    backgroundColor: colors.surface,
+  },
+  words: { flex: 1, minWidth: 96 },
+}));

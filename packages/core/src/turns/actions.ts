@@ -1,0 +1,40 @@
+import { sendMessage } from '../messages/mutations.ts';
+import { change, type SyncClient } from '../sync/client.ts';
+import { multilineText } from '../text.ts';
+import { decisionOn } from '../threads/actions.ts';
+import { setStatus } from '../threads/mutations.ts';
+import { threads, type Thread } from '../threads/tables.ts';
+import { markOpened, nudge } from './mutations.ts';
+import { turnOf, wasJustNudged } from './queries.ts';
+
+export const sendBackReason = multilineText({
+  min: 1,
+  max: 5000,
+  missing: 'Say what is still to do.',
+});
+
+/** A plain status change, with the reason as an ordinary message after it. */
+export const sendBack = (client: SyncClient, thread: Thread, reason: string) =>
+  client.mutate(
+    thread.workspace_id,
+    change(setStatus, { ...decisionOn(client, thread, 'status'), status: 'in_progress' }),
+    change(sendMessage, { id: client.newId(), thread_id: thread.id, body: reason }),
+  );
+
+export async function sendNudge(client: SyncClient, threadId: string) {
+  const thread = client.view.get(threads, threadId);
+  const turn = thread && turnOf(client.view, thread);
+  if (!thread || !turn || wasJustNudged(thread, client.now())) return;
+  await client.mutate(
+    thread.workspace_id,
+    change(nudge, { thread_id: threadId, user_id: turn.userId }),
+  );
+}
+
+/** `assigned_at` comes from `unopenedAssignment`. */
+export const reportOpening = (
+  client: SyncClient,
+  { id, workspace_id }: Pick<Thread, 'id' | 'workspace_id'>,
+  assigned_at: string,
+) =>
+  client.mutate(workspace_id, change(markOpened, { thread_id: id, assigned_at, at: client.now() }));

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+import { instant } from '../instants.ts';
+import { isLogged, logEvent } from '../messages/predict.ts';
+import { defineMutation } from '../sync/mutation.ts';
+import { id } from '../text.ts';
+import { inThread } from '../threads/mutations.ts';
+import { threads } from '../threads/tables.ts';
+
+/** Nothing to predict: only the delegator sees its effect. */
+export const markOpened = defineMutation({
+  name: 'mark_opened',
+  args: z.object({ thread_id: id, assigned_at: z.string(), at: z.int() }),
+  lane: inThread.lane,
+  quiet: true,
+});
+
+export const nudge = defineMutation({
+  name: 'nudge',
+  args: z.object({ thread_id: id, user_id: id }),
+  ...inThread,
+  predict(draft, { thread_id, user_id }, context) {
+    const thread = draft.get(threads, thread_id);
+    if (!thread || isLogged(draft, context)) return;
+    const nudged = { ...thread, nudged_at: instant(context.at) };
+    logEvent(draft, nudged, { type: 'nudge', user_id }, context);
+  },
+});

@@ -1,0 +1,68 @@
+import { millis } from '../instants.ts';
+import { threadReads } from '../reads/tables.ts';
+import type { View } from '../sync/view.ts';
+import { threads, type Thread } from '../threads/tables.ts';
+import { memberOf, nameOf } from '../workspaces/queries.ts';
+import { threadOpenings } from './tables.ts';
+
+const NUDGE_GAP_MS = 24 * 3_600_000;
+
+/** Whom an open thread waits on. Times are epoch milliseconds. */
+export interface Turn {
+  userId: string;
+  name: string;
+  mine: boolean;
+  since: number;
+  /** I delegated the thread, and its assignee has yet to open it. */
+  unseen: boolean;
+}
+
+export const assignedAt = (thread: Thread) => thread.reassigned_at ?? thread.created_at;
+
+export const isDelegatedBy = (thread: Thread, userId: string) =>
+  thread.created_by === userId && thread.assignee_id !== userId;
+
+export function turnOf(view: View, thread: Thread): Turn | undefined {
+  if (thread.status === 'finished') return undefined;
+  const working = thread.status === 'in_progress';
+  const userId = working ? thread.assignee_id : thread.created_by;
+  return {
+    userId,
+    name: nameOf(memberOf(view, thread.workspace_id, userId)),
+    mine: userId === view.userId,
+    since: Math.max(millis(thread.status_changed_at), working ? millis(thread.reassigned_at) : 0),
+    unseen:
+      working &&
+      isDelegatedBy(thread, view.userId) &&
+      openedAt(view, thread) === undefined &&
+      // Someone who answers by e-mail never opens the thread.
+      thread.last_actor_id !== userId,
+  };
+}
+
+/** When the present assignee first opened a thread that I delegated. */
+export function openedAt(view: View, thread: Thread): number | undefined {
+  const opening = view.get(threadOpenings, thread.id);
+  const current = opening && millis(opening.assigned_at) === millis(assignedAt(thread));
+  return current ? millis(opening.opened_at) : undefined;
+}
+
+/** The time of an assignment to me that I have not read up to, as the server has it. */
+export function unopenedAssignment(view: View, threadId: string): string | undefined {
+  const thread = view.confirmed.get(threads, threadId);
+  if (thread?.assignee_id !== view.userId || thread.created_by === view.userId) return undefined;
+  const read = millis(view.get(threadReads, threadId)?.last_read_at);
+  return read < millis(assignedAt(thread)) ? assignedAt(thread) : undefined;
+}
+
+/** The two parties to a thread are offered to nudge each other. */
+export function offersNudge(view: View, thread: Thread): boolean {
+  const turn = turnOf(view, thread);
+  if (!turn || turn.mine || ![thread.created_by, thread.assignee_id].includes(view.userId))
+    return false;
+  const present = memberOf(view, thread.workspace_id, turn.userId)?.removed === false;
+  return present && (!thread.private || thread.participant_ids.includes(turn.userId));
+}
+
+export const wasJustNudged = (thread: Thread, now: number) =>
+  now < millis(thread.nudged_at) + NUDGE_GAP_MS;

@@ -37,7 +37,7 @@ export function AttachButton({ files, worded }: { files: DraftFiles; worded?: bo
             ...photoChoices(room),
             {
               label: 'Document',
-              description: 'PDF, Word, Excel, PowerPoint, TXT or CSV, up to 25 MB',
+              description: 'PDF, Office, TXT or CSV, up to 25 MB',
               icon: FileText,
               onPress: () => pick(pickDocuments()),
             },

@@ -59,7 +59,7 @@ export function MessageItem({ row, highlighted, onMenu, onRetry }: MessageItemPr
               <MessageFiles message={message} sending={sending} onLongPress={openMenu} />
             )}
           </View>
-          {continues && sending && <UnsentMark state="sending" />}
+          {continues && sending && !message.attachments && <UnsentMark state="sending" />}
         </View>
         {failure && (
           <FailedNotice

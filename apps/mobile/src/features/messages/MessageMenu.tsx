@@ -62,8 +62,11 @@ export function MessageMenu({ row, step, onStep, onClose }: MessageMenuProps) {
   }
 
   const { nameOf } = namesIn(client.view, message.workspace_id);
+  const fileNames = (message.attachments ?? []).map((file) => file.file_name).join('\n');
   const choices: Choice[] = [
-    { label: 'Copy text', icon: Copy, onPress: () => copy('Text', plainText(message, nameOf)) },
+    message.body === ''
+      ? { label: 'Copy file names', icon: Copy, onPress: () => copy('File names', fileNames) }
+      : { label: 'Copy text', icon: Copy, onPress: () => copy('Text', plainText(message, nameOf)) },
   ];
   if (failure) {
     choices.push(

@@ -12,7 +12,9 @@ type Fault = number | 'hang';
 /** `faults` are used up one a request. `requests` has every attempt, failed ones too. */
 async function startMock(answer) {
   const mock = { faults: [] as Fault[], requests: [], url: '', stop };
-  const server = createServer(async (req, res) => {
+  const server = createServer((req, res) => void serve(req, res));
+
+  async function serve(req, res) {
     const bytes = await buffer(req);
     const raw = req.headers['content-encoding'] === 'gzip' ? gunzipSync(bytes) : bytes;
     const isJson = req.headers['content-type'] === 'application/json';
@@ -25,7 +27,7 @@ async function startMock(answer) {
     const [status, reply] = fault ? [fault, { errors: [{ message: 'Fault' }] }] : answer(request);
     res.writeHead(status, { 'Content-Type': 'application/json', 'Retry-After-Ms': '1' });
     res.end(JSON.stringify(reply));
-  });
+  }
   await once(server.listen(0, '127.0.0.1'), 'listening');
   mock.url = `http://127.0.0.1:${server.address().port}`;
 

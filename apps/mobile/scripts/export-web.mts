@@ -7,7 +7,7 @@ import { brotliCompress, gzip } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 import { appFolder, expo, scratchFolder } from './expo.mts';
 
-const SERVER_ROUTES = /^\/(auth|rest|storage|realtime|config|health)(\/|\?|$)/;
+const SERVER_ROUTES = /^\/(auth|rest|storage|realtime|push|config|health)(\/|\?|$)/;
 
 const scratch = scratchFolder();
 const build = join(scratch, 'new');
@@ -36,6 +36,7 @@ async function writeServiceWorker() {
     dontCacheBustURLsMatching: /^_expo\/static\//,
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [SERVER_ROUTES],
+    importScripts: ['/push-worker.js'],
     inlineWorkboxRuntime: true,
     sourcemap: false,
     mode: 'production',

@@ -15,6 +15,9 @@ const fresh = () => ({
   channels: new Set<string>(),
   scheduled: new Map<string, Request>(),
   shown: [] as Request[],
+  /** Null for a build that cannot get one. */
+  token: null as string | null,
+  badge: 0,
   lastTap: null as Tap | null,
   listeners: new Set<(tap: Tap) => void>(),
 });
@@ -29,7 +32,22 @@ export function tap(request: Request) {
 
 export const AndroidImportance = { HIGH: 6 };
 export const SchedulableTriggerInputTypes = { DATE: 'date' };
-export const setNotificationHandler = () => {};
+let handler;
+export const setNotificationHandler = (given) => (handler = given);
+
+/** A push arrives while the app is in front. */
+export async function receive(request: Request) {
+  if ((await handler.handleNotification({ request })).shouldShowBanner) phone.shown.push(request);
+}
+
+export const getExpoPushTokenAsync = async () =>
+  phone.token ? { data: phone.token } : Promise.reject(new Error('No "projectId" found.'));
+export const unregisterForNotificationsAsync = async () => {};
+export const setBadgeCountAsync = async (count: number) => (phone.badge = count);
+export const getPresentedNotificationsAsync = async () =>
+  phone.shown.map((request) => ({ request }));
+export const dismissNotificationAsync = async (id: string) =>
+  (phone.shown = phone.shown.filter(({ identifier }) => identifier !== id));
 export const setNotificationChannelAsync = async (id: string) => phone.channels.add(id);
 export const getPermissionsAsync = async () => phone.permission;
 export async function requestPermissionsAsync() {

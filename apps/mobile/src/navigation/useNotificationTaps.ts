@@ -1,6 +1,7 @@
 import {
   getActionFromState,
   getStateFromPath,
+  StackActions,
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
@@ -17,7 +18,10 @@ export function useNotificationTaps() {
     return onNotificationTap((path) => {
       const state = getStateFromPath(path, linking.config);
       const action = state && getActionFromState(state, linking.config);
-      if (action) ref.dispatch(action);
+      if (!action) return;
+      // Whatever was open, Back then leads to the Inbox.
+      ref.dispatch(StackActions.popTo('Tabs', { screen: 'Inbox' }));
+      ref.dispatch(action);
     });
   }, [ready, ref]);
 

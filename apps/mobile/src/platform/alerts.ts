@@ -7,7 +7,6 @@ import {
   requestExactAlarmPermissionsAsync,
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
-  setNotificationHandler,
 } from 'expo-notifications';
 import {
   askNotificationPermission,
@@ -27,16 +26,6 @@ export interface LocalAlert {
 }
 
 const CHANNEL = 'reminders';
-
-// Without a handler, nothing shows while the app is open.
-setNotificationHandler({
-  handleNotification: async () => ({
-    shouldShowBanner: true,
-    shouldShowList: true,
-    shouldPlaySound: true,
-    shouldSetBadge: false,
-  }),
-});
 
 let queue: Promise<unknown> = Promise.resolve();
 

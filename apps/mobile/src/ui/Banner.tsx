@@ -1,5 +1,7 @@
+import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from './Icon';
+import { IconButton } from './IconButton';
 import { InlineAction, type Action } from './InlineAction';
 import { Text } from './Text';
 import { radius, size, space, useColors, type Tone } from './theme';
@@ -11,10 +13,11 @@ interface BannerProps {
   action?: Action;
   /** Runs from edge to edge, under a header. */
   flush?: boolean;
+  onDismiss?: () => void;
 }
 
 /** A state of affairs that stays on screen while it lasts. */
-export function Banner({ message, tone = 'neutral', icon, action, flush }: BannerProps) {
+export function Banner({ message, tone = 'neutral', icon, action, flush, onDismiss }: BannerProps) {
   const colors = useColors();
   return (
     <View
@@ -27,6 +30,11 @@ export function Banner({ message, tone = 'neutral', icon, action, flush }: Banne
         {message}
       </Text>
       {action && <InlineAction {...action} color={tone} />}
+      {onDismiss && (
+        <View style={styles.dismiss}>
+          <IconButton icon={X} label="Dismiss" color={tone} onPress={onDismiss} />
+        </View>
+      )}
     </View>
   );
 }
@@ -40,5 +48,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
   },
   rounded: { borderRadius: radius.md },
+  dismiss: { marginLeft: -space.sm, marginRight: -space.md },
   message: { flex: 1, paddingVertical: space.md },
 });

@@ -8,13 +8,14 @@ interface ChipProps {
   label: string;
   selected: boolean;
   onPress: () => void;
+  role?: 'radio' | 'checkbox';
 }
 
-export function Chip({ label, selected, onPress }: ChipProps) {
+export function Chip({ label, selected, onPress, role = 'radio' }: ChipProps) {
   const styles = useStyles();
   return (
     <Touchable
-      role="radio"
+      role={role}
       aria-checked={selected}
       feedback="fade"
       onPress={onPress}

@@ -3,6 +3,7 @@ import { useEffect, useMemo, useState, useSyncExternalStore, type ReactNode } fr
 import { credentialStorage, transport } from '../../platform/credentials';
 import { chosenServerUrl, fixedServerUrl } from '../../platform/server-address';
 import { Loading } from '../../ui/Loading';
+import { followSignOuts } from '../notifications/follow-sign-outs';
 import { ServerScreen } from './ServerScreen';
 import { SignInFlow } from './SignInFlow';
 import { SignedInContext } from './useSession';
@@ -21,6 +22,7 @@ export function AccountGate({ children }: { children: ReactNode }) {
   }, []);
 
   useEffect(() => session?.close, [session]);
+  useEffect(() => session && followSignOuts(session), [session]);
 
   async function choose(serverUrl: string) {
     await chosenServerUrl.write(serverUrl);

@@ -2,6 +2,7 @@ import { threadById } from '@ttt/core/threads/queries';
 import { useEffect } from 'react';
 import type { ScreenProps } from '../../navigation/routes';
 import { Screen } from '../../ui/Screen';
+import { useThreadOnScreen } from '../notifications/useThreadOnScreen';
 import { useQuery } from '../sync/useQuery';
 import { ThreadView } from './ThreadView';
 
@@ -9,6 +10,7 @@ export function ThreadScreen({ navigation, route: { params } }: ScreenProps<'Thr
   const { threadId, messageId } = params;
   const title = useQuery(threadById, threadId)?.subject;
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  useThreadOnScreen(threadId);
   return (
     <Screen>
       <ThreadView

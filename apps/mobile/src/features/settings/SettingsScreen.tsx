@@ -16,6 +16,7 @@ import { ListRow } from '../../ui/ListRow';
 import { PromptSheet } from '../../ui/PromptSheet';
 import { Screen } from '../../ui/Screen';
 import { SectionTitle } from '../../ui/SectionTitle';
+import { NotificationSettings } from '../notifications/NotificationSettings';
 import { AvatarEditor } from '../profiles/AvatarEditor';
 import { nameField } from '../profiles/name-field';
 import { useProfile } from '../profiles/useProfile';
@@ -37,6 +38,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
       <ScrollView keyboardShouldPersistTaps="handled">
         <ProfileRow />
         <AvatarEditor />
+        <NotificationSettings />
         <SectionTitle>{workspace?.name ?? 'Workspace'}</SectionTitle>
         {workspace && (
           <ListRow

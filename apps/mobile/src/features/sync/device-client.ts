@@ -6,6 +6,7 @@ import { openFiles } from '../../platform/files';
 import { onForegroundChange } from '../../platform/foreground';
 import { newId } from '../../platform/ids';
 import { openStore } from '../../platform/store';
+import { keepPush } from '../notifications/keep-push';
 import { keepAlerts } from '../reminders/keep-alerts';
 
 export type DeviceClient = Awaited<ReturnType<typeof openDeviceClient>>;
@@ -26,6 +27,7 @@ export async function openDeviceClient(session: Session, userId: string) {
   client.onClose(onNetworkChange(() => void client.wake()));
   client.onClose(onForegroundChange((inForeground) => inForeground && void client.wake()));
   client.onClose(keepAlerts(client));
+  keepPush(client, session);
 
   let closing: Promise<void> | undefined;
   const close = () =>

@@ -11,6 +11,7 @@ import { TabScreen } from '../../navigation/TabScreen';
 import { Fab } from '../../ui/Fab';
 import { TabRow } from '../../ui/TabRow';
 import { createStyles, space } from '../../ui/theme';
+import { PermissionBanner } from '../notifications/PermissionBanner';
 import { useWorkspace } from '../workspaces/useWorkspace';
 import { EmptyInbox } from './EmptyInbox';
 import { RefreshButton } from './RefreshButton';
@@ -39,6 +40,7 @@ export function InboxScreen() {
 
   return (
     <TabScreen title="Inbox">
+      <PermissionBanner />
       <View style={styles.views}>
         <View style={styles.tabs}>
           <TabRow label="View" options={viewOptions} value={view} onChange={setView} />

@@ -1,0 +1,56 @@
+import type { Session } from '@ttt/core/accounts/session';
+import type { Client } from '@ttt/core/client';
+import { setTimeZone } from '@ttt/core/notifications/mutations';
+import { badgeCount } from '@ttt/core/notifications/queries';
+import { myProfile } from '@ttt/core/profiles/queries';
+import { change } from '@ttt/core/sync/client';
+import { notificationPermission, onPermissionChange } from '../../platform/notification-permission';
+import { canTakePush, setBadge } from '../../platform/push';
+import { persist } from './persist';
+import { register } from './registrations';
+
+/** Keeps this device's registration, its badge and the user's time zone current, until it closes. */
+export function keepPush(client: Client, session: Session): void {
+  keepRegistered(client, session);
+  keepBadge(client);
+  keepTimeZone(client);
+}
+
+/** Once for each start of the app, which is also when a token can have changed. */
+function keepRegistered(client: Client, session: Session) {
+  let registered = false;
+  const registering = persist(async () => {
+    if (!canTakePush || (await notificationPermission()) !== 'granted') registered = false;
+    else if (!registered) {
+      registered = true;
+      await register(client, session).catch((error: unknown) => {
+        registered = false;
+        throw error;
+      });
+    }
+  });
+  client.onClose(registering.stop);
+  client.onClose(onPermissionChange(registering.again));
+}
+
+function keepBadge(client: Client) {
+  const count = client.query(badgeCount);
+  // Also on each return to the app, since a push sets the badge while it is away.
+  const showing = persist(() => setBadge(count.get()).catch(() => {}));
+  client.onClose(showing.stop);
+  client.onClose(count.subscribe(showing.again));
+}
+
+/** Not on each change of the row, or two devices in different zones would take turns for ever. */
+function keepTimeZone(client: Client) {
+  const loaded = client.query((view) => myProfile(view) !== undefined);
+  const telling = persist(async () => {
+    const time_zone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+    const known = myProfile(client.view)?.time_zone;
+    if (known && known !== time_zone) {
+      await client.request(client.userId, change(setTimeZone, { time_zone }));
+    }
+  });
+  client.onClose(telling.stop);
+  client.onClose(loaded.subscribe(telling.again));
+}

@@ -1,0 +1,66 @@
+// The device remembers each registration until its server has heard that it is over, so that a
+// sign-out with no network still ends it.
+import { parseJson, request } from '@ttt/core/accounts/api';
+import type { Session } from '@ttt/core/accounts/session';
+import type { Client } from '@ttt/core/client';
+import { z } from 'zod';
+import { transport } from '../../platform/credentials';
+import { newId } from '../../platform/ids';
+import { deviceValue, dropPushAddress, pushAddress } from '../../platform/push';
+
+const registrations = z.array(
+  z.object({ id: z.string(), serverUrl: z.string(), userId: z.string() }),
+);
+type Registration = z.output<typeof registrations>[number];
+
+const storage = deviceValue('push-registrations');
+const read = async () =>
+  registrations.safeParse(parseJson((await storage.read()) ?? '')).data ?? [];
+const write = (all: Registration[]) => storage.write(JSON.stringify(all));
+
+let queue: Promise<unknown> = Promise.resolve();
+
+/** One at a time, or a registration could reach the server after its own end. */
+function inTurn(work: () => Promise<void>) {
+  const turn = queue.then(work);
+  queue = turn.catch(() => {});
+  return turn;
+}
+
+function isCurrent({ serverUrl, userId }: Omit<Registration, 'id'>, session: Session) {
+  const state = session.getState();
+  return state.status === 'signed-in' && state.userId === userId && session.serverUrl === serverUrl;
+}
+
+export async function register(client: Client, session: Session): Promise<void> {
+  const owner = { serverUrl: session.serverUrl, userId: client.userId };
+  await queue;
+  const address = await pushAddress(() => serverKey(session));
+  await inTurn(async () => {
+    if (!isCurrent(owner, session)) return;
+    const all = await read();
+    const known = all.find((registration) => isCurrent(registration, session));
+    const id = known?.id ?? newId();
+    if (!known) await write([...all, { id, ...owner }]);
+    await client.call('register_device', { id, ...address });
+  });
+}
+
+async function serverKey({ serverUrl }: Session) {
+  const reply = z.object({ publicKey: z.string() });
+  return (await request({ serverUrl, transport }, '/push/key', reply)).publicKey;
+}
+
+/** Ends every registration but the signed-in user's. Fails if a server has yet to hear. */
+export const endOldRegistrations = (session: Session) =>
+  inTurn(async () => {
+    const old = (await read()).filter((registration) => !isCurrent(registration, session));
+    if (old.length === 0) return;
+    if (session.getState().status === 'signed-out') await dropPushAddress().catch(() => {});
+
+    // Newest first, since an old server may be gone for good.
+    for (const { id, serverUrl } of old.reverse()) {
+      await request({ serverUrl, transport }, '/push/unregister', z.object({}), { id });
+      await write((await read()).filter((registration) => registration.id !== id));
+    }
+  });

@@ -170,6 +170,8 @@ create table public.messages (
   mention_ids uuid[] not null default '{}',
   -- Null, or a list of { id, kind, file_name, mime, size_bytes, storage_path, width?, height? }.
   attachments jsonb,
+  -- Null, or for each emoji the ids of those who chose it.
+  reactions jsonb,
   -- Set on system messages, which the app words.
   event jsonb,
   private boolean not null,
@@ -186,6 +188,11 @@ create table public.thread_reads (
   user_id uuid not null,
   workspace_id uuid not null,
   last_read_at timestamptz(3),
+  -- Set by "Mark unread", since the read mark never moves back.
+  unread_from timestamptz(3),
+  snoozed_until timestamptz(3),
+  -- Snoozed until someone else's activity is later than this.
+  snoozed_after timestamptz(3),
   follow public.follow_state not null default 'none',
   -- The thread is finished, so devices need not load this row at start.
   archived boolean not null,

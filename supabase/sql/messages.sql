@@ -165,7 +165,8 @@ declare
 begin
   perform app.release_attachments(message);
   update public.messages
-  set body = '', mention_ids = '{}', attachments = null, deleted = true, edited_at = null
+  set body = '', mention_ids = '{}', attachments = null, reactions = null, deleted = true,
+    edited_at = null
   where id = message.id
   returning * into message;
   perform app.refresh_preview(message);

@@ -44,6 +44,19 @@ begin
   set last_read_at = greatest(mark.last_read_at, excluded.last_read_at);
 end $$;
 
+-- Flags the thread as unread `from` a message's time. Null takes the flag away.
+create function workspace_mutations.mark_unread(m app.mutation) returns void
+language plpgsql set search_path = '' as $$
+declare
+  thread public.threads := app.thread_of(m);
+  place timestamptz := m.args ->> 'from';
+begin
+  perform app.require(m.args ? 'from' and isfinite(place) is not false, 'invalid');
+  insert into public.thread_reads (thread_id, user_id, workspace_id, unread_from, archived)
+  values (thread.id, m.user_id, m.stream_id, place, thread.status = 'finished')
+  on conflict (thread_id, user_id) do update set unread_from = place;
+end $$;
+
 -- Those who have lost the thread are left alone: even this flag would tell them its status.
 create function app.archive_reads() returns trigger
 language plpgsql set search_path = '' as $$

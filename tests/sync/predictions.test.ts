@@ -19,7 +19,7 @@ const visible = (row) =>
         /^(created|edited|status_changed|reassigned|nudged|last_activity|others_activity|read|done)_at$/;
       return value && serverTimes.test(key)
         ? 'some time'
-        : key.endsWith('_at') && value
+        : /_(at|from|until|after)$/.test(key) && value
           ? Date.parse(value)
           : value;
     }),

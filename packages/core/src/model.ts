@@ -10,7 +10,8 @@ import { addParticipant, removeParticipant } from './participants/mutations.ts';
 import { threadAccess } from './participants/tables.ts';
 import { setAvatar, updateProfile } from './profiles/mutations.ts';
 import { users } from './profiles/tables.ts';
-import { markRead, setFollow } from './reads/mutations.ts';
+import { setReaction } from './reactions/mutations.ts';
+import { markRead, markUnread, setFollow } from './reads/mutations.ts';
 import { threadReads } from './reads/tables.ts';
 import {
   completeReminder,
@@ -20,6 +21,7 @@ import {
   reopenReminder,
 } from './reminders/mutations.ts';
 import { reminders } from './reminders/tables.ts';
+import { snoozeThread } from './snooze/mutations.ts';
 import type { Model } from './sync/mutation.ts';
 import { assignThread, createThread, renameThread, setStatus } from './threads/mutations.ts';
 import { threads } from './threads/tables.ts';
@@ -60,6 +62,7 @@ export const model: Model = {
     editReminder,
     markOpened,
     markRead,
+    markUnread,
     nudge,
     readActivity,
     removeParticipant,
@@ -70,8 +73,10 @@ export const model: Model = {
     setDue,
     setAvatar,
     setFollow,
+    setReaction,
     setRepeat,
     setStatus,
+    snoozeThread,
     setTimeZone,
     updateNotifications,
     updateProfile,

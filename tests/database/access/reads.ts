@@ -6,5 +6,6 @@ export const tables = {
 
 export const workspaceMutations = {
   mark_read: inAnyVisibleThread(() => ({ seen: new Date().toISOString() })),
+  mark_unread: inAnyVisibleThread(() => ({ from: new Date().toISOString() })),
   set_follow: inAnyVisibleThread(() => ({ follow: 'muted' })),
 };

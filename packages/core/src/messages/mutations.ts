@@ -74,6 +74,7 @@ export const deleteMessage = defineMutation({
         body: '',
         mention_ids: [],
         attachments: null,
+        reactions: null,
         deleted: true,
         edited_at: null,
       });

@@ -25,6 +25,7 @@ export function newMessage(
   return {
     mention_ids: [],
     attachments: null,
+    reactions: null,
     ...content,
     workspace_id: thread.workspace_id,
     thread_id: thread.id,

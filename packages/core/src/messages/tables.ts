@@ -1,5 +1,6 @@
 import type { Attachment, FilesPreview } from '../attachments/attachment.ts';
 import type { RepeatRule } from '../dates/repeats.ts';
+import type { Reactions } from '../reactions/emoji.ts';
 import type { RowOf } from '../rows.ts';
 import type { Table } from '../sync/table.ts';
 import type { Status } from '../threads/tables.ts';
@@ -20,7 +21,7 @@ export type ThreadEvent =
 
 export type Message = RowOf<
   'messages',
-  { event: ThreadEvent | null; attachments: Attachment[] | null }
+  { event: ThreadEvent | null; attachments: Attachment[] | null; reactions: Reactions | null }
 >;
 
 export type Preview = Pick<Message, 'id' | 'author_id' | 'event' | 'deleted'> & {

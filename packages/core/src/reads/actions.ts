@@ -2,8 +2,8 @@ import { instant, millis } from '../instants.ts';
 import { unbrokenRun } from '../messages/queries.ts';
 import { change, type SyncClient } from '../sync/client.ts';
 import { threads, type Thread } from '../threads/tables.ts';
-import { markRead, setFollow } from './mutations.ts';
-import { isUnread, readUpTo } from './queries.ts';
+import { markRead, markUnread, setFollow } from './mutations.ts';
+import { flaggedFrom, isUnread, readUpTo } from './queries.ts';
 import type { FollowState } from './tables.ts';
 
 /**
@@ -21,6 +21,22 @@ export async function markThreadRead(client: SyncClient, threadId: string) {
     thread.workspace_id,
     change(markRead, { thread_id: threadId, seen: instant(seen) }),
   );
+}
+
+/** The thread shows as unread until it is next opened, with its "New" line at `from`. */
+export const flagUnread = (client: SyncClient, thread: Thread, from = thread.last_activity_at) =>
+  client.mutate(
+    thread.workspace_id,
+    change(markUnread, { thread_id: thread.id, from: instant(millis(from)) }),
+  );
+
+export async function clearUnreadFlag(client: SyncClient, threadId: string) {
+  const thread = client.view.get(threads, threadId);
+  if (thread && flaggedFrom(client.view, thread))
+    await client.mutate(
+      thread.workspace_id,
+      change(markUnread, { thread_id: threadId, from: null }),
+    );
 }
 
 export const changeFollow = (client: SyncClient, thread: Thread, follow: FollowState) =>

@@ -21,6 +21,17 @@ export const markRead = defineMutation({
   },
 });
 
+export const markUnread = defineMutation({
+  name: 'mark_unread',
+  args: z.object({ thread_id: id, from: z.string().nullable() }),
+  lane: inThread.lane,
+  quiet: true,
+  predict(draft, { thread_id, from }, { userId }) {
+    const thread = draft.get(threads, thread_id);
+    if (thread) draft.put(threadReads, { ...readOf(draft, thread, userId), unread_from: from });
+  },
+});
+
 export const setFollow = defineMutation({
   name: 'set_follow',
   args: z.object({ thread_id: id, follow: z.enum(['none', 'following', 'muted']) }),

@@ -17,9 +17,14 @@ export const readUpTo = (view: View, thread: Thread) =>
     millis(memberOf(view, thread.workspace_id, view.userId)?.joined_at),
   );
 
-export function isUnread(view: View, thread: Thread): boolean {
-  const mineLast = thread.last_actor_id === view.userId;
-  return (
-    millis(mineLast ? thread.others_activity_at : thread.last_activity_at) > readUpTo(view, thread)
+export const othersActiveAt = (view: View, thread: Thread) =>
+  millis(
+    thread.last_actor_id === view.userId ? thread.others_activity_at : thread.last_activity_at,
   );
-}
+
+export const isUnread = (view: View, thread: Thread) =>
+  othersActiveAt(view, thread) > readUpTo(view, thread);
+
+/** The time from which I marked the thread unread, or else 0. */
+export const flaggedFrom = (view: View, thread: Thread) =>
+  millis(view.get(threadReads, thread.id)?.unread_from);

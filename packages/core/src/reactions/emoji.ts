@@ -1,0 +1,20 @@
+/** In the order shown. `app.reaction_emoji` in SQL accepts the same ones. */
+export const reactionEmoji = [
+  '👍',
+  '✅',
+  '👀',
+  '🙏',
+  '❤️',
+  '🎉',
+  '😄',
+  '👏',
+  '🤔',
+  '😮',
+  '😢',
+  '👎',
+] as const;
+
+export type Emoji = (typeof reactionEmoji)[number];
+
+/** Who chose each emoji, in the order that they did. */
+export type Reactions = Partial<Record<Emoji, string[]>>;

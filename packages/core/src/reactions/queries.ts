@@ -1,0 +1,14 @@
+import { namesIn } from '../messages/names.ts';
+import type { View } from '../sync/view.ts';
+import { reactionEmoji, type Reactions } from './emoji.ts';
+
+/** The emoji that someone has chosen, each with the names behind it. */
+export function tallies(view: View, workspaceId: string, reactions: Reactions | null) {
+  const { me, nameOf } = namesIn(view, workspaceId);
+  return reactionEmoji.flatMap((emoji) => {
+    const people = reactions?.[emoji];
+    if (!people) return [];
+    const names = people.map((id) => (id === me ? 'You' : nameOf(id)));
+    return { emoji, names, mine: people.includes(me) };
+  });
+}

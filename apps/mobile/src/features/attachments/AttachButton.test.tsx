@@ -62,7 +62,7 @@ test('photos from the library become small JPEGs among the app’s documents', a
     { file_name: 'IMG_0042.jpg', mime: 'image/jpeg', width: 1536, height: 2048 },
     { file_name: 'Photo.png', mime: 'image/png', width: 300, height: 200 },
   ]);
-  const { uri } = await sync.cabinet.lend(attached()[0]!.id);
+  const { uri } = await sync.cabinet.lend(attached()[0].id);
   expect(uri).toMatch(/^file:\/\/\/documents\//);
   expect(disk.get(uri)).toBe('1536x2048 jpeg');
 });

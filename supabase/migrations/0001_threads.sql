@@ -49,6 +49,8 @@ create table public.users (
   notify_mentions boolean not null default true,
   notify_replies boolean not null default true,
   notify_statuses boolean not null default true,
+  mail_alerts boolean not null default true,
+  mail_digest boolean not null default false,
   time_zone text not null default 'UTC',
   -- Minutes after midnight in that zone; equal for no quiet hours. Of the days, Monday is 1.
   quiet_from smallint not null default 0 check (quiet_from between 0 and 1439),

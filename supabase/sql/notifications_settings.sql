@@ -9,6 +9,7 @@ begin
   update public.users
   set notify_assignments = wanted.notify_assignments, notify_mentions = wanted.notify_mentions,
     notify_replies = wanted.notify_replies, notify_statuses = wanted.notify_statuses,
+    mail_alerts = wanted.mail_alerts, mail_digest = wanted.mail_digest,
     quiet_from = wanted.quiet_from, quiet_to = wanted.quiet_to, quiet_days = wanted.quiet_days
   where id = m.user_id;
 end $$;

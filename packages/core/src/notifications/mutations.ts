@@ -10,6 +10,8 @@ const settings = z
     notify_mentions: z.boolean(),
     notify_replies: z.boolean(),
     notify_statuses: z.boolean(),
+    mail_alerts: z.boolean(),
+    mail_digest: z.boolean(),
     /** Equal times mean no quiet hours. */
     quiet_from: minuteOfDay,
     quiet_to: minuteOfDay,

@@ -121,6 +121,7 @@ where not member.removed and app.takes_part(thread, alert.user_id)
   and message.deleted is not true
   and (mark.last_read_at >= alert.happened_at) is not true
   and entry.read_at is null
+  and (alert.kind in ('reply', 'status') and mark.snoozed_until > alert.happened_at) is not true
   and case alert.kind
     when 'assignment' then person.notify_assignments and thread.assignee_id = alert.user_id
     when 'mention' then person.notify_mentions and alert.user_id = any (message.mention_ids)

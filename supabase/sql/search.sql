@@ -72,7 +72,7 @@ begin
   return null;
 end $$;
 
-create trigger index_message after insert or update on public.messages
+create trigger index_message after insert or update of body, mention_ids, attachments, deleted on public.messages
   for each row when (new.event is null) execute function app.index_message();
 
 create type app.search_match as (thread_id uuid, seq integer);

@@ -1,4 +1,4 @@
-import { StyleSheet, useColorScheme, type TextStyle, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, useColorScheme, type TextStyle, type ViewStyle } from 'react-native';
 
 const light = {
   background: '#FFFFFF',
@@ -67,6 +67,15 @@ export const typography = {
   secondary: { fontSize: 15, lineHeight: 20 },
   caption: { fontSize: 13, lineHeight: 18 },
 } satisfies Record<string, TextStyle>;
+
+export const monospace = {
+  fontFamily: Platform.select({
+    ios: 'Menlo',
+    android: 'monospace',
+    default: 'ui-monospace, Menlo, Consolas, monospace',
+  }),
+  fontSize: typography.secondary.fontSize,
+} satisfies TextStyle;
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radius = { sm: 8, md: 12, lg: 20, full: 999 };

@@ -1,4 +1,4 @@
-import { plainText } from '@ttt/core/mentions/body';
+import { snippetOf } from '@ttt/core/formatting/snippet';
 import { describeEvent } from '@ttt/core/messages/wording';
 import { firstCharacters } from '@ttt/core/text';
 import type { Alert } from './queue.ts';
@@ -36,7 +36,7 @@ export function wordAlert(alert: Alert): string {
 
 function quote(alert: Alert): string {
   const stored = { body: alert.body ?? '', mention_ids: alert.mention_ids ?? [] };
-  return shorten(plainText(stored, nameIn(alert)).replace(/\s+/g, ' '));
+  return shorten(snippetOf(stored, nameIn(alert)));
 }
 
 /** Keeps a push well under the providers' 4,096 bytes, in any script. */

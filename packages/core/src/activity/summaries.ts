@@ -1,5 +1,5 @@
+import { snippetOf } from '../formatting/snippet.ts';
 import { millis } from '../instants.ts';
-import { plainText } from '../mentions/body.ts';
 import { namesIn } from '../messages/names.ts';
 import { messages, type Message } from '../messages/tables.ts';
 import { describeEvent, type Names } from '../messages/wording.ts';
@@ -30,7 +30,7 @@ export function activitySummaries(view: View, filter: ActivityFilter, most: numb
     .map((entry): ActivitySummary => {
       const thread = view.get(threads, entry.thread_id);
       const message = view.get(messages, entry.message_id ?? '');
-      const text = message && plainText(message, names.nameOf).replace(/\s+/g, ' ');
+      const text = message && snippetOf(message, names.nameOf);
       return {
         entry,
         unread: isNew(entry),

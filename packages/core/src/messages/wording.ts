@@ -1,6 +1,6 @@
 import { describeFiles } from '../attachments/attachment.ts';
 import { describeDueChange, describeRepeatChange } from '../due/wording.ts';
-import { plainText } from '../mentions/body.ts';
+import { snippetOf } from '../formatting/snippet.ts';
 import { statusLabel } from '../threads/statuses.ts';
 import type { Preview, ThreadEvent } from './tables.ts';
 
@@ -53,6 +53,6 @@ export function describePreview(preview: Preview, names: Names): string {
   if (preview.event) return describeEvent(preview.event, preview.author_id, names);
   const author = preview.author_id === names.me ? 'You' : names.nameOf(preview.author_id);
   if (preview.files && !preview.snippet) return `${author} ${describeFiles(preview.files)}`;
-  const text = plainText({ ...preview, body: preview.snippet }, names.nameOf);
-  return `${author}: ${preview.deleted ? DELETED_MESSAGE : text.replace(/\s+/g, ' ')}`;
+  const text = snippetOf({ ...preview, body: preview.snippet }, names.nameOf);
+  return `${author}: ${preview.deleted ? DELETED_MESSAGE : text}`;
 }

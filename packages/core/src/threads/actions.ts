@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { attachTo, type DraftFile } from '../attachments/attachment.ts';
 import { spans, written } from '../mentions/typed.ts';
 import { optionalBody, sendMessage } from '../messages/mutations.ts';
+import { additions } from '../participants/actions.ts';
 import { change, type SyncClient } from '../sync/client.ts';
 import { id } from '../text.ts';
 import {
@@ -29,12 +30,13 @@ export const newThreadForm = z.object({
   repeat: repeat.default(null),
 });
 
-/** Gives the new thread's id. */
+/** Gives the new thread's id. `participants` join a private one before its first message. */
 export async function startThread(
   client: SyncClient,
   workspaceId: string,
   form: z.input<typeof newThreadForm>,
   files: DraftFile[] = [],
+  participants: string[] = [],
 ): Promise<string> {
   const { body: text, spans: marked, ...fields } = newThreadForm.parse(form);
   const first = { id: client.newId(), ...written({ text, spans: marked }) };
@@ -43,6 +45,7 @@ export async function startThread(
   await client.mutate(
     workspaceId,
     change(createThread, { ...fields, id: threadId, repeat: fields.due_on ? fields.repeat : null }),
+    ...additions(threadId, participants),
     ...(optionalBody.parse(text) || files.length > 0
       ? [change(sendMessage, { ...first, ...attached, thread_id: threadId })]
       : []),

@@ -7,6 +7,7 @@ const stored = z.object({
   body: z.string(),
   spans: spans.optional(),
   assignee_id: z.string(),
+  private: z.boolean().optional(),
   due_on: dueOn.optional(),
   repeat: repeat.optional(),
 });

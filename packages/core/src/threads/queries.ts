@@ -1,6 +1,7 @@
 import { byDueDay } from '../due/queries.ts';
 import { millis } from '../instants.ts';
-import { isFollowing, isUnread } from '../reads/queries.ts';
+import { flaggedFrom, isFollowing, isUnread } from '../reads/queries.ts';
+import { isSnoozed, returnedAt } from '../snooze/queries.ts';
 import type { View } from '../sync/view.ts';
 import { isDelegatedBy } from '../turns/queries.ts';
 import { threads, type Status, type Thread } from './tables.ts';
@@ -22,6 +23,8 @@ export interface ThreadFilter {
   /** Only for open threads: pages of finished ones do not go by it. */
   creatorId?: string;
   sort?: ThreadSort;
+  /** Leaves out what is snoozed at this time, and lifts what has just come back. */
+  awakeAt?: number;
 }
 
 export interface ThreadListItem {
@@ -37,6 +40,7 @@ export const threadById = (view: View, threadId: string) => view.get(threads, th
  * threads are those at hand; see `archive/pages`.
  */
 export function listThreads(view: View, filter: ThreadFilter): ThreadListItem[] {
+  const { awakeAt } = filter;
   const leads = ({ status }: Thread) =>
     Number(filter.view === 'delegated' && status === 'resolved');
   return view
@@ -46,9 +50,16 @@ export function listThreads(view: View, filter: ThreadFilter): ThreadListItem[] 
         passes(thread.status, filter.status) &&
         (!filter.assigneeId || thread.assignee_id === filter.assigneeId) &&
         (!filter.creatorId || thread.created_by === filter.creatorId) &&
+        (awakeAt === undefined || !isSnoozed(view, thread, awakeAt)) &&
         isInView(view, thread, filter.view),
     )
-    .map((thread) => ({ thread, at: millis(thread.last_activity_at) }))
+    .map((thread) => ({
+      thread,
+      at: Math.max(
+        millis(thread.last_activity_at),
+        awakeAt ? returnedAt(view, thread, awakeAt) : 0,
+      ),
+    }))
     .sort(
       (a, b) =>
         leads(b.thread) - leads(a.thread) ||
@@ -56,16 +67,22 @@ export function listThreads(view: View, filter: ThreadFilter): ThreadListItem[] 
         b.at - a.at ||
         (a.thread.id < b.thread.id ? 1 : -1),
     )
-    .map(({ thread }) => ({ id: thread.id, thread, unread: isUnread(view, thread) }));
+    .map(({ thread }) => ({
+      id: thread.id,
+      thread,
+      unread: isUnread(view, thread) || flaggedFrom(view, thread) > 0,
+    }));
 }
 
-/** The open threads that I follow and have not caught up with. */
-export const unreadCount = (view: View, workspaceId: string) =>
+/** The open threads that I follow and have not caught up with, or marked unread. None is snoozed. */
+export const unreadCount = (view: View, workspaceId: string, now = Date.now()) =>
   view
     .list(threads, workspaceId)
     .filter(
       (thread) =>
-        thread.status !== 'finished' && isFollowing(view, thread) && isUnread(view, thread),
+        thread.status !== 'finished' &&
+        !isSnoozed(view, thread, now) &&
+        ((isFollowing(view, thread) && isUnread(view, thread)) || flaggedFrom(view, thread) > 0),
     ).length;
 
 export const passes = (status: Status, filter: StatusFilter) =>

@@ -15,6 +15,7 @@ import type { Status, Thread } from './tables.ts';
 export interface ThreadSummary {
   id: string;
   subject: string;
+  private: boolean;
   status: Status;
   unread: boolean;
   activeAt: number;
@@ -38,6 +39,7 @@ export function threadSummaries(view: View, filter: ThreadFilter): ThreadSummary
     return {
       id,
       subject: thread.subject,
+      private: thread.private,
       status: thread.status,
       unread,
       activeAt: millis(thread.last_activity_at),

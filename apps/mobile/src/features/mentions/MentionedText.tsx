@@ -8,14 +8,15 @@ import { createStyles, space } from '../../ui/theme';
 import { useClient } from '../sync/useClient';
 import { useQuery } from '../sync/useQuery';
 
-/** A message's text with its mentions under today's names. Goes inside a `Text`. */
-export function MentionedText({ message }: { message: Message }) {
+/** A stretch of a message's text, with its mentions under today's names. Goes inside a `Text`. */
+export function MentionedText({ message, text }: { message: Message; text: string }) {
   const styles = useStyles();
   const { userId } = useClient();
   const parts = useQuery(
     useCallback(
-      (view: View) => bodyParts(message, namesIn(view, message.workspace_id).nameOf),
-      [message],
+      (view: View) =>
+        bodyParts({ ...message, body: text }, namesIn(view, message.workspace_id).nameOf),
+      [message, text],
     ),
   );
   return parts.map((part, place) =>

@@ -1,9 +1,7 @@
 import { insertMention, retype, type Range } from '@ttt/core/mentions/editing';
 import { mentionSearch, suggestions } from '@ttt/core/mentions/suggestions';
 import { standingSpans, type Typed } from '@ttt/core/mentions/typed';
-import type { View } from '@ttt/core/sync/view';
 import { assignees, type Assignee } from '@ttt/core/threads/assignees';
-import { threads } from '@ttt/core/threads/tables';
 import { useId, useRef, useState, type RefObject } from 'react';
 import type {
   TextInputInstance,
@@ -15,8 +13,6 @@ import { useQuery } from '../sync/useQuery';
 import { useWorkspace } from '../workspaces/useWorkspace';
 
 interface MentionsOptions {
-  /** Undefined for a thread that does not exist yet. */
-  threadId?: string;
   input: RefObject<TextInputInstance | null>;
   typed: Typed;
   /** `typed` as it is now, since two changes may come before the next render. */
@@ -26,12 +22,9 @@ interface MentionsOptions {
 
 export type Mentions = ReturnType<typeof useMentions>;
 
-const readers = (view: View, workspaceId: string, threadId = '') =>
-  assignees(view, workspaceId, view.get(threads, threadId));
-
 /** Gives a text field mentions: spread `field` on it, and put `MentionList` beside it. */
-export function useMentions({ threadId, input, typed, current, write }: MentionsOptions) {
-  const people = useQuery(readers, useWorkspace().id, threadId);
+export function useMentions({ input, typed, current, write }: MentionsOptions) {
+  const people = useQuery(assignees, useWorkspace().id);
   const listId = useId();
   const selection = useRef<Range>(undefined);
   const [caret, setCaret] = useState<number>();

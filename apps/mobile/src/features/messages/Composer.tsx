@@ -16,6 +16,7 @@ import { DraftTray } from '../attachments/DraftTray';
 import { useDraftFiles } from '../attachments/useDraftFiles';
 import { MentionList } from '../mentions/MentionList';
 import { useMentions } from '../mentions/useMentions';
+import { useAskToAdd } from '../participants/useAskToAdd';
 import { useDraft } from './useDraft';
 
 interface ComposerProps {
@@ -30,12 +31,14 @@ export function Composer({ threadId, onSend }: ComposerProps) {
   const input = useRef<TextInputInstance>(null);
   const draft = useDraft(replyDraftKey(threadId));
   const files = useDraftFiles(replyDraftKey(threadId));
-  const mentions = useMentions({ threadId, input, ...draft });
+  const mentions = useMentions({ input, ...draft });
+  const { admit, question } = useAskToAdd('send');
   const { data: text, error } = optionalBody.safeParse(draft.typed.text);
   const sendable = !error && (text !== '' || files.list.length + files.preparing > 0);
 
   async function send() {
     if (files.preparing > 0) await files.ready();
+    if (error || !(await admit(threadId, written(draft.current()).mentions))) return;
     const [typed, attached] = [draft.current(), files.current()];
     if (!(attached.length > 0 ? optionalBody : body).safeParse(typed.text).success) return;
     // The message goes to the store before its draft leaves it.
@@ -54,6 +57,7 @@ export function Composer({ threadId, onSend }: ComposerProps) {
           parts.
         </Text>
       )}
+      {question}
       <DraftTray files={files} />
       <MentionList mentions={mentions} />
       <View style={styles.row}>

@@ -4,6 +4,7 @@ import type { Thread } from '@ttt/core/threads/tables';
 import { useCallback, useState, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSeenActivity } from '../activity/useSeenActivity';
+import { AudienceNote } from '../participants/AudienceNote';
 import { attempt } from '../sync/attempt';
 import { useClient } from '../sync/useClient';
 import { useQuery } from '../sync/useQuery';
@@ -40,7 +41,13 @@ export function Conversation({ thread, targetId, opening, list }: ConversationPr
   const openMenu = useCallback((id: string) => setMenu({ id, step: 'menu' }), []);
   const retry = useCallback((entryId: string) => attempt(client.retry(entryId)), [client]);
 
-  if (rows.length === 0) return <NoMessages complete={hasLatest} opening={opening} />;
+  if (rows.length === 0)
+    return (
+      <>
+        <AudienceNote thread={thread} centered />
+        <NoMessages complete={hasLatest} opening={opening} />
+      </>
+    );
   const earlierFailed = earlier.state === 'failed';
   return (
     <View style={styles.fill}>
@@ -51,7 +58,9 @@ export function Conversation({ thread, targetId, opening, list }: ConversationPr
         header={
           hasEarlier ? (
             <FetchNotice what="earlier messages" failed={earlierFailed} onRetry={earlier.run} />
-          ) : null
+          ) : (
+            <AudienceNote thread={thread} centered />
+          )
         }
         onNearStart={hasEarlier ? earlier.run : undefined}
         onAtEndChange={setAtEnd}
@@ -67,6 +76,7 @@ export function Conversation({ thread, targetId, opening, list }: ConversationPr
       )}
       {menu && menuRow?.kind === 'message' && (
         <MessageMenu
+          thread={thread}
           row={menuRow}
           step={menu.step}
           onStep={(step) => setMenu({ id: menu.id, step })}

@@ -11,6 +11,7 @@ import { Sheet } from '../../ui/Sheet';
 import { TextField } from '../../ui/TextField';
 import { MentionList } from '../mentions/MentionList';
 import { useMentions } from '../mentions/useMentions';
+import { useAskToAdd } from '../participants/useAskToAdd';
 import { useClient } from '../sync/useClient';
 import { useDraft } from './useDraft';
 
@@ -26,7 +27,8 @@ export function EditSheet({ message, onSave, onClose }: EditSheetProps) {
   const original = typedFrom(message, namesIn(useClient().view, message.workspace_id).nameOf);
   const draft = useDraft(editDraftKey(message.id), original);
   const input = useRef<TextInputInstance>(null);
-  const mentions = useMentions({ threadId: message.thread_id, input, ...draft });
+  const mentions = useMentions({ input, ...draft });
+  const { admit, question } = useAskToAdd('save');
   const { error } = body.safeParse(draft.typed.text);
 
   function finish() {
@@ -35,7 +37,10 @@ export function EditSheet({ message, onSave, onClose }: EditSheetProps) {
   }
 
   async function save() {
-    if (!error && (isSame(draft.typed, original) || (await onSave(written(draft.typed))))) finish();
+    if (error) return;
+    if (isSame(draft.typed, original)) return finish();
+    const text = written(draft.typed);
+    if ((await admit(message.thread_id, text.mentions)) && (await onSave(text))) finish();
   }
 
   return (
@@ -51,6 +56,7 @@ export function EditSheet({ message, onSave, onClose }: EditSheetProps) {
       <MentionList mentions={mentions} />
       <Button label="Save" onPress={save} />
       <Button label="Discard changes" variant="plain" onPress={finish} />
+      {question}
     </Sheet>
   );
 }

@@ -1,8 +1,8 @@
 import type { Message } from '@ttt/core/messages/tables';
 import { DELETED_MESSAGE } from '@ttt/core/messages/wording';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from '../../ui/Text';
-import { MentionedText } from '../mentions/MentionedText';
+import { FormattedText } from '../formatting/FormattedText';
 
 export function MessageBody({ message, unsent }: { message: Message; unsent: boolean }) {
   if (message.deleted) {
@@ -12,15 +12,15 @@ export function MessageBody({ message, unsent }: { message: Message; unsent: boo
       </Text>
     );
   }
-  return (
-    <Text testID="message-body" color={unsent ? 'muted' : 'text'}>
-      {message.mention_ids.length > 0 ? <MentionedText message={message} /> : message.body}
-      {message.edited_at && (
-        <Text variant="caption" color="muted">
-          {' (edited)'}
-        </Text>
-      )}
+  const edited = message.edited_at && (
+    <Text variant="caption" color="muted">
+      {' (edited)'}
     </Text>
+  );
+  return (
+    <View testID="message-body">
+      <FormattedText message={message} color={unsent ? 'muted' : 'text'} suffix={edited} />
+    </View>
   );
 }
 

@@ -7,6 +7,7 @@ import { MenuTarget } from '../../ui/MenuTarget';
 import { Text } from '../../ui/Text';
 import { size, space } from '../../ui/theme';
 import { MessageFiles } from '../attachments/MessageFiles';
+import { ReactionBar } from '../reactions/ReactionBar';
 import { UnsentMark } from '../threads/UnsentMark';
 import { FailedNotice } from './FailedNotice';
 import { AVATAR_SIZE, rowFrame } from './layout';
@@ -61,6 +62,7 @@ export function MessageItem({ row, highlighted, onMenu, onRetry }: MessageItemPr
           </View>
           {continues && sending && !message.attachments && <UnsentMark state="sending" />}
         </View>
+        {message.reactions && <ReactionBar message={message} onLongPress={openMenu} />}
         {failure && (
           <FailedNotice
             refusal={failure.refusal}

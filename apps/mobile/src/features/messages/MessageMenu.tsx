@@ -4,20 +4,27 @@ import type { Written } from '@ttt/core/mentions/predict';
 import { erase, rewrite } from '@ttt/core/messages/actions';
 import { namesIn } from '@ttt/core/messages/names';
 import type { MessageRow } from '@ttt/core/messages/timeline';
+import type { Thread } from '@ttt/core/threads/tables';
 import Copy from 'lucide-react-native/icons/copy';
+import Link from 'lucide-react-native/icons/link';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import { ChoiceSheet, type Choice } from '../../ui/ChoiceSheet';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
+import { useSession } from '../accounts/useSession';
+import { ReactionPicker } from '../reactions/ReactionPicker';
+import { useMarkUnread } from '../reads/useMarkUnread';
 import { attempt } from '../sync/attempt';
 import { useClient } from '../sync/useClient';
 import { copy } from '../threads/copy';
+import { pathOf } from '../threads/thread-link';
 import { EditSheet } from './EditSheet';
 
 export type MenuStep = 'menu' | 'edit' | 'delete' | 'discard';
 
 interface MessageMenuProps {
+  thread: Thread;
   row: MessageRow;
   step: MenuStep;
   onStep: (step: MenuStep) => void;
@@ -25,9 +32,11 @@ interface MessageMenuProps {
 }
 
 /** What can be done with a message. It lives outside the list, whose rows are recycled. */
-export function MessageMenu({ row, step, onStep, onClose }: MessageMenuProps) {
+export function MessageMenu({ thread, row, step, onStep, onClose }: MessageMenuProps) {
   const client = useClient();
   const { message, author, mine, failure } = row;
+  const { serverUrl } = useSession().session;
+  const markUnread = useMarkUnread(thread, message.created_at);
 
   if (step === 'edit') {
     const save = (text: Written) => attempt(rewrite(client, message, text));
@@ -68,6 +77,11 @@ export function MessageMenu({ row, step, onStep, onClose }: MessageMenuProps) {
       ? { label: 'Copy file names', icon: Copy, onPress: () => copy('File names', fileNames) }
       : { label: 'Copy text', icon: Copy, onPress: () => copy('Text', plainText(message, nameOf)) },
   ];
+  if (!failure) {
+    const link = serverUrl + pathOf(thread, message.id);
+    choices.push({ label: 'Copy link', icon: Link, onPress: () => copy('Link', link) });
+    if (!mine) choices.push(markUnread);
+  }
   if (failure) {
     choices.push(
       { label: 'Retry', icon: RotateCw, onPress: () => attempt(client.retry(failure.entryId)) },
@@ -80,5 +94,9 @@ export function MessageMenu({ row, step, onStep, onClose }: MessageMenuProps) {
     );
   }
   const title = mine ? 'Your message' : `Message from ${author}`;
-  return <ChoiceSheet title={title} choices={choices} onClose={onClose} />;
+  return (
+    <ChoiceSheet title={title} choices={choices} onClose={onClose}>
+      {!failure && <ReactionPicker message={message} onPicked={onClose} />}
+    </ChoiceSheet>
+  );
 }

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { unbrokenRun } from '@ttt/core/messages/queries';
-import { markThreadRead } from '@ttt/core/reads/actions';
-import { isUnread, readUpTo } from '@ttt/core/reads/queries';
+import { clearUnreadFlag, markThreadRead } from '@ttt/core/reads/actions';
+import { flaggedFrom, isUnread, readUpTo } from '@ttt/core/reads/queries';
 import type { View } from '@ttt/core/sync/view';
 import type { Thread } from '@ttt/core/threads/tables';
 import { useEffect, useState, useSyncExternalStore } from 'react';
@@ -26,11 +26,15 @@ export function useWatched() {
 /** Marks the thread read while its end is before the user's eyes, and remembers where unread began. */
 export function useReading(thread: Thread, atEnd: boolean) {
   const client = useClient();
-  const watching = useWatched() && atEnd;
+  const watched = useWatched();
+  const watching = watched && atEnd;
   const unreadAfter = useQuery(unreadSince, thread);
 
   // What arrives while the user watches gets no line, and a line once drawn stays where it is.
-  const [newAfter, setNewAfter] = useState(unreadAfter);
+  const [newAfter, setNewAfter] = useState(() => {
+    const flagged = flaggedFrom(client.view, thread);
+    return flagged ? Math.min(flagged - 1, unreadAfter ?? Infinity) : unreadAfter;
+  });
   if (newAfter === undefined && unreadAfter !== undefined && !watching) setNewAfter(unreadAfter);
 
   const newest = useQuery(newestUnread, thread);
@@ -38,6 +42,11 @@ export function useReading(thread: Thread, atEnd: boolean) {
     // A failing store shows in the banner, and the next message brings another try.
     if (watching && newest) markThreadRead(client, thread.id).catch(() => {});
   }, [client, watching, thread.id, newest]);
+
+  // Only on coming to the thread, so that a flag set while it is open somewhere stays.
+  useEffect(() => {
+    if (watched) clearUnreadFlag(client, thread.id).catch(() => {});
+  }, [client, watched, thread.id]);
 
   return { newAfter, unread: unreadAfter !== undefined };
 }

@@ -12,6 +12,7 @@ import { Fab } from '../../ui/Fab';
 import { TabRow } from '../../ui/TabRow';
 import { createStyles, space } from '../../ui/theme';
 import { PermissionBanner } from '../notifications/PermissionBanner';
+import { SnoozedThreads } from '../snooze/SnoozedThreads';
 import { useWorkspace } from '../workspaces/useWorkspace';
 import { EmptyInbox } from './EmptyInbox';
 import { RefreshButton } from './RefreshButton';
@@ -56,7 +57,9 @@ export function InboxScreen() {
         onChange={setStatus}
         sort={{ workspaceId, value: sort, onChange: setSort }}
       />
+      <SnoozedThreads onOpen={open} />
       <ThreadList
+        hideSnoozed={status !== 'all'}
         filter={{ workspaceId, view, status, sort }}
         empty={<EmptyInbox view={view} status={status} onShowAll={() => setStatus('all')} />}
         onOpen={open}

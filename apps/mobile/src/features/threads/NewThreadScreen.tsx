@@ -9,17 +9,19 @@ import { AttachButton } from '../attachments/AttachButton';
 import { DraftTray } from '../attachments/DraftTray';
 import { DueSelector } from '../due/DueSelector';
 import { FirstMessageField } from '../mentions/FirstMessageField';
+import { PrivateField } from '../participants/PrivateField';
 import { SyncBanner } from '../sync/SyncBanner';
 import { AssigneeField } from './AssigneeField';
 import { OneLineOffers } from './OneLineOffers';
 import { useNewThreadForm } from './useNewThreadForm';
 
 export function NewThreadScreen({ navigation, route: { params } }: ScreenProps<'NewThread'>) {
-  const { control, files, people, line, due, chooseDue, save, setFocus } = useNewThreadForm({
-    ...params,
-    onStarted: (threadId) =>
-      navigation.replace('Thread', { workspaceId: params.workspaceId, threadId }),
-  });
+  const { control, files, people, line, due, chooseDue, save, question, setFocus } =
+    useNewThreadForm({
+      ...params,
+      onStarted: (threadId) =>
+        navigation.replace('Thread', { workspaceId: params.workspaceId, threadId }),
+    });
 
   const header = (
     <>
@@ -70,11 +72,12 @@ export function NewThreadScreen({ navigation, route: { params } }: ScreenProps<'
         control={control}
         label="First message"
         placeholder="Add the details, if there are any"
-        hint="Everyone in this workspace can read this thread."
         multiline
       />
       <DraftTray files={files} />
       <AttachButton files={files} worded />
+      <PrivateField control={control} />
+      {question}
     </FormScreen>
   );
 }

@@ -7,6 +7,8 @@ import { hapticTick } from '../../platform/haptics';
 import { Header } from '../../ui/Header';
 import { space } from '../../ui/theme';
 import { DueSelector } from '../due/DueSelector';
+import { ParticipantsPill } from '../participants/ParticipantsPill';
+import { useAskToAdd } from '../participants/useAskToAdd';
 import { attempt } from '../sync/attempt';
 import { useClient } from '../sync/useClient';
 import { useQuery } from '../sync/useQuery';
@@ -16,12 +18,17 @@ import { ThreadMenu } from './ThreadMenu';
 
 export function ThreadHeader({ thread, onBack }: { thread: Thread; onBack: () => void }) {
   const client = useClient();
-  const people = useQuery(assignees, thread.workspace_id, thread);
+  const people = useQuery(assignees, thread.workspace_id);
+  const { admit, question } = useAskToAdd('assign');
   const apply = async (change: Promise<void>) => {
     if (await attempt(change)) hapticTick();
   };
   return (
-    <Header title={thread.subject} onBack={onBack} actions={<ThreadMenu thread={thread} />}>
+    <Header
+      title={thread.subject}
+      onBack={onBack}
+      actions={<ThreadMenu thread={thread} onDone={onBack} />}
+    >
       <View style={styles.facts}>
         <StatusSelector
           value={thread.status}
@@ -30,7 +37,10 @@ export function ThreadHeader({ thread, onBack }: { thread: Thread; onBack: () =>
         <AssigneeSelector
           people={people}
           value={thread.assignee_id}
-          onChange={(userId) => apply(changeAssignee(client, thread, userId))}
+          onChange={async (userId) => {
+            if (await admit(thread.id, [userId]))
+              await apply(changeAssignee(client, thread, userId));
+          }}
         />
         <DueSelector
           discreet
@@ -38,7 +48,9 @@ export function ThreadHeader({ thread, onBack }: { thread: Thread; onBack: () =>
           status={thread.status}
           onChange={(due) => apply(changeDue(client, thread, due))}
         />
+        {thread.private && <ParticipantsPill thread={thread} onLeft={onBack} />}
       </View>
+      {question}
     </Header>
   );
 }

@@ -10,6 +10,7 @@ import { FAB_CLEARANCE } from '../../ui/Fab';
 import { Loading } from '../../ui/Loading';
 import { PausedWhileCovered } from '../../ui/PausedWhileCovered';
 import { useToday } from '../../ui/useToday';
+import { useSnoozeClock } from '../snooze/useSnoozeClock';
 import { useQuery } from '../sync/useQuery';
 import { FetchNotice } from './FetchNotice';
 import { ThreadRow } from './ThreadRow';
@@ -22,6 +23,7 @@ interface ThreadListProps {
   empty: ReactElement;
   /** Goes below the threads, and takes the place of `empty`. */
   footer?: ReactElement;
+  hideSnoozed?: boolean;
   /** Must keep its identity, or every row renders again. */
   onOpen: (threadId: string) => void;
 }
@@ -39,11 +41,13 @@ const summariesFrom = (view: View, filter: ThreadFilter, from: number) =>
       (filter.view === 'delegated' && status === 'resolved'),
   );
 
-function FilteredList({ filter, empty, footer, onOpen }: ThreadListProps) {
+function FilteredList({ filter, empty, footer, hideSnoozed, onOpen }: ThreadListProps) {
   const today = useToday();
   const { refreshing, refresh } = useRefresh();
   const { failed, loadMore, completeFrom } = useFinishedPages(filter);
-  const summaries = useQuery(summariesFrom, filter, completeFrom);
+  const now = useSnoozeClock();
+  const awakeAt = hideSnoozed ? now : undefined;
+  const summaries = useQuery(summariesFrom, { ...filter, awakeAt }, completeFrom);
 
   function whenEmpty() {
     if (!loadMore) return footer ? null : empty;

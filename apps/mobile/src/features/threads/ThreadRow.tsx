@@ -2,10 +2,12 @@ import { shortTime } from '@ttt/core/messages/times';
 import { statusLabel } from '@ttt/core/threads/statuses';
 import type { ThreadSummary } from '@ttt/core/threads/summaries';
 import { rowNote } from '@ttt/core/turns/wording';
+import Lock from 'lucide-react-native/icons/lock';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '../../ui/Avatar';
 import { Badge } from '../../ui/Badge';
+import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { createStyles, radius, space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
@@ -25,6 +27,7 @@ export const ThreadRow = memo(function ThreadRow({ summary, today, onOpen }: Thr
   const note = rowNote(summary, today);
   const spoken = [
     subject,
+    summary.private && 'private',
     unread && 'unread',
     statusLabel[status],
     parties,
@@ -42,6 +45,7 @@ export const ThreadRow = memo(function ThreadRow({ summary, today, onOpen }: Thr
       <Avatar {...person} />
       <View style={styles.words}>
         <View style={styles.line}>
+          {summary.private && <Icon icon={Lock} size={14} />}
           <Text weight={unread ? 'bold' : 'regular'} numberOfLines={1} style={styles.fill}>
             {subject}
           </Text>

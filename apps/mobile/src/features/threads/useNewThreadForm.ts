@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { newThreadDraftKey } from '@ttt/core/drafts/drafts';
 import type { Due } from '@ttt/core/due/actions';
+import { written } from '@ttt/core/mentions/typed';
 import { explainRefusal } from '@ttt/core/refusals';
 import { newThreadForm, startThread } from '@ttt/core/threads/actions';
 import { assignees } from '@ttt/core/threads/assignees';
@@ -9,6 +10,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useForm, useWatch, type Resolver } from 'react-hook-form';
 import type { z } from 'zod';
 import { useDraftFiles } from '../attachments/useDraftFiles';
+import { useAskToAdd } from '../participants/useAskToAdd';
 import { attempt } from '../sync/attempt';
 import { useClient } from '../sync/useClient';
 import { useQuery } from '../sync/useQuery';
@@ -71,6 +73,7 @@ export function useNewThreadForm({ workspaceId, assigneeId, onStarted }: NewThre
     [client, draftKey, subscribe],
   );
 
+  const { ask, question } = useAskToAdd('save');
   // A second tap must not start a second thread.
   const started = useRef(false);
   const save = () =>
@@ -79,14 +82,21 @@ export function useNewThreadForm({ workspaceId, assigneeId, onStarted }: NewThre
       if (!people.some(({ id }) => id === form.assignee_id))
         return setError('assignee_id', { message: explainRefusal('no_such_member') });
       started.current = true;
+      const participant_ids = [client.userId, form.assignee_id];
+      const added = await ask(
+        { workspace_id: workspaceId, private: form.private, participant_ids },
+        written({ text: form.body, spans: form.spans }).mentions,
+      );
+      started.current = added !== undefined;
+      if (!added) return;
       await files.ready();
       started.current = await attempt(
-        startThread(client, workspaceId, form, files.current()).then((threadId) => {
+        startThread(client, workspaceId, form, files.current(), added).then((threadId) => {
           client.drafts.set(draftKey, undefined);
           onStarted(threadId);
         }),
       );
     })();
 
-  return { control, files, people, line, due, chooseDue, save, setFocus };
+  return { control, files, people, line, due, chooseDue, save, question, setFocus };
 }

@@ -17,6 +17,7 @@ import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { countOf } from '../../ui/words';
 import { useProfile } from '../profiles/useProfile';
+import { useSnoozeClock } from '../snooze/useSnoozeClock';
 import { SignOutButton } from '../sync/SignOutButton';
 import { SyncBanner } from '../sync/SyncBanner';
 import { useQuery } from '../sync/useQuery';
@@ -26,18 +27,18 @@ import { ReceivedInvite } from './ReceivedInvite';
 import { useMyInvites } from './useMyInvites';
 import { useOpenTabs } from './useOpenTabs';
 
-const summaries = (data: Data) =>
+const summaries = (data: Data, now: number) =>
   myWorkspaces(data).map(({ id, name }) => ({
     id,
     name,
     members: currentMembers(data, id).length,
-    unread: unreadCount(data, id),
+    unread: unreadCount(data, id, now),
   }));
 
 /** Without `onBack` it is the first screen after sign-in. */
 export function WorkspacePicker({ onBack }: { onBack?: () => void }) {
   const { currentId } = useCurrentWorkspace();
-  const workspaces = useQuery(summaries);
+  const workspaces = useQuery(summaries, useSnoozeClock());
   const invites = useMyInvites();
   const openTabs = useOpenTabs();
   const [creating, setCreating] = useState(false);

@@ -8,17 +8,18 @@ import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { createStyles, radius, size, space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useSnoozeClock } from '../snooze/useSnoozeClock';
 import { useQuery } from '../sync/useQuery';
 import { useWorkspace } from './useWorkspace';
 
-const hasUnreadElsewhere = (data: Data, here: string) =>
-  workspaceIds(data, data.userId).some((id) => id !== here && unreadCount(data, id) > 0);
+const hasUnreadElsewhere = (data: Data, here: string, now: number) =>
+  workspaceIds(data, data.userId).some((id) => id !== here && unreadCount(data, id, now) > 0);
 
 export function WorkspaceSwitcher() {
   const styles = useStyles();
   const navigation = useNavigation();
   const { id, name } = useWorkspace();
-  const unread = useQuery(hasUnreadElsewhere, id);
+  const unread = useQuery(hasUnreadElsewhere, id, useSnoozeClock());
   return (
     <Touchable
       aria-label={`${name}. Switch workspace${unread ? '; another has unread threads' : ''}`}

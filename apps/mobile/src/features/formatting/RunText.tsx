@@ -1,0 +1,42 @@
+import type { Run } from '@ttt/core/formatting/inline';
+import type { Message } from '@ttt/core/messages/tables';
+import { Text } from 'react-native';
+import { outsideLink } from '../../platform/outside-link';
+import { createStyles, monospace, space } from '../../ui/theme';
+import { showToast } from '../../ui/toast';
+import { MentionedText } from '../mentions/MentionedText';
+
+const sayUnopened = () => showToast('No app on this device opens that link.', { error: true });
+
+/** Goes inside a `Text`, whose size and colour it keeps. */
+export function RunText({ run, message }: { run: Run; message: Message }) {
+  const styles = useStyles();
+  const { text, bold, italic, code, href } = run;
+  const words = text.includes('<@') ? <MentionedText message={message} text={text} /> : text;
+  if (!(bold || italic || code || href)) return words;
+  return (
+    <Text
+      {...(href && outsideLink(href, sayUnopened))}
+      style={[
+        bold && styles.bold,
+        italic && styles.italic,
+        code && styles.code,
+        !!href && styles.link,
+      ]}
+    >
+      {words}
+    </Text>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  bold: { fontWeight: '700' },
+  italic: { fontStyle: 'italic' },
+  code: {
+    ...monospace,
+    paddingHorizontal: 3,
+    borderRadius: space.xs,
+    backgroundColor: colors.neutralTint,
+  },
+  link: { color: colors.accent, textDecorationLine: 'underline' },
+}));

@@ -1,0 +1,77 @@
+import { addPeople } from '@ttt/core/participants/actions';
+import { outsiders, type Audience } from '@ttt/core/participants/queries';
+import type { Assignee } from '@ttt/core/threads/assignees';
+import { threads } from '@ttt/core/threads/tables';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../ui/Button';
+import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
+import { attempt } from '../sync/attempt';
+import { useClient } from '../sync/useClient';
+
+/** Also the word on the button. Only an assignment cannot go ahead without the person. */
+type Deed = 'send' | 'save' | 'assign';
+
+interface Question {
+  people: Assignee[];
+  deed: Deed;
+  answer: (add: boolean | undefined) => void;
+}
+
+/** Asks before someone outside a private thread is mentioned or assigned. Render `question`. */
+export function useAskToAdd(deed: Deed) {
+  const client = useClient();
+  const [asking, setAsking] = useState<Question>();
+
+  /** Gives whom to add, or undefined if the user backs out. */
+  async function ask(audience: Audience, userIds: string[] = []) {
+    const people = outsiders(client.view, audience).filter(({ id }) => userIds.includes(id));
+    if (people.length === 0) return [];
+    const add = await new Promise<boolean | undefined>((answer) =>
+      setAsking({ people, deed, answer }),
+    );
+    setAsking(undefined);
+    if (add === undefined) return undefined;
+    return add ? people.map(({ id }) => id) : [];
+  }
+
+  /** Asks, and adds them to the thread. Gives whether to go ahead. */
+  async function admit(threadId: string, userIds?: string[]) {
+    const thread = client.view.get(threads, threadId);
+    if (!thread) return true;
+    const added = await ask(thread, userIds);
+    return added !== undefined && (added.length === 0 || attempt(addPeople(client, thread, added)));
+  }
+
+  return { ask, admit, question: asking && <AddQuestion {...asking} /> };
+}
+
+function AddQuestion({ people, deed, answer }: Question) {
+  const names = people.map(({ name, email, hasNamesake }) =>
+    hasNamesake ? `${name} (${email})` : name,
+  );
+  const cancel = () => answer(undefined);
+  return (
+    <Sheet title={`Add ${names.join(', ')} to this private thread?`} onClose={cancel}>
+      <Text color="muted">
+        They will be able to read all of it, earlier messages and files included.
+      </Text>
+      <View style={styles.buttons}>
+        <Button label={`Add and ${deed}`} onPress={() => answer(true)} />
+        {deed === 'assign' ? (
+          <Button label="Cancel" variant="secondary" onPress={cancel} />
+        ) : (
+          <Button
+            label={`${deed === 'send' ? 'Send' : 'Save'} without adding`}
+            variant="secondary"
+            onPress={() => answer(false)}
+          />
+        )}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ buttons: { gap: space.sm } });

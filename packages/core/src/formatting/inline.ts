@@ -1,0 +1,64 @@
+import markdownIt from 'markdown-it';
+import { AFTER_MARK, BEFORE_MARK } from './marks.ts';
+
+/** A stretch of one line, in one style. */
+export interface Run {
+  text: string;
+  bold?: boolean;
+  italic?: boolean;
+  code?: boolean;
+  /** Set when `text` is an address. There is no way to give a link other words. */
+  href?: string;
+}
+
+const beforeMark = new RegExp(`[${BEFORE_MARK}]`);
+const afterMark = new RegExp(`[${AFTER_MARK}]`);
+
+// The linkify rule only keeps the marks inside an address from being read; `withLinks` makes links.
+const parser = markdownIt('zero', { linkify: true }).enable(['emphasis', 'backticks']);
+parser.inline.ruler.enable('linkify');
+parser.normalizeLinkText = (address) => address;
+parser.linkify.set({ fuzzyLink: true }).add('ftp:', null).add('//', null);
+parser.inline.State = class extends parser.inline.State {
+  override scanDelims(start: number) {
+    const { length } = super.scanDelims(start, false);
+    const [before = ' ', after = ' '] = [this.src[start - 1], this.src[start + length]];
+    // Two underscores are a blank to fill in, or __init__.py.
+    const isMark = length <= (this.src[start] === '_' ? 1 : 3);
+    return {
+      length,
+      can_open: isMark && beforeMark.test(before) && /\S/.test(after),
+      can_close: isMark && afterMark.test(after) && /\S/.test(before),
+    };
+  }
+};
+
+export function runsOf(line: string): Run[] {
+  const runs: Run[] = [];
+  const depth = { strong: 0, em: 0 };
+  for (const { tag, nesting, content } of parser.parseInline(line, {})[0]?.children ?? []) {
+    if (tag === 'strong' || tag === 'em') depth[tag] += nesting;
+    else if (content)
+      runs.push({
+        text: content,
+        ...(depth.strong > 0 && { bold: true }),
+        ...(depth.em > 0 && { italic: true }),
+        ...(tag === 'code' && { code: true }),
+      });
+  }
+  return runs;
+}
+
+export function withLinks(run: Run): Run[] {
+  if (run.code) return [run];
+  const runs: Run[] = [];
+  let done = 0;
+  for (const { schema, raw, url, index, lastIndex } of parser.linkify.match(run.text) ?? []) {
+    // Without a scheme, notes.md is a file. Unseen characters could disguise an address.
+    if ((!schema && !/^www\./i.test(raw)) || /\p{Cf}/u.test(raw)) continue;
+    const href = schema ? url : `https://${raw}`;
+    runs.push({ ...run, text: run.text.slice(done, index) }, { ...run, text: raw, href });
+    done = lastIndex;
+  }
+  return [...runs, { ...run, text: run.text.slice(done) }].filter(({ text }) => text);
+}

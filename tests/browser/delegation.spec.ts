@@ -1,5 +1,5 @@
 import { runSchedule } from '@ttt/server/schedule/timer';
-import { expect, test } from './support/fixtures.ts';
+import { expect, submitSignIn, test } from './support/fixtures.ts';
 import { button, field, heading, sheet, text } from './support/locators.ts';
 import { createThread, mutate } from './support/seed.ts';
 
@@ -57,14 +57,13 @@ test('a thread is seen, nudged, sent back and signed off', async ({ server, ops,
   await expect(text(his, 'Ana set status to Finished')).toBeVisible();
 });
 
-test('a due day is the same in Berlin and New York', async ({ server, ops, signIn }) => {
+test('a due day is the same in Berlin and New York', async ({ browser, server, ops }) => {
   const { id, ana, ben } = ops;
   const thread = await createThread(server, id, { subject: 'Quote', from: ana, to: ben });
   const inZone = async (user, timezoneId) => {
-    const page = await signIn(user, `/w/${id}/t/${thread}`);
-    const devtools = await page.context().newCDPSession(page);
-    await devtools.send('Emulation.setTimezoneOverride', { timezoneId });
-    await page.reload();
+    const page = await browser.newPage({ baseURL: server.url, timezoneId });
+    await page.goto(`/w/${id}/t/${thread}`);
+    await submitSignIn(page, user);
     return page;
   };
   const [hers, his] = [await inZone(ana, 'Europe/Berlin'), await inZone(ben, 'America/New_York')];
@@ -74,6 +73,7 @@ test('a due day is the same in Berlin and New York', async ({ server, ops, signI
   await button(hers, 'Set due date').click();
   await expect(button(his, /^Due date: Due (Feb 3,|3 Feb) 2127, Weekly$/)).toBeVisible();
   await expect(text(his, /^Ana set the due date to Mon/)).toBeVisible();
+  await Promise.all([hers.close(), his.close()]);
 });
 
 test('lists, Team and Activity show what is late and who owes what', async ({

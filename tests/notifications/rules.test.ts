@@ -222,6 +222,22 @@ describe('devices', () => {
     expect(await kinds(max)).toEqual([]);
   });
 
+  test('a password reset forgets the devices of the sessions that it ends', async () => {
+    const user = await server.createUser('Bea');
+    const phone = { id: newId(), platform: 'ios', token: `ExpoPushToken[${newId()}]` };
+    await server.supabase(user).rpc('register_device', phone).throwOnError();
+    const post = (path, body) =>
+      fetch(`${server.url}/auth/${path}`, {
+        method: 'POST',
+        headers: { 'Content-Type': 'application/json' },
+        body: JSON.stringify({ email: user.email, ...body }),
+      });
+    await post('code', { purpose: 'reset' });
+    const [code] = /\b\d{6}\b/.exec(server.mails().findLast(({ to }) => to === user.email).text);
+    expect((await post('reset-password', { code, password: 'another long one' })).status).toBe(200);
+    expect(await devicesOf(user)).toEqual([]);
+  });
+
   test('a new token replaces the old, and a person keeps 20 devices', async () => {
     const renewed = { id: max.phone.id, platform: 'ios', token: `ExpoPushToken[${newId()}]` };
     await max.rpc('register_device', renewed);

@@ -3,4 +3,5 @@ import { startTestServer } from '../../../tests/support/server.ts';
 
 const server = await startTestServer();
 process.once('disconnect', () => void server.stop());
-process.send?.({ url: server.url, user: await server.createUser('Ana') });
+const [user, colleague] = await Promise.all(['Ana', 'Ben'].map((name) => server.createUser(name)));
+process.send?.({ url: server.url, user, colleague });

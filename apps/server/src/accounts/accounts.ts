@@ -2,6 +2,7 @@ import { email as emailSchema } from '@ttt/core/accounts/schemas';
 import { mintAccessToken } from '../gateway/tokens.ts';
 import type { Log } from '../log.ts';
 import type { Mailer } from '../mail/mailer.ts';
+import { forgetDevicesOf } from '../notifications/devices.ts';
 import type { Platform } from '../platform.ts';
 import type { Settings } from '../settings.ts';
 import type { OpenSession } from './backend.ts';
@@ -36,6 +37,7 @@ export async function createAccounts({ platform, settings, mailer, log }: Accoun
       settings,
       log,
       ensureUser,
+      forgetDevices: (userId) => forgetDevicesOf(database.pool, userId),
       mintAccessToken: (userId) => mintAccessToken(signingKey, userId, settings.accessTokenSeconds),
     }),
 

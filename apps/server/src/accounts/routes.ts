@@ -26,6 +26,7 @@ interface Parts {
   settings: Settings;
   log: Log;
   ensureUser: (session: OpenSession, displayName?: string) => Promise<void>;
+  forgetDevices: (userId: string) => Promise<void>;
   mintAccessToken: (userId: string) => Promise<string>;
 }
 
@@ -93,7 +94,11 @@ export function createRoutes(parts: Parts) {
       backend.signInWithCode(email, code, password),
     );
     if (!session) throw new AccountError('wrong_code');
-    if (password !== undefined) await throttle.forgivePasswords(caller(c, email));
+    if (password !== undefined) {
+      await throttle.forgivePasswords(caller(c, email));
+      // The other sessions are over, so a lost phone must stop showing messages too.
+      await parts.forgetDevices(session.userId);
+    }
     return welcome(c, session, displayName);
   }
 

@@ -111,22 +111,23 @@ export async function longPress(page: Page, body: string) {
   await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
+/** All that the device's store holds. */
+export const storedOn = (page: Page) =>
+  page.evaluate(async () => {
+    const done = <Result>(request: IDBRequest<Result>) =>
+      new Promise<Result>((resolve) =>
+        request.addEventListener('success', () => resolve(request.result)),
+      );
+    const records = [];
+    for (const { name = '' } of await indexedDB.databases()) {
+      const database = await done(indexedDB.open(name));
+      for (const store of database.objectStoreNames)
+        records.push(await done(database.transaction(store).objectStore(store).getAll()));
+      database.close();
+    }
+    return JSON.stringify(records);
+  });
+
 /** Waits until the device's store holds this text, as a user's slower hand would. */
-export async function onDevice(page: Page, text: string) {
-  const everything = () =>
-    page.evaluate(async () => {
-      const done = <Result>(request: IDBRequest<Result>) =>
-        new Promise<Result>((resolve) =>
-          request.addEventListener('success', () => resolve(request.result)),
-        );
-      const records = [];
-      for (const { name = '' } of await indexedDB.databases()) {
-        const database = await done(indexedDB.open(name));
-        for (const store of database.objectStoreNames)
-          records.push(await done(database.transaction(store).objectStore(store).getAll()));
-        database.close();
-      }
-      return JSON.stringify(records);
-    });
-  await expect.poll(everything).toContain(text);
-}
+export const onDevice = (page: Page, text: string) =>
+  expect.poll(() => storedOn(page)).toContain(text);

@@ -47,5 +47,4 @@ begin
   call app.install_wake_trigger();
   perform cron.schedule('dispatch-alerts', '* * * * *', 'select app.wake_dispatcher()');
   perform cron.schedule('run-schedule', '* * * * *', 'select app.run_schedule()');
-  perform cron.schedule('run-schedule', '* * * * *', 'select app.run_schedule()');
 end $$;

@@ -128,6 +128,10 @@ where not member.removed and app.takes_part(thread, alert.user_id)
     when 'reply' then
       person.notify_replies and mark.follow = 'following' and alert.user_id <> all (message.mention_ids)
     when 'status' then person.notify_statuses and mark.follow = 'following'
+    when 'due' then person.notify_assignments and thread.status = 'in_progress'
+      and thread.assignee_id = alert.user_id
+    when 'overdue' then
+      person.notify_assignments and thread.status = 'in_progress'
     else person.notify_assignments
   end;
 

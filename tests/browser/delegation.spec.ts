@@ -38,6 +38,14 @@ test('a thread is seen, nudged, sent back and signed off', async ({ server, ops,
   await expect(text(hers, /^Seen by Ben /)).toBeVisible();
   await expect(text(his, /Seen/)).toBeHidden();
 
+  await his.goto('/');
+  for (const assignee_id of [ana.id, ben.id])
+    await mutate(server, ana, id, 'assign_thread', { thread_id, assignee_id });
+  await expect(text(hers, /Not seen yet/)).toBeVisible();
+  await expect(text(hers, /^Seen by Ben /)).toBeHidden();
+  await button(his, /^Quote, /).click();
+  await expect(text(hers, /^Seen by Ben /)).toBeVisible();
+
   await resolve();
   await expect(text(his, /^Waiting on Ana/)).toBeVisible();
   await button(hers, 'Send back').click();

@@ -445,6 +445,7 @@ test.describe('with a keyboard and a mouse', () => {
     await button(page, 'Close').click();
 
     await field(page, 'Reply').press('Shift+Tab');
+    await page.keyboard.press('Shift+Tab');
     await expect(button(page, 'Message actions')).toBeFocused();
     await page.keyboard.press('Enter');
     await expect(heading(page, 'Your message')).toBeVisible();

@@ -1,6 +1,6 @@
-// Every day here is far ahead, so the server's own timer finds nothing to do.
+// Every committed day is far ahead, so the server's own timer finds nothing to do.
 import { runSchedule } from '@ttt/server/schedule/timer';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, onTestFinished, test } from 'vitest';
 import {
   listen,
   messagesAs,
@@ -165,4 +165,31 @@ test('after downtime one thread starts, with the brief and the same participants
   await member.mutate(ws, 'set_repeat', { thread_id: next.id, repeat: null });
   await runAt('2127-06-01');
   expect(await series(member, ws)).toHaveLength(2);
+});
+
+test('on Supabase, what pg_cron is given runs the schedule', async () => {
+  const { ws, admin, member } = await newTeam();
+  const db = await server.adminSql.connect();
+  onTestFinished(() => db.release(true));
+  // Stand-ins for the extensions, which are never committed.
+  await db.query(`begin; create schema net; create schema cron;
+    create function net.http_post(url text, headers jsonb) returns void language sql as '';
+    create table cron.job (name text, command text);
+    create function cron.schedule(text, text, text) returns void
+      language sql as 'insert into cron.job values ($1, $3)'`);
+  const thread = mutation('create_thread', {
+    id: newId(),
+    subject: 'Q',
+    assignee_id: member.id,
+    due_on: '2020-01-01',
+  });
+  await db.query('select app.push($1, $2, $3)', [admin.id, ws, JSON.stringify([thread])]);
+  await db.query(`call app.use_edge_dispatcher('https://functions.example/dispatch')`);
+  for (const { command } of (await db.query('select command from cron.job')).rows)
+    await db.query(command);
+  const heard = await db.query(
+    'select kind from public.activity where workspace_id = $1 order by kind',
+    [ws],
+  );
+  expect(heard.rows.map(({ kind }) => kind)).toEqual(['assignment', 'due', 'overdue']);
 });

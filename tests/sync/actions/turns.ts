@@ -1,14 +1,14 @@
 import { threads } from '@ttt/core/threads/tables';
 import { reportOpening, sendBack, sendNudge } from '@ttt/core/turns/actions';
-import { offersNudge, unopenedAssignment } from '@ttt/core/turns/queries';
+import { offersNudge, assignmentToMe } from '@ttt/core/turns/queries';
 import type { Action } from '../support/actions.ts';
 
 export const openAssignment: Action = {
   weight: 2,
-  run({ client, workspaceId }) {
-    const unopened = ({ id }) => unopenedAssignment(client.view, id);
-    const thread = client.view.list(threads, workspaceId).find(unopened);
-    return thread && reportOpening(client, thread, unopened(thread));
+  run({ client, random, workspaceId }) {
+    const assigned = ({ id }) => assignmentToMe(client.view, id);
+    const thread = random.pick(client.view.list(threads, workspaceId).filter(assigned));
+    return thread && reportOpening(client, thread, assigned(thread));
   },
 };
 

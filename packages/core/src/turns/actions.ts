@@ -31,10 +31,19 @@ export async function sendNudge(client: SyncClient, threadId: string) {
   );
 }
 
-/** `assigned_at` comes from `unopenedAssignment`. */
-export const reportOpening = (
+/** A device cannot see what the server has recorded, so it reports each assignment once a run. */
+const reported = new WeakMap<SyncClient, Set<string>>();
+
+/** Call while the thread is on screen. `assigned_at` comes from `assignmentToMe`. */
+export async function reportOpening(
   client: SyncClient,
   { id, workspace_id }: Pick<Thread, 'id' | 'workspace_id'>,
   assigned_at: string,
-) =>
-  client.mutate(workspace_id, change(markOpened, { thread_id: id, assigned_at, at: client.now() }));
+) {
+  const known = reported.get(client) ?? new Set();
+  const assignment = `${id} ${assigned_at}`;
+  if (known.has(assignment)) return;
+  const opening = { thread_id: id, assigned_at, at: client.now() };
+  await client.mutate(workspace_id, change(markOpened, opening));
+  reported.set(client, known.add(assignment));
+}

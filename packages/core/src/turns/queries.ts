@@ -1,5 +1,4 @@
 import { millis } from '../instants.ts';
-import { threadReads } from '../reads/tables.ts';
 import type { View } from '../sync/view.ts';
 import { threads, type Thread } from '../threads/tables.ts';
 import { memberOf, nameOf } from '../workspaces/queries.ts';
@@ -47,12 +46,11 @@ export function openedAt(view: View, thread: Thread): number | undefined {
   return current ? millis(opening.opened_at) : undefined;
 }
 
-/** The time of an assignment to me that I have not read up to, as the server has it. */
-export function unopenedAssignment(view: View, threadId: string): string | undefined {
+/** When someone else's thread was assigned to me, as the server has it. */
+export function assignmentToMe(view: View, threadId: string): string | undefined {
   const thread = view.confirmed.get(threads, threadId);
   if (thread?.assignee_id !== view.userId || thread.created_by === view.userId) return undefined;
-  const read = millis(view.get(threadReads, threadId)?.last_read_at);
-  return read < millis(assignedAt(thread)) ? assignedAt(thread) : undefined;
+  return assignedAt(thread);
 }
 
 /** The two parties to a thread are offered to nudge each other. */

@@ -52,7 +52,7 @@ export function DueSelector(props: DueSelectorProps) {
   return (
     <>
       {!due_on && discreet ? (
-        <IconButton icon={CalendarPlus} label={ADD} onPress={choose} />
+        <IconButton color="muted" icon={CalendarPlus} label={ADD} onPress={choose} />
       ) : (
         pill()
       )}

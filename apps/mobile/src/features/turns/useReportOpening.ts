@@ -1,6 +1,6 @@
 import type { Thread } from '@ttt/core/threads/tables';
 import { reportOpening } from '@ttt/core/turns/actions';
-import { unopenedAssignment } from '@ttt/core/turns/queries';
+import { assignmentToMe } from '@ttt/core/turns/queries';
 import { useEffect } from 'react';
 import { useWatched } from '../messages/useReading';
 import { useClient } from '../sync/useClient';
@@ -10,7 +10,7 @@ import { useQuery } from '../sync/useQuery';
 export function useReportOpening({ id, workspace_id }: Thread) {
   const client = useClient();
   const visible = useWatched();
-  const assignedAt = useQuery(unopenedAssignment, id);
+  const assignedAt = useQuery(assignmentToMe, id);
   useEffect(() => {
     // A failing store shows in the banner.
     if (visible && assignedAt)

@@ -3,7 +3,7 @@ import { onForegroundChange } from '../platform/foreground';
 
 const MINUTE = 60_000;
 
-const thisMinute = () => Date.now() - (Date.now() % MINUTE);
+const thisMinute = () => Math.floor(Date.now() / MINUTE) * MINUTE;
 
 function subscribe(listener: () => void) {
   const timer = setInterval(listener, 1000);

@@ -30,6 +30,7 @@ declare
   new_path text := m.args ->> 'path';
   old_path text := (select avatar_path from public.users where id = m.user_id);
 begin
+  perform app.require(jsonb_typeof(m.args -> 'path') in ('string', 'null'), 'invalid');
   if new_path is distinct from old_path then
     perform app.claim_file(m, 'avatars', new_path) where new_path is not null;
     perform app.release_files('avatars', array[old_path]);

@@ -1,5 +1,5 @@
 import { fileRefusals } from './attachments/limits.ts';
-import { CallError, Refusal } from './sync/protocol.ts';
+import { CallError, Refusal, SERVER_ERROR } from './sync/protocol.ts';
 
 /** The codes that `app.require` gives in SQL, in the user's words. */
 export const refusalWording: Record<string, string> = {
@@ -26,7 +26,9 @@ export const refusalWording: Record<string, string> = {
 };
 
 export const explainRefusal = (code: string | undefined) =>
-  refusalWording[code ?? ''] ?? 'The server refused this.';
+  code === SERVER_ERROR
+    ? 'The server had a problem with this. Try again later.'
+    : (refusalWording[code ?? ''] ?? 'The server refused this.');
 
 /** One sentence for whatever `mutate`, `request` or `call` failed with. */
 export function explainError(error: unknown): string {

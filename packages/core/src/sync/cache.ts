@@ -52,6 +52,7 @@ const recordKey = ({ table, row }: TableRow) =>
 export class Cache {
   private readonly pending = new Map<string, Pending>();
   private flushing: Promise<void> | undefined;
+  private closed = false;
   private cancelRetry: (() => void) | undefined;
   private readonly store: LocalStore;
   private readonly clock: Clock;
@@ -102,11 +103,12 @@ export class Cache {
 
   async close() {
     await this.flushed();
+    this.closed = true;
     this.cancelRetry?.();
   }
 
   private startFlush() {
-    if (this.flushing || this.cancelRetry || this.pending.size === 0) return;
+    if (this.closed || this.flushing || this.cancelRetry || this.pending.size === 0) return;
     this.flushing = this.flush().finally(() => {
       this.flushing = undefined;
       this.startFlush();

@@ -50,8 +50,11 @@ export class SyncClient {
   private readonly streams: Streams;
   private readonly pusher: Pusher;
   private readonly closers: (() => void)[] = [];
-  /** A request whose reply was lost keeps its id, so that asking again cannot do it twice. */
-  private readonly unanswered = new Map<string, string>();
+  /**
+   * A request whose reply was lost keeps its id, so that asking again cannot do it twice. Once
+   * another has come between, which may have undone it, the same words are a new request.
+   */
+  private unanswered: { request: string; id: string } | undefined;
 
   /** Resolves as soon as the device's own data is read. */
   static async open(options: SyncOptions) {
@@ -146,10 +149,10 @@ export class SyncClient {
    */
   async request(stream: string, made: Change): Promise<void> {
     const request = JSON.stringify([stream, made]);
-    const id = this.unanswered.get(request) ?? this.newId();
-    this.unanswered.set(request, id);
+    const id = this.unanswered?.request === request ? this.unanswered.id : this.newId();
+    this.unanswered = { request, id };
     const { outcomes, heads } = await push(this.transport, stream, [{ ...made, id }]);
-    this.unanswered.delete(request);
+    if (this.unanswered?.id === id) this.unanswered = undefined;
     if (outcomes[0]?.refusal) throw new Refusal(outcomes[0].refusal);
     await this.streams.reach(heads);
   }

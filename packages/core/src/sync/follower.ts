@@ -69,7 +69,7 @@ export class Follower {
     if (this.holds(head)) return true;
     await this.pull();
     const cursor = this.options.replica.cursor(this.stream);
-    return !cursor || cursor.identity === head.identity;
+    return !cursor || this.holds({ ...head, version: head.version ?? 0 });
   }
 
   stop() {
@@ -146,7 +146,8 @@ export class Follower {
     if (this.stopped) return true;
 
     serverClock.measure(askedAt, page.now);
-    if (cursor && cursor.identity !== page.identity) {
+    // A server that was rolled back by a disk snapshot has its old identity, and a lower head.
+    if (cursor && (cursor.identity !== page.identity || cursor.version > page.head)) {
       replica.forget(stream);
       return false;
     }

@@ -1,4 +1,5 @@
 import type { Mutation } from './mutation.ts';
+import { SERVER_ERROR } from './protocol.ts';
 import { nextSendState, type SendEvent, type SendState } from './send-machine.ts';
 import type { LocalStore, StoredRecord } from './store.ts';
 
@@ -74,13 +75,22 @@ export class Outbox {
     return this.append(added.map((entry) => ({ ...entry, state: 'queued' })));
   }
 
-  /** The server remembers the refusal of the old id, so the new try needs a new one. */
+  /**
+   * The server remembers a refusal of the old id, so the new try needs a new one. An entry with no
+   * outcome keeps its id, since the server may have applied it after all.
+   */
   async retry(id: string, newId: string) {
     const failed = this.entries.find((entry) => entry.id === id && entry.state === 'failed');
     if (!failed) return;
-    const { refusal: _refusal, ...entry } = failed;
+    const { refusal, ...entry } = failed;
     await this.append(
-      [{ ...entry, id: newId, state: nextSendState(entry.state, 'retry') }],
+      [
+        {
+          ...entry,
+          id: refusal === SERVER_ERROR ? id : newId,
+          state: nextSendState(entry.state, 'retry'),
+        },
+      ],
       failed,
     );
   }

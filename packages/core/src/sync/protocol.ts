@@ -73,6 +73,9 @@ export class CallError extends Error {
   }
 }
 
+/** Stands in for a refusal on an entry that the server kept failing on, and so gave no outcome. */
+export const SERVER_ERROR = 'server_error';
+
 /** A rule said no. Trying the same again will not help. */
 export class Refusal extends Error {
   readonly code: string;

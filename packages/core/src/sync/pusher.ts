@@ -2,9 +2,19 @@ import type { Clock } from '../clock.ts';
 import { Backoff } from './backoff.ts';
 import type { Mutation } from './mutation.ts';
 import type { Outbox, OutboxEntry } from './outbox.ts';
-import { PROTOCOL, Refusal, type Head, type PushReply, type Transport } from './protocol.ts';
+import {
+  PROTOCOL,
+  Refusal,
+  SERVER_ERROR,
+  type Head,
+  type PushReply,
+  type Transport,
+} from './protocol.ts';
+import { Suspects } from './suspects.ts';
 
 const BATCH_SIZE = 50;
+/** Small enough to pass a slow line before the call times out, and any proxy's limit. */
+const BATCH_CHARACTERS = 16_000;
 
 /**
  * Work that must succeed before an entry is pushed, such as uploading its files; undefined when
@@ -38,6 +48,7 @@ export class Pusher {
   private readonly preparation = new Map<string, 'running' | 'done'>();
   private readonly backoff: Backoff;
   private readonly prepareBackoff: Backoff;
+  private readonly suspects: Suspects;
   private stopped = false;
   private readonly options: PusherOptions;
 
@@ -45,6 +56,7 @@ export class Pusher {
     this.options = options;
     this.backoff = new Backoff(options.clock);
     this.prepareBackoff = new Backoff(options.clock);
+    this.suspects = new Suspects((stream) => push(options.transport, stream, []));
   }
 
   /** Call whenever the outbox has changed. */
@@ -74,12 +86,13 @@ export class Pusher {
       try {
         await this.send(stream, batch);
         this.backoff.reset();
-      } catch {
+      } catch (error) {
         if (this.stopped) break;
         // The next try may be weeks away, when what was prepared no longer holds.
         for (const { id } of batch) this.preparation.delete(id);
         this.options.outbox.signal(idsOf(batch), 'interrupt');
-        await this.backoff.pause();
+        if (await this.suspects.convict(stream, idsOf(batch), error)) await this.setAside(batch);
+        else await this.backoff.pause();
       }
     }
     this.draining.delete(stream);
@@ -90,6 +103,7 @@ export class Pusher {
     const batch: OutboxEntry[] = [];
     const busyLanes = new Set<string>();
     const heldLanes = new Set<string>();
+    let characters = 0;
 
     for (const entry of outbox.entries) {
       if (entry.stream !== stream || entry.state !== 'queued') continue;
@@ -102,14 +116,19 @@ export class Pusher {
         heldLanes.add(lane);
         if (!busyLanes.has(lane) && !this.preparation.has(entry.id)) void this.prepare(entry, work);
       } else {
+        const isSuspect = this.suspects.has(entry.id);
+        characters += JSON.stringify(entry.args).length;
+        if (batch.length > 0 && (isSuspect || characters > BATCH_CHARACTERS)) break;
         busyLanes.add(lane);
         batch.push(entry);
+        if (isSuspect) break;
       }
     }
     return batch;
   }
 
-  private async prepare({ id }: OutboxEntry, work: () => Promise<void>) {
+  private async prepare(entry: OutboxEntry, work: () => Promise<void>) {
+    const { id, stream } = entry;
     this.preparation.set(id, 'running');
     try {
       await work();
@@ -117,10 +136,23 @@ export class Pusher {
     } catch (error) {
       if (this.stopped) return;
       if (error instanceof Refusal) await this.options.outbox.fail(id, error.code).catch(() => {});
+      else if (await this.suspects.convict(stream, [id], error)) await this.setAside([entry]);
       else await this.prepareBackoff.pause();
       this.preparation.delete(id);
     }
     this.run();
+  }
+
+  private async setAside(entries: OutboxEntry[]) {
+    const { outbox, mutations } = this.options;
+    for (const { id, name } of entries) {
+      this.suspects.clear(id);
+      const saved = mutations.get(name)?.quiet
+        ? outbox.remove([id])
+        : outbox.fail(id, SERVER_ERROR);
+      // Unsaved, the entry is tried again at the next start.
+      await saved.catch(() => {});
+    }
   }
 
   private async send(stream: string, batch: OutboxEntry[]) {
@@ -128,6 +160,7 @@ export class Pusher {
     outbox.signal(idsOf(batch), 'push');
     const { outcomes, heads } = await push(transport, stream, batch);
     if (this.stopped) return;
+    for (const { id } of batch) this.suspects.clear(id);
 
     const refusals = new Map(outcomes.map(({ id, refusal }) => [id, refusal]));
     const reportable = (entry: OutboxEntry) =>

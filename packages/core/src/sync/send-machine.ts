@@ -4,8 +4,8 @@ export type SendState = 'queued' | 'sending' | 'sent' | 'failed';
 export type SendEvent = 'push' | 'accept' | 'refuse' | 'interrupt' | 'retry';
 
 /**
- * The life of one outbox entry. Only a refusal fails it: after any other trouble, including a
- * server that was restored and has forgotten it, the entry is queued again.
+ * The life of one outbox entry. Only a refusal, or a server that fails on this entry alone, fails
+ * it. After any other trouble, including a restore that has forgotten it, it is queued again.
  */
 const sendMachine = createMachine({
   id: 'send',

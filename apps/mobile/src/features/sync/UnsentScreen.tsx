@@ -54,13 +54,13 @@ function UnsentText({ id, reason, subject, text = '' }: Refused) {
     <View style={styles.item}>
       {subject ? <Text weight="semibold">{subject}</Text> : null}
       <Text selectable style={styles.text}>
-        {text}
+        {text || 'A change or files, with no text'}
       </Text>
       <Text variant="caption" color="danger">
         {reason}
       </Text>
       <View style={styles.actions}>
-        <Button label="Copy" variant="secondary" compact onPress={copy} />
+        {text ? <Button label="Copy" variant="secondary" compact onPress={copy} /> : null}
         <Button
           label="Retry"
           variant="secondary"
@@ -71,7 +71,7 @@ function UnsentText({ id, reason, subject, text = '' }: Refused) {
       </View>
       {discarding && (
         <ConfirmDialog
-          title="Discard this text?"
+          title={text ? 'Discard this text?' : 'Discard this change?'}
           message="It is not kept anywhere else."
           confirmLabel="Discard"
           danger

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Activity, type ReactNode } from 'react';
+import { Activity, useDeferredValue, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 /**
@@ -8,5 +8,13 @@ import { Platform } from 'react-native';
  */
 export function PausedWhileCovered({ children }: { children: ReactNode }) {
   const covered = !useIsFocused() && Platform.OS === 'web';
-  return <Activity mode={covered ? 'hidden' : 'visible'}>{children}</Activity>;
+  // A paused FlashList throws if it is given fewer rows, so it keeps its own until it runs again.
+  const paused = useDeferredValue(covered) || covered;
+  const drawn = useRef(children);
+  useLayoutEffect(() => {
+    if (!paused) drawn.current = children;
+  });
+  // oxlint-disable-next-line react/refs -- It is what was last committed, and stands still while read.
+  const shown = paused ? drawn.current : children;
+  return <Activity mode={covered ? 'hidden' : 'visible'}>{shown}</Activity>;
 }

@@ -48,7 +48,10 @@ async function deploy(env = {}) {
     },
   });
   const exited = once(child, 'exit');
-  onTestFinished(async () => void (child.kill(), await exited));
+  onTestFinished(async () => {
+    child.kill();
+    await exited;
+  });
 
   const output = [];
   createInterface(child.stderr).on('line', (line) => output.push(line));

@@ -1,0 +1,172 @@
+import { randomUUID } from 'node:crypto';
+import { afterAll, beforeAll, beforeEach, expect, jest, test } from '@jest/globals';
+import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import '@shopify/flash-list/jestSetup';
+import { AppState, Linking, Platform } from 'react-native';
+import { startExpo } from '../../../tests/support/push-providers.ts';
+import { App } from '../src/App';
+import { phone, receive, tap } from './expo-notifications';
+import { otherFetch, setAirplaneMode } from './network';
+import { startServer } from './server';
+
+jest.mock('@react-native-community/datetimepicker', () => () => null);
+jest.mock('expo-linking', () => ({ createURL: () => 'teamtaskthreads://' }));
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map();
+  return {
+    getItemAsync: async (key) => keychain.get(key) ?? null,
+    setItemAsync: async (key, value) => void keychain.set(key, value),
+  };
+});
+
+configure({ asyncUtilTimeout: 15_000 });
+AppState.currentState = 'active';
+
+// The tests are one story: Ana has the phone, and Ben writes to her from elsewhere.
+let expo, server, ana, ben;
+const [ops, sales] = [randomUUID(), randomUUID()];
+
+beforeAll(async () => {
+  expo = await startExpo();
+  server = await startServer({ EXPO_BASE_URL: expo.url });
+  ({ user: ana, colleague: ben } = server);
+  phone.token = `ExponentPushToken[${randomUUID()}]`;
+  await share(ops, 'Ops');
+});
+afterAll(() => Promise.all([server.stop(), expo.stop()]));
+// A real server answers when it will, so its updates cannot be wrapped in `act`.
+beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
+
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const heading = (name) => screen.findByRole('heading', { name });
+
+async function rpc(user, name, args) {
+  const { supabaseKey: apikey } = await (await otherFetch(`${server.url}/config`)).json();
+  const reply = await otherFetch(`${server.url}/rest/v1/rpc/${name}`, {
+    method: 'POST',
+    headers: { apikey, Authorization: `Bearer ${user.token}`, 'Content-Type': 'application/json' },
+    body: JSON.stringify(args),
+  });
+  return JSON.parse((await reply.text()) || 'null');
+}
+
+const mutate = (user, stream, name, args) =>
+  rpc(user, 'push', { stream, mutations: [{ id: randomUUID(), name, args }] });
+
+async function share(id, name) {
+  await mutate(ben, ben.id, 'create_workspace', { id, name });
+  await mutate(ben, id, 'invite_members', { emails: [ana.email] });
+  const [invite] = await rpc(ben, 'workspace_invites', { ws: id });
+  await mutate(ana, ana.id, 'accept_invite', { id: invite.id });
+}
+
+async function signIn() {
+  await type('E-mail', ana.email);
+  await type('Password', ana.password);
+  await press('Sign in');
+}
+
+/** What Expo was last asked to bring to the phone, as the system would hand it to the app. */
+async function pushAfter(cause) {
+  const before = expo.sentTo(phone.token).length;
+  await cause();
+  await waitFor(() => expect(expo.sentTo(phone.token)).toHaveLength(before + 1));
+  return { identifier: randomUUID(), content: expo.sentTo(phone.token).at(-1) };
+}
+
+const assign = (ws, subject) =>
+  pushAfter(() =>
+    mutate(ben, ws, 'create_thread', { id: randomUUID(), subject, assignee_id: ana.id }),
+  );
+
+const untilAsked = (fetches, path) =>
+  waitFor(async () => {
+    const last = fetches.mock.calls.findLastIndex(([url]) => String(url).endsWith(path));
+    expect((await fetches.mock.results[last]?.value)?.ok).toBe(true);
+  });
+
+test('the Inbox offers notifications, and says so when they are denied', async () => {
+  await render(<App />);
+  await type('Server address', server.url);
+  await press('Continue');
+  await signIn();
+  await screen.findByText('Get notified of assignments and mentions.');
+  expect(phone.prompts).toBe(0);
+
+  phone.allows = false;
+  await press('Turn on');
+  await screen.findByText(/^Notifications are off/);
+  const openSettings = jest.spyOn(Linking, 'openSettings');
+  await press('Open settings');
+  expect(openSettings).toHaveBeenCalled();
+});
+
+test('Acceptance 2: assignment', async () => {
+  const fetches = jest.spyOn(globalThis, 'fetch');
+  phone.permission = { granted: true, canAskAgain: true };
+  await render(<App />);
+  await untilAsked(fetches, '/register_device');
+
+  const { content } = await assign(ops, 'Quote for client');
+  expect(content).toMatchObject({ title: 'Quote for client', body: 'Ben assigned this to you' });
+  await screen.findByRole('button', { name: /^Quote for client, unread, In progress/ });
+  await waitFor(() => expect(phone.badge).toBe(Platform.OS === 'ios' ? 1 : 0));
+});
+
+test('Acceptance 3: notification tap', async () => {
+  await share(sales, 'Sales');
+  tap(await assign(sales, 'Call Nordbau'));
+
+  await render(<App />);
+  await heading('Call Nordbau');
+  await press('Back');
+  await heading('Inbox');
+  await screen.findByRole('button', { name: /^Call Nordbau, .*In progress/ });
+  expect(screen.queryByText('Quote for client')).toBeNull();
+});
+
+test('a tap while the app is open, whose thread then raises no alert', async () => {
+  await render(<App />);
+  await press('Settings');
+  const [van, stock] = [await assign(ops, 'Van insurance'), await assign(ops, 'Stock count')];
+  await receive(van);
+  expect(phone.shown).toEqual([van]);
+
+  tap(van);
+  await heading('Van insurance');
+  await waitFor(() => expect(phone.shown).toEqual([]));
+  await receive(van);
+  await receive(stock);
+  expect(phone.shown).toEqual([stock]);
+
+  await press('Back');
+  await heading('Inbox');
+});
+
+test('signing out offline ends push later, and a tap waits for the next sign-in', async () => {
+  const earlier = await assign(ops, 'Year-end accounts');
+  await render(<App />);
+  await press('Settings');
+  setAirplaneMode(true);
+  await press('Sign out');
+  await heading('Sign in');
+  await screen.unmount();
+
+  setAirplaneMode(false);
+  const fetches = jest.spyOn(globalThis, 'fetch').mockClear();
+  await render(<App />);
+  await untilAsked(fetches, '/push/unregister');
+  // Ben's phone shows when the dispatcher has been past Ana's alert.
+  const token = `ExponentPushToken[${randomUUID()}]`;
+  await rpc(ben, 'register_device', { id: randomUUID(), platform: 'ios', token });
+  const sent = expo.sentTo(phone.token).length;
+  await mutate(ben, ops, 'create_thread', { id: randomUUID(), subject: 'A', assignee_id: ana.id });
+  await mutate(ana, ops, 'create_thread', { id: randomUUID(), subject: 'B', assignee_id: ben.id });
+  await waitFor(() => expect(expo.sentTo(token)).toHaveLength(1));
+  expect(expo.sentTo(phone.token)).toHaveLength(sent);
+
+  tap(earlier);
+  await signIn();
+  await heading('Year-end accounts');
+});

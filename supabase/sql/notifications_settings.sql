@@ -4,6 +4,13 @@ language plpgsql set search_path = '' as $$
 declare
   wanted public.users;
 begin
+  perform app.require(
+    m.args ?| array[
+      'notify_assignments', 'notify_mentions', 'notify_replies', 'notify_statuses',
+      'quiet_from', 'quiet_to', 'quiet_days'
+    ],
+    'invalid'
+  );
   select * into wanted from public.users where id = m.user_id;
   wanted := jsonb_populate_record(wanted, m.args);
   update public.users

@@ -7,17 +7,23 @@ const RETRY_MS = 60_000;
 export function persist(work: () => Promise<unknown>) {
   let retry: ReturnType<typeof setTimeout> | undefined;
   let stopped = false;
+  let networkChanges = 0;
 
   function again() {
     clearTimeout(retry);
     retry = undefined;
     if (stopped) return;
+    const startedAt = networkChanges;
     work().catch(() => {
-      if (!stopped) retry ??= setTimeout(again, RETRY_MS);
+      // The network may have come back while this try was failing.
+      if (!stopped) retry ??= setTimeout(again, startedAt === networkChanges ? RETRY_MS : 0);
     });
   }
 
-  const stopNetwork = onNetworkChange(() => retry !== undefined && again());
+  const stopNetwork = onNetworkChange(() => {
+    networkChanges++;
+    if (retry !== undefined) again();
+  });
   const stopForeground = onForegroundChange((inForeground) => inForeground && again());
   again();
 

@@ -2,6 +2,7 @@
 create table public.thread_openings (
   thread_id uuid primary key references public.threads on delete cascade,
   user_id uuid not null references public.users on delete cascade,
+  workspace_id uuid not null,
   -- Names the assignment that was opened, so a later one starts unseen.
   assigned_at timestamptz(3) not null,
   opened_at timestamptz(3) not null,

@@ -131,7 +131,9 @@ create function app.remove_workspace_activity() returns trigger
 language plpgsql set search_path = '' as $$
 begin
   update public.activity set removed = true
-  where user_id = new.user_id and workspace_id = new.workspace_id and not removed;
+  where user_id = new.user_id and workspace_id = new.workspace_id and not removed
+    -- A deleted workspace has no memberships, and devices drop its entries without tombstones.
+    and exists (select from public.memberships where workspace_id = new.workspace_id);
   return null;
 end $$;
 

@@ -101,32 +101,3 @@ begin
     perform app.log_event(m, thread, jsonb_build_object('type', 'assignee', 'assignee_id', assignee));
   end if;
 end $$;
-
--- A removed member's threads go to their creator, else the removing admin, else the
--- longest-serving admin. A private thread stays among its participants; with none left it keeps
--- its old assignee, and nobody can read it.
-create function app.hand_over_threads(m app.mutation, leaver uuid) returns void
-language plpgsql set search_path = '' as $$
-declare
-  thread public.threads;
-  heir uuid;
-begin
-  for thread in
-    select * from public.threads where workspace_id = m.stream_id and assignee_id = leaver
-    order by last_activity_at
-  loop
-    select user_id into heir from public.memberships
-    where workspace_id = m.stream_id and not removed and app.takes_part(thread, user_id)
-    order by user_id = thread.created_by desc, user_id = m.user_id desc, role, joined_at, user_id
-    limit 1;
-    continue when not found;
-
-    update public.threads set assignee_id = heir, reassigned_at = app.now() where id = thread.id;
-    perform app.follow(thread, heir);
-    perform app.append_message(
-      thread, gen_random_uuid(), m.user_id, '',
-      jsonb_build_object('type', 'handover', 'assignee_id', heir, 'leaver_id', leaver),
-      quiet => thread.status = 'finished'
-    );
-  end loop;
-end $$;

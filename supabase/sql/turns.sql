@@ -19,8 +19,12 @@ begin
   if m.user_id <> thread.created_by
     and (m.args ->> 'assigned_at')::timestamptz = assigned and app.can_read(thread, thread.created_by)
   then
-    insert into public.thread_openings as opening (thread_id, user_id, assigned_at, opened_at, archived)
-    values (thread.id, thread.created_by, assigned, greatest(opened, assigned), thread.status = 'finished')
+    insert into public.thread_openings as opening
+      (thread_id, user_id, workspace_id, assigned_at, opened_at, archived)
+    values (
+      thread.id, thread.created_by, m.stream_id, assigned, greatest(opened, assigned),
+      thread.status = 'finished'
+    )
     on conflict (thread_id) do update
     set assigned_at = excluded.assigned_at, opened_at = excluded.opened_at, archived = excluded.archived
     where opening.assigned_at <> excluded.assigned_at or excluded.opened_at < opening.opened_at;

@@ -110,13 +110,5 @@ create function workspace_mutations.delete_workspace(m app.mutation) returns voi
 language plpgsql set search_path = '' as $$
 begin
   perform app.require_admin(m);
-  update public.user_workspaces set removed = true
-  where workspace_id = m.stream_id
-    and user_id in (select user_id from public.memberships where workspace_id = m.stream_id)
-    and not removed;
-  perform app.revoke_invites(m.stream_id);
-  perform app.forget_broadcasts(m.stream_id);
-  perform app.change_topic(m.stream_id);
-  -- The stream stays, so that nobody can make a workspace under an id that devices still hold.
-  delete from public.workspaces where id = m.stream_id;
+  perform app.delete_workspace(m.stream_id);
 end $$;

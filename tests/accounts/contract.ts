@@ -28,6 +28,35 @@ export function accountsContract({ start, duringOutage }: Backend) {
     return { email, ...reply };
   }
 
+  test('deleting an account ends its sessions and password, and frees the address', async () => {
+    const first = await signUp();
+    const { email } = first;
+    const { userId, refreshToken } = first.body;
+    const other = (await signIn(first, password)).body;
+    expect((await phone('delete-account', { email })).status).toBe(401);
+    expect((await phone('delete-account', { email: newAddress(), refreshToken })).status).toBe(400);
+
+    expect((await phone('delete-account', { email, refreshToken })).status).toBe(200);
+
+    expect((await refresh(first)).body.error).toBe('session_ended');
+    expect((await signIn(first, password)).body.error).toBe('wrong_password');
+    const afresh = await signUp(email);
+    expect(afresh.body.userId).not.toBe(userId);
+    expect((await phone('refresh', other)).body.error).toBe('account_deleted');
+    expect((await refresh(afresh)).status).toBe(200);
+  });
+
+  test('a deletion that stopped before the credentials lets nobody back in', async () => {
+    const first = await signUp();
+    await server.sql.query(
+      `select app.delete_account('${first.body.userId}');
+       delete from private.jobs where kind = 'erase_credentials'`,
+    );
+    expect((await refresh(first)).body.error).toBe('account_deleted');
+    expect((await signIn(first, password)).body.error).toBe('wrong_password');
+    expect((await signUp(first.email)).body.userId).not.toBe(first.body.userId);
+  });
+
   describe('sign-up', () => {
     test('gives a profile and a token that the database accepts', async () => {
       const { email, body } = await signUp();

@@ -81,6 +81,11 @@ export function standInCore(apiKey: string) {
       if (user?.hash !== hash(password)) return { status: 'WRONG_CREDENTIALS_ERROR' };
       return ok({ user: profile(user), recipeUserId: user.id });
     },
+    'POST /user/remove'({ userId }) {
+      users.delete(userId);
+      revoke({ userId, sessionHandles: undefined });
+      return ok();
+    },
     'PUT /recipe/user'({ recipeUserId, password }) {
       users.get(recipeUserId).hash = hash(password);
       return ok();

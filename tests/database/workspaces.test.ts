@@ -189,6 +189,8 @@ test('deleting a workspace erases its content, tells everyone, and retires its i
   await admin.mutate(ws, 'delete_workspace');
 
   await expect.poll(() => channel.notices).toEqual([{}]);
+  const left = () => sql('select from workspaces where id = $1', ws);
+  await expect.poll(left, { timeout: 10_000 }).toEqual([]);
   for (const table of ['memberships', 'threads', 'messages', 'thread_access', 'thread_reads']) {
     expect(await sql(`select from ${table} where workspace_id = $1`, ws), table).toEqual([]);
   }

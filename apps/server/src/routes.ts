@@ -1,6 +1,7 @@
 import { Hono } from 'hono';
 import { HTTPException } from 'hono/http-exception';
 import type { Accounts } from './accounts/accounts.ts';
+import { exportRoutes } from './exports/routes.ts';
 import { supabaseOrigin } from './gateway/origin.ts';
 import { anonKey } from './gateway/tokens.ts';
 import type { Log } from './log.ts';
@@ -39,6 +40,7 @@ export function createRoutes({ settings, platform, accounts, log }: Parts) {
     });
   });
   app.route('/auth', accounts.routes);
+  app.route('/exports', exportRoutes(platform));
   app.route('/push', pushRoutes(database.pool));
   app.route('/', webAppRoutes(settings.webDir));
 

@@ -2,6 +2,7 @@ import type { Accounts } from './accounts/accounts.ts';
 import { createApi } from './api.ts';
 import type { Database } from './database/database.ts';
 import { checkMigrated } from './database/migrate.ts';
+import { createWorkspaceErasureHandler } from './deletion/workspaces.ts';
 import type { FileStore } from './files/file-store.ts';
 import { createFileRemovalHandler, startFileSweep } from './files/removal.ts';
 import { openGateway, type GatewayOptions } from './gateway/gateway.ts';
@@ -37,6 +38,8 @@ export async function startServer(settings: Settings, options: GatewayOptions): 
     const http = await listen(routes, settings);
     const realtime = platform.gateway?.serveRealtime(http.server);
     const handlers = {
+      erase_credentials: accounts.eraseCredentials,
+      erase_workspace: createWorkspaceErasureHandler(database),
       remove_files: createFileRemovalHandler(database, files),
       invite_mail: createInviteMailHandler({ database, settings, mailer }),
     };

@@ -1,6 +1,7 @@
 import { readActivity } from './activity/mutations.ts';
 import { activity } from './activity/tables.ts';
 import { finishedCounts } from './archive/tables.ts';
+import { deletedWorkspaces } from './deletion/tables.ts';
 import { setDue, setRepeat } from './due/mutations.ts';
 import { invites } from './invites/tables.ts';
 import { deleteMessage, editMessage, sendMessage } from './messages/mutations.ts';
@@ -36,6 +37,7 @@ export const model: Model = {
   workspaceIds,
   tables: [
     activity,
+    deletedWorkspaces,
     fetchedThreads,
     finishedCounts,
     invites,

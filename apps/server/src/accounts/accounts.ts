@@ -1,4 +1,5 @@
 import { email as emailSchema } from '@ttt/core/accounts/schemas';
+import { createAccountDeletion } from '../deletion/accounts.ts';
 import { mintAccessToken } from '../gateway/tokens.ts';
 import type { Log } from '../log.ts';
 import type { Mailer } from '../mail/mailer.ts';
@@ -20,6 +21,7 @@ interface AccountsOptions {
 export async function createAccounts({ platform, settings, mailer, log }: AccountsOptions) {
   const { database, signingKey, accountsSecret } = platform;
   const backend = await loadBackend(platform, settings);
+  const deletion = createAccountDeletion(database, backend);
 
   async function ensureUser({ userId, email }: OpenSession, displayName?: string) {
     await database.asOwner((client) =>
@@ -31,6 +33,7 @@ export async function createAccounts({ platform, settings, mailer, log }: Accoun
     /** Mounted at /auth. */
     routes: createRoutes({
       backend,
+      deletion,
       throttle: createThrottle(database.pool),
       carrier: createTokenCarrier(accountsSecret),
       mailer,
@@ -40,6 +43,8 @@ export async function createAccounts({ platform, settings, mailer, log }: Accoun
       forgetDevices: (userId) => forgetDevicesOf(database.pool, userId),
       mintAccessToken: (userId) => mintAccessToken(signingKey, userId, settings.accessTokenSeconds),
     }),
+
+    eraseCredentials: deletion.handler,
 
     /** Makes an account without mailing its code, as for the demo. Gives the user's id. */
     async createVerifiedUser(user: { email: string; password: string; displayName: string }) {

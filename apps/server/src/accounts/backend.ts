@@ -30,4 +30,7 @@ export interface AccountBackend {
 
   /** Does nothing for a session that has already ended. */
   signOut(refreshToken: string): Promise<void>;
+
+  /** Erases the address's user with their password and sessions, if there is one. */
+  deleteUser(email: string): Promise<void>;
 }

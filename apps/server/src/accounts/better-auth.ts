@@ -53,6 +53,12 @@ export function createBetterAuthBackend(pool: Pool, secret: string): AccountBack
       const found = await findSession(refreshToken);
       if (found) await (await $context).internalAdapter.deleteSession(found.session.token);
     },
+
+    async deleteUser(email) {
+      const { internalAdapter } = await $context;
+      const found = await internalAdapter.findUserByEmail(email);
+      if (found) await internalAdapter.deleteUser(found.user.id);
+    },
   };
 }
 

@@ -10,6 +10,8 @@ const STATUS: Partial<Record<AccountErrorCode, ContentfulStatusCode>> = {
   wrong_code: 401,
   session_ended: 401,
   cross_site: 403,
+  last_admin: 409,
+  account_deleted: 410,
   throttled: 429,
 };
 

@@ -4,6 +4,7 @@ import * as schemas from '@ttt/core/accounts/schemas';
 import { Hono, type Context } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import { z } from 'zod';
+import type { AccountDeletion } from '../deletion/accounts.ts';
 import type { Log } from '../log.ts';
 import type { Mailer } from '../mail/mailer.ts';
 import type { Settings } from '../settings.ts';
@@ -16,10 +17,11 @@ import type { Throttle } from './throttle.ts';
 import type { TokenCarrier } from './token-carrier.ts';
 
 const BODY_BYTES = 8 * 1024;
-const heldToken = z.object({ refreshToken: z.string().optional() });
+const heldToken = z.object({ refreshToken: z.string().optional(), userId: z.guid().optional() });
 
 interface Parts {
   backend: AccountBackend;
+  deletion: AccountDeletion;
   throttle: Throttle;
   carrier: TokenCarrier;
   mailer: Mailer;
@@ -31,7 +33,7 @@ interface Parts {
 }
 
 export function createRoutes(parts: Parts) {
-  const { backend, throttle, carrier, mailer, settings } = parts;
+  const { backend, deletion, throttle, carrier, mailer, settings } = parts;
   const routes = new Hono();
 
   routes.onError(answerFailure(parts.log));
@@ -46,6 +48,7 @@ export function createRoutes(parts: Parts) {
   // Every address gets a code and the same reply, with or without an account.
   routes.post('/code', async (c) => {
     const { email, purpose } = await read(c, schemas.codeRequest);
+    await deletion.eraseCredentials(email);
     const code = await throttle.mail(caller(c, email), () => backend.createCode(email));
     await mailer.send(codeMail(email, code, purpose)).catch((cause: unknown) => {
       throw new AccountError('mail_failed', undefined, { cause });
@@ -55,6 +58,7 @@ export function createRoutes(parts: Parts) {
 
   routes.post('/sign-in', async (c) => {
     const { email, password } = await read(c, schemas.passwordSignIn);
+    await deletion.eraseCredentials(email);
     const session = await throttle.guess('password', caller(c, email), () =>
       backend.signInWithPassword(email, password),
     );
@@ -67,11 +71,15 @@ export function createRoutes(parts: Parts) {
   routes.post('/sign-up', async (c) => withCode(c, await read(c, schemas.signUp)));
   routes.post('/reset-password', async (c) => withCode(c, await read(c, schemas.passwordReset)));
 
-  routes.post('/refresh', async (c) => {
-    const refreshToken = carrier.read(c, await read(c, heldToken));
-    const session = refreshToken ? await backend.refresh(refreshToken) : null;
-    if (!session) throw new AccountError('session_ended');
-    return grant(c, session);
+  routes.post('/refresh', async (c) => grant(c, await heldSession(c)));
+
+  routes.post('/delete-account', async (c) => {
+    const { email } = await read(c, schemas.accountDeletion);
+    const session = await heldSession(c);
+    if (session.email !== email) throw new AccountError('invalid', 'That is not your address.');
+    await deletion.deleteAccount(session);
+    carrier.clear(c);
+    return c.json({});
   });
 
   routes.post('/sign-out', async (c) => {
@@ -80,6 +88,16 @@ export function createRoutes(parts: Parts) {
     carrier.clear(c);
     return c.json({});
   });
+
+  /** The device says whose data it holds, since a deleted account's token no longer tells. */
+  async function heldSession(c: Context) {
+    const held = await read(c, heldToken);
+    const refreshToken = carrier.read(c, held);
+    const session = refreshToken ? await backend.refresh(refreshToken) : null;
+    await deletion.refuseIfDeleted(held.userId ?? session?.userId);
+    if (!session) throw new AccountError('session_ended');
+    return session;
+  }
 
   function caller(c: Context, email: string) {
     return { email, client: clientAddress(c, settings.clientAddressHeader) };

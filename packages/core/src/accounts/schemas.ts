@@ -66,6 +66,8 @@ export const passwordSignIn = z.object({
 export const codeSignIn = z.object({ email, code });
 export const passwordReset = z.object({ email, code, password: newPassword });
 export const signUp = passwordReset.extend({ displayName });
+/** The account's own address, typed as confirmation. */
+export const accountDeletion = z.object({ email });
 
 export type CodePurpose = z.output<typeof codeRequest>['purpose'];
 

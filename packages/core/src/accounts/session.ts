@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { createAccessToken, type AccessToken } from './access-token.ts';
 import { AccountError } from './account-error.ts';
 import { fetchConfig, request, type ApiOptions } from './api.ts';
@@ -10,7 +10,9 @@ import { createSignOuts } from './sign-outs.ts';
 export type SessionState =
   | { status: 'restoring' }
   /** `rejected`: the session ended without the user asking, so their unsent work must be kept. */
-  | { status: 'signed-out'; rejected: boolean }
+  | { status: 'signed-out'; rejected: boolean; deleted?: never }
+  /** The account is gone, and so must its data on this device be. */
+  | { status: 'signed-out'; rejected: false; deleted: true }
   | { status: 'signed-in'; userId: string; email: string };
 
 export interface SessionOptions extends ApiOptions {
@@ -37,6 +39,7 @@ export interface Session {
   resetPassword: (input: z.input<typeof schemas.passwordReset>) => Promise<void>;
   /** Needs no network: the server is told when it can be reached. */
   signOut: () => Promise<void>;
+  deleteAccount: (input: z.input<typeof schemas.accountDeletion>) => Promise<void>;
 
   /** Stops the timers. The user stays signed in on the device. */
   close: () => void;
@@ -100,7 +103,10 @@ export function createSession(options: SessionOptions): Session {
   async function refresh(signedIn: SignedIn): Promise<schemas.Grant> {
     const { userId, refreshToken } = signedIn.account;
     try {
-      const grant = await request(options, '/auth/refresh', schemas.grant, { refreshToken });
+      const grant = await request(options, '/auth/refresh', schemas.grant, {
+        refreshToken,
+        userId,
+      });
       // Tabs share one cookie, so the reply may be for whoever signed in elsewhere.
       if (current !== signedIn || grant.userId !== userId) throw new AccountError('session_ended');
       if (grant.refreshToken !== refreshToken) {
@@ -109,13 +115,30 @@ export function createSession(options: SessionOptions): Session {
       }
       return grant;
     } catch (error) {
-      const rejected = error instanceof AccountError && error.code === 'session_ended';
-      if (rejected && current === signedIn) {
-        leave({ rejected });
-        await saved.update(({ account }) => (account?.userId === userId ? { account: null } : {}));
-      }
+      const code = error instanceof AccountError && error.code;
+      if (code === 'session_ended' || code === 'account_deleted') await end(signedIn, code);
       throw error;
     }
+  }
+
+  async function deleteAccount({ email }: { email: string }) {
+    const signedIn = current;
+    if (!signedIn) throw new AccountError('session_ended');
+    const { userId, refreshToken } = signedIn.account;
+    try {
+      await request(options, '/auth/delete-account', z.object({}), { email, userId, refreshToken });
+    } catch (error) {
+      // An earlier try went through, and its reply was lost.
+      if (!(error instanceof AccountError && error.code === 'account_deleted')) throw error;
+    }
+    await end(signedIn, 'account_deleted');
+  }
+
+  async function end(signedIn: SignedIn, why: 'session_ended' | 'account_deleted') {
+    if (current !== signedIn) return;
+    const { userId } = signedIn.account;
+    leave(why === 'session_ended' ? { rejected: true } : { rejected: false, deleted: true });
+    await saved.update(({ account }) => (account?.userId === userId ? { account: null } : {}));
   }
 
   async function signOut() {
@@ -130,10 +153,10 @@ export function createSession(options: SessionOptions): Session {
     signOuts.deliver();
   }
 
-  function leave({ rejected }: { rejected: boolean }) {
+  function leave(how: { rejected: boolean } | { rejected: false; deleted: true }) {
     current?.token.stop();
     current = undefined;
-    publish({ status: 'signed-out', rejected });
+    publish({ status: 'signed-out', ...how });
   }
 
   function publish(next: SessionState) {
@@ -171,6 +194,7 @@ export function createSession(options: SessionOptions): Session {
     signUp: (input) => signIn('/auth/sign-up', input),
     resetPassword: (input) => signIn('/auth/reset-password', input),
     signOut,
+    deleteAccount,
 
     close() {
       stopWatching?.();

@@ -14,6 +14,7 @@ export const activity: Table<ActivityEntry> = {
   name: 'activity',
   key: (entry) => entry.id,
   stream: (entry) => entry.user_id,
+  scope: (entry) => entry.workspace_id,
   group: (entry) => entry.workspace_id,
   shelf: (entry) => (isNew(entry) ? START_SHELF : ACTIVITY_SHELF),
 };

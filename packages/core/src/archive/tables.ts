@@ -9,4 +9,5 @@ export const finishedCounts: Table<RowOf<'finished_counts'>> = {
   name: 'finished_counts',
   key: (row) => finishedCountKey(row.workspace_id, row.assignee_id),
   stream: (row) => row.user_id,
+  scope: (row) => row.workspace_id,
 };

@@ -10,5 +10,6 @@ export const threadReads: Table<ThreadRead> = {
   name: 'thread_reads',
   key: (read) => read.thread_id,
   stream: (read) => read.user_id,
+  scope: (read) => read.workspace_id,
   shelf: (read) => (read.archived ? ARCHIVE_SHELF : START_SHELF),
 };

@@ -18,7 +18,7 @@ export interface Table<Row extends Versioned = Versioned> {
   shelf?(row: Row): string;
   /** Rows of one chunk are stored as one record, which is much quicker. Default: the key. */
   chunk?(row: Row): string;
-  /** The private part of a stream that the row would belong to, such as its thread. */
+  /** The part of a stream that may be dropped as a whole, such as a private thread. */
   scope?(row: Row): string;
   /** Marks the table's rows as signals: each tells the device to drop this scope. */
   evicts?(row: Row): string;

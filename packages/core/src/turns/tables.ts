@@ -7,5 +7,6 @@ export const threadOpenings: Table<RowOf<'thread_openings'>> = {
   name: 'thread_openings',
   key: (opening) => opening.thread_id,
   stream: (opening) => opening.user_id,
+  scope: (opening) => opening.workspace_id,
   shelf: (opening) => (opening.archived ? ARCHIVE_SHELF : START_SHELF),
 };

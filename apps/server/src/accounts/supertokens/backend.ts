@@ -4,7 +4,7 @@ import type { SuperTokensSettings } from '../../hosted/settings.ts';
 import { within } from '../../within.ts';
 import type { AccountBackend } from '../backend.ts';
 import { createCode, spendCode } from './codes.ts';
-import { checkPassword, findOrCreateUser, setPassword } from './passwords.ts';
+import { checkPassword, deleteUser, findOrCreateUser, setPassword } from './passwords.ts';
 import { configureSdk } from './sdk.ts';
 import { createSessions } from './sessions.ts';
 
@@ -50,5 +50,6 @@ export function createSuperTokensBackend(
     signInWithPassword: (...input) => within(TIMEOUT_MS, signInWithPassword(...input)),
     refresh: (token) => within(TIMEOUT_MS, sessions.refresh(token)),
     signOut: (token) => within(TIMEOUT_MS, sessions.end(token)),
+    deleteUser: (email) => within(TIMEOUT_MS, deleteUser(email)),
   };
 }

@@ -19,6 +19,12 @@ export async function findOrCreateUser(email: string): Promise<RecipeUserId> {
   return created.recipeUserId;
 }
 
+/** The core ends the user's sessions too. */
+export async function deleteUser(email: string): Promise<void> {
+  const users = await supertokens.listUsersByAccountInfo(tenantId, { email });
+  for (const { id } of users) await supertokens.deleteUser(id);
+}
+
 export async function setPassword(recipeUserId: RecipeUserId, password: string): Promise<void> {
   const { status } = await EmailPassword.updateEmailOrPassword({
     recipeUserId,

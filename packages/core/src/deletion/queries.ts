@@ -1,0 +1,14 @@
+import { myProfile } from '../profiles/queries.ts';
+import type { View } from '../sync/view.ts';
+import { currentMembers, isAdmin, myWorkspaces } from '../workspaces/queries.ts';
+
+/** The workspaces of which I am the only admin. One with no `others` goes with my account. */
+export const workspacesInMyHands = (view: View) =>
+  myWorkspaces(view).flatMap(({ id, name }) => {
+    const others = currentMembers(view, id).filter(({ user_id }) => user_id !== view.userId);
+    const onlyAdmin = isAdmin(view, id) && !others.some(({ role }) => role === 'admin');
+    return onlyAdmin ? { id, name, others } : [];
+  });
+
+/** How a deletion elsewhere shows in the stream. Only the accounts service can confirm it. */
+export const profileIsGone = (view: View) => view.isLoaded(view.userId) && !myProfile(view);

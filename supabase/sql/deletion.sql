@@ -1,0 +1,117 @@
+-- Deleting a workspace or an account. Their streams stay, so that nobody can make a workspace
+-- under an id that devices still hold.
+call app.sync_table('deleted_workspaces', 'user', first_load => 'false');
+
+-- Ends everyone's access, at a cost that does not grow with the content. A job erases that.
+create function app.delete_workspace(ws uuid) returns void
+language plpgsql set search_path = '' as $$
+declare
+  people uuid[];
+begin
+  with gone as (delete from public.memberships where workspace_id = ws returning user_id)
+  select array_agg(id) into people from gone join public.users on id = user_id;
+  update public.user_workspaces set removed = true
+  where user_id = any (people) and workspace_id = ws and not removed;
+  insert into public.deleted_workspaces (user_id, workspace_id) select unnest(people), ws;
+
+  perform app.revoke_invites(ws);
+  delete from private.schedule where workspace_id = ws;
+  perform app.forget_broadcasts(ws);
+  perform app.change_topic(ws);
+  perform app.enqueue('erase_workspace', jsonb_build_object('workspace_id', ws));
+end $$;
+
+-- Erases one batch, and queues the next. Run it in a transaction of its own.
+create function app.erase_workspace(ws uuid) returns void
+language plpgsql set search_path = '' as $$
+declare
+  batch uuid[];
+begin
+  perform app.open_stream(ws);
+  batch := array(select id from public.threads where workspace_id = ws order by version limit 500);
+  if batch <> '{}' then
+    delete from public.activity where thread_id = any (batch);
+    -- Messages, read marks and search entries go with their thread.
+    delete from public.threads where id = any (batch);
+    perform app.enqueue('erase_workspace', jsonb_build_object('workspace_id', ws));
+  else
+    delete from public.invites where workspace_id = ws and invitee_id is null;
+    delete from public.workspaces where id = ws;
+    -- Once more, for devices that got the first signal in one page with rows that it was about.
+    update public.deleted_workspaces set version = 0 where workspace_id = ws;
+  end if;
+  perform app.publish();
+end $$;
+
+-- Takes a person out of one workspace, whose stream is open, and their name off what they leave.
+create function app.erase_member(ws uuid, person uuid) returns void
+language plpgsql set search_path = '' as $$
+begin
+  if app.role_of(ws, person) is null then
+    null;
+  elsif exists (
+    select from public.memberships where workspace_id = ws and user_id <> person and not removed
+  ) then
+    perform app.remove_member((gen_random_uuid(), ws, person, '{}')::app.mutation, person);
+  else
+    perform app.delete_workspace(ws);
+  end if;
+
+  update public.memberships set display_name = 'Former member', email = '', avatar_path = null
+  where workspace_id = ws and user_id = person;
+  delete from private.schedule where workspace_id = ws and user_id = person;
+  perform app.forget_broadcasts(ws, mentioning => person);
+end $$;
+
+-- Refused as `last_admin` while a workspace with other members has no other admin. The accounts
+-- service calls this, and then erases the credentials.
+create function app.delete_account(person uuid) returns void
+language plpgsql set search_path = '' as $$
+declare
+  address text;
+  places uuid[];
+  ws uuid;
+  invitees uuid[];
+begin
+  select email into address from public.users where id = person for no key update;
+  if not found then
+    return;
+  end if;
+  -- As app.lock_account, but former workspaces hold the person's name too.
+  places := array(
+    select workspace_id from public.user_workspaces where user_id = person
+    union
+    select workspace_id from public.invites where invitee_id = person
+    order by 1
+  );
+  perform from private.streams where id = any (places) order by id for update;
+  foreach ws in array places loop
+    perform app.open_stream(ws);
+    perform app.erase_member(ws, person);
+  end loop;
+
+  with renamed as (
+    update public.invites set invited_by_name = 'Former member' where invited_by = person
+    returning invitee_id
+  )
+  select array_agg(distinct invitee_id) into invitees from renamed where invitee_id is not null;
+  perform app.forget_broadcasts(invitee, mentioning => person) from unnest(invitees) invitee;
+  delete from public.invites where email = address and invitee_id is null;
+
+  delete from public.thread_reads where user_id = person;
+  delete from public.finished_counts where user_id = person;
+  delete from private.alerts where user_id = person;
+  delete from private.outcomes where user_id = person;
+  -- This write has app.publish() lock the person's stream in its turn among the others.
+  update public.users set display_name = '' where id = person;
+  -- Reminders, devices, activity, invites and the avatar go with it.
+  delete from public.users where id = person;
+  insert into private.deleted_accounts values (person, address);
+  perform app.enqueue('erase_credentials', jsonb_build_object('user_id', person));
+  perform app.publish();
+
+  -- Devices reload the stream, find no profile in it, and ask the accounts service why.
+  perform app.forget_broadcasts(person);
+  perform app.change_topic(person);
+  update private.streams set identity = gen_random_uuid() where id = person;
+end $$;

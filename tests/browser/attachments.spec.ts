@@ -192,3 +192,26 @@ test('a profile photo shows for colleagues, until it is removed', async ({
   await button(ana, 'Remove photo').click();
   await expect(photo).toBeHidden();
 });
+
+test('a refused message of files alone is kept, and goes on retry', async ({
+  ops,
+  quote,
+  signIn,
+}) => {
+  const ana = await signIn(ops.ana, quote.path);
+  await ana.route('**/rpc/push', (route) =>
+    route.continue({
+      postData: route.request().postData()?.replace('send_message', 'from_the_future'),
+    }),
+  );
+  await attachDocuments(ana, pdf('quote.pdf'));
+  await button(ana, 'Send').click();
+  const failed = button(ana, /^Failed – tap to retry/);
+  await expect(failed).toBeVisible();
+  await ana.unrouteAll();
+  await ana.reload();
+  await failed.click();
+
+  const ben = await signIn(ops.ben);
+  await expect(row(ben, 'Quote for client')).toContainText('Ana attached quote.pdf');
+});

@@ -1,6 +1,7 @@
 // Stand-ins for the file system, the pickers and the image manipulator. Contents are text, and an
 // image's is its size, such as "4000x3000".
 import { jest } from '@jest/globals';
+import type { UploadOptions } from 'expo-file-system';
 
 export const disk = new Map<string, string>();
 
@@ -30,6 +31,9 @@ class Directory {
 
 export const viewer = { canPreview: jest.fn(async () => true), preview: jest.fn() };
 
+export const uploader =
+  jest.fn<(uri: string, url: string, options: UploadOptions) => Promise<unknown>>();
+
 class File extends Directory {
   static async downloadFileAsync(url: string, to: File) {
     disk.set(to.uri, `from ${url}`);
@@ -51,6 +55,7 @@ class File extends Directory {
     this.uri = to.uri;
   }
 
+  upload = (url: string, options: UploadOptions) => uploader(this.uri, url, options);
   canPreview = viewer.canPreview;
   preview = async () => void viewer.preview(this.uri);
 }
@@ -75,7 +80,7 @@ function manipulate(source: string) {
       if (!height) throw new Error('Not an image.');
       const size = { width, height };
       async function saveAsync({ format }: { format: string }) {
-        const uri = `file:///cache/${++saved}.${format}`;
+        const uri = `file:///cache/ImageManipulator/${++saved}.${format}`;
         disk.set(uri, `${size.width}x${size.height} ${format}`);
         return { uri, ...size };
       }

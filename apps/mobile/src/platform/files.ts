@@ -1,9 +1,14 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { FileCabinet, NamedFile } from './file-types';
+import { newId } from './ids';
 import { storeName, type StoreOwner } from './store-name';
 
 export const shareLabel: 'Share' | 'Download' = 'Share';
+
+/** The cache's folders in which a picked file lies until it is kept, or for good if it is rejected. */
+const PICKED_PHOTOS = 'PickedPhotos';
+const PICKED = [PICKED_PHOTOS, 'DocumentPicker', 'ImageManipulator'];
 
 /** Among the app's documents, since the system may empty its cache while a file waits to be sent. */
 export async function openFiles(owner: StoreOwner): Promise<FileCabinet> {
@@ -53,7 +58,8 @@ export async function openFiles(owner: StoreOwner): Promise<FileCabinet> {
     share,
 
     close() {},
-    destroy: async () => erase(folder, scratch),
+    destroy: async () =>
+      erase(folder, scratch, ...PICKED.map((name) => new Directory(Paths.cache, name))),
   };
 }
 
@@ -61,6 +67,12 @@ export async function openFiles(owner: StoreOwner): Promise<FileCabinet> {
 export function onDisk(content: Blob): File {
   if (content instanceof File) return content;
   throw new TypeError('This content is not on the disk.');
+}
+
+/** Moves a picker's copy of a photo to where signing out erases it. */
+export async function adoptPhoto(copy: File) {
+  const name = copy.uri.slice(copy.uri.lastIndexOf('/') + 1);
+  await copy.move(new File(made(new Directory(Paths.cache, PICKED_PHOTOS, newId())), name));
 }
 
 function made(directory: Directory) {

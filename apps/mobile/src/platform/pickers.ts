@@ -1,8 +1,10 @@
+import Constants from 'expo-constants';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { Linking } from 'react-native';
 import { openCamera, openPicker, type Image } from 'react-native-image-crop-picker';
 import { AccessDenied, type PickedFile } from './file-types';
+import { adoptPhoto } from './files';
 
 export const hasCamera = () => true;
 
@@ -23,12 +25,19 @@ export async function pickDocuments(): Promise<PickedFile[]> {
   return (assets ?? []).map(({ name, uri }) => ({ name, content: new File(uri) }));
 }
 
+/** Before Android 10, the picker may give the gallery's own file, which must stay where it is. */
+const isCopy = ({ uri }: File) =>
+  uri.includes('/react-native-image-crop-picker/') ||
+  uri.includes(`/Android/data/${Constants.expoConfig?.android?.package}/`);
+
 async function photos(picking: Promise<Image | Image[]>): Promise<PickedFile[]> {
   try {
-    return [await picking].flat().map(({ path, filename }) => ({
+    const picked = [await picking].flat().map(({ path, filename }) => ({
       name: `${filename?.replace(/\.\w+$/, '') ?? 'Photo'}.${/\.png$/i.test(path) ? 'png' : 'jpg'}`,
       content: new File(path.startsWith('/') ? `file://${path}` : path),
     }));
+    for (const { content } of picked) if (isCopy(content)) await adoptPhoto(content);
+    return picked;
   } catch (error) {
     const { code } = error as { code?: string };
     if (code === 'E_PICKER_CANCELLED') return [];

@@ -2,7 +2,7 @@ import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { openClient } from '@ttt/core/client';
 import { Linking } from 'react-native';
-import { disk, documentPicker, imagePicker, sharing, viewer } from '../../../test/files';
+import { disk, documentPicker, imagePicker, sharing, uploader, viewer } from '../../../test/files';
 import { openFiles } from '../../platform/files';
 import { newId } from '../../platform/ids';
 import { openStore } from '../../platform/store';
@@ -12,6 +12,7 @@ import { AttachButton } from './AttachButton';
 import { useDraftFiles } from './useDraftFiles';
 
 jest.mock('../../ui/toast');
+jest.mock('expo-constants', () => ({ expoConfig: require('../../../app.json').expo }));
 
 let sync: Sync;
 const never = () => new Promise<never>(() => {});
@@ -41,9 +42,9 @@ async function choose(choice: string) {
 }
 
 async function pickDocument(name: string, content = 'text') {
-  disk.set('file:///cache/picked', content);
+  disk.set('file:///cache/DocumentPicker/1', content);
   documentPicker.getDocumentAsync.mockResolvedValue({
-    assets: [{ name, uri: 'file:///cache/picked' }],
+    assets: [{ name, uri: 'file:///cache/DocumentPicker/1' }],
   });
   await choose('Document');
 }
@@ -117,4 +118,42 @@ test('a document opens under its name, or goes to the share sheet, until sign-ou
 
   await sync.cabinet.destroy();
   expect(disk.size).toBe(0);
+});
+
+test('signing out erases the pickers’ copies, and never the gallery’s own photo', async () => {
+  const gallery = 'file:///storage/emulated/0/DCIM/Camera/1.jpg';
+  const paths = [
+    gallery,
+    'file:///tmp/react-native-image-crop-picker/2.jpg',
+    'file:///storage/emulated/0/Android/data/com.example.teamtaskthreads/cache/temp/3.jpg',
+  ];
+  for (const path of paths) disk.set(path, '300x200');
+  imagePicker.openPicker.mockResolvedValue(paths.map((path) => ({ path })));
+  await choose('Photo library');
+  await waitFor(() => expect(attached()).toHaveLength(3));
+  await pickDocument('salaries.zip');
+  await waitFor(() => expect(showToast).toHaveBeenCalled());
+
+  await sync.cabinet.destroy();
+  expect([...disk.keys()]).toEqual([gallery]);
+});
+
+test('an upload posts the kept file as the raw body, with progress and a way to stop', async () => {
+  await pickDocument('quote.pdf');
+  await waitFor(() => expect(attached()).toHaveLength(1));
+  const [{ id }] = attached();
+  uploader.mockImplementation(async (_uri, _url, { onProgress }) => {
+    onProgress?.({ bytesSent: 1, totalBytes: 4 });
+    return { status: 413, body: 'Too large', headers: {} };
+  });
+  const url = 'https://tasks.example/storage/v1/object/attachments/a';
+  const headers = { 'content-type': 'application/pdf' };
+  const { signal } = new AbortController();
+  const onProgress = jest.fn();
+
+  const reply = await sync.cabinet.upload(id, { url, headers, signal, onProgress });
+  expect(reply).toMatchObject({ status: 413, body: 'Too large' });
+  expect(onProgress.mock.calls).toEqual([[0.25]]);
+  const options = { httpMethod: 'POST', headers, signal, onProgress: expect.any(Function) };
+  expect(uploader.mock.calls).toEqual([[(await sync.cabinet.lend(id)).uri, url, options]]);
 });

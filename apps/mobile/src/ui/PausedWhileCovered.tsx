@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Activity, useDeferredValue, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { Activity, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 /**
@@ -9,7 +9,10 @@ import { Platform } from 'react-native';
 export function PausedWhileCovered({ children }: { children: ReactNode }) {
   const covered = !useIsFocused() && Platform.OS === 'web';
   // A paused FlashList throws if it is given fewer rows, so it keeps its own until it runs again.
-  const paused = useDeferredValue(covered) || covered;
+  const [wasCovered, setWasCovered] = useState(covered);
+  // oxlint-disable-next-line react/set-state-in-effect -- The list runs again only after a commit.
+  useLayoutEffect(() => setWasCovered(covered), [covered]);
+  const paused = covered || wasCovered;
   const drawn = useRef(children);
   useLayoutEffect(() => {
     if (!paused) drawn.current = children;

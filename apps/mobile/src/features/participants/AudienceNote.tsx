@@ -7,12 +7,18 @@ import { space } from '../../ui/theme';
 /** Says who can read a thread. */
 export function AudienceNote({ thread, centered }: { thread: Thread; centered?: boolean }) {
   return (
-    <Text variant="caption" color="muted" centered={centered} style={styles.note}>
+    <Text
+      variant="caption"
+      color="muted"
+      centered={centered}
+      style={[styles.note, centered && styles.atTop]}
+    >
       {thread.private ? 'Only its participants can read this thread.' : OPEN_TO_ALL}
     </Text>
   );
 }
 
 const styles = StyleSheet.create({
-  note: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  note: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  atTop: { paddingTop: space.xl, paddingBottom: 0 },
 });

@@ -7,7 +7,7 @@ import { hapticTick } from '../../platform/haptics';
 import { Header } from '../../ui/Header';
 import { space } from '../../ui/theme';
 import { DueSelector } from '../due/DueSelector';
-import { ParticipantsPill } from '../participants/ParticipantsPill';
+import { ParticipantsButton } from '../participants/ParticipantsButton';
 import { useAskToAdd } from '../participants/useAskToAdd';
 import { attempt } from '../sync/attempt';
 import { useClient } from '../sync/useClient';
@@ -27,7 +27,12 @@ export function ThreadHeader({ thread, onBack }: { thread: Thread; onBack: () =>
     <Header
       title={thread.subject}
       onBack={onBack}
-      actions={<ThreadMenu thread={thread} onDone={onBack} />}
+      actions={
+        <>
+          {thread.private && <ParticipantsButton thread={thread} onLeft={onBack} />}
+          <ThreadMenu thread={thread} onDone={onBack} />
+        </>
+      }
     >
       <View style={styles.facts}>
         <StatusSelector
@@ -48,7 +53,6 @@ export function ThreadHeader({ thread, onBack }: { thread: Thread; onBack: () =>
           status={thread.status}
           onChange={(due) => apply(changeDue(client, thread, due))}
         />
-        {thread.private && <ParticipantsPill thread={thread} onLeft={onBack} />}
       </View>
       {question}
     </Header>

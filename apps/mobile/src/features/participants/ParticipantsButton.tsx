@@ -5,7 +5,7 @@ import type { Thread } from '@ttt/core/threads/tables';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
-import { Pill } from '../../ui/Pill';
+import { IconButton } from '../../ui/IconButton';
 import { attempt } from '../sync/attempt';
 import { useClient } from '../sync/useClient';
 import { useQuery } from '../sync/useQuery';
@@ -13,7 +13,7 @@ import { AssigneeSheet } from '../threads/AssigneeSheet';
 import { ParticipantsSheet } from './ParticipantsSheet';
 
 /** The lock in a private thread's header, and the sheets behind it. */
-export function ParticipantsPill({ thread, onLeft }: { thread: Thread; onLeft: () => void }) {
+export function ParticipantsButton({ thread, onLeft }: { thread: Thread; onLeft: () => void }) {
   const client = useClient();
   const others = useQuery(outsiders, thread);
   const [open, setOpen] = useState<'list' | 'add' | Assignee>();
@@ -33,10 +33,9 @@ export function ParticipantsPill({ thread, onLeft }: { thread: Thread; onLeft: (
 
   return (
     <>
-      <Pill
+      <IconButton
         icon={Lock}
-        label="Private"
-        aria-label={`Private: ${count} ${count === 1 ? 'participant' : 'participants'}`}
+        label={`Private: ${count} ${count === 1 ? 'participant' : 'participants'}`}
         onPress={() => setOpen('list')}
       />
       {open === 'list' && (

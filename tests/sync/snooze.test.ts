@@ -1,0 +1,96 @@
+import { reply } from '@ttt/core/messages/actions';
+import { clearUnreadFlag, flagUnread, markThreadRead } from '@ttt/core/reads/actions';
+import { readUpTo } from '@ttt/core/reads/queries';
+import { snooze } from '@ttt/core/snooze/actions';
+import { snoozeTimes } from '@ttt/core/snooze/wording';
+import { changeStatus, startThread } from '@ttt/core/threads/actions';
+import { listThreads, threadById, unreadCount } from '@ttt/core/threads/queries';
+import { DateTime, Settings } from 'luxon';
+import { beforeEach, expect, test } from 'vitest';
+import { server } from '../database/support.ts';
+import { startTeam } from './support/team.ts';
+
+const LATER = Date.UTC(2090, 0);
+let ws, ana, ben, id;
+
+const on = (device) => threadById(device.view, id);
+const inbox = (device, awakeAt = Date.now()) =>
+  listThreads(device.view, { workspaceId: ws, view: 'everyone', status: 'open', awakeAt }).map(
+    ({ thread }) => thread.subject,
+  );
+async function settle() {
+  for (const device of [ana, ben, ana]) await device.settle();
+}
+
+beforeEach(async () => {
+  const team = await startTeam(server, ['Ana', 'Ben']);
+  [ws, ana, ben] = [team.workspaceId, ...team.devices];
+  id = await startThread(ana.client, ws, {
+    subject: 'Quote',
+    body: 'Hi',
+    assignee_id: ben.user.id,
+  });
+  await settle();
+  return () => team.devices.forEach((device) => device.crash());
+});
+
+test('until a time: out of my Inbox and count, whatever is said, then back on top', async () => {
+  await snooze(ben.client, on(ben), LATER);
+  await reply(ana.client, on(ana), 'Any news?');
+  await startThread(ana.client, ws, { subject: 'Newer', body: '', assignee_id: ana.user.id });
+  await settle();
+  expect([inbox(ben), unreadCount(ben.view, ws)]).toEqual([['Newer'], 0]);
+  expect(inbox(ana)).toContain('Quote');
+  expect([inbox(ben, LATER), unreadCount(ben.view, ws, LATER)]).toEqual([['Quote', 'Newer'], 1]);
+});
+
+test('until a reply: my own does not count, and one that I had not received does', async () => {
+  await snooze(ben.client, on(ben), 'reply');
+  await reply(ben.client, on(ben), 'Over to you');
+  await settle();
+  expect(inbox(ben)).toEqual([]);
+
+  ben.goOffline();
+  await reply(ana.client, on(ana), 'Done');
+  await ana.settle();
+  await snooze(ben.client, on(ben), 'reply');
+  ben.goOnline();
+  await settle();
+  expect(inbox(ben)).toEqual(['Quote']);
+});
+
+test('a thread that only I have written in can wait for its first answer', async () => {
+  await snooze(ana.client, on(ana), 'reply');
+  await settle();
+  expect(inbox(ana)).toEqual([]);
+  await changeStatus(ben.client, on(ben), 'resolved');
+  await settle();
+  expect(inbox(ana)).toEqual(['Quote']);
+});
+
+test('undo brings back the snooze that was there before', async () => {
+  await snooze(ben.client, on(ben), LATER);
+  const undo = await snooze(ben.client, on(ben), 'reply');
+  await undo();
+  await settle();
+  expect([inbox(ben), inbox(ben, LATER)]).toEqual([[], ['Quote']]);
+});
+
+test('marking unread counts, and leaves the read mark where it is', async () => {
+  await markThreadRead(ben.client, id);
+  const mark = readUpTo(ben.view, on(ben));
+  await flagUnread(ben.client, on(ben));
+  await settle();
+  expect([unreadCount(ben.view, ws), readUpTo(ben.view, on(ben))]).toEqual([1, mark]);
+  await clearUnreadFlag(ben.client, id);
+  expect(unreadCount(ben.view, ws)).toBe(0);
+});
+
+test('tomorrow is 09:00 across a clock change, and a late evening has no "later"', () => {
+  Settings.defaultZone = 'Europe/Berlin';
+  const times = snoozeTimes(DateTime.fromISO('2027-03-27T22:30').toMillis());
+  expect(times.map(({ at }) => DateTime.fromMillis(at).toFormat('dd HH:mm'))).toEqual([
+    '28 09:00',
+    '29 09:00',
+  ]);
+});

@@ -1,8 +1,12 @@
+import { existsSync } from 'node:fs';
 import { homedir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
+
+/** An installed package comes built and needs no dependencies. npm never packs the lock file. */
+export const isCheckout = () => existsSync(join(ROOT, 'package-lock.json'));
 
 const NAME = 'team-task-threads';
 const isMac = process.platform === 'darwin';

@@ -1,6 +1,6 @@
 import { delimiter, dirname, join } from 'node:path';
 import { ensureDependencies } from './dependencies.js';
-import { ROOT } from './folders.js';
+import { isCheckout, ROOT } from './folders.js';
 import { ensureNode } from './programs/node.js';
 import { SetupError } from './setup-error.js';
 
@@ -16,7 +16,7 @@ export async function launch(command) {
     if (process.platform === 'win32') throw new SetupError('On Windows, run this inside WSL.');
     const path = [dirname(await ensureNode()), join(ROOT, 'node_modules/.bin'), process.env.PATH];
     Object.assign(process.env, NO_TELEMETRY, { PATH: path.join(delimiter) });
-    await ensureDependencies();
+    if (isCheckout()) await ensureDependencies();
     process.exitCode = await command();
   } catch (error) {
     if (!(error instanceof SetupError)) throw error;

@@ -1,16 +1,17 @@
 #!/usr/bin/env node
 import { ensureBuilt, SERVER, WEB_APP } from '../builds.js';
+import { isCheckout } from '../folders.js';
 import { launch } from '../launch.js';
 import { run } from '../run.js';
 
 const args = process.argv.slice(2);
-const serves = args[0] !== 'migrate' && !args.some((arg) => /^(-h|--help|help)$/.test(arg));
+const serves = !args.some((arg) => /^(migrate|backup|restore|help|-h|--help|-V|--version)$/.test(arg));
 const throughNpm = process.env.npm_lifecycle_event === 'start';
 
-if (throughNpm) stopWithParent();
+if (throughNpm || process.env.npm_lifecycle_event === 'npx') stopWithParent();
 
 await launch(async () => {
-  await ensureBuilt(SERVER, ...(serves ? [WEB_APP] : []));
+  if (isCheckout()) await ensureBuilt(SERVER, ...(serves ? [WEB_APP] : []));
   return run(['node', '--disable-warning=ExperimentalWarning', SERVER.output, ...args], {
     // npm moves to the project's root, but paths mean what they did where the user typed them.
     cwd: throughNpm ? process.env.INIT_CWD : undefined,

@@ -1,5 +1,7 @@
 import { dataHome } from '@ttt/launcher/folders';
 import { Command } from 'commander';
+import { release } from '../release.ts';
+import { backupCommand, restoreCommand } from './backup.ts';
 import { explain } from './explain.ts';
 import { migrateCommand } from './migrate.ts';
 import { serve } from './serve.ts';
@@ -13,9 +15,11 @@ const program = new Command('team-task-threads')
   .option('--data <folder>', `where data is kept (default: ${dataHome()})`)
   .option('--host [address]', 'open the server to other machines, on all addresses or on one')
   .option('--demo', 'try it with a made-up team, in a data folder of its own')
+  .version(release)
+  .configureHelp({ showGlobalOptions: true })
   .addHelpText(
     'after',
-    '\nSettings such as SMTP_URL come from the environment: see docs/running.md.',
+    '\nSettings such as SMTP_URL come from the environment: see docs/settings.md.',
   )
   .showSuggestionAfterError(false)
   .action(serve);
@@ -23,7 +27,23 @@ const program = new Command('team-task-threads')
 program
   .command('migrate')
   .description('bring the database that DATABASE_URL names up to date, then exit')
-  .action(migrateCommand);
+  .action(() => migrateCommand(program.opts()));
+
+program
+  .command('backup')
+  .description('save the database, files and keys, whether or not the server is running')
+  .argument('[folder]', 'where to put it (default: BACKUP_DIR, or backups in the data folder)')
+  .action((folder?: string) => backupCommand(folder, program.opts()));
+
+program
+  .command('restore')
+  .description('fill an empty data folder from a backup')
+  .argument('<backup>', "the backup's own folder, which holds manifest.json")
+  .option('--replace', 'if the data folder is not empty, set its data aside')
+  .option('--postgres <major>', 'the version of PostgreSQL to restore onto, like 17')
+  .action((backup: string, _options, command: Command) =>
+    restoreCommand(backup, command.optsWithGlobals()),
+  );
 
 // Not a top-level await: the bundle's lazily loaded parts import this module, and would wait for ever.
 program.parseAsync().then(

@@ -1,11 +1,15 @@
+import { backUpBeforeMigration } from '../backup/automatic.ts';
 import { bootstrap } from '../database/bootstrap.ts';
 import { withConnection } from '../database/connection.ts';
 import { migrate } from '../database/migrate.ts';
+import { createLog } from '../log.ts';
 import { readSettings } from '../settings.ts';
 import { StartupError } from '../startup-error.ts';
+import { dataDirOf, type DataOptions } from './data-options.ts';
 
-export async function migrateCommand(): Promise<void> {
-  const { databaseUrl } = readSettings({});
+export async function migrateCommand(options: DataOptions): Promise<void> {
+  const settings = readSettings({ dataDir: dataDirOf(options) });
+  const { databaseUrl } = settings;
   if (!databaseUrl) {
     throw new StartupError(
       'Set DATABASE_URL to the database to migrate; the private one migrates itself at each start.',
@@ -14,7 +18,10 @@ export async function migrateCommand(): Promise<void> {
   const supabase = await withConnection(databaseUrl, (client) =>
     client.query(`select from pg_roles where rolname = 'supabase_admin'`),
   );
-  if (!supabase.rowCount) await bootstrap(databaseUrl);
+  if (!supabase.rowCount) {
+    await backUpBeforeMigration(settings, databaseUrl, createLog(settings));
+    await bootstrap(databaseUrl);
+  }
 
   const files = await migrate(databaseUrl);
   for (const file of files) console.log(`Applied ${file}`);

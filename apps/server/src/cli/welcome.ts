@@ -3,16 +3,22 @@ import { isDemoFolder } from '../demo/folder.ts';
 import { PASSWORD, PEOPLE } from '../demo/people.ts';
 import { mailFolder } from '../mail/mail-folder.ts';
 import type { Settings } from '../settings.ts';
+import { qrCode } from './qr-code.ts';
 
 const LOOPBACK = /^(localhost$|127\.|::1$)/;
 const EVERY_ADDRESS = ['0.0.0.0', '::'];
+/** The interfaces of containers, virtual machines and tunnels. */
+const VIRTUAL = /^(docker|br-|bridge|veth|virbr|vmnet|vbox|lx[cd]|cni|podman|u?tun|wg|tailscale)/;
 
 /** What the operator is told once the server answers. */
 export function welcome(settings: Settings, url: string): string {
   const { host, dataDir, publicUrl, smtpUrl, supabase } = settings;
   const lines = [`Team Task Threads is running at ${url}`];
-  const shared = publicUrl ? [publicUrl] : networkUrls(host, new URL(url).port);
+  const shared = publicUrl ? [publicUrl] : networkUrls(host, url);
   if (shared.length > 0) lines.push(`Others reach it at ${shared.join(' or ')}`);
+  if (shared[0] && !LOOPBACK.test(host)) {
+    lines.push(`Scan this with a phone's camera to open ${shared[0]}`, qrCode(shared[0]));
+  }
   lines.push(`Its data is in ${supabase?.url ?? dataDir}`);
 
   if (!supabase && isDemoFolder(dataDir)) {
@@ -29,10 +35,14 @@ export function welcome(settings: Settings, url: string): string {
   return [...lines, 'Press Ctrl-C to stop.'].join('\n');
 }
 
-function networkUrls(host: string, port: string): string[] {
-  if (!EVERY_ADDRESS.includes(host)) return [];
-  return Object.values(networkInterfaces())
-    .flatMap((addresses) => addresses ?? [])
+/** The likeliest to be the office network comes first. */
+function networkUrls(host: string, url: string): string[] {
+  if (LOOPBACK.test(host)) return [];
+  if (!EVERY_ADDRESS.includes(host)) return [url];
+  const { port } = new URL(url);
+  return Object.entries(networkInterfaces())
+    .toSorted(([a], [b]) => Number(VIRTUAL.test(a)) - Number(VIRTUAL.test(b)))
+    .flatMap(([, addresses]) => addresses ?? [])
     .filter(({ family, internal }) => family === 'IPv4' && !internal)
     .map(({ address }) => `http://${address}:${port || 80}`);
 }

@@ -6,7 +6,16 @@ import { text } from 'node:stream/consumers';
 import { ensurePostgres, unprivilegedUser } from '@ttt/launcher/programs/postgres';
 import { StartupError } from '../startup-error.ts';
 
-export const SUPERUSER = 'postgres';
+const SUPERUSER = 'postgres';
+
+export const adminUrlAt = (sockets: string) =>
+  `postgresql://${SUPERUSER}@localhost:5432/postgres?host=${sockets}`;
+
+/** Which PostgreSQL a new cluster gets: exactly `major`, or any from `oldest` on. */
+export interface Version {
+  major?: number;
+  oldest?: number;
+}
 
 /** PostgreSQL's own folder, with the programs and the user that can run it. */
 export interface ClusterFolder {
@@ -17,7 +26,7 @@ export interface ClusterFolder {
   user: { uid: number; gid: number } | undefined;
 }
 
-export async function clusterFolder(path: string): Promise<ClusterFolder> {
+export async function clusterFolder(path: string, wanted: Version = {}): Promise<ClusterFolder> {
   const exists = fs.existsSync(path);
   // Some ways of copying widen the mode, which PostgreSQL refuses.
   if (exists) fs.chmodSync(path, 0o700);
@@ -28,8 +37,8 @@ export async function clusterFolder(path: string): Promise<ClusterFolder> {
     if (uid === 0) handOver(path, user);
     else user = { uid, gid };
   }
-  const major = exists ? Number(fs.readFileSync(join(path, 'PG_VERSION'), 'utf8')) : undefined;
-  return { path, exists, user, bin: await ensurePostgres({ major, user }) };
+  const version = exists ? { major: Number(fs.readFileSync(join(path, 'PG_VERSION'), 'utf8')) } : wanted;
+  return { path, exists, user, bin: await ensurePostgres({ ...version, user }) };
 }
 
 /** Creates the cluster beside its place and then moves it in, so it is never found half made. */

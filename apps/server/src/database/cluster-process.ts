@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { closeSync, mkdtempSync, openSync, rmSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { StartupError } from '../startup-error.ts';
-import { handOver, spawnIn, SUPERUSER, type ClusterFolder } from './cluster-folder.ts';
+import { adminUrlAt, handOver, spawnIn, type ClusterFolder } from './cluster-folder.ts';
 import { readPidFile, socketPrefix } from './cluster-orphan.ts';
 import { postgresArguments } from './cluster-settings.ts';
 import type { Cluster } from './cluster.ts';
@@ -40,7 +40,7 @@ async function tryToStart(folder: ClusterFolder, logFile: string): Promise<Clust
   }
 
   return {
-    adminUrl: `postgresql://${SUPERUSER}@localhost:5432/postgres?host=${sockets}`,
+    adminUrl: adminUrlAt(sockets),
     crashed: new Promise((resolve) => {
       postgres.once('exit', () => {
         if (postgres.killed) return;

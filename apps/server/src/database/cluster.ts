@@ -1,8 +1,10 @@
 import { join, resolve } from 'node:path';
-import { clusterFolder, initialise } from './cluster-folder.ts';
+import { adminUrlAt, clusterFolder, initialise, type Version } from './cluster-folder.ts';
 import { lockDataFolder } from './cluster-lock.ts';
-import { stopOrphan } from './cluster-orphan.ts';
+import { liveSockets, stopOrphan } from './cluster-orphan.ts';
 import { startPostgres } from './cluster-process.ts';
+
+export const DATABASE_NAME = 'team_task_threads';
 
 export interface Cluster {
   /** The superuser's address, over a Unix socket. */
@@ -12,11 +14,17 @@ export interface Cluster {
   stop(): Promise<void>;
 }
 
-/** Starts the private PostgreSQL of a data folder, creating both on first use. */
-export async function startCluster(dataDir: string): Promise<Cluster> {
+/** The superuser's address, if a server is running this data folder's PostgreSQL. */
+export async function runningCluster(dataDir: string): Promise<string | undefined> {
+  const sockets = await liveSockets({ path: resolve(dataDir, 'postgres') });
+  return sockets && adminUrlAt(sockets);
+}
+
+/** Starts the private PostgreSQL of a data folder, creating both, in `version`, on first use. */
+export async function startCluster(dataDir: string, version?: Version): Promise<Cluster> {
   const unlock = lockDataFolder(dataDir);
   try {
-    const folder = await clusterFolder(resolve(dataDir, 'postgres'));
+    const folder = await clusterFolder(resolve(dataDir, 'postgres'), version);
     if (folder.exists) await stopOrphan(folder);
     else await initialise(folder);
     const postgres = await startPostgres(folder, join(dataDir, 'postgres.log'));

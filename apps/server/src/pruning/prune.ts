@@ -1,0 +1,23 @@
+import { existsSync } from 'node:fs';
+import { readdir, rm, stat } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { Pool } from 'pg';
+import { mailFolder } from '../mail/mail-folder.ts';
+
+/** An invite, the longest-lived thing in a mail, expires after 14. */
+const MAIL_DAYS = 30;
+
+/** Removes what has expired and would otherwise pile up. `app.prune` has the database's ages. */
+export async function prune(pool: Pool, dataDir: string, signal?: AbortSignal): Promise<void> {
+  for (let more = true; more;) {
+    const { rows } = await pool.query<{ more: boolean }>('select app.prune() as more');
+    more = rows[0]?.more === true && !signal?.aborted;
+  }
+
+  const folder = mailFolder(dataDir);
+  const oldest = Date.now() - MAIL_DAYS * 86_400_000;
+  for (const name of existsSync(folder) ? await readdir(folder) : []) {
+    const mail = await stat(join(folder, name));
+    if (mail.isFile() && mail.mtimeMs < oldest) await rm(join(folder, name));
+  }
+}

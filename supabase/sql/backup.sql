@@ -1,0 +1,19 @@
+-- Readies a database that has gone back in time. Run once, before it serves anyone.
+create function app.after_restore() returns void
+language plpgsql set search_path = '' as $$
+begin
+  -- What has come due since the backup may have been announced already.
+  while app.run_schedule(now()) loop end loop;
+
+  -- Whatever was waiting to go out has very likely gone.
+  delete from private.jobs where kind <> 'remove_files';
+  delete from private.alert_events where true;
+  delete from private.alerts where true;
+  delete from private.push_tickets where true;
+  -- And these codes may have been used.
+  delete from accounts.verification where true;
+  delete from accounts.code_requests where true;
+
+  -- Devices hold versions that will now be given out again, so they must reload.
+  update private.streams set identity = gen_random_uuid(), epoch = gen_random_uuid() where true;
+end $$;

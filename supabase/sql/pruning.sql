@@ -1,0 +1,21 @@
+-- Removes what has expired. Gives true if there is more, so that no transaction runs for long.
+create function app.prune() returns boolean
+language plpgsql set search_path = '' as $$
+declare
+  batch constant integer := 50000;
+  removed integer;
+begin
+  delete from accounts.session where "expiresAt" < now();
+  delete from accounts.verification where "expiresAt" < now();
+  delete from accounts.code_requests where expires_at < now();
+  -- Those that ran out of attempts.
+  delete from private.jobs where run_at = 'infinity' and created_at < now() - interval '90 days';
+
+  -- An outcome matters only to a device that lost the reply and has been away ever since. A scan
+  -- a day is cheaper than an index that every mutation would write.
+  delete from private.outcomes where ctid = any (array(
+    select ctid from private.outcomes where created_at < now() - interval '400 days' limit batch
+  ));
+  get diagnostics removed = row_count;
+  return removed = batch;
+end $$;

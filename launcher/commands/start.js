@@ -5,7 +5,9 @@ import { launch } from '../launch.js';
 import { run } from '../run.js';
 
 const args = process.argv.slice(2);
-const serves = !args.some((arg) => /^(migrate|backup|restore|help|-h|--help|-V|--version)$/.test(arg));
+const serves = !args.some((arg) =>
+  /^(migrate|backup|restore|help|-h|--help|-V|--version)$/.test(arg),
+);
 const throughNpm = process.env.npm_lifecycle_event === 'start';
 
 if (throughNpm || process.env.npm_lifecycle_event === 'npx') stopWithParent();

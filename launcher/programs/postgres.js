@@ -25,10 +25,13 @@ export async function ensurePostgres(needs = {}) {
     brew: `postgresql@${wanted}`,
     dnf: `postgresql${major ?? ''}-server`,
   };
-  const bin = await findOrGet(() => findPostgres(needs), [
-    () => fromConda(`PostgreSQL ${wanted}`, `postgresql-${wanted}`, `postgresql=${wanted}`),
-    () => fromSystem('PostgreSQL', packages),
-  ]);
+  const bin = await findOrGet(
+    () => findPostgres(needs),
+    [
+      () => fromConda(`PostgreSQL ${wanted}`, `postgresql-${wanted}`, `postgresql=${wanted}`),
+      () => fromSystem('PostgreSQL', packages),
+    ],
+  );
   if (bin) return bin;
   const title = major
     ? `For this data folder, PostgreSQL ${major}`

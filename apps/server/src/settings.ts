@@ -59,6 +59,9 @@ const schema = z.object({
     })
     .default('info'),
   accessTokenSeconds: wholeNumber('ACCESS_TOKEN_SECONDS', 1, 604_800).default(3600),
+  backupDir: folder('BACKUP_DIR').optional(),
+  backupKeep: wholeNumber('BACKUP_KEEP', 0, 1000).default(7),
+  backupHour: wholeNumber('BACKUP_HOUR', 0, 23).default(3),
 });
 
 export interface Settings extends z.output<typeof schema> {
@@ -88,6 +91,9 @@ export function readSettings(flags: Flags, env: NodeJS.ProcessEnv = process.env)
     clientAddressHeader: variable('CLIENT_ADDRESS_HEADER'),
     logLevel: variable('LOG_LEVEL'),
     accessTokenSeconds: variable('ACCESS_TOKEN_SECONDS'),
+    backupDir: variable('BACKUP_DIR'),
+    backupKeep: variable('BACKUP_KEEP'),
+    backupHour: variable('BACKUP_HOUR'),
   });
   if (!result.success) throw new StartupError(result.error.issues[0]?.message);
   return {

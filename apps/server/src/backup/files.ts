@@ -40,7 +40,8 @@ export async function saveFiles(ids: string[], backup: string, source: Source) {
 
 export async function checkFiles(backup: string, { files }: Manifest): Promise<void> {
   for (const [id, size] of Object.entries(files)) {
-    if ((await sizeOf(join(filesFolder(backup), id))) !== size) refuseDamaged(backup, `files/${id}`);
+    if ((await sizeOf(join(filesFolder(backup), id))) !== size)
+      refuseDamaged(backup, `files/${id}`);
   }
 }
 

@@ -47,7 +47,8 @@ export async function restoreCommand(backup: string, options: RestoreOptions) {
     postgres: options.postgres === undefined ? undefined : Number(options.postgres),
   });
   console.log(`${dataDir} now holds the data of ${new Date(takenAt).toUTCString()}.`);
-  if (setAside) console.log(`What it held before is in ${setAside}: delete that when you are sure.`);
+  if (setAside)
+    console.log(`What it held before is in ${setAside}: delete that when you are sure.`);
 }
 
 function localSettings(options: DataOptions): Settings {

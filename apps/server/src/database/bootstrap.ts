@@ -2,6 +2,7 @@ import { DatabaseError, type Client } from 'pg';
 import { sqlDir } from '../paths.ts';
 import { StartupError } from '../startup-error.ts';
 import { beginSetUp, withConnection } from './connection.ts';
+import { refuseNewerDatabase } from './newer-release.ts';
 import { readSqlFile } from './sql-files.ts';
 
 /** Gives plain PostgreSQL the parts of Supabase that our SQL stands on. Safe to repeat. */
@@ -9,6 +10,7 @@ export async function bootstrap(url: string): Promise<void> {
   await withConnection(url, async (client) => {
     await checkSuitable(client);
     await beginSetUp(client);
+    await refuseNewerDatabase(client);
     await createRoles(client).catch(
       explainRefusal(
         'The database user needs CREATEROLE, or membership of the roles anon, authenticated and service_role.',
@@ -26,7 +28,7 @@ export async function createRoles(client: Client): Promise<void> {
   await client.query(readSqlFile(sqlDir, 'local/roles.sql').text);
 }
 
-async function checkSuitable(client: Client) {
+export async function checkSuitable(client: Client): Promise<void> {
   const { rows } = await client.query<{ problem: string | null }>(`
     select case
       when current_setting('server_version_num')::int < 150000

@@ -37,7 +37,9 @@ export async function clusterFolder(path: string, wanted: Version = {}): Promise
     if (uid === 0) handOver(path, user);
     else user = { uid, gid };
   }
-  const version = exists ? { major: Number(fs.readFileSync(join(path, 'PG_VERSION'), 'utf8')) } : wanted;
+  const version = exists
+    ? { major: Number(fs.readFileSync(join(path, 'PG_VERSION'), 'utf8')) }
+    : wanted;
   return { path, exists, user, bin: await ensurePostgres({ ...version, user }) };
 }
 

@@ -1,7 +1,9 @@
 import { DatabaseError, type Client } from 'pg';
 import { sqlDir } from '../paths.ts';
+import { release } from '../release.ts';
 import { StartupError } from '../startup-error.ts';
 import { beginSetUp, withConnection } from './connection.ts';
+import { hasLedger, refuseNewerDatabase } from './newer-release.ts';
 import { checksum, readSqlFolder, type SqlFile } from './sql-files.ts';
 
 /** The row of `private.migrations` that stands for all functions, triggers and policies. */
@@ -33,6 +35,18 @@ export async function migrate(url: string, root = sqlDir): Promise<string[]> {
 
 /** For a server that must not migrate by itself. */
 export async function checkMigrated(url: string): Promise<void> {
+  if ((await stateOf(url)) === 'current') return;
+  throw new StartupError(
+    'The database does not match this release, so run `npm start -- migrate` first.',
+  );
+}
+
+/** Whether `migrate` would change a database that is in use already. */
+export async function hasPendingChanges(url: string): Promise<boolean> {
+  return (await stateOf(url)) === 'behind';
+}
+
+async function stateOf(url: string) {
   const { migrations, definitions } = readRelease(sqlDir);
   const applied = await withConnection(url, async (client) =>
     (await hasLedger(client)) ? readApplied(client) : new Map<string, string>(),
@@ -41,11 +55,8 @@ export async function checkMigrated(url: string): Promise<void> {
   const current =
     migrations.every(({ name }) => applied.has(name)) &&
     applied.get(definitionsRow) === checksum(...definitions);
-  if (!current) {
-    throw new StartupError(
-      'The database does not match this release, so run `npm start -- migrate` first.',
-    );
-  }
+  if (current) return 'current';
+  return applied.size > 0 ? 'behind' : 'empty';
 }
 
 function readRelease(root: string) {
@@ -55,13 +66,6 @@ function readRelease(root: string) {
   };
 }
 
-async function hasLedger(client: Client): Promise<boolean> {
-  const table = await client.query(
-    `select from pg_tables where schemaname = 'private' and tablename = 'migrations'`,
-  );
-  return table.rowCount === 1;
-}
-
 async function createLedger(client: Client) {
   if (await hasLedger(client)) return;
   await client.query(`
@@ -69,12 +73,14 @@ async function createLedger(client: Client) {
     create table private.migrations (
       name text primary key,
       checksum text not null,
+      release text not null,
       applied_at timestamptz not null default now()
     );
     alter table private.migrations enable row level security`);
 }
 
 async function readApplied(client: Client): Promise<Map<string, string>> {
+  await refuseNewerDatabase(client);
   const { rows } = await client.query<{ name: string; checksum: string }>(
     'select name, checksum from private.migrations order by name',
   );
@@ -113,8 +119,8 @@ async function run(client: Client, { name, text }: SqlFile) {
 
 async function record(client: Client, name: string, sum: string) {
   await client.query(
-    `insert into private.migrations (name, checksum) values ($1, $2)
-     on conflict (name) do update set checksum = $2, applied_at = now()`,
-    [name, sum],
+    `insert into private.migrations (name, checksum, release) values ($1, $2, $3)
+     on conflict (name) do update set checksum = $2, release = $3, applied_at = now()`,
+    [name, sum, release],
   );
 }

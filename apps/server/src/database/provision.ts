@@ -7,6 +7,13 @@ export const ownerRole = 'ttt_owner';
 
 /** Makes a bootstrapped database in the private cluster, if need be, and gives its owner's URL. */
 export async function provision(adminUrl: string, name: string): Promise<string> {
+  const url = await createDatabase(adminUrl, name);
+  await bootstrap(url);
+  return url;
+}
+
+/** The same with nothing in it. */
+export async function createDatabase(adminUrl: string, name: string): Promise<string> {
   await withConnection(adminUrl, async (admin) => {
     await beginSetUp(admin);
     await createRoles(admin);
@@ -23,9 +30,7 @@ export async function provision(adminUrl: string, name: string): Promise<string>
       );
     }
   });
-  const url = urlFor(adminUrl, name, ownerRole);
-  await bootstrap(url);
-  return url;
+  return urlFor(adminUrl, name, ownerRole);
 }
 
 /** The same cluster's URL for another database, and perhaps another role. */

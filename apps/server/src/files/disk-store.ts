@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { awaitBackup } from '../backup/removal-pause.ts';
 import type { Database } from '../database/database.ts';
 import type { Blobs } from '../gateway/storage/blobs.ts';
 import { findObject, insertObject } from '../gateway/storage/objects.ts';
@@ -26,6 +27,7 @@ export function diskFileStore(database: Database, blobs: Blobs): FileStore {
     // The rows go last, so that a crash leaves no bytes that nothing knows of.
     remove: (bucket, paths) =>
       database.asOwner(async (sql) => {
+        await awaitBackup(sql);
         const { rows } = await sql.query<{ id: string }>(
           'delete from storage.objects where bucket_id = $1 and name = any ($2) returning id',
           [bucket, paths],

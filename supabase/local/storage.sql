@@ -27,6 +27,7 @@ begin
     created_at timestamptz not null default now(),
     unique (bucket_id, name)
   );
+  create index on storage.objects (owner_id);
   alter table storage.objects enable row level security;
   grant select, insert on storage.objects to authenticated;
 end $$;

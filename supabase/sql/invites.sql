@@ -76,6 +76,7 @@ begin
     set invited_by = excluded.invited_by, invited_by_name = excluded.invited_by_name,
       expires_at = excluded.expires_at
     returning id into invite_id;
+    perform app.count_invite_mail(m.user_id, invite_id, address);
     perform app.enqueue('invite_mail', jsonb_build_object('invite_id', invite_id));
   end loop;
 end $$;

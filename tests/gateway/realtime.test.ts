@@ -147,10 +147,11 @@ describe('limits', () => {
     expect(stalled.broadcasts.length).toBeLessThan(240);
   });
 
-  test('a silent socket is dropped, but not a listener that answers pings', async () => {
+  test('a silent socket or one in no channel is dropped, but not a listener that answers pings', async () => {
     const http = createServer().listen(0, '127.0.0.1');
     await once(http, 'listening');
-    serveRealtime(http, new Topics(), async () => ({ until: Infinity }), 500);
+    const authorize = async () => ({ until: Infinity });
+    serveRealtime(http, { topics: new Topics(), authorize, admit: () => true }, 500);
     onTestFinished(() => void http.close());
     const url = `http://127.0.0.1:${http.address().port}`;
 
@@ -159,6 +160,8 @@ describe('limits', () => {
     const deaf = await openSocket(url, { autoPong: false });
     await deaf.join('room', null);
     const idle = await openSocket(url);
+    const beats = setInterval(() => void idle.ask('phoenix', 'heartbeat'), 100);
+    onTestFinished(() => clearInterval(beats));
 
     expect([await deaf.closed, await idle.closed]).toEqual([1006, 1006]);
     expect((await listener.ask('phoenix', 'heartbeat')).status).toBe('ok');

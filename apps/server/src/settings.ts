@@ -53,6 +53,10 @@ const schema = z.object({
     .string()
     .regex(/^[\w-]+$/, 'CLIENT_ADDRESS_HEADER must name a header, like X-Forwarded-For.')
     .optional(),
+  signUp: z
+    .enum(['open', 'invited'], { error: 'SIGN_UP must be open or invited.' })
+    .default('open'),
+  freeDiskMib: wholeNumber('FREE_DISK_MIB', 0, 1_000_000_000).default(512),
   logLevel: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'], {
       error: 'LOG_LEVEL must be debug, info, warn, error or silent.',
@@ -89,6 +93,8 @@ export function readSettings(flags: Flags, env: NodeJS.ProcessEnv = process.env)
     mailFrom: variable('MAIL_FROM'),
     publicUrl: variable('PUBLIC_URL'),
     clientAddressHeader: variable('CLIENT_ADDRESS_HEADER'),
+    signUp: variable('SIGN_UP'),
+    freeDiskMib: variable('FREE_DISK_MIB'),
     logLevel: variable('LOG_LEVEL'),
     accessTokenSeconds: variable('ACCESS_TOKEN_SECONDS'),
     backupDir: variable('BACKUP_DIR'),

@@ -11,6 +11,9 @@ export const refusalWording: Record<string, string> = {
   no_such_member: 'That person is no longer in this workspace.',
   invite_gone: 'That invite is no longer open.',
   invite_expired: 'That invite has expired. Ask for a new one.',
+  too_many_invites: 'Too many invites went out in the last day. Send the rest tomorrow.',
+  too_many_workspaces:
+    'You have created as many workspaces as this server allows. Delete one first.',
   no_such_thread: 'You no longer have access to this thread.',
   not_creator: 'Only the person who started the thread can do this.',
   superseded: 'Someone changed this after you did, so their change stands.',

@@ -95,6 +95,9 @@ begin
       perform app.open_stream(stream);
     end if;
   end if;
+  if locked then
+    perform app.count_changes(person, stream, mutations);
+  end if;
 
   for place in 0 .. jsonb_array_length(mutations) - 1 loop
     item := mutations -> place;

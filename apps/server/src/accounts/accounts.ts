@@ -7,6 +7,7 @@ import { forgetDevicesOf } from '../notifications/devices.ts';
 import type { Platform } from '../platform.ts';
 import type { Settings } from '../settings.ts';
 import type { OpenSession } from './backend.ts';
+import { mayEnter } from './invited-only.ts';
 import { createRoutes } from './routes.ts';
 import { createThrottle } from './throttle.ts';
 import { createTokenCarrier } from './token-carrier.ts';
@@ -40,6 +41,7 @@ export async function createAccounts({ platform, settings, mailer, log }: Accoun
       settings,
       log,
       ensureUser,
+      mayEnter: (email) => mayEnter(database.pool, settings, email),
       forgetDevices: (userId) => forgetDevicesOf(database.pool, userId),
       mintAccessToken: (userId) => mintAccessToken(signingKey, userId, settings.accessTokenSeconds),
     }),

@@ -11,6 +11,7 @@ import type { Settings } from '../settings.ts';
 import type { AccountBackend, OpenSession } from './backend.ts';
 import { clientAddress } from './client-address.ts';
 import { codeMail } from './code-mail.ts';
+import { inviteNeededMail, NO_CODE } from './invited-only.ts';
 import { answerFailure } from './refusals.ts';
 import { sameOriginOnly } from './same-origin.ts';
 import type { Throttle } from './throttle.ts';
@@ -28,6 +29,7 @@ interface Parts {
   settings: Settings;
   log: Log;
   ensureUser: (session: OpenSession, displayName?: string) => Promise<void>;
+  mayEnter: (email: string) => Promise<boolean>;
   forgetDevices: (userId: string) => Promise<void>;
   mintAccessToken: (userId: string) => Promise<string>;
 }
@@ -45,12 +47,15 @@ export function createRoutes(parts: Parts) {
     }),
   );
 
-  // Every address gets a code and the same reply, with or without an account.
+  // Every address gets a mail and the same reply, with or without an account.
   routes.post('/code', async (c) => {
     const { email, purpose } = await read(c, schemas.codeRequest);
     await deletion.eraseCredentials(email);
     const code = await throttle.mail(caller(c, email), () => backend.createCode(email));
-    await mailer.send(codeMail(email, code, purpose)).catch((cause: unknown) => {
+    const mail = (await parts.mayEnter(email))
+      ? codeMail(email, code, purpose)
+      : inviteNeededMail(email);
+    await mailer.send(mail).catch((cause: unknown) => {
       throw new AccountError('mail_failed', undefined, { cause });
     });
     return c.json({ delivery: mailer.delivery });
@@ -107,7 +112,8 @@ export function createRoutes(parts: Parts) {
     c: Context,
     input: { email: string; code: string; password?: string; displayName?: string },
   ) {
-    const { email, code, password, displayName } = input;
+    const { email, password, displayName } = input;
+    const code = (await parts.mayEnter(email)) ? input.code : NO_CODE;
     const session = await throttle.guess('code', caller(c, email), () =>
       backend.signInWithCode(email, code, password),
     );

@@ -3,6 +3,9 @@ import { bootstrap } from '../database/bootstrap.ts';
 import { openDatabase } from '../database/database.ts';
 import { migrate } from '../database/migrate.ts';
 import { diskFileStore } from '../files/disk-store.ts';
+import { limitCalls } from '../limits/calls.ts';
+import { readGatewayLimits } from '../limits/limits.ts';
+import { limitSockets } from '../limits/sockets.ts';
 import type { Log } from '../log.ts';
 import type { Platform } from '../platform.ts';
 import { loadSecrets } from '../secrets.ts';
@@ -36,11 +39,13 @@ export async function openGateway(
   const topics = new Topics();
   const database = openDatabase(databaseUrl, log, (broadcast) => topics.deliver(broadcast));
   try {
-    const verifyToken = createTokenVerifier(signingKey);
+    const limits = await readGatewayLimits(database.pool);
+    const verifyToken = limitCalls(createTokenVerifier(signingKey), limits.calls_a_minute);
+    const admit = limitSockets(limits, settings.clientAddressHeader);
     const authorize = createAuthorizer(database.pool, verifyToken, log);
     const routes = new Hono();
     routes.route('/rest/v1/rpc', await rpcRoutes(database, verifyToken, log));
-    const blobs = openBlobs(settings.dataDir);
+    const blobs = openBlobs(settings.dataDir, settings.freeDiskMib);
     routes.route(
       '/storage/v1',
       storageRoutes({ database, blobs, verifyToken, secret: secrets.jwt, log }),
@@ -51,7 +56,10 @@ export async function openGateway(
       signingKey,
       verifyToken,
       accountsSecret: secrets.accounts,
-      gateway: { routes, serveRealtime: (server) => serveRealtime(server, topics, authorize) },
+      gateway: {
+        routes,
+        serveRealtime: (server) => serveRealtime(server, { topics, authorize, admit }),
+      },
     };
   } catch (error) {
     await database.close();

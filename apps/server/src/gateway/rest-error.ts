@@ -1,5 +1,6 @@
 import { DatabaseError } from 'pg';
 import type { Identity } from '../database/identity.ts';
+import { TooBusy } from '../limits/too-busy.ts';
 import { TokenError } from './tokens.ts';
 
 /** A refusal in PostgREST's terms. */
@@ -35,6 +36,7 @@ const statuses = new Map(
 
 export function toRestError(error: unknown, role: Identity['role']): RestError {
   if (error instanceof RestError) return error;
+  if (error instanceof TooBusy) return new RestError(429, 'PT429', error.message);
   if (error instanceof TokenError) {
     return new RestError(401, error.expired ? 'PGRST303' : 'PGRST301', error.message);
   }

@@ -1,4 +1,4 @@
-import type { MiddlewareHandler } from 'hono';
+import type { Context } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import { RestError } from './rest-error.ts';
 
@@ -11,12 +11,17 @@ function refuseSize(): never {
 
 const limitStream = bodyLimit({ maxSize: maxBodyBytes, onError: refuseSize });
 
+/** The most that the body can weigh, known before any of it is read. */
+export function expectedBytes(c: Context): number {
+  const bytes = Number(c.req.header('content-length') ?? maxBodyBytes);
+  return bytes > maxBodyBytes ? refuseSize() : bytes;
+}
+
 /** Hono's limit makes every body a web stream, which is slow, so it gets only those of unknown length. */
-export const limitBody: MiddlewareHandler = (c, next) => {
-  const length = c.req.header('content-length');
-  if (length === undefined) return limitStream(c, next);
-  return Number(length) > maxBodyBytes ? refuseSize() : next();
-};
+export async function readBody(c: Context): Promise<string> {
+  if (c.req.header('content-length') === undefined) await limitStream(c, async () => {});
+  return c.req.text();
+}
 
 /** Finds the names of the arguments. Their values go to PostgreSQL as the client wrote them. */
 export function readArguments(text: string): { text: string; keys: string[]; stream?: unknown } {

@@ -4,11 +4,13 @@ import { Hono } from 'hono';
 import { cors } from 'hono/cors';
 import type { Database } from '../database/database.ts';
 import type { Identity } from '../database/identity.ts';
+import { limitBodiesHeld } from '../limits/bodies.ts';
+import { TooBusy } from '../limits/too-busy.ts';
 import type { Log } from '../log.ts';
 import { callStatement, readFunctions } from './functions.ts';
 import { groupCommit } from './group-commit.ts';
 import { toRestError } from './rest-error.ts';
-import { limitBody, readArguments } from './rpc-body.ts';
+import { expectedBytes, readArguments, readBody } from './rpc-body.ts';
 import type { VerifyToken } from './tokens.ts';
 
 const compress = promisify(gzip);
@@ -26,20 +28,24 @@ const headers = {
 export async function rpcRoutes(database: Database, verifyToken: VerifyToken, log: Log) {
   const functions = await readFunctions(database.pool);
   const pushInLine = groupCommit(database);
+  const holdBody = limitBodiesHeld();
+
+  function call(caller: Identity, name: string, text: string) {
+    const body = readArguments(text);
+    const statement = callStatement(functions, name, body);
+    return name === 'push' && caller.role !== 'anon' && typeof body.stream === 'string'
+      ? pushInLine(body.stream, { identity: caller, statement })
+      : database.call(caller, statement);
+  }
 
   return new Hono<{ Variables: { role?: Identity['role'] } }>()
     .options('/:name', cors({ allowMethods: ['POST'], maxAge: 86_400 }))
-    .post('/:name', limitBody, async (c) => {
+    .post('/:name', async (c) => {
       const caller = await verifyToken(c.req.header('authorization')?.replace(/^Bearer +/i, ''));
       c.set('role', caller.role);
-      const body = readArguments(await c.req.text());
-      const name = c.req.param('name');
-      const statement = callStatement(functions, name, body);
-      const json = await (name === 'push' &&
-      caller.role !== 'anon' &&
-      typeof body.stream === 'string'
-        ? pushInLine(body.stream, { identity: caller, statement })
-        : database.call(caller, statement));
+      const json = await holdBody(caller.userId, expectedBytes(c), async () =>
+        call(caller, c.req.param('name'), await readBody(c)),
+      );
 
       if (!json) return new Response(null, { status: 204, headers: { ...headers } });
       if (json.length < compressFromLength || !acceptsGzip(c.req.header('accept-encoding'))) {
@@ -54,7 +60,10 @@ export async function rpcRoutes(database: Database, verifyToken: VerifyToken, lo
       if (refusal.status >= 500) log.error({ err, path: c.req.path }, 'A database call failed');
       return new Response(JSON.stringify(refusal), {
         status: refusal.status,
-        headers: { ...headers },
+        headers: {
+          ...headers,
+          ...(err instanceof TooBusy && { 'retry-after': String(err.retrySeconds) }),
+        },
       });
     });
 }

@@ -8,6 +8,7 @@ export const anonKey = 'sb_publishable_local';
 const cacheSize = 10_000;
 
 export interface Caller extends Identity {
+  userId?: string;
   /** Milliseconds since the epoch; Infinity for someone with no token. */
   expiresAt: number;
 }
@@ -60,5 +61,6 @@ async function verify(token: string, { verifyWith, header }: SigningKey): Promis
     },
   );
   if (payload.role !== 'authenticated' || !payload.exp) throw new TokenError(false);
-  return { role: payload.role, claims: JSON.stringify(payload), expiresAt: payload.exp * 1000 };
+  const claims = JSON.stringify(payload);
+  return { role: payload.role, claims, userId: payload.sub, expiresAt: payload.exp * 1000 };
 }

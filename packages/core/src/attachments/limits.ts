@@ -32,6 +32,7 @@ export const fileRefusals = {
   file_type: 'Attach a photo, or a PDF, Word, Excel, PowerPoint, TXT or CSV file.',
   file_too_large: 'A file can be at most 25 MB.',
   file_missing: 'The server does not have the file.',
+  storage_full: 'There is no room for more files. Delete some, or ask whoever runs the server.',
 };
 
 /** Why a file cannot be attached, in a sentence that names it. */

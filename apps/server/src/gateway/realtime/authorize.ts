@@ -1,4 +1,5 @@
 import type { Pool } from 'pg';
+import { TooBusy } from '../../limits/too-busy.ts';
 import type { Log } from '../../log.ts';
 import { TokenError, type VerifyToken } from '../tokens.ts';
 
@@ -19,6 +20,7 @@ export function createAuthorizer(pool: Pool, verifyToken: VerifyToken, log: Log)
       return { refusal: 'Unauthorized: You may not listen to this topic' };
     } catch (err) {
       if (err instanceof TokenError) return { refusal: `InvalidJWTToken: ${err.message}` };
+      if (err instanceof TooBusy) return { refusal: `ClientJoinRateLimitReached: ${err.message}` };
       log.error({ err }, 'Could not check access to a channel');
       return { refusal: 'UnableToSetPolicies: Access could not be checked' };
     }

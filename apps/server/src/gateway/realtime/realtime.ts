@@ -1,17 +1,25 @@
 import type { Server } from 'node:http';
 import { WebSocketServer } from 'ws';
+import type { AdmitSocket } from '../../limits/sockets.ts';
 import type { Authorize } from './authorize.ts';
 import { serveSocket } from './socket.ts';
 import type { Topics } from './topics.ts';
 
 export const maxFrameBytes = 16 * 1024;
 
+interface Parts {
+  topics: Topics;
+  authorize: Authorize;
+  admit: AdmitSocket;
+}
+
 /** The part of Supabase Realtime that the app uses: listening to private Broadcast channels. */
-export function serveRealtime(http: Server, topics: Topics, authorize: Authorize, pingMs = 30_000) {
+export function serveRealtime(http: Server, { topics, authorize, admit }: Parts, pingMs = 30_000) {
   const sockets = new WebSocketServer({
     noServer: true,
     path: '/realtime/v1/websocket',
     maxPayload: maxFrameBytes,
+    verifyClient: ({ req }, answer) => answer(admit(req), 429, 'Too many sockets.'),
   });
 
   http.on('upgrade', (request, stream, head) => {

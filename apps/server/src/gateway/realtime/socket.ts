@@ -10,7 +10,7 @@ const maxUnsentBytes = 4 * 1024 * 1024;
 const maxWaitingMessages = 4 * maxChannels;
 const asText = { binary: false };
 
-/** Serves one client until it leaves, stalls, or says nothing for twice `pingMs`. */
+/** Serves one client until it leaves, stalls, or is silent or in no channel for twice `pingMs`. */
 export function serveSocket(
   socket: WebSocket,
   topics: Topics,
@@ -27,6 +27,11 @@ export function serveSocket(
     else socket.send(frame, asText);
   }
 
+  // Joining takes a token, so a stranger cannot keep a socket.
+  function hear() {
+    heard ||= channels.size > 0;
+  }
+
   const pings = setInterval(() => {
     if (!heard) return socket.terminate();
     heard = false;
@@ -34,10 +39,10 @@ export function serveSocket(
   }, pingMs);
 
   // A hidden browser tab is late with heartbeats, but still answers pings.
-  socket.on('pong', () => (heard ||= channels.size > 0));
+  socket.on('pong', hear);
 
   socket.on('message', (data: Buffer, isBinary) => {
-    heard = true;
+    hear();
     // Only a client's own broadcast is binary. Supabase, too, drops those that no policy allows.
     if (isBinary) return;
     const message = decode(data.toString());
@@ -46,6 +51,7 @@ export function serveSocket(
     if (++waiting > maxWaitingMessages) return socket.terminate();
     queue = queue.then(async () => {
       if (socket.readyState === socket.OPEN) await channels.handle(message);
+      hear();
       waiting--;
     });
   });

@@ -2,6 +2,7 @@ import { mkdirSync, rmSync } from 'node:fs';
 import { open, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Readable } from 'node:stream';
+import { whileDiskHasRoom } from '../../limits/free-disk.ts';
 
 export interface ByteRange {
   start: number;
@@ -14,7 +15,7 @@ export const filesFolder = (dataDir: string) => join(dataDir, 'files');
 export type Blobs = ReturnType<typeof openBlobs>;
 
 /** The bytes of stored files. Each lies under its row's id, so no path from a client reaches the disk. */
-export function openBlobs(dataDir: string) {
+export function openBlobs(dataDir: string, freeDiskMib: number) {
   const folder = filesFolder(dataDir);
   const incoming = join(dataDir, 'incoming');
   // Whatever a crash interrupted.
@@ -33,7 +34,10 @@ export function openBlobs(dataDir: string) {
     ) {
       const part = join(incoming, id);
       try {
-        await writeFile(part, body, { mode: 0o600, flush: true });
+        await writeFile(part, whileDiskHasRoom(body, incoming, freeDiskMib), {
+          mode: 0o600,
+          flush: true,
+        });
         await record((await stat(part)).size, async () => {
           await rename(part, join(folder, id));
           const entries = await open(folder);

@@ -1,4 +1,6 @@
 import { DatabaseError } from 'pg';
+import { DiskNearlyFull } from '../../limits/free-disk.ts';
+import { TooBusy } from '../../limits/too-busy.ts';
 import { TokenError } from '../tokens.ts';
 
 const statusCodes = {
@@ -10,6 +12,7 @@ const statusCodes = {
   KeyAlreadyExists: 409,
   EntityTooLarge: 413,
   InvalidMimeType: 415,
+  SlowDown: 429,
   InternalError: 500,
 };
 
@@ -34,6 +37,10 @@ export const noSuchObject = () => new StorageError('NoSuchKey', 'Object not foun
 export function toStorageError(error: unknown): StorageError {
   if (error instanceof StorageError) return error;
   if (error instanceof TokenError) return new StorageError('AccessDenied', error.message);
+  if (error instanceof TooBusy) return new StorageError('SlowDown', error.message);
+  const overQuota = error instanceof DatabaseError && error.message === 'storage_full';
+  if (overQuota || error instanceof DiskNearlyFull)
+    return new StorageError('AccessDenied', 'storage_full');
   switch (error instanceof DatabaseError && error.code) {
     case '42501':
       return new StorageError('AccessDenied', 'new row violates row-level security policy');

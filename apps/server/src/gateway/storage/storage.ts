@@ -4,6 +4,7 @@ import { cors } from 'hono/cors';
 import { jwtVerify, SignJWT } from 'jose';
 import { z } from 'zod';
 import type { Database } from '../../database/database.ts';
+import { DiskNearlyFull } from '../../limits/free-disk.ts';
 import type { Log } from '../../log.ts';
 import type { VerifyToken } from '../tokens.ts';
 import type { Blobs } from './blobs.ts';
@@ -22,15 +23,13 @@ interface StorageParts {
 }
 
 const signRequest = z.object({ expiresIn: z.int().min(1) });
-const claimsSchema = z.object({ sub: z.string() });
 
 /** Supabase Storage's upload, sign and signed download. Policies decide who may do each. */
 export function storageRoutes({ database, blobs, verifyToken, secret, log }: StorageParts) {
   const key = Buffer.from(secret);
 
   async function userOf(c: Context) {
-    const { claims } = await verifyToken(c.req.header('authorization')?.replace(/^Bearer +/i, ''));
-    const userId = claimsSchema.safeParse(JSON.parse(claims)).data?.sub;
+    const { userId } = await verifyToken(c.req.header('authorization')?.replace(/^Bearer +/i, ''));
     if (!userId) throw new StorageError('AccessDenied', 'Sign in first');
     return userId;
   }
@@ -79,6 +78,7 @@ export function storageRoutes({ database, blobs, verifyToken, secret, log }: Sto
     .onError((err, c) => {
       const refusal = toStorageError(err);
       if (refusal.code === 'InternalError') log.error({ err, path: c.req.path }, 'Storage failed');
+      if (err instanceof DiskNearlyFull) log.warn(err.message);
       return refusal.toResponse();
     });
 }

@@ -19,7 +19,8 @@ export async function upload(
     throw new StorageError('InvalidMimeType', `mime type ${mime} is not supported`);
   }
   const mostBytes = bucket.mostBytes ?? Infinity;
-  if (Number(request.headers.get('content-length')) > mostBytes) throw tooLarge();
+  const declared = Number(request.headers.get('content-length'));
+  if (declared > mostBytes) throw tooLarge();
 
   const id = randomUUID();
   const insert = (sql: ClientBase, size: number) =>
@@ -28,7 +29,7 @@ export async function upload(
   // The policies are asked before any byte is taken, and again when the last has come.
   await database.asUser(ownerId, async (sql) => {
     await sql.query('savepoint probe');
-    await insert(sql, 0);
+    await insert(sql, declared);
     await sql.query('rollback to probe');
   });
   await blobs.receive(id, limited(request, mostBytes), (size, place) =>

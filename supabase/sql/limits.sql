@@ -1,0 +1,126 @@
+-- What keeps one account from filling the server or mailing the world.
+
+create function app.most(limit_name text) returns bigint
+language plpgsql stable set search_path = '' as $$
+begin
+  return (select most from private.limits where name = limit_name);
+end $$;
+
+-- Counts a batch, under its stream's lock. Past the limit it is an error and not a refusal, so the
+-- outbox keeps the batch and tries again. The day's total is added up only at each hundredth
+-- change; the error undoes the count, so the next push meets the same check.
+create function app.count_changes(person uuid, stream uuid, mutations jsonb) returns void
+language plpgsql set search_path = '' as $$
+declare
+  today constant date := now() at time zone 'UTC';
+  weight constant bigint := jsonb_array_length(mutations) + pg_column_size(mutations) / 1024;
+  in_stream bigint;
+begin
+  insert into private.change_counts as counted values (person, stream, today, weight)
+  on conflict (user_id, stream_id) do update
+  set changes = weight + case when counted.day = today then counted.changes else 0 end, day = today
+  returning changes into in_stream;
+  if in_stream % 100 >= weight then
+    return;
+  end if;
+
+  if (select sum(changes) from private.change_counts where user_id = person and day = today)
+    > app.most('changes_a_day')
+  then
+    raise sqlstate 'PT429' using
+      message = 'Too many changes today.', hint = 'Send the same batch after midnight UTC.';
+  end if;
+end $$;
+
+create function app.limit_workspaces() returns trigger
+language plpgsql set search_path = '' as $$
+begin
+  perform app.require(
+    (select count(*) from public.workspaces where created_by = new.created_by)
+      < app.most('workspaces_per_user'),
+    'too_many_workspaces'
+  );
+  return new;
+end $$;
+
+create trigger limit_workspaces before insert on public.workspaces
+  for each row execute function app.limit_workspaces();
+
+-- Invites skip the outbox, so the admin is there to be told. The lock keeps those from several
+-- workspaces at once from passing a limit together.
+create function app.count_invite_mail(sender uuid, invite uuid, address text) returns void
+language plpgsql set search_path = '' as $$
+declare
+  hash constant bytea := sha256(convert_to(address, 'UTF8'));
+begin
+  perform pg_advisory_xact_lock(hashtext('private.invite_mails'));
+  delete from private.invite_mails where sent_at < now() - interval '1 day';
+  perform app.require(
+    (
+      select count(*) < app.most('invites_per_server')
+        and count(*) filter (where sender_id = sender) < app.most('invites_per_sender')
+        and count(*) filter (where sender_id = sender and address_hash = hash)
+          < app.most('invites_per_address')
+      from private.invite_mails
+    ),
+    'too_many_invites'
+  );
+  insert into private.invite_mails (invite_id, sender_id, address_hash) values (invite, sender, hash);
+end $$;
+
+-- Mail that was welcome does not count, so a large firm can invite everyone.
+create function app.forgive_invite_mails() returns trigger
+language plpgsql set search_path = '' as $$
+begin
+  delete from private.invite_mails where invite_id = new.id;
+  return null;
+end $$;
+
+create trigger forgive_invite_mails after update of status on public.invites
+  for each row when (new.status = 'accepted') execute function app.forgive_invite_mails();
+
+-- `ws` is null for a file that belongs to no workspace. Small files count for more than they weigh,
+-- which bounds their number.
+create function app.has_room(person uuid, ws uuid, bytes bigint) returns boolean
+language plpgsql stable set search_path = '' as $$
+declare
+  mib constant bigint := 1024 * 1024;
+  smallest constant bigint := 64 * 1024;
+begin
+  bytes := greatest(bytes, smallest);
+  return bytes + (
+    select coalesce(sum(greatest((metadata ->> 'size')::bigint, smallest)), 0) from storage.objects
+    where owner_id = person::text
+  ) <= app.most('storage_mib_per_user') * mib
+  and (ws is null or bytes + (
+    select coalesce(sum(greatest((metadata ->> 'size')::bigint, smallest)), 0) from storage.objects
+    where bucket_id = 'attachments' and starts_with(name, 'ws/' || ws || '/')
+  ) <= app.most('storage_mib_per_workspace') * mib);
+end $$;
+
+-- Storage passes on the message of this one SQLSTATE. An outsider learns nothing of a workspace.
+create function signed_in.check_room(path text, metadata jsonb) returns boolean
+language plpgsql stable security definer set search_path = '' as $$
+declare
+  ws uuid := case when signed_in.may_attach(path) then split_part(path, '/', 2) end;
+  -- Supabase asks first with the declared length, and again with the size.
+  bytes bigint := coalesce(metadata ->> 'size', metadata ->> 'contentLength');
+begin
+  if not app.has_room(auth.uid(), ws, bytes) then
+    raise insufficient_privilege using message = 'storage_full';
+  end if;
+  return true;
+end $$;
+
+create policy room_for_uploads on storage.objects as restrictive for insert to authenticated
+  with check (bucket_id not in ('attachments', 'avatars') or signed_in.check_room(name, metadata));
+
+-- For a server that is closed to sign-ups. Someone has to be first.
+create function app.is_expected(address text) returns boolean
+language sql stable set search_path = '' as $$
+  select exists (select from public.users where email = address)
+    or exists (
+      select from public.invites where email = address and status = 'pending' and expires_at > now()
+    )
+    or not exists (select from public.users)
+$$;

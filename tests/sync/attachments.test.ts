@@ -146,3 +146,14 @@ test('a removed member’s device erases its copies', async () => {
   await pushAs(server, ana.user, workspaceId, ['remove_member', { user_id: ben.user.id }]);
   await expect.poll(() => ben.disk.files.size, patiently).toBe(0);
 });
+
+test('a device erases its copies when its user loses a private thread', async () => {
+  const form = { subject: 'Salaries', body: '', assignee_id: ana.user.id, private: true };
+  thread = ana.view.get(threads, await startThread(ana.client, workspaceId, form));
+  await ana.settle();
+  const benIn = { thread_id: thread.id, user_id: ben.user.id };
+  await pushAs(server, ana.user, workspaceId, ['add_participant', benIn]);
+  await fetchedByBen();
+  await pushAs(server, ana.user, workspaceId, ['remove_participant', benIn]);
+  await expect.poll(() => ben.disk.files.size, patiently).toBe(0);
+});

@@ -50,12 +50,10 @@ export class Replica {
   /** Applies the rows that lead from the stream's cursor to `next`. */
   advance(next: Omit<Cursor, 'evictedAt'>, wireRows: WireRow[]) {
     const previous = this.cursors.get(next.stream);
-    const evictions: Eviction[] = [];
-    const kept: TableRow[] = [];
-    for (const { table, row } of this.decode(wireRows)) {
-      if (table.evicts) evictions.push({ scope: table.evicts(row), version: row.version });
-      else kept.push({ table, row });
-    }
+    const rows = this.decode(wireRows);
+    const evictions: Eviction[] = rows.flatMap(({ table, row }) =>
+      table.evicts ? { scope: table.evicts(row), version: row.version } : [],
+    );
     const evictedAt = Math.max(previous?.evictedAt ?? 0, ...evictions.map((e) => e.version));
     const cursor = { ...next, evictedAt };
     const scopes = new Set<string | undefined>(evictions.map(({ scope }) => scope));
@@ -65,9 +63,9 @@ export class Replica {
         : this.drop(next.stream, ({ table, row }) => scopes.has(table.scope?.(row)));
 
     this.cursors.set(next.stream, cursor);
-    const merged = this.merge(kept);
+    const merged = this.merge(rows);
     if (cursor.version !== previous?.version) {
-      this.cache.write({ from: previous?.version ?? 0, cursor, evictions, rows: kept });
+      this.cache.write({ from: previous?.version ?? 0, cursor, evictions, rows });
     }
     this.onChange([...dropped, ...merged], cursor.loaded !== (previous?.loaded ?? false));
   }

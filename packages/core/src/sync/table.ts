@@ -20,7 +20,7 @@ export interface Table<Row extends Versioned = Versioned> {
   chunk?(row: Row): string;
   /** The part of a stream that may be dropped as a whole, such as a private thread. */
   scope?(row: Row): string;
-  /** Marks the table's rows as signals: each tells the device to drop this scope. */
+  /** Each of the table's rows, as it arrives, makes the device drop this scope. */
   evicts?(row: Row): string;
 }
 

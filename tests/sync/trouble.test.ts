@@ -138,3 +138,14 @@ test('a page that arrives after the client has closed is not written to the stor
   await ben.client.store.readShelf('start');
   expect(JSON.stringify([...ben.disk.records.values()])).not.toContain('Late');
 });
+
+test('a request that succeeded does not hang when the network goes right after it', async () => {
+  ana.network.intercept = (name, _args, send) =>
+    name === 'push' ? send() : Promise.reject(new CallError('unreachable'));
+  ana.network.dropsBroadcasts = true;
+  let done = false;
+  void ana.client
+    .request(workspaceId, change(setRole, { user_id: ben.user.id, role: 'admin' }))
+    .then(() => (done = true));
+  await expect.poll(() => done).toBe(true);
+});

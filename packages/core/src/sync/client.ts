@@ -145,7 +145,8 @@ export class SyncClient {
 
   /**
    * For the few changes that need the server's answer, such as accepting an invite. Resolves once
-   * the view shows the result; fails with a `Refusal` or a `CallError`.
+   * the view shows the result, or cannot fetch it for now. Fails with a `Refusal` or a
+   * `CallError`.
    */
   async request(stream: string, made: Change): Promise<void> {
     const request = JSON.stringify([stream, made]);
@@ -154,7 +155,7 @@ export class SyncClient {
     const { outcomes, heads } = await push(this.transport, stream, [{ ...made, id }]);
     if (this.unanswered?.id === id) this.unanswered = undefined;
     if (outcomes[0]?.refusal) throw new Refusal(outcomes[0].refusal);
-    await this.streams.reach(heads);
+    await Promise.race([this.streams.reach(heads), this.health.nextFailure()]);
   }
 
   retry(entryId: string): Promise<void> {

@@ -10,9 +10,9 @@ import { ownerRole, provision, urlFor } from '@ttt/server/database/provision';
 /** Hands the run's cluster from the global set-up to the processes that run the tests. */
 export const sharedClusterVariable = 'TTT_TEST_CLUSTER';
 
-export async function startTemporaryCluster() {
+export async function startTemporaryCluster(moreArguments: string[] = []) {
   const dir = mkdtempSync(join(tmpdir(), 'ttt-cluster-'));
-  const cluster = await startCluster(dir);
+  const cluster = await startCluster(dir, undefined, moreArguments);
   return {
     adminUrl: cluster.adminUrl,
     async stop() {

@@ -17,20 +17,31 @@ kill -INT "$1"
 while [ -S "$2/.s.PGSQL.5432" ] && kill -0 "$1"; do sleep 1; done
 rm -rf "$2"`;
 
-export async function startPostgres(folder: ClusterFolder, logFile: string): Promise<Cluster> {
+export async function startPostgres(
+  folder: ClusterFolder,
+  logFile: string,
+  moreArguments: string[],
+): Promise<Cluster> {
   for (let attempt = 1; attempt <= ATTEMPTS; attempt++) {
-    const cluster = await tryToStart(folder, logFile);
+    const cluster = await tryToStart(folder, logFile, moreArguments);
     if (cluster) return cluster;
     await sleep(attempt * 100);
   }
   throw new StartupError(`PostgreSQL did not start: the reason is at the end of ${logFile}.`);
 }
 
-async function tryToStart(folder: ClusterFolder, logFile: string): Promise<Cluster | undefined> {
+async function tryToStart(
+  folder: ClusterFolder,
+  logFile: string,
+  moreArguments: string[],
+): Promise<Cluster | undefined> {
   const sockets = mkdtempSync(socketPrefix(folder));
   if (folder.user) handOver(sockets, folder.user);
   const log = openSync(logFile, 'a', 0o600);
-  const postgres = spawnIn(folder, 'postgres', log, postgresArguments(sockets));
+  const postgres = spawnIn(folder, 'postgres', log, [
+    ...postgresArguments(sockets),
+    ...moreArguments,
+  ]);
   closeSync(log);
   const ended = watch(postgres, sockets);
 

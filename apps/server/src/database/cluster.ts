@@ -21,13 +21,17 @@ export async function runningCluster(dataDir: string): Promise<string | undefine
 }
 
 /** Starts the private PostgreSQL of a data folder, creating both, in `version`, on first use. */
-export async function startCluster(dataDir: string, version?: Version): Promise<Cluster> {
+export async function startCluster(
+  dataDir: string,
+  version?: Version,
+  moreArguments: string[] = [],
+): Promise<Cluster> {
   const unlock = lockDataFolder(dataDir);
   try {
     const folder = await clusterFolder(resolve(dataDir, 'postgres'), version);
     if (folder.exists) await stopOrphan(folder);
     else await initialise(folder);
-    const postgres = await startPostgres(folder, join(dataDir, 'postgres.log'));
+    const postgres = await startPostgres(folder, join(dataDir, 'postgres.log'), moreArguments);
     return { ...postgres, stop: () => postgres.stop().finally(unlock) };
   } catch (error) {
     unlock();

@@ -41,6 +41,8 @@ test('a message is linked to, and marked unread', async ({ ops, quote, signIn, s
     `${server.url}${quote.path}/${second}`,
   );
 
+  // The toast lies over the message.
+  await expect(text(ben, 'Link copied')).toBeHidden();
   await longPress(ben, 'two');
   await button(ben, 'Mark unread').click();
   await expect(row(ben, 'Quote for client, unread')).toBeVisible();

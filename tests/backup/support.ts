@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+import { draftFile } from '@ttt/core/attachments/attachment';
+import { startThread } from '@ttt/core/threads/actions';
+import { threads } from '@ttt/core/threads/tables';
+import { createBackup, type BackupRequest } from '@ttt/server/backup/create';
+import { DATABASE_NAME, startCluster } from '@ttt/server/database/cluster';
+import { withConnection } from '@ttt/server/database/connection';
+import { provision } from '@ttt/server/database/provision';
+import { anonKey } from '@ttt/server/gateway/tokens';
+import { startServer } from '@ttt/server/server';
+import { readSettings } from '@ttt/server/settings';
+import { onTestFinished } from 'vitest';
+import { scratchFolder } from '../cli/command.ts';
+import { startTestServer, type TestServer } from '../support/server.ts';
+import { startTeam } from '../sync/support/team.ts';
+
+/** A server of the test's own, where Ana has given Ben a thread with a message and a file. */
+export async function startFirm() {
+  const server = await startTestServer();
+  onTestFinished(() => server.stop());
+  const { workspaceId, devices } = await startTeam(server, ['Ana', 'Ben']);
+  onTestFinished(() => devices.forEach((device) => device.crash()));
+  const [ana, ben] = devices;
+
+  const file = draftFile({ id: randomUUID(), file_name: 'Angebot März.pdf', size_bytes: 5 });
+  await ana.client.files.addToDraft('draft', file, new Blob(['bytes']));
+  const form = { subject: 'Quote for Nordbau', body: 'The invoice', assignee_id: ben.user.id };
+  const id = await startThread(ana.client, workspaceId, form, [file]);
+  await ana.settle();
+  await ben.settle();
+  const filePath = `ws/${workspaceId}/${id}/${file.id}`;
+  return { server, workspaceId, ana, ben, thread: ana.view.get(threads, id), filePath };
+}
+
+export async function backUp(server: TestServer, request: Partial<BackupRequest> = {}) {
+  const { path } = await createBackup({
+    databaseUrl: server.databaseUrl,
+    dataDir: server.settings.dataDir,
+    into: request.into ?? scratchFolder(),
+    kind: 'manual',
+    ...request,
+  });
+  return path;
+}
+
+/** Starts a data folder's own PostgreSQL, and gives its URL. */
+export async function openFolder(dataDir: string) {
+  const cluster = await startCluster(dataDir);
+  onTestFinished(() => cluster.stop());
+  return provision(cluster.adminUrl, DATABASE_NAME);
+}
+
+/** Serves a data folder, as far as a `Device` needs a server. */
+export async function serveFolder(dataDir: string, { port = 0, databaseUrl = '' } = {}) {
+  databaseUrl ||= await openFolder(dataDir);
+  const settings = readSettings({ port, dataDir }, { LOG_LEVEL: 'error' });
+  const server = await startServer(settings, { databaseUrl });
+  onTestFinished(() => server.stop());
+  return { ...server, config: { supabaseUrl: server.url, supabaseKey: anonKey } };
+}
+
+export const query = (url: string, text: string, values?: unknown[]) =>
+  withConnection(url, async (client) => (await client.query(text, values)).rows);
+
+export async function readStored(server: Pick<TestServer, 'files'>, path: string) {
+  return new Response(await server.files.read({ bucket: 'attachments', path })).text();
+}
+
+export async function bodiesIn(server: Pick<TestServer, 'database'>, threadId: string) {
+  const { rows } = await server.database.pool.query(
+    'select body from messages where thread_id = $1 and event is null order by seq',
+    [threadId],
+  );
+  return rows.map(({ body }) => body);
+}

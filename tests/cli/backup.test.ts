@@ -1,0 +1,51 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { DATABASE_NAME, runningCluster } from '@ttt/server/database/cluster';
+import { urlFor } from '@ttt/server/database/provision';
+import { expect, test } from 'vitest';
+import { query } from '../backup/support.ts';
+import { expectRefusal, launch, postgresRuns, scratchFolder, serve } from './command.ts';
+
+async function backUp(...args: string[]) {
+  const { code, stdout, stderr } = await launch(['backup', ...args]).ended;
+  expect({ code, stderr }).toEqual({ code: 0, stderr: '' });
+  return /is in (.*)/.exec(stdout)[1];
+}
+
+const sql = async (data: string, text: string) =>
+  query(urlFor(await runningCluster(data), DATABASE_NAME), text);
+
+test('backs up a running or stopped server, and replaces data only when asked', async () => {
+  const data = scratchFolder();
+  await expectRefusal(launch(['backup', '--data', data]), /holds no data/);
+  const server = await serve(['--data', data]);
+  const backup = await backUp('--data', data);
+  await sql(data, 'create table later ()');
+  const restore = (...flags: string[]) => launch(['restore', backup, '--data', data, ...flags]);
+  await expectRefusal(restore('--replace'), /in use by another server/);
+  await server.pressCtrlC();
+
+  const elsewhere = join(scratchFolder(), "Zoë's disk");
+  expect(await backUp(elsewhere, '--data', data)).toContain(elsewhere);
+  expect(postgresRuns(data)).toBe(false);
+  await expectRefusal(restore(), /already holds data.*--replace/);
+  await expectRefusal(restore('--replace', '--postgres', '14'), /needs PostgreSQL \d+ or newer/);
+  const setAside = /before is in (.*): /.exec((await restore('--replace').ended).stdout)[1];
+
+  await Promise.all([serve(['--data', data]), serve(['--data', setAside])]);
+  const hasLater = `select from pg_tables where tablename = 'later'`;
+  expect(await sql(data, hasLater)).toHaveLength(0);
+  expect(await sql(setAside, hasLater)).toHaveLength(1);
+}, 120_000);
+
+test('a start that migrates backs up first, and logs its life as JSON', async () => {
+  const data = scratchFolder();
+  const older = await serve(['--data', data]);
+  await sql(data, `update private.migrations set checksum = '' where name = 'definitions'`);
+  await older.pressCtrlC();
+
+  const { stderr } = await (await serve(['--data', data])).signal('SIGTERM');
+  expect(readdirSync(join(data, 'backups'))).toEqual([expect.stringContaining('before-migration')]);
+  const messages = stderr.trim().split('\n').map((line) => JSON.parse(line).msg);
+  expect(messages).toEqual(['Took a backup before migrating', 'Started', 'Stopping']);
+});

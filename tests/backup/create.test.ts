@@ -14,7 +14,8 @@ import { startTestServer } from '../support/server.ts';
 import { backUp, openFolder, query, startFirm } from './support.ts';
 
 const log = createLog({ logLevel: 'silent' });
-const kindsIn = (folder: string) => fs.readdirSync(folder).map((name) => readManifest(join(folder, name)).kind);
+const kindsIn = (folder: string) =>
+  fs.readdirSync(folder).map((name) => readManifest(join(folder, name)).kind);
 
 async function startServer() {
   const server = await startTestServer();
@@ -26,7 +27,7 @@ test('while files come and go, a backup has the bytes of exactly its rows', asyn
   const { server, ana } = await startFirm();
   const churning = new AbortController();
   const churn = async () => {
-    for (let last = ''; !churning.signal.aborted; ) {
+    for (let last = ''; !churning.signal.aborted;) {
       const path = randomUUID();
       const file = { bucket: 'attachments', mime: 'text/plain', ownerId: ana.user.id };
       await server.files.put({ ...file, path, body: Buffer.from(path) });
@@ -50,7 +51,7 @@ test('while files come and go, a backup has the bytes of exactly its rows', asyn
 test('a removal waits for the backup that is taking files', async () => {
   const { server, filePath } = await startFirm();
   const stored = () => fs.readdirSync(join(server.settings.dataDir, 'files'));
-  let removal;
+  let removal: Promise<void>;
   await withConnection(server.databaseUrl, async (backup) => {
     await pauseRemovals(backup);
     removal = server.files.remove('attachments', [filePath]);
@@ -94,7 +95,9 @@ test('never takes the last of the disk', async () => {
   const folder = scratchFolder();
   const { bavail, bsize, blocks } = fs.statfsSync(folder);
   const allButALittle = bavail * bsize - Math.min((blocks * bsize) / 100, 2 ** 26);
-  await expect(requireRoom(folder, allButALittle)).rejects.toThrow(/too full: free at least \d+ MB/);
+  await expect(requireRoom(folder, allButALittle)).rejects.toThrow(
+    /too full: free at least \d+ MB/,
+  );
 });
 
 test("each night gets one, and only this installation's old nightly ones are removed", async () => {
@@ -106,7 +109,10 @@ test("each night gets one, and only this installation's old nightly ones are rem
   await backUp(other, { into, kind: 'nightly' });
   await backUp(server, { into });
   const nightly = () =>
-    fs.readdirSync(into).slice(2).map((name) => new Date(readManifest(join(into, name)).takenAt));
+    fs
+      .readdirSync(into)
+      .slice(2)
+      .map((name) => new Date(readManifest(join(into, name)).takenAt));
   const at = async (day: number, hour: number, change = {}) => {
     vi.setSystemTime(new Date(2030, 0, day, hour));
     await backUpIfDue({ ...settings, ...change }, { databaseUrl: server.databaseUrl, log });
@@ -123,11 +129,14 @@ test("each night gets one, and only this installation's old nightly ones are rem
 test('one is taken before a migration, which does not run without it', async () => {
   const server = await startServer();
   const backupDir = scratchFolder();
-  const before = (change = {}) => backUpBeforeMigration({ ...server.settings, backupDir, ...change }, server.databaseUrl, log);
+  const before = (change = {}) =>
+    backUpBeforeMigration({ ...server.settings, backupDir, ...change }, server.databaseUrl, log);
   await before();
   expect(kindsIn(backupDir)).toEqual([]);
 
-  await server.sql.query(`update private.migrations set checksum = 'older' where name = 'definitions'`);
+  await server.sql.query(
+    `update private.migrations set checksum = 'older' where name = 'definitions'`,
+  );
   await before();
   expect(kindsIn(backupDir)).toEqual(['before-migration']);
   const notAFolder = join(server.settings.dataDir, 'secrets.json');
@@ -137,7 +146,9 @@ test('one is taken before a migration, which does not run without it', async () 
 test("a newer release's database is neither served nor backed up, though it has no new migration", async () => {
   const server = await startServer();
   await server.pause();
-  await server.sql.query(`update private.migrations set release = '99.0.0', checksum = 'newer' where name = 'definitions'`);
+  await server.sql.query(
+    `update private.migrations set release = '99.0.0', checksum = 'newer' where name = 'definitions'`,
+  );
   await expect(server.resume()).rejects.toThrow(/newer release \(99\.0\.0.*upgrade/);
   await expect(backUp(server)).rejects.toThrow('newer release');
 });

@@ -9,8 +9,15 @@ import { urlFor } from '@ttt/server/database/provision';
 import { expect, onTestFinished, test } from 'vitest';
 import { scratchFolder } from '../cli/command.ts';
 import { expectCurrentEverywhere } from '../sync/support/checks.ts';
-import { backUp, bodiesIn, openFolder, query, readStored } from './support.ts';
-import { serveFolder, startFirm } from './support.ts';
+import {
+  backUp,
+  bodiesIn,
+  openFolder,
+  query,
+  readStored,
+  serveFolder,
+  startFirm,
+} from './support.ts';
 
 /** What a restore empties or changes on purpose. */
 const RESET = /^(private\.(jobs|alerts|alert_events|push_tickets|streams)|accounts\.verification)$/;
@@ -18,11 +25,17 @@ const RESET = /^(private\.(jobs|alerts|alert_events|push_tickets|streams)|accoun
 /** Every row of every table, and who may do what. */
 async function contentOf(url: string) {
   const content = {};
-  const tables = await query(url, `select schemaname || '.' || relname as name, relid::regclass as id from pg_stat_user_tables`);
+  const tables = await query(
+    url,
+    `select schemaname || '.' || relname as name, relid::regclass as id from pg_stat_user_tables`,
+  );
   for (const { name, id } of tables.filter((table) => !RESET.test(table.name))) {
     content[name] = await query(url, `select to_jsonb(t) from ${id} t order by 1`);
   }
-  content['policies'] = await query(url, 'select tablename, policyname, roles from pg_policies order by 1, 2');
+  content['policies'] = await query(
+    url,
+    'select tablename, policyname, roles from pg_policies order by 1, 2',
+  );
   content['callable'] = await query(
     url,
     `select role, pronamespace::regnamespace::text, proname from pg_proc, unnest('{anon,authenticated}'::text[]) role
@@ -44,7 +57,9 @@ async function expectEverythingRestored(postgresFor: (current: number) => number
   await signIn(server.url, ana.user);
   const backup = await backUp(server);
   const dataDir = join(scratchFolder(), 'new');
-  const postgres = postgresFor(JSON.parse(fs.readFileSync(join(backup, 'manifest.json'), 'utf8')).postgres);
+  const postgres = postgresFor(
+    JSON.parse(fs.readFileSync(join(backup, 'manifest.json'), 'utf8')).postgres,
+  );
   await restoreBackup({ backup, dataDir, postgres });
 
   const databaseUrl = await openFolder(dataDir);
@@ -59,7 +74,9 @@ async function expectEverythingRestored(postgresFor: (current: number) => number
 
 test('an empty folder gets every row, right, file and password', async () => {
   const dataDir = await expectEverythingRestored(() => undefined);
-  const open = ['.', 'files', 'postgres', 'secrets.json'].filter((name) => fs.statSync(join(dataDir, name)).mode & 0o77);
+  const open = ['.', 'files', 'postgres', 'secrets.json'].filter(
+    (name) => fs.statSync(join(dataDir, name)).mode & 0o77,
+  );
   expect(open).toEqual([]);
 });
 
@@ -110,30 +127,41 @@ test('devices that were ahead of the backup recover, and keep their outbox and d
 test('mail and alerts that were waiting are not sent again', async () => {
   const { server, ana, thread } = await startFirm();
   await server.pause();
-  await server.sql.query(`select app.enqueue('invite_mail', '{}'), app.alert($1, $2, 'due')`, [thread.id, ana.user.id]);
+  await server.sql.query(`select app.enqueue('invite_mail', '{}'), app.alert($1, $2, 'due')`, [
+    thread.id,
+    ana.user.id,
+  ]);
   await server.sql.query(`
     insert into private.alerts (channel, user_id, thread_id, kind, happened_at, queued_at, run_at)
     select name, '${ana.user.id}', '${thread.id}', 'due', now(), now(), now() from private.alert_channels`);
   const waiting = `select exists (select from private.jobs where kind = 'invite_mail') as mail,
     exists (select from private.alert_events) as events, exists (select from private.alerts) as alerts`;
-  expect(await query(server.databaseUrl, waiting)).toEqual([{ mail: true, events: true, alerts: true }]);
+  expect(await query(server.databaseUrl, waiting)).toEqual([
+    { mail: true, events: true, alerts: true },
+  ]);
 
   const dataDir = scratchFolder();
   await restoreBackup({ backup: await backUp(server), dataDir });
-  expect(await query(await openFolder(dataDir), waiting)).toEqual([{ mail: false, events: false, alerts: false }]);
+  expect(await query(await openFolder(dataDir), waiting)).toEqual([
+    { mail: false, events: false, alerts: false },
+  ]);
 });
 
 test("an operator's own empty database takes a restore under another owner, once", async () => {
   const { server, thread, filePath } = await startFirm();
   const name = `firm_${thread.id.replaceAll('-', '')}`;
-  await server.adminSql.query(`create role ${name} login in role anon, authenticated, service_role`);
+  await server.adminSql.query(
+    `create role ${name} login in role anon, authenticated, service_role`,
+  );
   await server.adminSql.query(`create database ${name} owner ${name}`);
   onTestFinished(() => server.adminSql.query(`drop database ${name} with (force)`));
   const databaseUrl = urlFor(server.databaseUrl, name, name);
   const [backup, dataDir] = [await backUp(server), scratchFolder()];
 
   await restoreBackup({ backup, dataDir, databaseUrl });
-  await expect(restoreBackup({ backup, dataDir, databaseUrl, replace: true })).rejects.toThrow('has tables');
+  await expect(restoreBackup({ backup, dataDir, databaseUrl, replace: true })).rejects.toThrow(
+    'has tables',
+  );
   const restored = await serveFolder(dataDir, { databaseUrl });
   expect(await bodiesIn(restored, thread.id)).toEqual(['The invoice']);
   expect(await readStored(restored, filePath)).toBe('bytes');

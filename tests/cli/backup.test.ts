@@ -46,6 +46,9 @@ test('a start that migrates backs up first, and logs its life as JSON', async ()
 
   const { stderr } = await (await serve(['--data', data])).signal('SIGTERM');
   expect(readdirSync(join(data, 'backups'))).toEqual([expect.stringContaining('before-migration')]);
-  const messages = stderr.trim().split('\n').map((line) => JSON.parse(line).msg);
+  const messages = stderr
+    .trim()
+    .split('\n')
+    .map((line) => JSON.parse(line).msg);
   expect(messages).toEqual(['Took a backup before migrating', 'Started', 'Stopping']);
 });

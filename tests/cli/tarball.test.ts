@@ -27,7 +27,8 @@ test('the tarball installs alone in an empty folder, and runs the main job', asy
   writeFileSync(join(home, 'package.json'), '{}');
   await npm(home, 'install', '--offline', '--no-audit', join(packed, readdirSync(packed)[0]));
   expect(globSync('*', { cwd: join(home, 'node_modules') })).toEqual(['team-task-threads']);
-  const webFiles = (root: string) => readdirSync(join(root, 'apps/mobile/dist'), { recursive: true }).toSorted();
+  const webFiles = (root: string) =>
+    readdirSync(join(root, 'apps/mobile/dist'), { recursive: true, encoding: 'utf8' }).toSorted();
   expect(webFiles(join(home, 'node_modules/team-task-threads'))).toEqual(webFiles(ROOT));
 
   const via = [join(home, 'node_modules/.bin/team-task-threads')];
@@ -45,6 +46,8 @@ test('the tarball installs alone in an empty folder, and runs the main job', asy
     ['send_message', { id: randomUUID(), thread_id: id, body: 'From a tarball' }],
   ].map(([name, args]) => ({ id: randomUUID(), name, args }));
   await manager.rpc('push', { stream: ops.id, mutations });
-  expect(await member.rpc('search_threads', { ws: ops.id, q: 'tarball' })).toMatchObject([{ thread_id: id }]);
+  expect(await member.rpc('search_threads', { ws: ops.id, q: 'tarball' })).toMatchObject([
+    { thread_id: id },
+  ]);
   expect((await launch(['backup', '--data', 'data'], options).ended).code).toBe(0);
 }, 120_000);

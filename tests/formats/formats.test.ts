@@ -53,7 +53,11 @@ async function expectToOpen(folder: string) {
 
   device.goOnline();
   await device.settle();
-  expect(await bodiesIn(server, saved.threadId)).toEqual(['The invoice', 'Sent from the train', 'With the hours']);
+  expect(await bodiesIn(server, saved.threadId)).toEqual([
+    'The invoice',
+    'Sent from the train',
+    'With the hours',
+  ]);
   const found = await device.client.call('search_threads', { ws: saved.workspaceId, q: 'invoi' });
   expect(found).toMatchObject([{ thread_id: saved.threadId }]);
   await expectCurrentEverywhere(device);

@@ -28,7 +28,8 @@ const type = async (label, text) => fireEvent.changeText(await screen.findByLabe
 test('a link offers a server, and only the user switches to it', async () => {
   // A real server answers when it will, so its updates cannot be wrapped in `act`.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  jest.mocked(Linking.getInitialURL).mockResolvedValue(serverLink(server.url));
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(serverLink(server.url));
+  const listen = jest.spyOn(Linking, 'addEventListener');
   await render(
     <>
       <AccountGate>
@@ -38,7 +39,7 @@ test('a link offers a server, and only the user switches to it', async () => {
     </>,
   );
   const other = 'https://other.invalid';
-  const [, hear] = jest.mocked(Linking.addEventListener).mock.lastCall;
+  const [, hear] = listen.mock.lastCall;
   const openOtherLink = () => act(async () => hear({ url: serverLink(other) }));
 
   await screen.findByText('Connect to this server?');

@@ -1,4 +1,5 @@
 import type { LocalStore, StoreChange, StoredRecord } from '@ttt/core/sync/store';
+import { NewerStoreError } from '@ttt/core/sync/store-format';
 import { deleteDB, openDB, unwrap, type DBSchema, type IDBPDatabase } from 'idb';
 import { storeName, type StoreOwner } from './store-name';
 
@@ -14,6 +15,8 @@ export async function openStore(owner: StoreOwner): Promise<LocalStore> {
     },
     // Another tab is erasing the database, and waits until this one lets go.
     blocking: () => database.close(),
+  }).catch((error: unknown) => {
+    throw error instanceof Error && error.name === 'VersionError' ? new NewerStoreError() : error;
   });
   let channel: BroadcastChannel | undefined = new BroadcastChannel(name);
 

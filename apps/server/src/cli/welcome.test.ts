@@ -30,6 +30,6 @@ test.for([
   ['192.168.1.20', {}, 'http://192.168.1.20:3000'],
   ['0.0.0.0', { PUBLIC_URL: 'https://tasks.example.com' }, 'https://tasks.example.com'],
   ['127.0.0.1', {}, undefined],
-])('on %s with %j, the QR code opens %s', ([host, env, address]) => {
+] as const)('on %s with %j, the QR code opens %s', ([host, env, address]) => {
   expect(scan(welcome(readSettings({ host }, env), `http://${host}:3000`))).toBe(address);
 });

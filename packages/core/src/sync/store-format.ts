@@ -18,6 +18,8 @@ export async function claimStoreFormat(store: LocalStore): Promise<void> {
   if (record) return;
   // On a full disk the next start tries again.
   store
-    .update([KEY], (found) => ({ put: found.size ? [] : [{ key: KEY, shelf: KEY, value: FORMAT }] }))
+    .update([KEY], (found) => ({
+      put: found.size ? [] : [{ key: KEY, shelf: KEY, value: FORMAT }],
+    }))
     .catch(() => {});
 }

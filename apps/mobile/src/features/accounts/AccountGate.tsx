@@ -6,12 +6,14 @@ import { Loading } from '../../ui/Loading';
 import { followSignOuts } from '../notifications/follow-sign-outs';
 import { ServerScreen } from './ServerScreen';
 import { SignInFlow } from './SignInFlow';
+import { useServerOffer } from './useServerOffer';
 import { SignedInContext } from './useSession';
 
 /** Shows its children to a signed-in user, and the way to sign in to anyone else. */
 export function AccountGate({ children }: { children: ReactNode }) {
   const [session, setSession] = useState<Session>();
   const [choosing, setChoosing] = useState(false);
+  const { offered, dismiss } = useServerOffer(session);
 
   useEffect(() => {
     void (async () => {
@@ -28,8 +30,14 @@ export function AccountGate({ children }: { children: ReactNode }) {
     await chosenServerUrl.write(serverUrl);
     setSession(openSession(serverUrl));
     setChoosing(false);
+    dismiss();
   }
 
+  if (offered && (session || choosing)) {
+    return (
+      <ServerScreen key={offered} current={offered} fromLink onChoose={choose} onBack={dismiss} />
+    );
+  }
   if (choosing) {
     const onBack = session && (() => setChoosing(false));
     return <ServerScreen current={session?.serverUrl} onChoose={choose} onBack={onBack} />;

@@ -11,13 +11,25 @@ import { useAttempt } from './useAttempt';
 
 const resolver = zodResolver(z.object({ serverUrl: serverAddress }));
 
+const TYPED = {
+  title: 'Find your team',
+  description:
+    'Your team runs its own server. Its address is in your invite, and in the browser of any colleague.',
+};
+const LINKED = {
+  title: 'Connect to this server?',
+  description:
+    'A link gave this address. Connect only if it is your team’s: it will get your password and all that you write.',
+};
+
 interface ServerScreenProps {
   current?: string;
+  fromLink?: boolean;
   onChoose: (serverUrl: string) => Promise<void>;
   onBack?: () => void;
 }
 
-export function ServerScreen({ current = '', onChoose, onBack }: ServerScreenProps) {
+export function ServerScreen({ current = '', fromLink, onChoose, onBack }: ServerScreenProps) {
   const attempt = useAttempt();
   const { control, handleSubmit } = useForm({ resolver, defaultValues: { serverUrl: current } });
 
@@ -28,12 +40,7 @@ export function ServerScreen({ current = '', onChoose, onBack }: ServerScreenPro
   const submit = () => attempt.run('connect', handleSubmit(connect));
 
   return (
-    <AccountScreen
-      title="Find your team"
-      description="Your team runs its own server. Its address is in your invite, and in the browser of any colleague."
-      attempt={attempt}
-      onBack={onBack}
-    >
+    <AccountScreen {...(fromLink ? LINKED : TYPED)} attempt={attempt} onBack={onBack}>
       <FormField
         control={control}
         name="serverUrl"
@@ -46,7 +53,11 @@ export function ServerScreen({ current = '', onChoose, onBack }: ServerScreenPro
         enterKeyHint="go"
         onSubmitEditing={submit}
       />
-      <Button label="Continue" busy={attempt.running === 'connect'} onPress={submit} />
+      <Button
+        label={fromLink ? 'Connect' : 'Continue'}
+        busy={attempt.running === 'connect'}
+        onPress={submit}
+      />
     </AccountScreen>
   );
 }

@@ -4,6 +4,7 @@ import type { Session } from '@ttt/core/accounts/session';
 import Mail from 'lucide-react-native/icons/mail';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
+import { openInApp } from '../../platform/server-link';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { InlineAction } from '../../ui/InlineAction';
@@ -78,6 +79,14 @@ export function SignInScreen(props: SignInScreenProps) {
           </Text>
           <InlineAction label="Create an account" color="accent" onPress={leaveFor('sign-up')} />
         </View>
+        {openInApp && (
+          <View style={styles.line}>
+            <Text variant="secondary" color="muted">
+              Have the app?
+            </Text>
+            <InlineAction label="Connect it to this server" color="accent" onPress={openInApp} />
+          </View>
+        )}
         {onChangeServer && (
           <View style={styles.line}>
             <Text variant="secondary" color="muted">

@@ -13,7 +13,10 @@ const noSubscription = () => () => {};
 export function useServerOffer(session: Session | undefined) {
   const [link, setLink] = useState<{ serverUrl: string }>();
   useEffect(() => onServerLink((serverUrl) => setLink({ serverUrl })), []);
-  const status = useSyncExternalStore(session?.subscribe ?? noSubscription, () => session?.getState().status);
+  const status = useSyncExternalStore(
+    session?.subscribe ?? noSubscription,
+    () => session?.getState().status,
+  );
   const other = link?.serverUrl === session?.serverUrl ? undefined : link;
 
   useEffect(() => {

@@ -1,3 +1,4 @@
+import { NewerStoreError } from '@ttt/core/sync/store-format';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import { useEffect, useState, type ReactNode } from 'react';
 import { forgetLink } from '../../platform/links';
@@ -24,7 +25,7 @@ export function SyncProvider({ children }: { children: ReactNode }) {
 
 function OpenData({ children, onRetry }: { children: ReactNode; onRetry: () => void }) {
   const { session, userId } = useSession();
-  const [sync, setSync] = useState<Sync | 'busy' | 'failed'>('busy');
+  const [sync, setSync] = useState<Sync | 'busy' | 'failed' | 'newer'>('busy');
 
   useEffect(() => {
     async function signOut(device: DeviceClient) {
@@ -42,12 +43,23 @@ function OpenData({ children, onRetry }: { children: ReactNode; onRetry: () => v
         setSync({ client: device.client, cabinet: device.cabinet, signOut: () => signOut(device) });
         return device;
       },
-      () => setSync('failed'),
+      (error: unknown) => setSync(error instanceof NewerStoreError ? 'newer' : 'failed'),
     );
     return () => void opening.then((device) => device?.close());
   }, [session, userId]);
 
   if (sync === 'busy') return <Loading />;
+  if (sync === 'newer') {
+    return (
+      <Screen>
+        <EmptyState
+          icon={HardDrive}
+          title="Update the app to open your work"
+          message="A newer version saved the data on this device. Nothing has been changed, and unsent messages and drafts are kept. In a browser, reload this page."
+        />
+      </Screen>
+    );
+  }
   if (sync !== 'failed') {
     return (
       <SyncContext value={sync}>

@@ -7,7 +7,7 @@ begin
   perform app.require(
     m.args ?| array[
       'notify_assignments', 'notify_mentions', 'notify_replies', 'notify_statuses',
-      'quiet_from', 'quiet_to', 'quiet_days'
+      'mail_alerts', 'mail_digest', 'quiet_from', 'quiet_to', 'quiet_days'
     ],
     'invalid'
   );

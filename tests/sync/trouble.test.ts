@@ -77,6 +77,19 @@ describe('the outbox', () => {
     await expect.poll(bodies).toEqual(['one', 'two']);
   });
 
+  test('sets nothing aside while the server only asks it to wait', async () => {
+    await server.sql.query(`
+      create function app.fault() returns trigger language plpgsql as $$ begin raise sqlstate 'PT429'; end $$;
+      create trigger fault before insert on messages for each row execute function app.fault()`);
+    const before = pushes();
+    await say('patient');
+    await hurry(() => pushes() > before + 10 || unsent().includes('server_error'));
+    await server.sql.query('drop function app.fault cascade');
+    await ben.settle();
+    expect(unsent()).toEqual([]);
+    await expect.poll(bodies).toEqual(['patient']);
+  });
+
   test('stops repeating an upload that the server always fails on', async () => {
     ben.client['pusher'].options.prepare = ({ args }) =>
       args.body === 'file' ? () => Promise.reject(new CallError('failed')) : undefined;

@@ -41,6 +41,8 @@ export function explainError(error: unknown): string {
   switch (error.kind) {
     case 'unreachable':
       return 'This needs a connection. Try again when you are back online.';
+    case 'busy':
+      return 'The server is taking no more from you for now. Try again later.';
     case 'failed':
       return 'The server had a problem. Try again in a moment.';
     case 'outdated':

@@ -20,6 +20,7 @@ export function openStorage(
   // Storage has no 401: a token that it does not accept is a 400 or a 403 in the body.
   function failure(token: string, statusCode: string | undefined) {
     if (statusCode === '400' || statusCode === '403') credentials.invalidate(token);
+    if (statusCode === '429') return new CallError('busy');
     return new CallError(statusCode ? 'failed' : 'unreachable');
   }
 

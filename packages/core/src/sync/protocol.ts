@@ -65,7 +65,7 @@ export interface Transport {
 
 /** A call got no usable answer. Only `not_member` says anything about the user's data. */
 export class CallError extends Error {
-  readonly kind: 'unreachable' | 'failed' | 'not_member' | 'outdated';
+  readonly kind: 'unreachable' | 'busy' | 'failed' | 'not_member' | 'outdated';
 
   constructor(kind: CallError['kind'], options?: ErrorOptions) {
     super(`The call to the server ended as ${kind}.`, options);

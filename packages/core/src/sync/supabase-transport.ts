@@ -88,5 +88,6 @@ export function supabaseTransport(credentials: Credentials): SupabaseTransport {
 function kindOf(status: number, error: { code: string; message: string }): CallError['kind'] {
   if (error.code === '42501' && error.message === 'not_member') return 'not_member';
   if (status === 426) return 'outdated';
+  if (status === 429) return 'busy';
   return status === 0 ? 'unreachable' : 'failed';
 }

@@ -3,7 +3,9 @@ import { expect, test } from 'vitest';
 import { newPerson } from './support.ts';
 
 const ivy = await newPerson('Ivy');
-const toggles = Object.keys(updateNotifications.args.shape).filter((name) => !/^quiet_/.test(name));
+const toggles = Object.keys(updateNotifications.args.shape).filter(
+  (name) => !name.startsWith('quiet_'),
+);
 
 test.each(toggles)('%s can be switched off by itself', async (name) =>
   expect(await ivy.attempt(ivy.id, 'update_notifications', { [name]: false })).toBeNull(),

@@ -5,6 +5,7 @@ import { exportRoutes } from './exports/routes.ts';
 import { supabaseOrigin } from './gateway/origin.ts';
 import { anonKey } from './gateway/tokens.ts';
 import type { Log } from './log.ts';
+import { unsubscribeRoutes } from './mail/unsubscribe.ts';
 import { pushRoutes } from './notifications/routes.ts';
 import type { Platform } from './platform.ts';
 import type { Settings } from './settings.ts';
@@ -41,6 +42,7 @@ export function createRoutes({ settings, platform, accounts, log }: Parts) {
   });
   app.route('/auth', accounts.routes);
   app.route('/exports', exportRoutes(platform));
+  app.route('/mail', unsubscribeRoutes(database));
   app.route('/push', pushRoutes(database.pool));
   app.route('/', webAppRoutes(settings.webDir));
 

@@ -10,6 +10,7 @@ import { openSupabase } from './hosted/supabase.ts';
 import { listen } from './http-server.ts';
 import { startWorker } from './jobs/worker.ts';
 import { createLog } from './log.ts';
+import { startMail } from './mail/start.ts';
 import { startAlertWorker } from './notifications/worker.ts';
 import { startSchedule } from './schedule/timer.ts';
 import type { Settings } from './settings.ts';
@@ -47,12 +48,14 @@ export async function startServer(settings: Settings, options: GatewayOptions): 
     const stopSweep = startFileSweep(database, log);
     const alerts = await startAlertWorker({ pool: database.pool, settings: settings.push, log });
     const schedule = startSchedule(database, log);
+    const origin = settings.publicUrl ?? http.url;
+    const mail = await startMail({ database, files, mailer, settings, log, origin });
 
     let stopped: Promise<void> | undefined;
     const stop = async () => {
       realtime?.close();
       stopSweep();
-      await Promise.all([http.close(), worker.stop(), alerts.stop(), schedule.stop()]);
+      await Promise.all([http.close(), worker.stop(), alerts.stop(), schedule.stop(), mail.stop()]);
       await database.close();
     };
     return { url: http.url, database, accounts, files, stop: () => (stopped ??= stop()) };

@@ -7,6 +7,7 @@ import {
   type SupabaseSettings,
   type SuperTokensSettings,
 } from './hosted/settings.ts';
+import { readMailSettings, type MailSettings } from './mail/settings.ts';
 import { readPushSettings, type PushSettings } from './notifications/settings.ts';
 import { builtWebDir } from './paths.ts';
 import { StartupError } from './startup-error.ts';
@@ -69,6 +70,7 @@ const schema = z.object({
 });
 
 export interface Settings extends z.output<typeof schema> {
+  mail: MailSettings;
   push: PushSettings;
   supabase?: SupabaseSettings;
   superTokens?: SuperTokensSettings;
@@ -104,6 +106,7 @@ export function readSettings(flags: Flags, env: NodeJS.ProcessEnv = process.env)
   if (!result.success) throw new StartupError(result.error.issues[0]?.message);
   return {
     ...result.data,
+    mail: readMailSettings(variable),
     push: readPushSettings(variable),
     supabase: readSupabaseSettings(variable),
     superTokens: readSuperTokensSettings(variable),

@@ -5,17 +5,26 @@ import type { Log } from '../log.ts';
 import type { Settings } from '../settings.ts';
 import { keepForOperator } from './mail-folder.ts';
 
-/** Plain text only, so that nothing a user wrote can become markup. */
 export interface Mail {
   to: string;
   subject: string;
   text: string;
+  /** Only from `out/layout.ts`, so that nothing a user wrote can become markup. */
+  html?: string;
+  replyTo?: string;
+  messageId?: string;
+  /** The Message-ID that this mail is filed under. */
+  references?: string;
+  /** Takes a one-click POST, as in RFC 8058. */
+  unsubscribeUrl?: string;
 }
 
 export interface Mailer {
   readonly delivery: CodeDelivery;
   send(mail: Mail): Promise<void>;
 }
+
+export const PRODUCT = 'Team Task Threads';
 
 // Someone is waiting for their code, and their app gives up after 15 seconds.
 const SMTP_TIMEOUT_MS = 10_000;
@@ -38,26 +47,36 @@ export function createMailer(settings: Settings, log: Log): Mailer {
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
   });
-  const from = settings.mailFrom ?? defaultSender(settings.smtpUrl, settings.publicUrl);
+  const from = senderOf(settings, settings.smtpUrl);
   return {
     delivery: 'mail',
-    async send({ to, subject, text }) {
+    async send({ to, replyTo, references, unsubscribeUrl, ...content }) {
       await transport.sendMail({
         from,
         // As an object, so that it is never read as a list of addresses.
         to: { name: '', address: to },
-        subject,
-        text,
-        // Asks for no out-of-office replies.
-        headers: { 'Auto-Submitted': 'auto-generated' },
+        ...content,
+        replyTo: replyTo && { name: PRODUCT, address: replyTo },
+        inReplyTo: references,
+        references,
+        headers: {
+          // These ask for no out-of-office replies; Exchange reads only the second.
+          'Auto-Submitted': 'auto-generated',
+          'X-Auto-Response-Suppress': 'All',
+          ...(unsubscribeUrl && {
+            'List-Unsubscribe': { prepared: true, value: `<${unsubscribeUrl}>` },
+            'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
+          }),
+        },
       });
     },
   };
 }
 
 /** Most mail services only send as the mailbox that signed in. */
-function defaultSender(smtpUrl: string, publicUrl = 'http://localhost') {
+export function senderOf({ mailFrom, publicUrl = 'http://localhost' }: Settings, smtpUrl: string) {
+  if (mailFrom) return mailFrom;
   const user = unescape(new URL(smtpUrl).username);
   const address = user.includes('@') ? user : `no-reply@${new URL(publicUrl).hostname}`;
-  return { name: 'Team Task Threads', address };
+  return { name: PRODUCT, address };
 }

@@ -1,0 +1,53 @@
+import { oneLine } from '@ttt/core/mail/letter';
+import { keyIn } from '@ttt/core/mail/secrets';
+import { firstCharacters } from '@ttt/core/text';
+import PostalMime, { addressParser, type Address } from 'postal-mime';
+
+/** What a mail's header says, which decides whether its body is fetched at all. */
+export type Envelope = Awaited<ReturnType<typeof readEnvelope>>;
+
+/** Where mail servers note the address of a Bcc. */
+const DELIVERY_HEADERS = ['delivered-to', 'x-original-to', 'envelope-to', 'x-delivered-to', 'bcc'];
+const MOST_KEYS = 10;
+
+export async function readEnvelope(header: Buffer) {
+  const mail = await PostalMime.parse(header);
+  const values = (...names: string[]) =>
+    mail.headers.filter(({ key }) => names.includes(key)).map(({ value }) => value);
+  const addresses = (...names: string[]) =>
+    values(...names).flatMap((value) => addressParser(value).flatMap(addressesOf));
+  const has = (name: string, pattern: RegExp) => values(name).some((value) => pattern.test(value));
+
+  const senders = addresses('from');
+  const visible = addresses('to', 'cc');
+  const keys = [...visible, ...addresses(...DELIVERY_HEADERS)].flatMap((to) => keyIn(to) ?? []);
+  return {
+    /** The same for two deliveries of one mail, whatever servers have added on the way. */
+    identity: mail.messageId
+      ? JSON.stringify([mail.messageId, senders, values('date'), mail.subject])
+      : header.toString('latin1'),
+    inReplyTo: mail.inReplyTo?.trim(),
+    subject: firstCharacters(oneLine(mail.subject), 200) || '(no subject)',
+    /** Undefined unless there is just one, since DMARC may have checked another. */
+    sender: senders.length === 1 ? senders[0] : undefined,
+    /** The addresses that every recipient can see. */
+    visible,
+    keys: [...new Set(keys)].slice(0, MOST_KEYS),
+    // Any such header counts: one that the sender made up can only harm the sender.
+    failsDmarc: values('authentication-results').some((value) =>
+      /(^|;)\s*dmarc\s*=\s*fail\b/i.test(value.replace(/\([^()]*\)/g, '')),
+    ),
+    automatic:
+      has('auto-submitted', /^(?!\s*no\b)/i) ||
+      has('precedence', /bulk|junk|auto_reply/i) ||
+      values('x-autoreply', 'x-autorespond', 'x-failed-recipients').length > 0 ||
+      has('return-path', /^\s*<\s*>/) ||
+      has('content-type', /^\s*multipart\/report/i) ||
+      senders.some((sender) => sender.startsWith('mailer-daemon@')),
+  };
+}
+
+const addressesOf = (entry: Address) =>
+  (entry.group ?? [entry]).flatMap(({ address }) => (address ? oneLineAddress(address) : []));
+
+const oneLineAddress = (address: string) => address.replace(/[\s\p{Cc}]/gu, '').toLowerCase();

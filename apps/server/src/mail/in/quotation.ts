@@ -1,0 +1,60 @@
+// Finds where a reply starts quoting, by shape and by our own name, so in any language.
+
+const FIELD = /^\*?[\p{L}\p{M} -]{1,25}[:：]/u;
+const RULE = /^(_{10,}|-{10,}|-{2,} ?[^-]{5,40}-{2,})$/;
+const MOST_LINE = 1000;
+
+export const isQuoted = (line: string) => line.startsWith('>');
+
+export interface Quotation {
+  /** The index of the first line that introduces it. */
+  start: number;
+  /** The index of the first line after its introduction. */
+  body: number;
+  /** Its lines have no ">", so it runs to the end of the mail. */
+  unmarked: boolean;
+}
+
+/** `marks` are words of which the introduction of our mail has one: our name, address or subject. */
+export function findQuotation(lines: string[], marks: string[]): Quotation | undefined {
+  const lowered = marks.map((mark) => mark.toLowerCase());
+  const isOurs = (text: string) => lowered.some((mark) => text.toLowerCase().includes(mark));
+  for (let at = 0; at < lines.length; at++) {
+    const line = lines[at] ?? '';
+    if (!line || isQuoted(line) || line.length > MOST_LINE) continue;
+    const found = headerBlock(lines, at, isOurs) ?? attribution(lines, at, isOurs);
+    if (found) return found;
+  }
+  const first = lines.findIndex(isQuoted);
+  return first < 0 ? undefined : { start: first, body: first, unmarked: false };
+}
+
+type IsOurs = (text: string) => boolean;
+
+/** Outlook's "From:", "Sent:", "To:", "Subject:", perhaps under a rule. */
+function headerBlock(lines: string[], at: number, isOurs: IsOurs): Quotation | undefined {
+  if (!FIELD.test(lines[at] ?? '')) return undefined;
+  const ahead = lines.slice(at, at + 10);
+  const block = ahead.includes('') ? ahead.slice(0, ahead.indexOf('')) : ahead;
+  const fields = block.filter((line) => FIELD.test(line));
+  if (fields.length < 3 || !fields.slice(1, 4).some((line) => /\d[:.]\d\d/.test(line)))
+    return undefined;
+  const above = lines[at - 1] ? at - 1 : at - 2;
+  const ruled = RULE.test(lines[above] ?? '');
+  if (!isOurs(ruled ? block.join(' ') : (block[0] ?? ''))) return undefined;
+  const body = at + block.findLastIndex((line) => FIELD.test(line)) + 1;
+  return { start: ruled ? above : at, body, unmarked: true };
+}
+
+/** "On Tuesday, … wrote:", which may be wrapped. */
+function attribution(lines: string[], at: number, isOurs: IsOurs): Quotation | undefined {
+  const line = lines[at] ?? '';
+  if (!/[:：]$/.test(line)) return undefined;
+  const dated = (text = '') => /\d{4}|\d[:.]\d\d/.test(text);
+  const wrapped = !dated(line) && dated(lines[at - 1]) && !isQuoted(lines[at - 1] ?? '');
+  const start = wrapped ? at - 1 : at;
+  const text = lines.slice(start, at + 1).join(' ');
+  const marked = isQuoted(lines[at + 1] || lines[at + 2] || '');
+  const names = marked ? isOurs(text) || text.includes('@') : isOurs(text) && text.includes('@');
+  return dated(text) && names ? { start, body: at + 1, unmarked: !marked } : undefined;
+}

@@ -1,0 +1,61 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { ImapFlow } from 'imapflow';
+import type { MailParts } from '../parts.ts';
+import { repeat } from '../repeat.ts';
+import type { Mailbox } from '../settings.ts';
+import { createFolderReader } from './folder.ts';
+
+/** The server announces new mail; this is for when it does not. */
+const pollMs = 60_000;
+const longestWaitMs = 300_000;
+const LOOPBACK = /^(localhost|127\.\d+\.\d+\.\d+|::1)$/;
+
+/** Stays connected to the mailbox, and changes nothing in it. Any number may run on one database. */
+export function startReader(parts: MailParts, mailbox: Mailbox) {
+  const { host, port, secure, user, pass, folder } = mailbox;
+  const readNew = createFolderReader(parts, mailbox);
+  let failures = 0;
+
+  async function watch(imap: ImapFlow, stopping: AbortSignal) {
+    let alarm = new AbortController();
+    imap.on('exists', () => alarm.abort()).on('close', () => alarm.abort());
+    await imap.connect();
+    const { uidValidity } = await imap.mailboxOpen(folder, { readOnly: true });
+    while (!stopping.aborted) {
+      // Made before reading, so that a mail that comes meanwhile is not missed.
+      alarm = new AbortController();
+      if (!imap.usable) throw new Error('The mailbox closed the connection.');
+      await readNew(imap, uidValidity);
+      failures = 0;
+      await sleep(pollMs, undefined, { signal: alarm.signal }).catch(() => {});
+    }
+  }
+
+  return repeat(async (stopping) => {
+    const imap = new ImapFlow({
+      host,
+      port,
+      secure,
+      // The password never crosses a network in the clear.
+      doSTARTTLS: !secure && !LOOPBACK.test(host),
+      auth: { user, pass },
+      logger: false,
+      autoIdleDelay: 100,
+    });
+    // The command in progress fails too, and 'close' follows.
+    imap.on('error', () => {});
+    const close = () => imap.close();
+    stopping.addEventListener('abort', close);
+    await watch(imap, stopping).catch((err: unknown) => {
+      if (stopping.aborted) return;
+      const refused = err instanceof Error && 'authenticationFailed' in err;
+      parts.log.warn(
+        { err },
+        refused ? 'The mailbox refused the login in IMAP_URL' : 'Could not read the mailbox',
+      );
+    });
+    stopping.removeEventListener('abort', close);
+    close();
+    return Math.min(500 * 2 ** failures++, longestWaitMs);
+  });
+}

@@ -1,0 +1,118 @@
+import { secretAddress } from '@ttt/core/mail/secrets';
+import { plainText } from '@ttt/core/mentions/body';
+import type { Alert } from '../../notifications/queue.ts';
+import { actorOf, wordAlert } from '../../notifications/wording.ts';
+import { idFrom } from '../ids.ts';
+import { lineSums } from '../line-sums.ts';
+import { oneLine } from '../mail-folder.ts';
+import type { Mail } from '../mailer.ts';
+import type { MailParts } from '../parts.ts';
+import { layOut, linkTo, type Block } from './layout.ts';
+import type { Recipient } from './recipient.ts';
+
+/** One person's alerts about one thread, oldest first. */
+export type ThreadAlerts = [Alert, ...Alert[]];
+
+const MOST_ALERTS = 20;
+const MOST_THREADS = 50;
+
+export async function threadMail(
+  parts: MailParts,
+  recipient: Recipient,
+  alerts: ThreadAlerts,
+): Promise<Mail> {
+  const { database, settings, origin } = parts;
+  const [{ user_id, workspace_id, thread_id, message_id, subject }] = alerts;
+  const { rows } = await database.pool.query<{ name: string; key: string | null }>(
+    `select name, case when $4 then app.mail_key(id, $2, $3) end as key
+     from public.workspaces where id = $1`,
+    [workspace_id, user_id, thread_id, Boolean(settings.mail.mailbox)],
+  );
+  const { name = '', key } = rows[0] ?? {};
+  const replyTo = key ? secretAddress(settings.mail.mailbox?.address ?? '', key) : undefined;
+  const { rows: files } = await database.pool.query<{ id: string; name: string }>(
+    `select id, jsonb_array_elements(attachments) ->> 'file_name' as name
+     from public.messages where id = any ($1)`,
+    [alerts.map((alert) => alert.message_id)],
+  );
+
+  const earlier = alerts.length - MOST_ALERTS;
+  const content = await layOut([
+    { text: subject, look: 'title' },
+    ...(earlier > 0 ? [{ text: `Earlier updates, in the thread: ${earlier}` }] : []),
+    ...alerts.slice(-MOST_ALERTS).flatMap((alert) =>
+      blocksOf(
+        alert,
+        files.flatMap((file) => (file.id === alert.message_id ? file.name : [])),
+      ),
+    ),
+    {
+      text: 'Open the thread',
+      look: 'button',
+      href: linkTo(origin, { workspace_id, thread_id, message_id: message_id ?? undefined }),
+    },
+    ...(replyTo
+      ? [{ text: 'Reply to this mail to post in the thread.', look: 'small' } as const]
+      : []),
+    unsubscribe(recipient),
+  ]);
+
+  const messageId = messageIdOf(origin, alerts);
+  await database.pool.query(
+    `insert into private.mail_sent (message_id, user_id, line_sums) values ($1, $2, $3)
+     on conflict (message_id) do update set line_sums = excluded.line_sums`,
+    [messageId, user_id, lineSums(content.text)],
+  );
+  return {
+    ...recipient,
+    ...content,
+    subject: oneLine(`[${name}] ${subject}`),
+    replyTo,
+    messageId,
+    references: `<thread.${thread_id}@${new URL(origin).hostname}>`,
+  };
+}
+
+/** For many threads at once, as after a hand-over. It cannot be replied to. */
+export async function summaryMail(
+  { origin }: MailParts,
+  recipient: Recipient,
+  threads: ThreadAlerts[],
+): Promise<Mail> {
+  const subject = `News for you in ${threads.length} threads`;
+  const content = await layOut([
+    { text: subject, look: 'title' },
+    ...threads.slice(0, MOST_THREADS).flatMap((alerts): Block[] => {
+      const [{ workspace_id, thread_id, subject: text }] = alerts;
+      return [
+        { text, look: 'label', href: linkTo(origin, { workspace_id, thread_id }) },
+        { text: alerts.slice(0, 3).map(wordAlert).join('\n') },
+      ];
+    }),
+    { text: 'See them all', look: 'button', href: origin },
+    unsubscribe(recipient),
+  ]);
+  return { ...recipient, ...content, subject, messageId: messageIdOf(origin, threads.flat()) };
+}
+
+function blocksOf(alert: Alert, fileNames: string[]): Block[] {
+  const { kind, body, mention_ids, names } = alert;
+  if (kind !== 'mention' && kind !== 'reply') return [{ text: wordAlert(alert), look: 'label' }];
+  const stored = { body: body ?? '', mention_ids: mention_ids ?? [] };
+  const text = plainText(stored, (userId) => names[userId] ?? 'Someone');
+  return [
+    { text: `${actorOf(alert)} ${kind === 'mention' ? 'mentioned you' : 'wrote'}`, look: 'label' },
+    ...(text ? [{ text }] : []),
+    ...fileNames.map((name): Block => ({ text: `Attached: ${name}`, look: 'small' })),
+  ];
+}
+
+const unsubscribe = ({ unsubscribeUrl }: Recipient): Block => ({
+  text: 'Unsubscribe from these mails',
+  look: 'small',
+  href: unsubscribeUrl,
+});
+
+/** The same if a crash makes us send the same alerts again, so that mail programs show one. */
+const messageIdOf = (origin: string, alerts: Alert[]) =>
+  `<${idFrom(...alerts.map(({ id }) => id))}@${new URL(origin).hostname}>`;

@@ -1,0 +1,74 @@
+import { unescape } from 'node:querystring';
+import { z } from 'zod';
+import { StartupError } from '../startup-error.ts';
+
+export interface Mailbox {
+  /** The ordinary address, to which a key is added after a plus. */
+  address: string;
+  host: string;
+  port: number;
+  /** TLS from the first byte, rather than by STARTTLS. */
+  secure: boolean;
+  user: string;
+  pass: string;
+  folder: string;
+}
+
+export interface MailSettings {
+  /** How long an alert stays unseen before it is mailed. */
+  delaySeconds: number;
+  mailbox?: Mailbox;
+}
+
+const urlError = 'IMAP_URL must look like imaps://user:password@imap.example.com.';
+const delayError = 'MAIL_DELAY_SECONDS must be a whole number from 0 to 86400.';
+
+const schema = z.object({
+  delaySeconds: z.coerce
+    .number(delayError)
+    .int(delayError)
+    .min(0, delayError)
+    .max(86_400, delayError)
+    .default(300),
+  url: z
+    .url({ protocol: /^imaps?$/, error: urlError })
+    .transform((url) => new URL(url))
+    .refine(({ username, password }) => username && password, urlError)
+    .optional(),
+});
+
+/** A local part holds 64 characters, and the key takes 25. */
+const ADDRESS = /^[^\s@+<>"]{1,39}@[^\s@<>]+$/;
+
+export function readMailSettings(variable: (name: string) => string | undefined): MailSettings {
+  const result = schema.safeParse({
+    delaySeconds: variable('MAIL_DELAY_SECONDS'),
+    url: variable('IMAP_URL'),
+  });
+  if (!result.success) throw new StartupError(result.error.issues[0]?.message);
+  const { delaySeconds, url } = result.data;
+  if (!url) return { delaySeconds };
+
+  if (!variable('SMTP_URL'))
+    throw new StartupError('IMAP_URL needs SMTP_URL, to tell a sender what could not be taken.');
+  const user = unescape(url.username);
+  const address = variable('IMAP_ADDRESS') ?? user;
+  if (!ADDRESS.test(address)) {
+    throw new StartupError(
+      "Set IMAP_ADDRESS to the mailbox's address, with no + and at most 39 characters before the @.",
+    );
+  }
+  const secure = url.protocol === 'imaps:';
+  return {
+    delaySeconds,
+    mailbox: {
+      address,
+      host: url.hostname.replace(/^\[|\]$/g, ''),
+      port: Number(url.port) || (secure ? 993 : 143),
+      secure,
+      user,
+      pass: unescape(url.password),
+      folder: unescape(url.pathname.slice(1)) || 'INBOX',
+    },
+  };
+}

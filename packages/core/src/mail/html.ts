@@ -1,0 +1,85 @@
+import { convert, type DomNode, type FormatCallback } from 'html-to-text';
+
+/** A line of its own, where the mail program says that a signature starts. */
+export const SIGNATURE_MARK = '\uE000';
+
+const SIGNATURES = [
+  'div.gmail_signature',
+  'div.moz-signature',
+  'div#Signature',
+  'div#signature',
+  'div#ms-outlook-mobile-signature',
+  'div#AppleMailSignature',
+];
+const LINE = { leadingLineBreaks: 1, trailingLineBreaks: 1 };
+
+/**
+ * The text as a reader sees it, with quoted lines behind ">". `logos` says of each embedded
+ * picture whose place or size tells it, by Content-ID, whether it is decoration.
+ */
+export function readHtml(html: string) {
+  const logos = new Map<string, boolean>();
+  let signatureDepth = 0;
+
+  const mark: FormatCallback = (_element, _walk, builder) => {
+    builder.openBlock(LINE);
+    builder.addInline(SIGNATURE_MARK);
+    builder.closeBlock(LINE);
+  };
+
+  const signature: FormatCallback = (element, walk, builder, options) => {
+    mark(element, walk, builder, options);
+    signatureDepth++;
+    builder.openBlock(LINE);
+    walk(element.children, builder);
+    builder.closeBlock(LINE);
+    signatureDepth--;
+  };
+
+  const picture: FormatCallback = (element) => {
+    const id = /^cid:(.+)/i.exec(attribute(element, 'src'))?.[1];
+    if (!id) return;
+    const [width = 0, height = 0] = ['width', 'height'].map((side) => +attribute(element, side));
+    if (signatureDepth > 0) logos.set(id, true);
+    else if (width && height) logos.set(id, width <= 300 && height <= 120);
+  };
+
+  const cell: FormatCallback = (element, walk, builder) => {
+    walk(element.children, builder);
+    builder.addInline(' ');
+  };
+
+  const text = convert(html, {
+    wordwrap: false,
+    limits: { maxDepth: 200, ellipsis: '[nested too deeply to read]' },
+    formatters: { mark, signature, picture, cell },
+    selectors: [
+      ...SIGNATURES.map((selector) => ({ selector, format: 'signature' })),
+      { selector: 'br#lineBreakAtBeginningOfSignature', format: 'mark' },
+      { selector: 'img', format: 'picture' },
+      { selector: 'a', options: { hideLinkHrefIfSameAsText: true, linkBrackets: ['<', '>'] } },
+      { selector: 'a[href^="mailto:"]', format: 'inline' },
+      { selector: 'a[href^="tel:"]', format: 'inline' },
+      // Word makes a paragraph of every line, and an empty one of every gap.
+      { selector: 'p.MsoNormal', format: 'block', options: LINE },
+      // Gmail's Indent button makes a blockquote too.
+      { selector: 'blockquote[style*="0 0 0 40px"]', format: 'block', options: LINE },
+      { selector: 'blockquote[style*="0px 0px 0px 40px"]', format: 'block', options: LINE },
+      { selector: 'tr', format: 'block', options: LINE },
+      { selector: 'td', format: 'cell' },
+      { selector: 'th', format: 'cell' },
+      { selector: 'title', format: 'skip' },
+      { selector: 'ul', options: { itemPrefix: '- ' } },
+      ...[1, 2, 3, 4, 5, 6].map((level) => ({
+        selector: `h${level}`,
+        options: { uppercase: false },
+      })),
+    ],
+  });
+  return { text, logos };
+}
+
+function attribute(element: DomNode, name: string): string {
+  const attributes: Record<string, string | undefined> | undefined = element.attribs;
+  return attributes?.[name] ?? '';
+}

@@ -1,0 +1,51 @@
+-- 96 random bits, in digits that survive a mail server that changes their case.
+create function app.new_mail_key() returns text
+language sql set search_path = '' as $$
+  select left(encode(sha256(uuid_send(gen_random_uuid())), 'hex'), 24)
+$$;
+
+-- A member's key for replying in a thread, or without one, for starting threads. Made on first use.
+create function app.mail_key(ws uuid, person uuid, thread uuid default null) returns text
+language sql set search_path = '' as $$
+  insert into private.mail_keys (key, workspace_id, user_id, thread_id)
+  values (app.new_mail_key(), ws, person, thread)
+  on conflict (user_id, workspace_id, thread_id) where not retired do update set retired = false
+  returning key
+$$;
+
+-- Renewing also ends the reply addresses of the mail that the member has had from the workspace.
+create function signed_in.mail_setup(ws uuid, renew boolean) returns jsonb
+language plpgsql security definer set search_path = '' as $$
+declare
+  mailbox constant text := (select mail_setup.mailbox from private.mail_setup);
+begin
+  if app.role_of(ws, auth.uid()) is null then
+    return null;
+  end if;
+  if renew then
+    update private.mail_keys set retired = true
+    where user_id = auth.uid() and workspace_id = ws and not retired;
+  end if;
+  return jsonb_build_object(
+    'sends', exists (select from private.mail_setup),
+    'mailbox', mailbox,
+    'key', case when mailbox is not null then app.mail_key(ws, auth.uid()) end
+  );
+end $$;
+
+create function public.mail_setup(ws uuid, renew boolean default false) returns jsonb
+language sql set search_path = '' as $$
+  select signed_in.mail_setup(ws, renew)
+$$;
+call app.expose('public.mail_setup');
+
+-- Someone who is invited back starts with new addresses.
+create function app.drop_mail_keys() returns trigger
+language plpgsql set search_path = '' as $$
+begin
+  delete from private.mail_keys where user_id = new.user_id and workspace_id = new.workspace_id;
+  return null;
+end $$;
+
+create trigger drop_mail_keys after update of removed on public.memberships
+  for each row when (new.removed <> old.removed) execute function app.drop_mail_keys();

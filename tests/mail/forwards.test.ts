@@ -1,0 +1,164 @@
+import { buffer } from 'node:stream/consumers';
+import { receive } from '@ttt/server/mail/in/receive';
+import { expect, test } from 'vitest';
+import { join, messagesAs, newPerson, newTeam, server, times } from '../database/support.ts';
+import { addressOf, arrive, incoming, parts, runJobs, smtp, threadsIn } from './support/office.ts';
+import { compose, forwards, PDF, rawMail } from './support/samples.ts';
+
+async function office() {
+  const team = await newTeam();
+  const { ws, admin, member } = team;
+  const address = await addressOf(member, ws);
+  const usual = { from: member.email, to: address, subject: 'Roof', text: 'It leaks' };
+  return {
+    ...team,
+    address,
+    usual,
+    forward: (mail = {}) => arrive({ ...usual, ...mail }),
+    messages: async () => messagesAs(admin, (await threadsIn(ws))[0].id),
+    notices: () => smtp.to(member).map(({ text }) => text),
+  };
+}
+
+const bytesOf = async ({ storage_path: path }) =>
+  buffer((await server.files.read({ bucket: 'attachments', path }))!);
+
+test.for(Object.keys(forwards))('a mail forwarded from or as %s becomes a thread', async (way) => {
+  const { ws, member, forward, messages, notices } = await office();
+  await forward(await forwards[way]());
+  expect(await threadsIn(ws)).toMatchObject([
+    { subject: 'Roof repair', created_by: member.id, assignee_id: member.id },
+  ]);
+  const [{ body, attachments }] = await messages();
+  expect(body).toMatch(/^(From|Von): Jo Nordbau <jo@nordbau.example>$/m);
+  expect(body).toMatch(/^The gutter leaks\.$/m);
+  expect(attachments).toMatchObject([{ file_name: '見積書 März #2.pdf' }]);
+  expect(await bytesOf(attachments[0])).toEqual(PDF);
+  expect(notices()).toEqual([]);
+});
+
+test.for([
+  ['windows-1252', '=?iso-8859-1?Q?WG:_Gr=FC=DFe?=', '4772fcdf65208020', 'Grüße', 'Grüße €'],
+  ['koi8-r', '=?koi8-r?B?896j1A==?=', 'f3dea3d4', 'Счёт', 'Счёт'],
+  [
+    'iso-2022-jp',
+    '=?ISO-2022-JP?B?GyRCOCtAUT1xGyhC?=',
+    '1b2442382b40513d711b2842',
+    '見積書',
+    '見積書',
+  ],
+])('a mail in %s is read', async ([charset, encoded, hex, subject, body]) => {
+  const { ws, member, address, messages } = await office();
+  const headers = [
+    `From: ${member.email.toUpperCase()}`,
+    `To: ${address.toUpperCase()}`,
+    `Subject: ${encoded}`,
+  ];
+  await arrive(
+    rawMail([...headers, `Content-Type: text/html; charset=${charset}`], Buffer.from(hex, 'hex')),
+  );
+  expect(await threadsIn(ws)).toMatchObject([{ subject }]);
+  expect(await messages()).toMatchObject([{ body }]);
+});
+
+test('"@name" assigns, and a name that is unclear is reported', async () => {
+  const { ws, admin, member, colleague, forward, notices } = await office();
+  await forward({ subject: '@cleo Fwd: Roof' });
+  await forward({ subject: 'Fwd: Roof @Nobody' });
+  await join(ws, admin, await newPerson('Cleo'));
+  await forward({ subject: 'Fwd: Roof @Cleo' });
+  expect(await threadsIn(ws)).toMatchObject([
+    { subject: 'Roof', assignee_id: colleague.id },
+    { subject: 'Roof @Nobody', assignee_id: member.id },
+    { subject: 'Roof @Cleo', assignee_id: member.id },
+  ]);
+  expect(notices()).toEqual([
+    expect.stringContaining('is nobody'),
+    expect.stringContaining('several people'),
+  ]);
+});
+
+test('long text is attached whole, many files are spread, and other files are named', async () => {
+  const { forward, messages, notices } = await office();
+  const text = times(900, (line) => `Line ${line} 😀`).join('\n');
+  await forward({
+    text,
+    attachments: [
+      ...times(12, (index) => ({ filename: `${index}.pdf`, content: PDF })),
+      { filename: 'plans.zip', content: PDF },
+    ],
+  });
+  const [first, second] = await messages();
+  expect(first.body).toMatch(/^Line 0 .*attached as “Full text.txt”\.$/s);
+  expect(String(await bytesOf(first.attachments[0]))).toBe(`\uFEFF${text}`);
+  expect([first.attachments.length, second.attachments.length]).toEqual([10, 3]);
+  expect(notices()).toEqual([expect.stringContaining('“plans.zip” is not a supported type')]);
+});
+
+test('a mail that is too large is reported without being fetched', async () => {
+  const { ws, usual, notices } = await office();
+  const source = () => Promise.reject(new Error('Fetched'));
+  await receive(parts, { ...incoming(await compose(usual)), size: 60e6, source });
+  await runJobs();
+  expect(await threadsIn(ws)).toEqual([]);
+  expect(notices()).toEqual([expect.stringContaining('at most 50 MB')]);
+});
+
+test('a mail is handled once, across a failure, two readers and a second delivery', async () => {
+  const { ws, usual, messages, notices } = await office();
+  const attachments = ['a.pdf', 'b.exe'].map((filename) => ({ filename, content: PDF }));
+  const raw = await compose({ ...usual, attachments });
+  const files = { ...parts.files, put: () => Promise.reject(new Error('The disk is full')) };
+  await expect(receive({ ...parts, files }, incoming(raw))).rejects.toThrow('disk');
+  await Promise.allSettled([arrive(raw), arrive(raw)]);
+  await arrive(Buffer.concat([Buffer.from('Received: by another.example\r\n'), raw]));
+  expect(await threadsIn(ws)).toHaveLength(1);
+  expect(await messages()).toMatchObject([{ attachments: [{ file_name: 'a.pdf' }] }]);
+  expect(notices()).toHaveLength(1);
+});
+
+test('the address and the sender must both be right, and only the member is told', async () => {
+  const { ws, member, colleague, address, forward, notices } = await office();
+  await forward({ to: 'tasks@firm.example' });
+  await forward({ to: `tasks+${'0'.repeat(24)}@firm.example` });
+  expect(notices()).toEqual([]);
+  await forward({ from: colleague.email });
+  await forward({ from: { name: member.email, address: 'jo@nordbau.example' } });
+  await arrive(
+    rawMail([`From: ${member.email}`, 'From: jo@nordbau.example', `To: ${address}`], 'Hi'),
+  );
+  await forward({ from: colleague.email });
+  expect(await threadsIn(ws)).toEqual([]);
+  expect(notices()).toEqual(times(3, () => expect.stringContaining('only mail from')));
+  expect(smtp.to(colleague)).toEqual([]);
+});
+
+test.for([
+  ['mx.google.com; spf=softfail; dmarc=fail (p=NONE sp=NONE dis=NONE) header.from=example.com', 0],
+  ['spf=none smtp.mailfrom=example.com; dkim=none header.d=none;dmarc=fail action=none', 0],
+  ['mx.google.com; arc=pass (i=1; dmarc=fail); dmarc=pass header.from=example.com', 1],
+] as const)('Authentication-Results: %s', async ([results, threads]) => {
+  const { ws, forward } = await office();
+  await forward({ headers: { 'Authentication-Results': results } });
+  expect(await threadsIn(ws)).toHaveLength(threads);
+});
+
+test('an address in Bcc stays, and one in Cc is renewed', async () => {
+  const { ws, member, address, forward } = await office();
+  await forward({ to: 'jo@nordbau.example', headers: { 'Delivered-To': address } });
+  expect(await addressOf(member, ws)).toBe(address);
+  await forward({ to: 'jo@nordbau.example', cc: address });
+  expect(await addressOf(member, ws)).not.toBe(address);
+  await forward();
+  expect(await threadsIn(ws)).toHaveLength(2);
+});
+
+test("a removed member's address is dead, also after they come back", async () => {
+  const { ws, admin, member, forward, notices } = await office();
+  await admin.mutate(ws, 'remove_member', { user_id: member.id });
+  await forward();
+  await join(ws, admin, member);
+  await forward();
+  expect(await threadsIn(ws)).toEqual([]);
+  expect(notices()).toEqual([]);
+});

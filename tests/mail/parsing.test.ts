@@ -1,0 +1,108 @@
+import { readLetter } from '@ttt/core/mail/letter';
+import { threadFrom } from '@ttt/core/mail/thread';
+import { characterCount } from '@ttt/core/text';
+import { newThreadForm } from '@ttt/core/threads/actions';
+import { readEnvelope } from '@ttt/server/mail/in/envelope';
+import { replyText } from '@ttt/server/mail/in/reply-text';
+import { answersIn, lineSums } from '@ttt/server/mail/line-sums';
+import { readSettings } from '@ttt/server/settings';
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { clientMail, compose, replies } from './support/samples.ts';
+
+const assignee_id = crypto.randomUUID();
+const anyText = fc.string({ unit: 'binary', maxLength: 300, size: 'max' });
+const word = fc.stringMatching(/^[a-zäøł請求書]{2,9}$/);
+const sentence = fc
+  .array(word, { minLength: 4, maxLength: 30 })
+  .map((words) => `${words.join(' ')}.`);
+const fits = ({ subject, body }) =>
+  expect(newThreadForm.parse({ subject, body, assignee_id })).toMatchObject({ body });
+
+test('any subject and text make a thread that the form accepts', () =>
+  fc.assert(
+    fc.asyncProperty(
+      anyText,
+      anyText,
+      fc.nat(40),
+      fc.boolean(),
+      async (subject, text, count, html) => {
+        const raw = await compose({ subject, [html ? 'html' : 'text']: text.repeat(count) });
+        fits(threadFrom(await readLetter(raw)));
+      },
+    ),
+  ));
+
+test('a damaged mail still makes one', async () => {
+  const raw = await clientMail({ html: '<p>The <b>gutter</b> leaks.</p>' });
+  const damage = fc.array(fc.tuple(fc.nat(raw.length - 1), fc.nat(255)), { maxLength: 40 });
+  await fc.assert(
+    fc.asyncProperty(damage, fc.nat(raw.length), async (changes, end) => {
+      const damaged = Buffer.from(raw);
+      for (const [place, byte] of changes) damaged[place] = byte;
+      fits(threadFrom(await readLetter(damaged.subarray(0, end))));
+      expect((await readEnvelope(damaged)).keys).toEqual([]);
+    }),
+  );
+});
+
+test('text of any length is all there, in the message or in its file', () =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.integer({ min: 4990, max: 5010 }),
+      fc.constantFrom('a', '請', '😀'),
+      async (count, unit) => {
+        const text = unit.repeat(count);
+        const { body, files } = threadFrom(await readLetter(await compose({ text })), {
+          forwarded: true,
+        });
+        expect(characterCount(body)).toBeLessThanOrEqual(5000);
+        expect(files[0] ? new TextDecoder().decode(files[0].bytes) : body).toBe(text);
+      },
+    ),
+    { numRuns: 40 },
+  ));
+
+test('a reply is what was typed, whatever the program and the quoted text', () =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.constantFrom(...Object.values(replies)),
+      sentence,
+      fc.array(sentence, { minLength: 1 }),
+      async (program, typed, lines) => {
+        const ours = {
+          subject: '[Ops] Tiles',
+          text: lines.join('\n'),
+          html: `<body>${lines.join('<br>')}</body>`,
+        };
+        const { text } = await readLetter(await compose(program(typed, ours)));
+        expect(
+          replyText(text, { marks: ['Team Task Threads'], lineSums: lineSums(ours.text) }),
+        ).toBe(typed);
+      },
+    ),
+  ));
+
+test('an answer between two of our lines is found, however they are wrapped', () =>
+  fc.assert(
+    fc.property(sentence, sentence, fc.integer({ min: 10, max: 80 }), (first, second, width) => {
+      const wrapped = (line) => line.replace(new RegExp(`(.{${width},}?) `, 'g'), '$1\n');
+      const quotation = `A banner\n${wrapped(first)}\nYes, 12!\n${wrapped(second)}\nA disclaimer`;
+      expect(answersIn(quotation, lineSums(`${first}\n${second}`))).toEqual(['Yes, 12!']);
+    }),
+  ));
+
+test('deeply nested HTML says that it was not all read', async () => {
+  const { text } = await readLetter(await compose({ html: `Top${'<div>'.repeat(20_000)}Bottom` }));
+  expect(text).toBe('Top\n[nested too deeply to read]');
+});
+
+test.for([
+  [{ IMAP_URL: 'https://a:secret@imap.example.com' }, 'IMAP_URL must'],
+  [{ IMAP_URL: 'imaps://imap.example.com' }, 'IMAP_URL must'],
+  [{ IMAP_URL: 'imaps://tasks:secret@imap.example.com' }, 'Set IMAP_ADDRESS'],
+  [{ IMAP_URL: 'imaps://a%40b.example:secret@imap.example.com', SMTP_URL: '' }, 'needs SMTP_URL'],
+  [{ MAIL_DELAY_SECONDS: 'soon' }, 'MAIL_DELAY_SECONDS must'],
+] as const)('%j is refused at start-up', ([env, message]) => {
+  expect(() => readSettings({}, { SMTP_URL: 'smtp://mail.example.com', ...env })).toThrow(message);
+});

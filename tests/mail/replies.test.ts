@@ -1,0 +1,133 @@
+import { expect, test } from 'vitest';
+import { messagesAs, newTeam, newThread, say } from '../database/support.ts';
+import { addressOf, answering, arrive, sendLater, smtp } from './support/office.ts';
+import { picture, replies } from './support/samples.ts';
+
+const QUESTIONS =
+  'Can you deliver the tiles to the site on Friday, before the roofers come?\nHow many pallets?\nYes or no will do, see https://firm.example/plan.';
+
+async function asked(more = {}) {
+  const team = await newTeam();
+  const { ws, admin, member } = team;
+  const thread = await newThread(ws, admin, member, more);
+  await say(ws, admin, thread, QUESTIONS);
+  await sendLater();
+  const [ours] = smtp.to(member);
+  const posted = async () =>
+    (await messagesAs(admin, thread)).slice(1).filter(({ event }) => !event);
+  const bodies = async () => (await posted()).map(({ body }) => body);
+  const reply = (mail) => arrive({ ...answering(member, ours), ...mail });
+  const notices = () => smtp.to(member).slice(1);
+  return { ...team, thread, ours, posted, bodies, reply, notices };
+}
+
+test.for(Object.keys(replies))('a reply from %s posts only what was typed', async (program) => {
+  const { member, ours, posted, reply, notices } = await asked();
+  await reply(replies[program]('Ja, 12 Paletten für Søren.', ours));
+  expect(await posted()).toMatchObject([
+    { author_id: member.id, body: 'Ja, 12 Paletten für Søren.', attachments: null },
+  ]);
+  expect(notices()).toEqual([]);
+});
+
+test('answers between quoted lines are kept', async () => {
+  const { bodies, reply } = await asked();
+  await reply({
+    text: 'See below.\n\nOn 5 Jan 2027, Team Task Threads wrote:\n> Can you deliver?\nYes\n\n> How many?\n\nTwelve\n> Open the thread\n\n-- \nMax',
+  });
+  expect(await bodies()).toEqual(['See below.\n\nYes\n\nTwelve']);
+});
+
+test.for(Object.keys(replies))(
+  'answers typed inside the quotation of %s are kept',
+  async (program) => {
+    const { ours, bodies, reply } = await asked();
+    const answered = (text, gap) =>
+      text.replace('come?', `come?${gap}Yes`).replace('pallets?', 'pallets? [MB] 12, or 13.');
+    const edited = { ...ours, html: answered(ours.html, '<br>'), text: answered(ours.text, '\n') };
+    await reply(replies[program]('In red below.', edited));
+    expect(await bodies()).toEqual(['In red below.\n\nYes\n\n[MB] 12, or 13.']);
+  },
+);
+
+test.for([
+  'Cheers!',
+  'Sent from the depot this morning.\nTwo are missing',
+  'Plan:\n---\nFirst the roof, then the walls.',
+  'Name: Jo\nTime: 09:30\nMail: jo@nordbau.example\n\nCall her',
+  'Done\nP.S. The key is under the mat.',
+])('%j is not taken for a signature or a quotation', async (text) => {
+  const { bodies, reply } = await asked();
+  await reply({ text });
+  expect(await bodies()).toEqual([text]);
+});
+
+test('a pasted screenshot is attached', async () => {
+  const { posted, reply } = await asked();
+  await reply({
+    html: '<div>Look<img src="cid:shot" width="562" height="310"></div>',
+    attachments: [
+      { filename: false, contentType: 'image/png', cid: 'shot', content: picture(5000) },
+    ],
+  });
+  expect(await posted()).toMatchObject([{ attachments: [{ file_name: 'attachment.png' }] }]);
+});
+
+test('a reply with nothing but the quotation is reported', async () => {
+  const { ours, bodies, reply, notices } = await asked();
+  await reply({ text: ours.text?.replace(/^/gm, '> ') });
+  expect(await bodies()).toEqual([]);
+  expect(notices()).toMatchObject([{ text: expect.stringContaining('no text') }]);
+});
+
+test('no secret reaches the thread, even from a quotation that is not recognised', async () => {
+  const { ours, bodies, reply } = await asked();
+  await reply({ text: `I wrote to ${ours.replyTo?.[0].address}\n${ours.text}` });
+  const [body] = await bodies();
+  expect(body).toContain('I wrote to tasks@firm.example');
+  expect(body).not.toMatch(/[0-9a-f]{24}/);
+});
+
+test('a reply to all posts, and leaves the others an address that is of no use', async () => {
+  const { member, colleague, bodies, reply, notices } = await asked();
+  await reply({ cc: colleague.email, text: 'Cleo should know' });
+  await reply({ from: colleague.email, cc: member.email, text: 'From Cleo' });
+  await reply({ text: 'Under the name of Max' });
+  expect(await bodies()).toEqual(['Cleo should know']);
+  expect(notices().map(({ text }) => text)).toEqual([
+    expect.stringContaining('could see your reply address'),
+    expect.stringContaining('has been renewed'),
+  ]);
+  expect(smtp.to(colleague)).toEqual([]);
+});
+
+test('renewing ends the reply addresses too', async () => {
+  const { ws, member, bodies, reply } = await asked();
+  await addressOf(member, ws, true);
+  await reply({ text: 'Late' });
+  expect(await bodies()).toEqual([]);
+});
+
+test('someone who has left a private thread cannot reply to it', async () => {
+  const { ws, admin, member, thread, bodies, reply, notices } = await asked({ private: true });
+  await admin.mutate(ws, 'assign_thread', { thread_id: thread, assignee_id: admin.id });
+  await admin.mutate(ws, 'remove_participant', { thread_id: thread, user_id: member.id });
+  await reply({ text: 'Still here' });
+  expect(await bodies()).toEqual([]);
+  expect(notices()).toMatchObject([{ text: expect.stringContaining('no longer have access') }]);
+});
+
+test.for([
+  { headers: { 'Auto-Submitted': 'auto-replied' } },
+  { headers: { 'Auto-Submitted': 'auto-generated', 'X-Auto-Response-Suppress': 'All' } },
+  { headers: { Precedence: 'bulk' } },
+  { headers: { 'X-Autoreply': 'yes' } },
+  { headers: { 'Return-Path': '<>' } },
+  { from: 'MAILER-DAEMON@firm.example' },
+])('automatic mail posts nothing and gets no answer: %j', async (mail) => {
+  const { bodies, reply, notices } = await asked();
+  await reply({ ...mail, text: 'I am away' });
+  await reply({ headers: { 'Auto-Submitted': 'no' }, text: 'I am back' });
+  expect(await bodies()).toEqual(['I am back']);
+  expect(notices()).toEqual([]);
+});

@@ -1,0 +1,100 @@
+// The whole server between a real IMAP server and a real SMTP server: `npm run test:mail`.
+import { randomUUID as newId } from 'node:crypto';
+import { startServer } from '@ttt/server/server';
+import { readSettings } from '@ttt/server/settings';
+import { afterAll, expect, test } from 'vitest';
+import { startTestServer } from '../support/server.ts';
+import { startDovecot } from './support/dovecot.ts';
+import { compose, forwards, replies } from './support/samples.ts';
+import { startSmtp } from './support/smtp.ts';
+
+const smtp = await startSmtp();
+afterAll(() => smtp.stop());
+const dovecot = await startDovecot('tasks@firm.example');
+afterAll(() => dovecot.stop());
+const env = { SMTP_URL: smtp.url, IMAP_URL: dovecot.url, MAIL_DELAY_SECONDS: '0' };
+const { smtpUrl, mail } = readSettings({}, env);
+const server = await startTestServer({ smtpUrl, mail });
+afterAll(() => server.stop());
+
+const rows = async (text, ...values) => (await server.sql.query(text, values)).rows;
+const rpc = async (user, name, args) =>
+  (await server.supabase(user).rpc(name, args).throwOnError()).data;
+const mutate = (user, stream, name, args) =>
+  rpc(user, 'push', { stream, mutations: [{ id: newId(), name, args }] });
+
+async function team() {
+  const [ada, max] = [await server.createUser('Ada'), await server.createUser('Max')];
+  const ws = newId();
+  await mutate(ada, ada.id, 'create_workspace', { id: ws, name: 'Ops' });
+  await mutate(ada, ws, 'invite_members', { emails: [max.email] });
+  const [invite] = await rpc(ada, 'workspace_invites', { ws });
+  await mutate(max, max.id, 'accept_invite', { id: invite.id });
+  const { key } = await rpc(ada, 'mail_setup', { ws });
+  const forward = (more) =>
+    compose({ from: ada.email, to: `tasks+${key}@firm.example`, text: 'Hello', ...more });
+  const subjects = async () =>
+    (
+      await rows('select subject from public.threads where workspace_id = $1 order by subject', ws)
+    ).map(({ subject }) => subject);
+  return { ws, ada, max, forward, subjects };
+}
+
+test('a forward becomes a thread, its assignee gets mail, and their reply gets back', async () => {
+  const { ws, ada, max, forward } = await team();
+  const about = (person) => smtp.to(person).find(({ subject }) => subject === '[Ops] Roof repair');
+  await dovecot.deliver(
+    await forward({ ...(await forwards.Outlook()), subject: 'WG: Roof repair @max' }),
+  );
+  await expect.poll(() => about(max)?.text).toMatch(/Ada assigned this to you/);
+
+  const ours = about(max)!;
+  const answer = { from: max.email, to: ours.replyTo?.[0].address, inReplyTo: ours.messageId };
+  await dovecot.deliver(
+    await compose({ ...answer, text: 'Away', headers: { 'Auto-Submitted': 'auto-replied' } }),
+  );
+  await dovecot.deliver(await compose({ ...answer, ...replies.Gmail('Fixed on Friday.', ours) }));
+  await expect.poll(() => about(ada)?.text).toMatch(/Max wrote\s+Fixed on Friday\./);
+
+  expect(
+    await rows('select * from public.messages where workspace_id = $1 order by seq', ws),
+  ).toMatchObject([
+    { author_id: ada.id, attachments: [{ file_name: '見積書 März #2.pdf' }] },
+    { author_id: max.id, body: 'Fixed on Friday.' },
+  ]);
+  expect(about(ada)?.replyTo).not.toEqual(ours.replyTo);
+});
+
+test('each mail is handled once, across restarts of either side and a second server', async () => {
+  const { ada, forward, subjects } = await team();
+  const refused = () => smtp.to(ada).filter(({ subject }) => subject?.startsWith('Posted, with'));
+  await server.pause();
+  // Someone has opened it in the mailbox.
+  await dovecot.deliver(await forward({ subject: 'A' }), ['\\Seen']);
+  await server.resume();
+  await expect.poll(subjects).toEqual(['A']);
+
+  await dovecot.pause();
+  await dovecot.resume();
+  await dovecot.deliver(await forward({ subject: 'B' }));
+  await expect.poll(subjects).toEqual(['A', 'B']);
+
+  // As after a crash between posting and noting the place, or when the folder is renumbered.
+  await rows('update private.mail_cursors set uid_validity = 0');
+  const second = await startServer(
+    { ...server.settings, port: 0 },
+    { databaseUrl: server.databaseUrl },
+  );
+  try {
+    const attachments = ['a.pdf', 'b.zip'].map((filename) => ({ filename, content: 'bytes' }));
+    const twice = await forward({ subject: 'C', attachments });
+    for (const raw of [twice, twice, await forward({ subject: 'D' })]) await dovecot.deliver(raw);
+    await expect.poll(subjects).toEqual(['A', 'B', 'C', 'D']);
+    await expect
+      .poll(() => rows(`select from private.jobs where kind = 'notice_mail'`))
+      .toEqual([]);
+    expect(refused()).toHaveLength(1);
+  } finally {
+    await second.stop();
+  }
+});

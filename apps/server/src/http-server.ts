@@ -29,6 +29,9 @@ export async function listen(app: Hono, { host, port }: Settings): Promise<HttpS
     void handle(request, response);
   });
 
+  // Hangs up on a client that stops sending or reading halfway. WebSockets have their own pings.
+  server.setTimeout(120_000);
+
   await once(server.listen({ host, port, backlog: 4096 }), 'listening').catch(
     (cause: NodeJS.ErrnoException) => {
       throw new StartupError(explain(cause, host, port), { cause });

@@ -19,8 +19,14 @@ export function expectedBytes(c: Context): number {
 
 /** Hono's limit makes every body a web stream, which is slow, so it gets only those of unknown length. */
 export async function readBody(c: Context): Promise<string> {
-  if (c.req.header('content-length') === undefined) await limitStream(c, async () => {});
-  return c.req.text();
+  try {
+    if (c.req.header('content-length') === undefined) await limitStream(c, async () => {});
+    return await c.req.text();
+  } catch (error) {
+    throw error instanceof RestError
+      ? error
+      : new RestError(400, 'PGRST102', 'The request body was cut off.');
+  }
 }
 
 /** Finds the names of the arguments. Their values go to PostgreSQL as the client wrote them. */

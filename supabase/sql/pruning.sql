@@ -10,6 +10,7 @@ begin
   delete from accounts.code_requests where expires_at < now();
   -- Those that ran out of attempts.
   delete from private.jobs where run_at = 'infinity' and created_at < now() - interval '90 days';
+  delete from private.mail_received where received_at < now() - interval '400 days';
 
   -- An outcome matters only to a device that lost the reply and has been away ever since. A scan
   -- a day is cheaper than an index that every mutation would write.

@@ -1,4 +1,4 @@
-import { useColorScheme } from 'react-native';
+import { useColorScheme } from './color-scheme';
 import { radius, size, space, typography, useColors } from '../ui/theme';
 import type { DateTimeInputProps } from './DateTimeInput';
 

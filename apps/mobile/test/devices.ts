@@ -1,6 +1,7 @@
 // Stand-ins for the native modules, under every Jest test.
 import { afterAll, jest } from '@jest/globals';
 import { eraseDatabases } from './expo-sqlite';
+import { Dimensions } from 'react-native';
 
 jest.mock('expo-sqlite', () => require('./expo-sqlite'));
 jest.mock('expo-notifications', () => require('./expo-notifications'));
@@ -21,5 +22,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// The presets' own screen is as wide as a tablet's.
+const phone = { width: 390, height: 844, scale: 3, fontScale: 1 };
+Dimensions.set({ window: phone, screen: phone });
 
 afterAll(eraseDatabases);

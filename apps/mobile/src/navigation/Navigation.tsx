@@ -1,7 +1,5 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
 import { ThreadScreen } from '../features/messages/ThreadScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { UnsentScreen } from '../features/sync/UnsentScreen';
@@ -15,8 +13,11 @@ import { useColors } from '../ui/theme';
 import { linking, type StackRoutes } from './routes';
 import { Tabs } from './Tabs';
 import { useNotificationTaps } from './useNotificationTaps';
+import { useColorScheme } from '../platform/color-scheme';
+import { createPaneNavigator } from './createPaneNavigator';
+import { useDocumentTitle } from './useDocumentTitle';
 
-const Stack = createNativeStackNavigator<StackRoutes>();
+const Stack = createPaneNavigator<StackRoutes>();
 
 export function Navigation() {
   return (
@@ -25,9 +26,7 @@ export function Navigation() {
       linking={linking}
       theme={useNavigationTheme()}
       fallback={<Loading />}
-      documentTitle={{
-        formatter: (options, route) => `${options?.title ?? route?.name} · Team Task Threads`,
-      }}
+      documentTitle={useDocumentTitle()}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen

@@ -10,33 +10,47 @@ import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { radius, space } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
+import { usePane } from '../ui/pane';
 
 /** The frame of each tab: the workspace, the title, the way to Settings, and any banner. */
 export function TabScreen({ title, children }: { title: string; children: ReactNode }) {
-  const navigation = useNavigation();
-  const me = useProfile();
   return (
     <Screen inTabs>
-      <View style={styles.header}>
-        <View style={styles.words}>
-          <WorkspaceSwitcher />
-          <Text variant="title" role="heading" style={styles.title}>
-            {title}
-          </Text>
-        </View>
-        <Touchable
-          aria-label="Settings"
-          feedback="fade"
-          onPress={() => navigation.navigate('Settings')}
-          style={styles.settings}
-        >
-          <Avatar id={me.id} name={me.name} size={36} />
-        </Touchable>
-      </View>
+      {usePane().wide ? (
+        <Text variant="heading" role="heading" style={styles.wideTitle}>
+          {title}
+        </Text>
+      ) : (
+        <PhoneHeader title={title} />
+      )}
       <SyncBanner />
       <InviteBanner />
       {children}
     </Screen>
+  );
+}
+
+/** Holds what the sidebar holds on a wide screen. */
+function PhoneHeader({ title }: { title: string }) {
+  const navigation = useNavigation();
+  const me = useProfile();
+  return (
+    <View style={styles.header}>
+      <View style={styles.words}>
+        <WorkspaceSwitcher />
+        <Text variant="title" role="heading" style={styles.title}>
+          {title}
+        </Text>
+      </View>
+      <Touchable
+        aria-label="Settings"
+        feedback="fade"
+        onPress={() => navigation.navigate('Settings')}
+        style={styles.settings}
+      >
+        <Avatar id={me.id} name={me.name} size={36} />
+      </Touchable>
+    </View>
   );
 }
 
@@ -49,6 +63,7 @@ const styles = StyleSheet.create({
     paddingRight: space.md,
     paddingBottom: space.sm,
   },
+  wideTitle: { padding: space.lg, paddingBottom: space.md },
   words: { flex: 1, alignItems: 'flex-start' },
   // Tucks under the switcher, whose touch target is taller than its text.
   title: { marginTop: -space.sm, pointerEvents: 'none' },

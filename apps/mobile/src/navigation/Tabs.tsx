@@ -1,10 +1,11 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import AlarmClock from 'lucide-react-native/icons/alarm-clock';
-import AtSign from 'lucide-react-native/icons/at-sign';
-import Inbox from 'lucide-react-native/icons/inbox';
-import Search from 'lucide-react-native/icons/search';
-import Users from 'lucide-react-native/icons/users';
-import { useWindowDimensions } from 'react-native';
+import {
+  BottomTabBar,
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { useNavigation, useNavigationState } from '@react-navigation/native';
+import { useMemo, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActivityScreen } from '../features/activity/ActivityScreen';
 import { useActivityBadge } from '../features/activity/useActivityBadge';
@@ -12,49 +13,76 @@ import { RemindersScreen } from '../features/reminders/RemindersScreen';
 import { SearchScreen } from '../features/search/SearchScreen';
 import { TeamScreen } from '../features/team/TeamScreen';
 import { InboxScreen } from '../features/threads/InboxScreen';
-import { Icon, type Glyph } from '../ui/Icon';
-import { size, useColors } from '../ui/theme';
+import { Icon } from '../ui/Icon';
+import { PaneContext, usePane } from '../ui/pane';
+import { useColors } from '../ui/theme';
 import type { TabRoutes } from './routes';
+import { showTab } from './show-tab';
+import { tabIcons } from './tab-icons';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
+const inBrowser = Platform.OS === 'web';
 
-/** A tab mounts on its first visit. */
+/** A tab mounts on its first visit. On a wide screen the sidebar stands in for the bar. */
 export function Tabs() {
+  const stack = useNavigation();
   const colors = useColors();
   const badge = useActivityBadge();
   const insets = useSafeAreaInsets();
-  const margin = Math.max(
-    (useWindowDimensions().width - size.content) / 2,
-    insets.left,
-    insets.right,
-  );
+  const { wide } = usePane();
   return (
     <Tab.Navigator
-      screenOptions={{
+      // In a browser the stack keeps the history, that of the tabs too.
+      backBehavior={inBrowser ? 'none' : 'firstRoute'}
+      screenListeners={({ route }) => ({
+        tabPress(event) {
+          if (!inBrowser) return;
+          event.preventDefault();
+          stack.dispatch(showTab(route.name));
+        },
+      })}
+      screenLayout={inTabPane}
+      tabBar={wide ? noBar : phoneBar}
+      screenOptions={({ route }) => ({
         headerShown: false,
+        tabBarIcon: iconOf(route.name),
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { fontFamily: 'System', fontSize: 11, lineHeight: 14, fontWeight: '500' },
-        tabBarStyle: { height: 56 + insets.bottom, paddingHorizontal: margin, elevation: 0 },
-      }}
+        tabBarStyle: { height: 56 + insets.bottom, elevation: 0 },
+      })}
     >
-      <Tab.Screen name="Inbox" component={InboxScreen} options={withIcon(Inbox)} />
-      <Tab.Screen name="Team" component={TeamScreen} options={withIcon(Users)} />
-      <Tab.Screen
-        name="Activity"
-        component={ActivityScreen}
-        options={{ ...withIcon(AtSign), ...badge }}
-      />
-      <Tab.Screen name="Reminders" component={RemindersScreen} options={withIcon(AlarmClock)} />
-      <Tab.Screen name="Search" component={SearchScreen} options={withIcon(Search)} />
+      <Tab.Screen name="Inbox" component={InboxScreen} />
+      <Tab.Screen name="Team" component={TeamScreen} />
+      <Tab.Screen name="Activity" component={ActivityScreen} options={badge} />
+      <Tab.Screen name="Reminders" component={RemindersScreen} />
+      <Tab.Screen name="Search" component={SearchScreen} />
     </Tab.Navigator>
   );
 }
 
-function withIcon(icon: Glyph) {
-  return {
-    tabBarIcon: ({ focused }: { focused: boolean }) => (
-      <Icon icon={icon} color={focused ? 'accent' : 'muted'} size={23} />
-    ),
-  };
+const phoneBar = (bar: BottomTabBarProps) => <BottomTabBar {...bar} />;
+const noBar = ({ insets }: BottomTabBarProps) => <View style={{ height: insets.bottom }} />;
+
+function iconOf(name: keyof TabRoutes) {
+  return ({ focused }: { focused: boolean }) => (
+    <Icon icon={tabIcons[name]} color={focused ? 'accent' : 'muted'} size={23} />
+  );
+}
+
+function inTabPane({ route, children }: { route: { key: string }; children: ReactNode }) {
+  return <TabPane routeKey={route.key}>{children}</TabPane>;
+}
+
+function TabPane({ routeKey, children }: { routeKey: string; children: ReactNode }) {
+  const outer = usePane();
+  const current = useNavigationState(({ routes, index }) => routes[index]?.key === routeKey);
+  const pane = useMemo(() => ({ ...outer, shown: outer.shown && current }), [outer, current]);
+  // The library only stacks the other tabs behind this one, where the Tab key would find them.
+  const hidden = inBrowser && !current;
+  return (
+    <View style={{ flex: 1, display: hidden ? 'none' : 'flex' }}>
+      <PaneContext value={pane}>{children}</PaneContext>
+    </View>
+  );
 }

@@ -1,13 +1,14 @@
 import type { LinkingOptions, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { linkSource } from '../platform/links';
+import { pathWithList, stateWithList } from './list-in-address';
 
 export type TabRoutes = {
-  Inbox: undefined;
+  Inbox: { view?: string; status?: string; sort?: string } | undefined;
   Team: undefined;
   Activity: undefined;
   Reminders: undefined;
-  Search: undefined;
+  Search: { q?: string; status?: string; assignee?: string } | undefined;
 };
 
 /** Opening a route that has a `workspaceId` makes that workspace the current one. */
@@ -35,6 +36,8 @@ declare global {
 
 export const linking: LinkingOptions<StackRoutes> = {
   ...linkSource,
+  getPathFromState: pathWithList,
+  getStateFromPath: stateWithList,
   config: {
     // Puts the Inbox under whatever a link opens, so that Back has somewhere to go.
     initialRouteName: 'Tabs',

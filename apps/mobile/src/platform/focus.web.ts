@@ -13,3 +13,11 @@ export function useReturnFocus(): void {
     [opener],
   );
 }
+
+/** Once it is drawn, focuses the list's marked row, which also brings it into sight. */
+export function focusCurrentRow(): void {
+  requestAnimationFrame(() => {
+    const rows = document.querySelectorAll<HTMLElement>('main [aria-current="true"]');
+    [...rows].find((row) => row.offsetParent)?.focus();
+  });
+}

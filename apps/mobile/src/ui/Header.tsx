@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { createStyles, space } from './theme';
+import X from 'lucide-react-native/icons/x';
+import { usePane } from './pane';
 
 interface HeaderProps {
   title?: string;
@@ -17,10 +19,11 @@ interface HeaderProps {
 /** The bar of a pushed screen. With no title it is a bare Back button. */
 export function Header({ title, onBack, actions, children }: HeaderProps) {
   const styles = useStyles();
+  const { beside } = usePane();
   return (
     <View style={title !== undefined && styles.divided}>
-      <View style={[styles.bar, !onBack && styles.indented]}>
-        {onBack && <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />}
+      <View style={[styles.bar, (!onBack || beside) && styles.indented]}>
+        {onBack && !beside && <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />}
         <View style={styles.title}>
           {title ? (
             <Text variant="heading" role="heading" numberOfLines={2}>
@@ -29,6 +32,7 @@ export function Header({ title, onBack, actions, children }: HeaderProps) {
           ) : null}
         </View>
         {actions}
+        {onBack && beside && <IconButton icon={X} label="Close" color="muted" onPress={onBack} />}
       </View>
       {children}
     </View>

@@ -1,13 +1,13 @@
-import { useIsFocused } from '@react-navigation/native';
 import { Activity, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
+import { usePane } from './pane';
 
 /**
  * Goes around a FlashList. On the web a covered screen has no size, so the list would measure its
  * rows as nothing, draw them all and lose its place.
  */
 export function PausedWhileCovered({ children }: { children: ReactNode }) {
-  const covered = !useIsFocused() && Platform.OS === 'web';
+  const covered = !usePane().shown && Platform.OS === 'web';
   // A paused FlashList throws if it is given fewer rows, so it keeps its own until it runs again.
   const [wasCovered, setWasCovered] = useState(covered);
   // oxlint-disable-next-line react/set-state-in-effect -- The list runs again only after a commit.

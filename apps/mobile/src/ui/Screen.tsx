@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, size } from './theme';
+import { usePane } from './pane';
 
 interface ScreenProps {
   children: ReactNode;
@@ -21,12 +22,13 @@ export function Screen({ children, inTabs }: ScreenProps) {
   };
   return (
     <View style={[styles.screen, padding]}>
-      <View style={styles.column}>{children}</View>
+      <View style={[styles.column, !usePane().beside && styles.readable]}>{children}</View>
     </View>
   );
 }
 
 const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  column: { flex: 1, width: '100%', maxWidth: size.content, alignSelf: 'center' },
+  column: { flex: 1, width: '100%' },
+  readable: { maxWidth: size.content, alignSelf: 'center' },
 }));

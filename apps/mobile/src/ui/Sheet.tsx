@@ -24,11 +24,13 @@ export interface SheetProps {
   onClose: () => void;
   /** Lets rows run from edge to edge. */
   flush?: boolean;
+  /** Room for two columns, on a wide screen. */
+  broad?: boolean;
   children: ReactNode;
 }
 
 /** Open for as long as it is mounted: at the bottom of a phone, centred on a wide screen. */
-export function Sheet({ title, onClose, flush, children }: SheetProps) {
+export function Sheet({ title, onClose, flush, broad, children }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const wide = useWindowDimensions().width >= size.wide;
@@ -53,6 +55,7 @@ export function Sheet({ title, onClose, flush, children }: SheetProps) {
               style={[
                 styles.panel,
                 wide ? styles.widePanel : { paddingBottom: insets.bottom },
+                wide && broad && { width: size.broad },
                 { transform: [{ translateY }] },
               ]}
             >

@@ -5,7 +5,7 @@ import type { ActivityFilter } from '@ttt/core/activity/queries';
 import type { ActivitySummary } from '@ttt/core/activity/summaries';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../ui/EmptyState';
 import { Loading } from '../../ui/Loading';
@@ -17,6 +17,10 @@ import { FetchNotice } from '../threads/FetchNotice';
 import { useRefresh } from '../threads/useRefresh';
 import { ActivityRow } from './ActivityRow';
 import { useActivity } from './useActivity';
+import { isAt, useThreadBeside } from '../../navigation/open-thread';
+import { CurrentRow } from '../../ui/CurrentRow';
+import { PausedWhileCovered } from '../../ui/PausedWhileCovered';
+import { useListKeys } from '../keyboard/useListKeys';
 
 /** Give it a new `key` for a new filter. */
 export function ActivityList({ filter }: { filter: ActivityFilter }) {
@@ -26,11 +30,13 @@ export function ActivityList({ filter }: { filter: ActivityFilter }) {
   const offline = useSyncStatus().connection === 'offline';
   const { refreshing, refresh } = useRefresh();
   const { summaries, failed, complete, loadMore } = useActivity(filter);
+  const [openedId, setOpenedId] = useState<string>();
 
   const onOpen = useCallback(
     ({ entry, unread }: ActivitySummary) => {
       const { workspace_id: workspaceId, thread_id: threadId, message_id } = entry;
       if (unread) void attempt(markActivityRead(client, workspaceId, [entry.id]));
+      setOpenedId(entry.id);
       navigation.navigate('Thread', {
         workspaceId,
         threadId,
@@ -39,6 +45,11 @@ export function ActivityList({ filter }: { filter: ActivityFilter }) {
     },
     [client, navigation],
   );
+  const beside = useThreadBeside();
+  // Several entries may lead to one place.
+  const leading = summaries.filter(({ entry }) => isAt(beside, entry));
+  const current = leading.find(({ entry }) => entry.id === openedId) ?? leading[0];
+  const { ref } = useListKeys(summaries, (summary) => summary === current, onOpen);
 
   function whenEmpty() {
     if (complete) {
@@ -59,25 +70,36 @@ export function ActivityList({ filter }: { filter: ActivityFilter }) {
   }
 
   return (
-    <FlashList
-      testID="activity"
-      data={summaries}
-      keyExtractor={({ entry }) => entry.id}
-      renderItem={({ item }) => <ActivityRow summary={item} {...{ today, offline, onOpen }} />}
-      // Otherwise a new entry would land out of sight.
-      maintainVisibleContentPosition={{ disabled: true }}
-      refreshing={refreshing}
-      onRefresh={refresh}
-      onEndReached={loadMore}
-      onEndReachedThreshold={1}
-      ListEmptyComponent={whenEmpty()}
-      ListFooterComponent={
-        !complete && summaries.length > 0 ? (
-          <FetchNotice what="earlier activity" failed={failed} onRetry={loadMore} />
-        ) : null
-      }
-      contentContainerStyle={styles.content}
-    />
+    <PausedWhileCovered>
+      <FlashList
+        testID="activity"
+        ref={ref}
+        data={summaries}
+        keyExtractor={({ entry }) => entry.id}
+        renderItem={({ item }) => (
+          <CurrentRow current={item === current}>
+            <ActivityRow
+              summary={item}
+              current={item === current}
+              {...{ today, offline, onOpen }}
+            />
+          </CurrentRow>
+        )}
+        // Otherwise a new entry would land out of sight.
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshing={refreshing}
+        onRefresh={refresh}
+        onEndReached={loadMore}
+        onEndReachedThreshold={1}
+        ListEmptyComponent={whenEmpty()}
+        ListFooterComponent={
+          !complete && summaries.length > 0 ? (
+            <FetchNotice what="earlier activity" failed={failed} onRetry={loadMore} />
+          ) : null
+        }
+        contentContainerStyle={styles.content}
+      />
+    </PausedWhileCovered>
   );
 }
 

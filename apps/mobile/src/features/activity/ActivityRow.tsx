@@ -6,9 +6,11 @@ import { Avatar } from '../../ui/Avatar';
 import { Text } from '../../ui/Text';
 import { createStyles, radius, space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { currentProps } from '../../ui/CurrentRow';
 
 interface ActivityRowProps {
   summary: ActivitySummary;
+  current: boolean;
   today: number;
   offline: boolean;
   onOpen: (summary: ActivitySummary) => void;
@@ -25,6 +27,7 @@ export const ActivityRow = memo(function ActivityRow(props: ActivityRowProps) {
       aria-label={[headline, unread && 'unread', subject, snippet, time].filter(Boolean).join(', ')}
       onPress={() => onOpen(summary)}
       style={styles.row}
+      {...currentProps(props.current)}
     >
       {unread && <View style={styles.dot} />}
       <Avatar id={entry.actor_id} name={actor} />

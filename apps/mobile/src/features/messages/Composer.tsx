@@ -18,6 +18,7 @@ import { MentionList } from '../mentions/MentionList';
 import { useMentions } from '../mentions/useMentions';
 import { useAskToAdd } from '../participants/useAskToAdd';
 import { useDraft } from './useDraft';
+import { useCommand } from '../keyboard/commands';
 
 interface ComposerProps {
   threadId: string;
@@ -35,6 +36,7 @@ export function Composer({ threadId, onSend }: ComposerProps) {
   const { admit, question } = useAskToAdd('send');
   const { data: text, error } = optionalBody.safeParse(draft.typed.text);
   const sendable = !error && (text !== '' || files.list.length + files.preparing > 0);
+  useCommand('reply', () => input.current?.focus());
 
   async function send() {
     if (files.preparing > 0) await files.ready();

@@ -11,15 +11,17 @@ import { createStyles, space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { statusLook } from '../threads/status-look';
 import { Highlighted } from './Highlighted';
+import { currentProps } from '../../ui/CurrentRow';
 
 interface HitRowProps {
   hit: ShownHit;
+  current: boolean;
   terms: string[];
   today: number;
   onOpen: (hit: ShownHit) => void;
 }
 
-export const HitRow = memo(function HitRow({ hit, terms, today, onOpen }: HitRowProps) {
+export const HitRow = memo(function HitRow({ hit, current, terms, today, onOpen }: HitRowProps) {
   const styles = useStyles();
   const { subject, status, snippet, author, assignee } = hit;
   const time = shortTime(millis(hit.written_at), today);
@@ -30,6 +32,7 @@ export const HitRow = memo(function HitRow({ hit, terms, today, onOpen }: HitRow
       aria-label={spoken.filter(Boolean).join(', ')}
       onPress={() => onOpen(hit)}
       style={styles.row}
+      {...currentProps(current)}
     >
       <Avatar {...hit.person} />
       <View style={styles.fill}>

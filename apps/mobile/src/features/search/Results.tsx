@@ -14,6 +14,10 @@ import { useSyncStatus } from '../sync/useQuery';
 import { FetchNotice } from '../threads/FetchNotice';
 import { HitRow } from './HitRow';
 import { useSearch } from './useSearch';
+import { isAt, useThreadBeside } from '../../navigation/open-thread';
+import { CurrentRow } from '../../ui/CurrentRow';
+import { PausedWhileCovered } from '../../ui/PausedWhileCovered';
+import { useListKeys } from '../keyboard/useListKeys';
 
 const scope = { flush: true, icon: HardDrive, message: 'Searched only what is on this device.' };
 
@@ -38,6 +42,9 @@ export function Results({ request, onClearFilters }: ResultsProps) {
       }),
     [navigation, workspaceId],
   );
+  const beside = useThreadBeside();
+  const isOpen = (hit: Hit) => isAt(beside, hit);
+  const { ref } = useListKeys(hits, isOpen, open);
 
   const isFiltered = request.status !== 'all' || request.assigneeId !== undefined;
   const nothing = (
@@ -59,18 +66,33 @@ export function Results({ request, onClearFilters }: ResultsProps) {
           nothing
         )
       ) : (
-        <FlashList
-          data={hits}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <HitRow hit={item} terms={terms} today={today} onOpen={open} />}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-          onEndReached={loadMore}
-          onEndReachedThreshold={1}
-          ListFooterComponent={
-            searching ? <FetchNotice what="more results" failed={false} onRetry={loadMore} /> : null
-          }
-        />
+        <PausedWhileCovered>
+          <FlashList
+            ref={ref}
+            data={hits}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => (
+              <CurrentRow current={isOpen(item)}>
+                <HitRow
+                  hit={item}
+                  current={isOpen(item)}
+                  terms={terms}
+                  today={today}
+                  onOpen={open}
+                />
+              </CurrentRow>
+            )}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+            onEndReached={loadMore}
+            onEndReachedThreshold={1}
+            ListFooterComponent={
+              searching ? (
+                <FetchNotice what="more results" failed={false} onRetry={loadMore} />
+              ) : null
+            }
+          />
+        </PausedWhileCovered>
       )}
       {/* Under the list, so that no row moves when a call fails late. */}
       {deviceOnly && !isOffline && (

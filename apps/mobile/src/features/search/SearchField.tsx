@@ -1,10 +1,12 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useRef, useState, type ComponentRef } from 'react';
-import { TextInput, View } from 'react-native';
+import { useEffect, useRef, useState, type ComponentRef } from 'react';
+import { Platform, TextInput, View } from 'react-native';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { createStyles, radius, size, space, typography, useColors } from '../../ui/theme';
+import { usePane } from '../../ui/pane';
+import { useCommand } from '../keyboard/commands';
 
 interface SearchFieldProps {
   value: string;
@@ -16,6 +18,12 @@ export function SearchField({ value, onChange }: SearchFieldProps) {
   const colors = useColors();
   const input = useRef<ComponentRef<typeof TextInput>>(null);
   const [focused, setFocused] = useState(false);
+  const { shown, wide } = usePane();
+  useCommand('search', () => input.current?.focus());
+  // On a phone, coming back from a result must not raise the keyboard.
+  useEffect(() => {
+    if (shown && wide && Platform.OS === 'web') input.current?.focus();
+  }, [shown, wide]);
 
   function clear() {
     onChange('');

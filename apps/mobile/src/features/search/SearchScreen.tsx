@@ -1,7 +1,6 @@
 import { searchText } from '@ttt/core/search/request';
-import type { StatusFilter } from '@ttt/core/threads/queries';
+import { statusFilters } from '@ttt/core/threads/queries';
 import Search from 'lucide-react-native/icons/search';
-import { useState } from 'react';
 import { TabScreen } from '../../navigation/TabScreen';
 import { EmptyState } from '../../ui/EmptyState';
 import { StatusChips } from '../threads/StatusChips';
@@ -9,7 +8,10 @@ import { useWorkspace } from '../workspaces/useWorkspace';
 import { PersonFilter } from './PersonFilter';
 import { Results } from './Results';
 import { SearchField } from './SearchField';
-import { useSettled } from './useSettled';
+import { useTypedParam } from './useTypedParam';
+import { memberOf } from '@ttt/core/workspaces/queries';
+import { useChoiceParam, useTextParam } from '../../navigation/params';
+import { useQuery } from '../sync/useQuery';
 
 export function SearchScreen() {
   const { id, name } = useWorkspace();
@@ -21,10 +23,11 @@ export function SearchScreen() {
 }
 
 function WorkspaceSearch({ workspaceId, name }: { workspaceId: string; name: string }) {
-  const [typed, setTyped] = useState('');
-  const [status, setStatus] = useState<StatusFilter>('all');
-  const [assigneeId, setAssigneeId] = useState<string>();
-  const { data: text, error } = searchText.safeParse(useSettled(typed));
+  const { typed, setTyped, settled } = useTypedParam('q');
+  const [status, setStatus] = useChoiceParam('status', statusFilters, 'all');
+  const [assignee, setAssigneeId] = useTextParam('assignee');
+  const assigneeId = useQuery(memberOf, workspaceId, assignee ?? '')?.user_id;
+  const { data: text, error } = searchText.safeParse(settled);
   const request = text && { workspaceId, text, status, assigneeId };
 
   function clearFilters() {

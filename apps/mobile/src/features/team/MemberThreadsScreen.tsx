@@ -1,9 +1,9 @@
-import type { StatusFilter, ThreadFilter, ThreadSort } from '@ttt/core/threads/queries';
+import { statusFilters, type ThreadFilter } from '@ttt/core/threads/queries';
 import { threadSummaries } from '@ttt/core/threads/summaries';
 import type { View } from '@ttt/core/sync/view';
 import { memberOf, nameOf } from '@ttt/core/workspaces/queries';
 import Forward from 'lucide-react-native/icons/forward';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import type { ScreenProps } from '../../navigation/routes';
 import { EmptyState } from '../../ui/EmptyState';
 import { Fab } from '../../ui/Fab';
@@ -15,6 +15,7 @@ import { EmptyInbox } from '../threads/EmptyInbox';
 import { StatusChips } from '../threads/StatusChips';
 import { ThreadList } from '../threads/ThreadList';
 import { OwedThreads } from './OwedThreads';
+import { useChoiceParam } from '../../navigation/params';
 
 const owedTo = (view: View, creatorId: string, filter: Omit<ThreadFilter, 'view'>) =>
   creatorId === view.userId
@@ -27,8 +28,8 @@ export function MemberThreadsScreen({ navigation, route }: ScreenProps<'MemberTh
   const member = useQuery(memberOf, workspaceId, assigneeId);
   const name = nameOf(member);
   const present = member !== undefined && !member.removed;
-  const [status, setStatus] = useState<StatusFilter>('open');
-  const [sort, setSort] = useState<ThreadSort>('activity');
+  const [status, setStatus] = useChoiceParam('status', statusFilters, 'open');
+  const [sort, setSort] = useChoiceParam('sort', ['activity', 'due'], 'activity');
   const owed = useQuery(owedTo, assigneeId, { workspaceId, status, sort });
   const open = useCallback(
     (threadId: string) => navigation.navigate('Thread', { workspaceId, threadId }),

@@ -1,11 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import {
-  inboxViews,
-  type InboxView,
-  type StatusFilter,
-  type ThreadSort,
-} from '@ttt/core/threads/queries';
-import { useCallback, useState } from 'react';
+import { inboxViews, type InboxView, statusFilters } from '@ttt/core/threads/queries';
+import { useCallback } from 'react';
 import { Platform, View } from 'react-native';
 import { TabScreen } from '../../navigation/TabScreen';
 import { Fab } from '../../ui/Fab';
@@ -18,6 +13,8 @@ import { EmptyInbox } from './EmptyInbox';
 import { RefreshButton } from './RefreshButton';
 import { StatusChips } from './StatusChips';
 import { ThreadList } from './ThreadList';
+import { useChoiceParam } from '../../navigation/params';
+import { usePane } from '../../ui/pane';
 
 const viewLabel: Record<InboxView, string> = {
   mine: 'Mine',
@@ -31,9 +28,9 @@ export function InboxScreen() {
   const styles = useStyles();
   const navigation = useNavigation();
   const workspaceId = useWorkspace().id;
-  const [view, setView] = useState<InboxView>('mine');
-  const [status, setStatus] = useState<StatusFilter>('open');
-  const [sort, setSort] = useState<ThreadSort>('activity');
+  const [view, setView] = useChoiceParam('view', inboxViews, 'mine');
+  const [status, setStatus] = useChoiceParam('status', statusFilters, 'open');
+  const [sort, setSort] = useChoiceParam('sort', ['activity', 'due'], 'activity');
   const open = useCallback(
     (threadId: string) => navigation.navigate('Thread', { workspaceId, threadId }),
     [navigation, workspaceId],
@@ -64,7 +61,9 @@ export function InboxScreen() {
         empty={<EmptyInbox view={view} status={status} onShowAll={() => setStatus('all')} />}
         onOpen={open}
       />
-      <Fab label="New thread" onPress={() => navigation.navigate('NewThread', { workspaceId })} />
+      {!usePane().wide && (
+        <Fab label="New thread" onPress={() => navigation.navigate('NewThread', { workspaceId })} />
+      )}
     </TabScreen>
   );
 }

@@ -14,6 +14,7 @@ import { SyncBanner } from '../sync/SyncBanner';
 import { AssigneeField } from './AssigneeField';
 import { OneLineOffers } from './OneLineOffers';
 import { useNewThreadForm } from './useNewThreadForm';
+import { useCommand } from '../keyboard/commands';
 
 export function NewThreadScreen({ navigation, route: { params } }: ScreenProps<'NewThread'>) {
   const { control, files, people, line, due, chooseDue, save, question, setFocus } =
@@ -22,6 +23,7 @@ export function NewThreadScreen({ navigation, route: { params } }: ScreenProps<'
       onStarted: (threadId) =>
         navigation.replace('Thread', { workspaceId: params.workspaceId, threadId }),
     });
+  useCommand('save', save);
 
   const header = (
     <>

@@ -19,13 +19,6 @@ interface StatusSelectorProps {
 
 export function StatusSelector({ value, onChange }: StatusSelectorProps) {
   const [choosing, setChoosing] = useState(false);
-  const choices = statuses.map((status) => ({
-    label: statusLabel[status],
-    description: meaning[status],
-    leading: <Icon icon={statusLook[status].icon} color={statusLook[status].tone} />,
-    selected: status === value,
-    onPress: () => status !== value && onChange(status),
-  }));
   return (
     <>
       <Pill
@@ -35,8 +28,25 @@ export function StatusSelector({ value, onChange }: StatusSelectorProps) {
         onPress={() => setChoosing(true)}
       />
       {choosing && (
-        <ChoiceSheet title="Status" choices={choices} onClose={() => setChoosing(false)} />
+        <StatusSheet value={value} onChange={onChange} onClose={() => setChoosing(false)} />
       )}
     </>
   );
+}
+
+interface StatusSheetProps {
+  value: Status | undefined;
+  onChange: (status: Status) => void;
+  onClose: () => void;
+}
+
+export function StatusSheet({ value, onChange, onClose }: StatusSheetProps) {
+  const choices = statuses.map((status) => ({
+    label: statusLabel[status],
+    description: meaning[status],
+    leading: <Icon icon={statusLook[status].icon} color={statusLook[status].tone} />,
+    selected: status === value,
+    onPress: () => status !== value && onChange(status),
+  }));
+  return <ChoiceSheet title="Status" choices={choices} onClose={onClose} />;
 }

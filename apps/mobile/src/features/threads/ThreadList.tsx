@@ -13,9 +13,11 @@ import { useToday } from '../../ui/useToday';
 import { useSnoozeClock } from '../snooze/useSnoozeClock';
 import { useQuery } from '../sync/useQuery';
 import { FetchNotice } from './FetchNotice';
-import { ThreadRow } from './ThreadRow';
 import { useFinishedPages } from './useFinishedPages';
 import { useRefresh } from './useRefresh';
+import { SelectableRow } from '../selection/SelectableRow';
+import { SelectionBar } from '../selection/SelectionBar';
+import { useSelection } from '../selection/useSelection';
 
 interface ThreadListProps {
   filter: ThreadFilter;
@@ -48,6 +50,8 @@ function FilteredList({ filter, empty, footer, hideSnoozed, onOpen }: ThreadList
   const now = useSnoozeClock();
   const awakeAt = hideSnoozed ? now : undefined;
   const summaries = useQuery(summariesFrom, { ...filter, awakeAt }, completeFrom);
+  const { list, ids, ticked, openId, tick, tickAll, clear } = useSelection(summaries, onOpen);
+  const selecting = ids.length > 0;
 
   function whenEmpty() {
     if (!loadMore) return footer ? null : empty;
@@ -65,9 +69,18 @@ function FilteredList({ filter, empty, footer, hideSnoozed, onOpen }: ThreadList
   return (
     <PausedWhileCovered>
       <FlashList
+        ref={list}
         data={summaries}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <ThreadRow summary={item} today={today} onOpen={onOpen} />}
+        renderItem={({ item }) => (
+          <SelectableRow
+            summary={item}
+            current={item.id === openId}
+            ticked={ticked.has(item.id)}
+            onTick={tick}
+            {...{ today, selecting, onOpen }}
+          />
+        )}
         // Otherwise a thread that moves to the top would land out of sight.
         maintainVisibleContentPosition={{ disabled: true }}
         refreshing={refreshing}
@@ -85,6 +98,7 @@ function FilteredList({ filter, empty, footer, hideSnoozed, onOpen }: ThreadList
         }
         contentContainerStyle={styles.content}
       />
+      {selecting && <SelectionBar ids={ids} onSelectAll={tickAll} onClear={clear} />}
     </PausedWhileCovered>
   );
 }

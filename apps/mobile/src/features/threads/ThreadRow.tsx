@@ -10,7 +10,7 @@ import { Badge } from '../../ui/Badge';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { createStyles, radius, space } from '../../ui/theme';
-import { Touchable } from '../../ui/Touchable';
+import { Touchable, type TouchableProps } from '../../ui/Touchable';
 import { statusLook } from './status-look';
 import { UnsentMark, unsentLabel } from './UnsentMark';
 
@@ -18,9 +18,16 @@ interface ThreadRowProps {
   summary: ThreadSummary;
   today: number;
   onOpen: (threadId: string) => void;
+  /** Laid over the row's own behaviour. */
+  touch?: TouchableProps;
 }
 
-export const ThreadRow = memo(function ThreadRow({ summary, today, onOpen }: ThreadRowProps) {
+export const ThreadRow = memo(function ThreadRow({
+  summary,
+  today,
+  onOpen,
+  touch,
+}: ThreadRowProps) {
   const styles = useStyles();
   const { id, subject, status, unread, snippet, person, parties, unsent } = summary;
   const time = shortTime(summary.activeAt, today);
@@ -40,6 +47,7 @@ export const ThreadRow = memo(function ThreadRow({ summary, today, onOpen }: Thr
       aria-label={[...spoken, unsent && unsentLabel[unsent]].filter(Boolean).join(', ')}
       onPress={() => onOpen(id)}
       style={styles.row}
+      {...touch}
     >
       {unread && <View style={styles.dot} />}
       <Avatar {...person} />

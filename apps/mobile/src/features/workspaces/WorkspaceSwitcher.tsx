@@ -15,18 +15,23 @@ import { useWorkspace } from './useWorkspace';
 const hasUnreadElsewhere = (data: Data, here: string, now: number) =>
   workspaceIds(data, data.userId).some((id) => id !== here && unreadCount(data, id, now) > 0);
 
-export function WorkspaceSwitcher() {
-  const styles = useStyles();
+/** What the phone's header and the sidebar both need of the way to other workspaces. */
+export function useSwitcher() {
   const navigation = useNavigation();
   const { id, name } = useWorkspace();
   const unread = useQuery(hasUnreadElsewhere, id, useSnoozeClock());
+  const touch = {
+    'aria-label': `${name}. Switch workspace${unread ? '; another has unread threads' : ''}`,
+    onPress: () => navigation.navigate('Workspaces'),
+  };
+  return { id, name, unread, touch };
+}
+
+export function WorkspaceSwitcher() {
+  const styles = useStyles();
+  const { name, unread, touch } = useSwitcher();
   return (
-    <Touchable
-      aria-label={`${name}. Switch workspace${unread ? '; another has unread threads' : ''}`}
-      feedback="fade"
-      onPress={() => navigation.navigate('Workspaces')}
-      style={styles.switcher}
-    >
+    <Touchable {...touch} feedback="fade" style={styles.switcher}>
       <Text variant="caption" weight="semibold" color="muted" numberOfLines={1} style={styles.name}>
         {name}
       </Text>

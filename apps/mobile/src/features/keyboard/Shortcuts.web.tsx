@@ -1,0 +1,45 @@
+import type { Route } from '@react-navigation/native';
+import { useLayoutEffect, useState } from 'react';
+import { openThreadOf } from '../../navigation/open-thread';
+import { useSingleKeys } from '../../platform/single-keys';
+import { hasKeyboard } from '../desktop/load-desktop';
+import { useThreadChanges } from '../selection/useThreadChanges';
+import { useCommand } from './commands';
+import { listenForControls } from './listen-for-controls';
+import { listenForShortcuts } from './listen-for-shortcuts';
+import { Palette } from './Palette';
+import { isSingleKey, keyCaps, shortcuts, type CommandId } from './shortcut-table';
+import { ShortcutsSheet } from './ShortcutsSheet';
+import { useNavigationCommands } from './useNavigationCommands';
+
+export function Shortcuts({ routes }: { routes: Route<string>[] }) {
+  const [open, setOpen] = useState<'palette' | 'help'>();
+  const close = () => setOpen(undefined);
+  const threadId = openThreadOf(routes.at(-1))?.threadId;
+  const changes = useThreadChanges(threadId ? [threadId] : []);
+
+  useLayoutEffect(listenForShortcuts, []);
+  useLayoutEffect(listenForControls, []);
+  useNavigationCommands(routes);
+  useCommand('palette', () => setOpen('palette'));
+  useCommand('help', () => setOpen('help'));
+  useCommand('status', changes.possible && changes.chooseStatus, { fallback: true });
+  useCommand('assign', changes.possible && changes.chooseAssignee, { fallback: true });
+
+  return (
+    <>
+      {open === 'palette' && <Palette onClose={close} />}
+      {open === 'help' && <ShortcutsSheet onClose={close} />}
+      {changes.sheet}
+    </>
+  );
+}
+
+export function useKeyHint() {
+  const singleKeys = useSingleKeys();
+  return (id: CommandId) => {
+    const keys = shortcuts.find((shortcut) => shortcut.id === id)?.keys;
+    const works = keys && hasKeyboard() && (singleKeys || !isSingleKey(keys));
+    return works ? keyCaps(keys).join(' ') : undefined;
+  };
+}

@@ -1,0 +1,78 @@
+export interface Shortcut {
+  label: string;
+  group: 'Anywhere' | 'Go to' | 'Lists' | 'Threads';
+  /** `mod` is ⌘ on Apple's devices and Ctrl elsewhere. A space parts keys that follow each other. */
+  keys: string;
+  /** Also works in a text field. */
+  inFields?: boolean;
+  /** Runs again while its key is held. */
+  repeats?: boolean;
+  /** Makes no sense from the palette. */
+  keyOnly?: boolean;
+}
+
+const table = {
+  palette: { label: 'Commands', group: 'Anywhere', keys: 'mod+k', inFields: true, keyOnly: true },
+  newThread: { label: 'New thread', group: 'Anywhere', keys: 'c' },
+  search: { label: 'Search', group: 'Anywhere', keys: '/' },
+  undo: { label: 'Undo status or assignee', group: 'Anywhere', keys: 'z' },
+  // Of two commands with one key, the first that is on offer runs.
+  clearSelection: { label: 'Clear selection', group: 'Lists', keys: 'escape' },
+  close: { label: 'Close', group: 'Anywhere', keys: 'escape', keyOnly: true },
+  help: { label: 'Keyboard shortcuts', group: 'Anywhere', keys: '?' },
+
+  status: { label: 'Change status', group: 'Threads', keys: 's' },
+  assign: { label: 'Assign', group: 'Threads', keys: 'a' },
+  reply: { label: 'Reply', group: 'Threads', keys: 'r' },
+  save: { label: 'Save a new thread', group: 'Threads', keys: 'mod+enter', inFields: true },
+
+  next: { label: 'Next thread', group: 'Lists', keys: 'j', repeats: true },
+  previous: { label: 'Previous thread', group: 'Lists', keys: 'k', repeats: true },
+  select: { label: 'Select the open thread', group: 'Lists', keys: 'x' },
+  selectNext: {
+    label: 'Select down',
+    group: 'Lists',
+    keys: 'shift+j',
+    repeats: true,
+    keyOnly: true,
+  },
+  selectPrevious: {
+    label: 'Select up',
+    group: 'Lists',
+    keys: 'shift+k',
+    repeats: true,
+    keyOnly: true,
+  },
+  selectAll: { label: 'Select all threads', group: 'Lists', keys: 'shift+x' },
+
+  inbox: { label: 'Inbox', group: 'Go to', keys: 'g i' },
+  team: { label: 'Team', group: 'Go to', keys: 'g t' },
+  activity: { label: 'Activity', group: 'Go to', keys: 'g a' },
+  reminders: { label: 'Reminders', group: 'Go to', keys: 'g r' },
+  settings: { label: 'Settings', group: 'Go to', keys: 'g s' },
+  workspaces: { label: 'Workspaces', group: 'Go to', keys: 'g w' },
+} satisfies Record<string, Shortcut>;
+
+export type CommandId = keyof typeof table;
+
+export const shortcuts = Object.entries<Shortcut>(table).map(([id, shortcut]) => ({
+  ...shortcut,
+  id: id as CommandId,
+}));
+
+const onApple = /Mac|iPhone|iPad/.test(navigator.userAgent);
+export const modifier = onApple ? 'metaKey' : 'ctrlKey';
+
+const printed: Record<string, string> = {
+  mod: onApple ? '⌘' : 'Ctrl',
+  shift: 'Shift',
+  enter: 'Enter',
+  escape: 'Esc',
+};
+
+/** What is printed on each key of a shortcut. */
+export const keyCaps = (keys: string) =>
+  keys.split(/[+ ]/).map((key) => printed[key] ?? key.toUpperCase());
+
+/** The kind that speech input sets off by accident, and that WCAG 2.1.4 lets people turn off. */
+export const isSingleKey = (keys: string) => !keys.startsWith('mod+') && keys !== 'escape';

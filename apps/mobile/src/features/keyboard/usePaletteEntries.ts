@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { searchText } from '@ttt/core/search/request';
+import { hasAll, termsOf, wordList } from '@ttt/core/search/words';
+import { listThreads } from '@ttt/core/threads/queries';
+import { statusLabel } from '@ttt/core/threads/statuses';
+import type { View } from '@ttt/core/sync/view';
+import { myWorkspaces } from '@ttt/core/workspaces/queries';
+import { useMemo, useState } from 'react';
+import { showTab } from '../../navigation/show-tab';
+import { useQuery } from '../sync/useQuery';
+import { useOpenTabs } from '../workspaces/useOpenTabs';
+import { useWorkspace } from '../workspaces/useWorkspace';
+import { isOffered, runCommand } from './commands';
+import { shortcuts } from './shortcut-table';
+
+const MOST_THREADS = 8;
+const RECENT_THREADS = 3;
+
+export interface PaletteEntry {
+  id: string;
+  group: string;
+  label: string;
+  keys?: string;
+  note?: string;
+  run: () => unknown;
+}
+
+const subjects = (view: View, workspaceId: string) =>
+  listThreads(view, { workspaceId, view: 'everyone', status: 'all' }).map(
+    ({ thread: { id, subject, status } }) => ({ id, subject, status }),
+  );
+
+/** The commands on offer, the threads on this device and the other workspaces that match. */
+export function usePaletteEntries(typed: string): PaletteEntry[] {
+  const navigation = useNavigation();
+  const openTabs = useOpenTabs();
+  const workspaceId = useWorkspace().id;
+  const threads = useQuery(subjects, workspaceId);
+  const indexed = useMemo(
+    () => threads.map((thread) => ({ thread, words: wordList(thread.subject) })),
+    [threads],
+  );
+  const [offered] = useState(() =>
+    shortcuts.filter(({ id, keyOnly }) => !keyOnly && isOffered(id)),
+  );
+
+  const terms = termsOf(typed);
+  const matches = ({ label }: PaletteEntry) => hasAll(wordList(label), terms);
+  const q = searchText.safeParse(typed).data;
+
+  const commands = offered.map(({ id, group, label, keys }) => ({
+    id,
+    group: 'Commands',
+    label: group === 'Go to' ? `Go to ${label}` : label,
+    keys,
+    run: () => runCommand(id),
+  }));
+  const found = indexed
+    .filter(({ words }) => hasAll(words, terms))
+    .slice(0, terms.length > 0 ? MOST_THREADS : RECENT_THREADS)
+    .map(({ thread: { id: threadId, subject, status } }) => ({
+      id: threadId,
+      group: 'Threads',
+      label: subject,
+      note: statusLabel[status],
+      run: () => navigation.navigate('Thread', { workspaceId, threadId }),
+    }));
+  const workspaces = useQuery(myWorkspaces)
+    .filter(({ id }) => id !== workspaceId)
+    .map(({ id, name }) => ({
+      id,
+      group: 'Workspaces',
+      label: `Switch to ${name}`,
+      run: () => openTabs(id),
+    }));
+  const search = {
+    id: 'search-for',
+    group: 'Search',
+    label: `Search messages for “${q}”`,
+    run: () => navigation.dispatch(showTab('Search', { q })),
+  };
+
+  return [
+    ...commands.filter(matches),
+    ...found,
+    ...workspaces.filter(matches),
+    ...(q ? [search] : []),
+  ];
+}

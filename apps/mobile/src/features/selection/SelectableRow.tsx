@@ -1,0 +1,98 @@
+import type { ThreadSummary } from '@ttt/core/threads/summaries';
+import Check from 'lucide-react-native/icons/check';
+import { memo, useState } from 'react';
+import { View, type GestureResponderEvent } from 'react-native';
+import { hapticTick } from '../../platform/haptics';
+import { CurrentRow, currentProps } from '../../ui/CurrentRow';
+import { Icon } from '../../ui/Icon';
+import { usePane } from '../../ui/pane';
+import { createStyles, radius, size, space } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { ThreadRow } from '../threads/ThreadRow';
+
+interface SelectableRowProps {
+  summary: ThreadSummary;
+  today: number;
+  /** Its thread is open beside the list. */
+  current: boolean;
+  ticked: boolean;
+  /** Some row of the list is ticked. */
+  selecting: boolean;
+  onOpen: (threadId: string) => void;
+  onTick: (threadId: string, range?: boolean) => void;
+}
+
+const heldKeys = ({ nativeEvent }: GestureResponderEvent) => nativeEvent as Partial<MouseEvent>;
+
+/** A thread's row, whose avatar turns into a checkbox. */
+export const SelectableRow = memo(function SelectableRow(props: SelectableRowProps) {
+  const { summary, today, current, ticked, selecting, onOpen, onTick } = props;
+  const styles = useStyles();
+  const { wide } = usePane();
+  const [pointedAt, setPointedAt] = useState(false);
+  const [focused, setFocused] = useState(false);
+
+  function onPress(event?: GestureResponderEvent) {
+    const { shiftKey, ctrlKey, metaKey } = event ? heldKeys(event) : ({} as Partial<MouseEvent>);
+    if (selecting || shiftKey || ctrlKey || metaKey) onTick(summary.id, shiftKey);
+    else onOpen(summary.id);
+  }
+
+  function onLongPress() {
+    hapticTick();
+    onTick(summary.id);
+  }
+
+  return (
+    <CurrentRow
+      current={current}
+      tinted={ticked}
+      onPointerEnter={({ nativeEvent }) => setPointedAt(nativeEvent.pointerType === 'mouse')}
+      onPointerLeave={() => setPointedAt(false)}
+    >
+      <ThreadRow
+        {...{ summary, today, onOpen }}
+        touch={{ ...currentProps(current), onPress, onLongPress }}
+      />
+      {(wide || selecting) && (
+        <Touchable
+          role="checkbox"
+          aria-label={`Select ${summary.subject}`}
+          aria-checked={ticked}
+          feedback="fade"
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          onPress={(event) => onTick(summary.id, heldKeys(event).shiftKey)}
+          style={styles.target}
+        >
+          {(selecting || pointedAt || focused) && (
+            <View style={[styles.disc, ticked && styles.ticked]}>
+              {ticked ? <Icon icon={Check} color="onAccent" /> : <View style={styles.box} />}
+            </View>
+          )}
+        </Touchable>
+      )}
+    </CurrentRow>
+  );
+});
+
+const useStyles = createStyles((colors) => ({
+  target: {
+    position: 'absolute',
+    top: space.md - 2,
+    left: space.lg - 2,
+    width: size.touch,
+    height: size.touch,
+    padding: 1,
+    borderRadius: radius.full,
+  },
+  disc: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.full,
+    backgroundColor: colors.neutralTint,
+  },
+  ticked: { backgroundColor: colors.accent },
+  box: { width: 18, height: 18, borderWidth: 1.5, borderColor: colors.muted, borderRadius: 5 },
+}));

@@ -1,0 +1,83 @@
+import type { ParamListBase, StackNavigationState } from '@react-navigation/native';
+import { useMemo, type ReactNode } from 'react';
+import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Desktop, hasKeyboard } from '../features/desktop/load-desktop';
+import { NoThreadOpen } from '../features/desktop/NoThreadOpen';
+import { useQuery } from '../features/sync/useQuery';
+import { openWorkspace } from '../features/workspaces/access';
+import { useCurrentWorkspace } from '../features/workspaces/current-workspace';
+import { WorkspaceContext } from '../features/workspaces/useWorkspace';
+import { PaneContext, type Pane } from '../ui/pane';
+import { createStyles } from '../ui/theme';
+import { isDetail, isList, isWide, paneWidths } from './layout';
+import { OpenThreadContext, openThreadOf } from './open-thread';
+
+interface PanesProps {
+  state: StackNavigationState<ParamListBase>;
+  descriptors: Record<string, { render: () => ReactNode }>;
+}
+
+/** Every screen keeps its place in the tree at any width, and so its text and its scrolling. */
+export function Panes({ state: { routes }, descriptors }: PanesProps) {
+  const styles = useStyles();
+  const { width } = useWindowDimensions();
+  const workspace = useQuery(openWorkspace, useCurrentWorkspace().currentId ?? '');
+  const wide = isWide(width) && workspace !== undefined;
+  const widths = paneWidths(width);
+  const insets = useSafeAreaInsets();
+  const innerInsets = useMemo(() => ({ ...insets, left: 0, right: 0 }), [insets]);
+
+  const top = routes.at(-1);
+  const split = wide && top !== undefined && (isList(top) || isDetail(top));
+  const list = split ? routes.findLast(isList) : undefined;
+
+  return (
+    <View style={[styles.frame, { paddingLeft: insets.left, paddingRight: insets.right }]}>
+      <SafeAreaInsetsContext value={innerInsets}>
+        <OpenThreadContext value={split ? openThreadOf(top) : undefined}>
+          <View style={wide && [styles.sidebar, { width: widths.sidebar }]}>
+            {workspace && (wide || hasKeyboard()) && (
+              <WorkspaceContext value={workspace}>
+                <Desktop routes={routes} wide={wide} compact={widths.compact} />
+              </WorkspaceContext>
+            )}
+          </View>
+          <View role="main" style={styles.main}>
+            {routes.map((route) => (
+              <Scene
+                key={route.key}
+                shown={route === top || route === list}
+                wide={wide}
+                beside={split && isDetail(route)}
+                style={route === list ? [styles.list, { width: widths.list }] : styles.rest}
+              >
+                {descriptors[route.key]?.render()}
+              </Scene>
+            ))}
+            {list && list === top && <NoThreadOpen />}
+          </View>
+        </OpenThreadContext>
+      </SafeAreaInsetsContext>
+    </View>
+  );
+}
+
+type SceneProps = Pane & { style: StyleProp<ViewStyle>; children: ReactNode };
+
+function Scene({ shown, wide, beside, style, children }: SceneProps) {
+  const pane = useMemo(() => ({ shown, wide, beside }), [shown, wide, beside]);
+  return (
+    <View aria-hidden={!shown} style={[style, !shown && { display: 'none' }]}>
+      <PaneContext value={pane}>{children}</PaneContext>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  frame: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
+  sidebar: { borderRightWidth: 1, borderColor: colors.line, backgroundColor: colors.surface },
+  main: { flex: 1, flexDirection: 'row' },
+  list: { borderRightWidth: 1, borderColor: colors.line },
+  rest: { flex: 1 },
+}));

@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import { receive } from '@ttt/server/mail/in/receive';
 import { expect, test } from 'vitest';
-import { join, messagesAs, newPerson, newTeam, server, times } from '../database/support.ts';
+import { join, messagesAs, newPerson, newTeam, server, sql, times } from '../database/support.ts';
 import { addressOf, arrive, incoming, parts, runJobs, smtp, threadsIn } from './support/office.ts';
 import { compose, forwards, PDF, rawMail } from './support/samples.ts';
 
@@ -93,6 +93,18 @@ test('long text is attached whole, many files are spread, and other files are na
   expect(String(await bytesOf(first.attachments[0]))).toBe(`\uFEFF${text}`);
   expect([first.attachments.length, second.attachments.length]).toEqual([10, 3]);
   expect(notices()).toEqual([expect.stringContaining('“plans.zip” is not a supported type')]);
+});
+
+test('a file for which there is no room is named', async () => {
+  const { member, forward, messages, notices } = await office();
+  await sql(
+    `insert into storage.objects (id, bucket_id, name, owner_id, metadata)
+     values (gen_random_uuid(), 'attachments', $1::text, $1, '{"size": 1000000000000000}')`,
+    member.id,
+  );
+  await forward({ attachments: [{ filename: 'a.pdf', content: PDF }] });
+  expect(await messages()).toMatchObject([{ body: 'It leaks', attachments: null }]);
+  expect(notices()).toEqual([expect.stringContaining('“a.pdf” was left out')]);
 });
 
 test('a mail that is too large is reported without being fetched', async () => {

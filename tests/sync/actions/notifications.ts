@@ -10,7 +10,7 @@ export const changeNotifications: Action = {
       change(
         updateNotifications,
         random.chance(0.5)
-          ? { notify_replies: random.chance(0.5) }
+          ? { notify_replies: random.chance(0.5), mail_digest: random.chance(0.5) }
           : { quiet_from: 1320, quiet_to: 420, quiet_days: random.pick([[], [6, 7]]) },
       ),
     ),

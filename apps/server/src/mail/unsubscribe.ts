@@ -32,7 +32,8 @@ export function unsubscribeRoutes(database: Database) {
     const { setting, name } = LISTS[query.list];
     if (c.req.method !== 'POST') return c.html(page('Unsubscribe?', `This stops ${name}.`, true));
     const change = { id: randomUUID(), name: 'update_notifications', args: { [setting]: false } };
-    await database.asOwner((db) => pushAs(db, userId, userId, [change]));
+    const refusal = await database.asOwner((db) => pushAs(db, userId, userId, [change]));
+    if (refusal) throw new Error(`Unsubscribing was refused: ${refusal}`);
     return c.html(
       page('Unsubscribed', `You will no longer get ${name}. Settings turns it back on.`),
     );

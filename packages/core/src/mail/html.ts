@@ -51,7 +51,7 @@ export function readHtml(html: string) {
 
   const text = convert(html, {
     wordwrap: false,
-    limits: { maxDepth: 200, ellipsis: '[nested too deeply to read]' },
+    limits: { maxInputLength: Infinity, maxDepth: 200, ellipsis: '[nested too deeply to read]' },
     formatters: { mark, signature, picture, cell },
     selectors: [
       ...SIGNATURES.map((selector) => ({ selector, format: 'signature' })),

@@ -8,8 +8,10 @@ const answer = z.object({
   key: z.string().nullable(),
 });
 
-export const mailSetup = z.object({ sends: z.boolean(), address: z.string().optional() });
-export type MailSetup = z.output<typeof mailSetup>;
+export interface MailSetup {
+  sends: boolean;
+  address?: string;
+}
 
 /** Whether the server sends mail, and my secret address if it reads any. */
 export async function fetchMailSetup(

@@ -12,12 +12,12 @@ import { View } from 'react-native';
 import { Banner } from '../../ui/Banner';
 import { ListRow } from '../../ui/ListRow';
 import { SectionTitle } from '../../ui/SectionTitle';
-import { SwitchField } from '../../ui/SwitchField';
 import { createStyles, space } from '../../ui/theme';
 import { attempt } from '../sync/attempt';
 import { useClient } from '../sync/useClient';
 import { useQuery } from '../sync/useQuery';
 import { QuietHoursSheet } from './QuietHoursSheet';
+import { ToggleRow } from './ToggleRow';
 import { usePermissionNotice } from './usePermissionNotice';
 
 const toggles = [
@@ -48,9 +48,12 @@ export function NotificationSettings() {
         </View>
       )}
       {toggles.map(({ name, ...words }) => (
-        <View key={name} style={styles.toggle}>
-          <SwitchField {...words} value={me[name]} onChange={(on) => void save({ [name]: on })} />
-        </View>
+        <ToggleRow
+          key={name}
+          {...words}
+          value={me[name]}
+          onChange={(on) => void save({ [name]: on })}
+        />
       ))}
       <ListRow
         icon={Moon}
@@ -64,12 +67,6 @@ export function NotificationSettings() {
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const useStyles = createStyles(() => ({
   notice: { paddingHorizontal: space.lg, paddingVertical: space.xs },
-  toggle: {
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.line,
-  },
 }));

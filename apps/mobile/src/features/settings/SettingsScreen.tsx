@@ -16,6 +16,7 @@ import { ListRow } from '../../ui/ListRow';
 import { PromptSheet } from '../../ui/PromptSheet';
 import { Screen } from '../../ui/Screen';
 import { SectionTitle } from '../../ui/SectionTitle';
+import { MailSettings } from '../mail/MailSettings';
 import { NotificationSettings } from '../notifications/NotificationSettings';
 import { AvatarEditor } from '../profiles/AvatarEditor';
 import { nameField } from '../profiles/name-field';
@@ -39,6 +40,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         <ProfileRow />
         <AvatarEditor />
         <NotificationSettings />
+        {workspace && <MailSettings key={workspace.id} workspace={workspace} />}
         <SectionTitle>{workspace?.name ?? 'Workspace'}</SectionTitle>
         {workspace && (
           <ListRow

@@ -11,6 +11,7 @@ import { useForm, useWatch, type Resolver } from 'react-hook-form';
 import type { z } from 'zod';
 import { useDraftFiles } from '../attachments/useDraftFiles';
 import { useAskToAdd } from '../participants/useAskToAdd';
+import { withDroppedMail } from '../mail/with-dropped-mail';
 import { attempt } from '../sync/attempt';
 import { useClient } from '../sync/useClient';
 import { useQuery } from '../sync/useQuery';
@@ -40,7 +41,7 @@ export function useNewThreadForm({ workspaceId, assigneeId, onStarted }: NewThre
   );
   const [subject, setSubject] = useState(defaultValues.subject);
   const line = useOneLine(subject, people);
-  const { control, handleSubmit, subscribe, setError, setFocus, setValue } = useForm<
+  const { control, handleSubmit, subscribe, setError, setFocus, setValue, getValues } = useForm<
     NewThreadDraft,
     unknown,
     z.output<typeof newThreadForm>
@@ -74,6 +75,12 @@ export function useNewThreadForm({ workspaceId, assigneeId, onStarted }: NewThre
   );
 
   const { ask, question } = useAskToAdd('save');
+  /** Adds to what has been typed. */
+  const takeMail = (mail: { subject: string; body: string }) => {
+    if (!getValues('subject').trim()) setValue('subject', mail.subject);
+    setValue('body', [getValues('body'), mail.body].filter(Boolean).join('\n\n'));
+  };
+
   // A second tap must not start a second thread.
   const started = useRef(false);
   const save = () =>
@@ -98,5 +105,15 @@ export function useNewThreadForm({ workspaceId, assigneeId, onStarted }: NewThre
       );
     })();
 
-  return { control, files, people, line, due, chooseDue, save, question, setFocus };
+  return {
+    control,
+    files: withDroppedMail(files, takeMail),
+    people,
+    line,
+    due,
+    chooseDue,
+    save,
+    question,
+    setFocus,
+  };
 }

@@ -1,6 +1,7 @@
-import { attachTo, draftFile } from '@ttt/core/attachments/attachment';
+import { attachTo, draftFile, type Attachment } from '@ttt/core/attachments/attachment';
 import { fileProblem, MOST_ATTACHMENTS } from '@ttt/core/attachments/limits';
 import type { MailFile } from '@ttt/core/mail/letter';
+import { explainRefusal } from '@ttt/core/refusals';
 import { idFrom } from '../ids.ts';
 import type { MailParts } from '../parts.ts';
 import { pushAs, type Mutation } from '../push.ts';
@@ -18,7 +19,7 @@ const MOST_PROBLEMS = 50;
 
 /** Stores a draft's files. Every id comes from the mail's, so doing this again changes nothing. */
 export async function preparePost(
-  { database, files: store }: MailParts,
+  parts: MailParts,
   owner: Owner,
   mailId: string,
   draft: Draft,
@@ -38,7 +39,9 @@ export async function preparePost(
 
   // Storage takes a file only for a thread that exists.
   if (draft.newThread && taken.length > 0) {
-    const refusal = await database.asOwner((db) => pushAs(db, user_id, workspace_id, mutations));
+    const refusal = await parts.database.asOwner((db) =>
+      pushAs(db, user_id, workspace_id, mutations),
+    );
     if (refusal) return { mutations, problems };
   }
 
@@ -48,18 +51,36 @@ export async function preparePost(
       const id = idFrom(mailId, 'file', part, index);
       const described = draftFile({ id, file_name: name, size_bytes: bytes.length });
       for (const file of attachTo(thread, [described]).attachments ?? []) {
-        const { storage_path: path, mime } = file;
-        await store.put({ bucket: 'attachments', path, mime, ownerId: user_id, body: bytes });
-        attachments.push(file);
+        if (await store(parts, owner, file, bytes)) attachments.push(file);
+        else problems.push(`“${name}” was left out. ${explainRefusal('storage_full')}`);
       }
     }
     const body = part === 0 ? draft.body : '';
-    if (!body && attachments.length === 0) break;
+    if (!body && attachments.length === 0) continue;
     const args = { thread_id: thread.id, body, ...(attachments.length > 0 && { attachments }) };
     mutations.push(mutation('send_message', idFrom(mailId, 'message', part), args));
   }
-  if (mutations.length === 0) problems.push('It had no text above or between the quoted lines.');
+  if (mutations.length + problems.length === 0)
+    problems.push('It had no text above or between the quoted lines.');
   return { mutations, problems };
+}
+
+/** Gives whether there was room. A file from an earlier attempt has its room already. */
+async function store(
+  { database, files }: MailParts,
+  owner: Owner,
+  file: Attachment,
+  body: Uint8Array,
+) {
+  const { storage_path: path, mime } = file;
+  const { rowCount } = await database.pool.query(
+    `select where app.has_room($1, $2, $3)
+       or exists (select from storage.objects where bucket_id = 'attachments' and name = $4)`,
+    [owner.user_id, owner.workspace_id, body.length, path],
+  );
+  if (rowCount)
+    await files.put({ bucket: 'attachments', path, mime, ownerId: owner.user_id, body });
+  return Boolean(rowCount);
 }
 
 function sortFiles(files: MailFile[]) {

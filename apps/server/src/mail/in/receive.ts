@@ -1,4 +1,4 @@
-import { MAIL_TOO_LARGE, MOST_MAIL_BYTES } from '@ttt/core/mail/letter';
+import { MAIL_TOO_LARGE, MOST_MAIL_BYTES } from '@ttt/core/mail/limits';
 import { keyIn, withoutSecrets } from '@ttt/core/mail/secrets';
 import { explainRefusal } from '@ttt/core/refusals';
 import { idFrom } from '../ids.ts';

@@ -112,8 +112,8 @@ const useStyles = createStyles((colors) => ({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   facts: { marginTop: space.xs },
   standing: { flex: 1, flexDirection: 'row', gap: space.xs },
-  // Long names give way before the note does.
+  // Long names give way before the note does, but never wholly.
   parties: { flexShrink: 1 },
-  note: { maxWidth: '85%' },
+  note: { maxWidth: '66%' },
   fill: { flex: 1 },
 }));

@@ -40,9 +40,10 @@ export async function openClient(options: ClientOptions): Promise<Client> {
   const client = await SyncClient.open({ userId, model, store, transport, clock, newId, prepare });
   client.onClose(fetchAhead(client, clock));
   const [drafts, held] = await Promise.all([
-    Drafts.open(client.store),
+    Drafts.open(client.store, clock),
     HeldFiles.open(client.store),
   ]);
+  client.onClose(() => drafts.close());
   const files = createFiles({ client, device, storage, held, uploads, clock });
   return Object.assign(client, { drafts, files });
 }

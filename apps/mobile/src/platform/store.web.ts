@@ -9,15 +9,19 @@ interface Schema extends DBSchema {
 
 export async function openStore(owner: StoreOwner): Promise<LocalStore> {
   const name = storeName(owner);
+  let reportLoss: (() => void) | undefined;
   const database: IDBPDatabase<Schema> = await openDB<Schema>(name, 1, {
     upgrade(created) {
       created.createObjectStore('records', { keyPath: 'key' }).createIndex('shelf', 'shelf');
     },
     // Another tab is erasing the database, and waits until this one lets go.
     blocking: () => database.close(),
+    terminated: () => reportLoss?.(),
   }).catch((error: unknown) => {
     throw error instanceof Error && error.name === 'VersionError' ? new NewerStoreError() : error;
   });
+  // Otherwise a browser that is short of space may clear the outbox. Plain HTTP cannot ask.
+  if (isSecureContext) navigator.storage.persist().catch(() => {});
   let channel: BroadcastChannel | undefined = new BroadcastChannel(name);
 
   async function close() {
@@ -50,6 +54,8 @@ export async function openStore(owner: StoreOwner): Promise<LocalStore> {
       channel?.addEventListener('message', hear);
       return () => channel?.removeEventListener('message', hear);
     },
+
+    onLost: (listener) => void (reportLoss = listener),
 
     close,
     async destroy() {

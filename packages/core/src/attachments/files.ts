@@ -32,7 +32,11 @@ export function createFiles({ client, device, storage, held, uploads, clock }: F
     const at = Math.max(clock.now(), (held.all.at(-1)?.at ?? 0) + 1);
     const bytes = content.size;
     await device.keep(id, content);
-    await held.put({ id, bytes, at, draft });
+    await held.put({ id, bytes, at, draft }).catch(async (error: unknown) => {
+      // Unlisted, its bytes would stay on a device that is short of room.
+      await device.remove(id);
+      throw error;
+    });
   }
 
   async function forget(id: string) {

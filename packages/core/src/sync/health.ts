@@ -4,7 +4,7 @@ import type { SyncStatus } from './view.ts';
 
 /** Tells from the calls that pass through it how the server and the device's store are doing. */
 export class Health {
-  status: SyncStatus = { connection: 'connecting', storageFailing: false };
+  status: SyncStatus = { connection: 'connecting', storageFailing: false, storageLost: false };
   private readonly awaitingFailure: (() => void)[] = [];
   private readonly onChange: (previous: SyncStatus) => void;
 
@@ -40,6 +40,7 @@ export class Health {
   }
 
   watchStore(store: LocalStore): LocalStore {
+    store.onLost?.(() => this.set({ storageLost: true }));
     return {
       readShelf: (shelf) => store.readShelf(shelf),
       announce: (shelf) => store.announce(shelf),
@@ -60,10 +61,9 @@ export class Health {
 
   private set(change: Partial<SyncStatus>) {
     const previous = this.status;
-    const next = { ...previous, ...change };
-    if (next.connection === previous.connection && next.storageFailing === previous.storageFailing)
-      return;
-    this.status = next;
+    const fields = Object.keys(change) as (keyof SyncStatus)[];
+    if (fields.every((field) => change[field] === previous[field])) return;
+    this.status = { ...previous, ...change };
     this.onChange(previous);
   }
 }

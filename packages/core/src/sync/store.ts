@@ -32,6 +32,9 @@ export interface LocalStore {
   announce(shelf: string): void;
   onAnnounced(listener: (shelf: string) => void): () => void;
 
+  /** A browser may close a store, or clear it, while it is in use. */
+  onLost?(listener: () => void): void;
+
   /** Lets go of the device's database; what was stored stays. */
   close(): Promise<void>;
   /** Closes the store and erases everything in it. */

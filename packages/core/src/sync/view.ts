@@ -9,6 +9,8 @@ export interface SyncStatus {
   connection: 'connecting' | 'online' | 'offline' | 'outdated';
   /** The device's store refused the last write. */
   storageFailing: boolean;
+  /** The store has been closed, and perhaps emptied: only what is in memory is sure to be left. */
+  storageLost: boolean;
 }
 
 /** What screens read: the confirmed rows with the outbox's predictions on top. */

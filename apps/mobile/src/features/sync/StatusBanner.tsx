@@ -9,14 +9,20 @@ import { useSyncStatus } from './useQuery';
 /** The worst thing that is wrong with the device or the connection, if anything is. */
 export function StatusBanner() {
   const client = useClient();
-  const { connection, storageFailing } = useSyncStatus();
+  const { connection, storageFailing, storageLost } = useSyncStatus();
 
   async function retry() {
     if (!(await client.refresh())) showToast('The server still can’t be reached.');
   }
 
+  if (storageLost) {
+    const message =
+      'The browser has closed this app’s storage. Copy anything you have not sent, then reload the page.';
+    return <Banner flush tone="danger" icon={HardDrive} message={message} />;
+  }
   if (storageFailing) {
-    const message = 'This device can’t save changes. Free some space, then reopen the app.';
+    const message =
+      'This device can’t save changes. Free some space, or copy what you have typed before you close the app.';
     return <Banner flush tone="danger" icon={HardDrive} message={message} />;
   }
   if (connection === 'outdated') {

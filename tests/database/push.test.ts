@@ -2,6 +2,7 @@ import { PROTOCOL } from '@ttt/core/sync/protocol';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import {
   invite,
+  join,
   listen,
   messagesAs,
   mutation,
@@ -62,6 +63,15 @@ describe('a repeat', () => {
     const reply = await team.member.push(team.ws, [sent, send(sent.args.thread_id)]);
     expect(refusals(reply)).toEqual([null, 'not_member']);
     expect(reply.heads).toMatchObject([{ stream: team.member.id }]);
+  });
+
+  test('gives the first refusal, though its removed user has since come back', async () => {
+    const team = await newTeam();
+    const sent = send(await newThread(team.ws, team.admin));
+    await team.admin.mutate(team.ws, 'remove_member', { user_id: team.member.id });
+    await team.member.push(team.ws, [sent]);
+    await join(team.ws, team.admin, team.member);
+    expect(refusals(await team.member.push(team.ws, [sent]))).toEqual(['not_member']);
   });
 
   test("of someone else's id is a mutation of its own", async () => {

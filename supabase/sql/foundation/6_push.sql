@@ -75,6 +75,7 @@ language plpgsql set search_path = '' as $$
 declare
   own_stream constant boolean := stream = person;
   locked boolean;
+  remembered boolean;
   item jsonb;
   m app.mutation;
   outcome text;
@@ -95,7 +96,13 @@ begin
       perform app.open_stream(stream);
     end if;
   end if;
-  if locked then
+  -- A former member's refusals are kept too, or a late repeat would be applied once they are back,
+  -- while their device shows it as unsent.
+  remembered := locked;
+  if not locked then
+    remembered := exists (select from public.memberships where workspace_id = stream and user_id = person);
+  end if;
+  if remembered then
     perform app.count_changes(person, stream, mutations);
   end if;
 
@@ -110,9 +117,11 @@ begin
     if not found then
       if locked and (own_stream or app.role_of(stream, person) is not null) then
         outcome := app.apply_mutation(item ->> 'name', m);
-        insert into private.outcomes (user_id, mutation_id, refusal) values (person, m.id, outcome);
       else
         outcome := 'not_member';
+      end if;
+      if remembered then
+        insert into private.outcomes (user_id, mutation_id, refusal) values (person, m.id, outcome);
       end if;
     end if;
     outcomes := outcomes || jsonb_build_object('id', m.id, 'refusal', outcome);

@@ -90,6 +90,17 @@ describe('the outbox', () => {
     await expect.poll(bodies).toEqual(['patient']);
   });
 
+  test('sets nothing aside while the disk of the server is full', async () => {
+    await server.sql.query(`
+      create function app.fault() returns trigger language plpgsql as $$ begin raise disk_full; end $$;
+      create trigger fault before insert on messages for each row execute function app.fault()`);
+    await say('one');
+    await hurry(() => pushes() > 12);
+    await server.sql.query('drop function app.fault cascade');
+    await ben.settle();
+    await expect.poll(bodies).toEqual(['one']);
+  });
+
   test('stops repeating an upload that the server always fails on', async () => {
     ben.client['pusher'].options.prepare = ({ args }) =>
       args.body === 'file' ? () => Promise.reject(new CallError('failed')) : undefined;

@@ -1,6 +1,6 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { closeSync, mkdtempSync, openSync, rmSync } from 'node:fs';
+import { closeSync, existsSync, mkdtempSync, openSync, rmSync, statfsSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { StartupError } from '../startup-error.ts';
 import { adminUrlAt, handOver, spawnIn, type ClusterFolder } from './cluster-folder.ts';
@@ -10,6 +10,8 @@ import type { Cluster } from './cluster.ts';
 
 /** After a kill, the last PostgreSQL's workers hold its shared memory for a moment. */
 const ATTEMPTS = 6;
+/** One file of PostgreSQL's write-ahead log. */
+const LEAST_FREE_BYTES = 16 * 2 ** 20;
 
 /** Its input ends with no line only if this process has died. Then it stops PostgreSQL. */
 const WATCHDOG = `read -r _ && exit
@@ -27,7 +29,17 @@ export async function startPostgres(
     if (cluster) return cluster;
     await sleep(attempt * 100);
   }
-  throw new StartupError(`PostgreSQL did not start: the reason is at the end of ${logFile}.`);
+  throw failure(folder, `PostgreSQL did not start: the reason is at the end of ${logFile}.`);
+}
+
+/** On a full disk, PostgreSQL cannot write its reason to the log. */
+function failure({ path }: ClusterFolder, message: string): StartupError {
+  const disk = existsSync(path) ? statfsSync(path) : undefined;
+  return new StartupError(
+    disk && disk.bavail * disk.bsize < LEAST_FREE_BYTES
+      ? `The disk that holds ${path} is full: free some space outside that folder, then start again.`
+      : message,
+  );
 }
 
 async function tryToStart(
@@ -55,7 +67,7 @@ async function tryToStart(
     crashed: new Promise((resolve) => {
       postgres.once('exit', () => {
         if (postgres.killed) return;
-        resolve(new StartupError(`PostgreSQL stopped unexpectedly: see ${logFile}.`));
+        resolve(failure(folder, `PostgreSQL stopped unexpectedly: see ${logFile}.`));
       });
     }),
     async stop() {

@@ -88,6 +88,7 @@ export function supabaseTransport(credentials: Credentials): SupabaseTransport {
 function kindOf(status: number, error: { code: string; message: string }): CallError['kind'] {
   if (error.code === '42501' && error.message === 'not_member') return 'not_member';
   if (status === 426) return 'outdated';
-  if (status === 429) return 'busy';
+  // A full disk is a 503 for every change, while an empty push still works.
+  if (status === 429 || status === 503) return 'busy';
   return status === 0 ? 'unreachable' : 'failed';
 }

@@ -46,6 +46,8 @@ export function toStorageError(error: unknown): StorageError {
       return new StorageError('AccessDenied', 'new row violates row-level security policy');
     case '23505':
       return new StorageError('KeyAlreadyExists', 'The resource already exists');
+    case '53100':
+      return new StorageError('AccessDenied', 'storage_full');
     case '22021':
       return new StorageError('InvalidRequest', 'The path is not valid');
     default:

@@ -1,4 +1,5 @@
 import type { Client } from '@ttt/core/client';
+import type { OutboxEntry } from '@ttt/core/sync/outbox';
 import { threads, type Thread } from '@ttt/core/threads/tables';
 import { currentMembers } from '@ttt/core/workspaces/queries';
 import type { Random } from './random.ts';
@@ -44,4 +45,22 @@ export function setScene(client: Client, random: Random, workspaceId: string): S
     personId: random.pick(currentMembers(client.view, workspaceId))?.user_id ?? client.userId,
     text: `Text ${++texts} é😀`,
   };
+}
+
+/** The outbox entries that the device stored while `action` ran. One call at a time for a client. */
+export async function entriesMadeBy(client: Client, action: () => unknown) {
+  const made: OutboxEntry[] = [];
+  const mutate = client.mutate.bind(client);
+  client.mutate = async (stream, ...changes) => {
+    const saved = mutate(stream, ...changes);
+    const entries = client.view.outbox().slice(-changes.length);
+    await saved;
+    made.push(...entries);
+  };
+  try {
+    await action();
+  } finally {
+    delete client.mutate;
+  }
+  return made;
 }

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { model } from '@ttt/core/model';
 import type { OutboxEntry } from '@ttt/core/sync/outbox';
 import { expect } from 'vitest';
@@ -27,7 +28,8 @@ export async function expectCurrentReplica(device: Device) {
   const held = byKey(device.rows);
   const current = await query('changes');
   for (const key of new Set([...Object.keys(held), ...Object.keys(await query('first_load'))])) {
-    expect(held[key], key).toEqual(current[key]);
+    // `expect` is slow over thousands of rows, so it only words a difference.
+    if (!isDeepStrictEqual(held[key], current[key])) expect(held[key], key).toEqual(current[key]);
   }
 }
 
@@ -69,7 +71,10 @@ export async function expectAllDelivered(
       // Applying one twice would collide with its own row and be refused as invalid.
       expect(failed.get(entry.id).refusal, label).not.toBe('invalid');
       expect(failed.get(entry.id).args, label).toEqual(entry.args);
-      expect(refusals.get(entry.id), `${label} shows as failed`).not.toBeNull();
+      expect(
+        refusals.get(entry.id),
+        `${label} shows as ${failed.get(entry.id).refusal}`,
+      ).not.toBeNull();
       continue;
     }
     expect(refusals.get(entry.id), `${label} was lost`).toBeNull();

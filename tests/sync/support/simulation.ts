@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { OutboxEntry } from '@ttt/core/sync/outbox';
 import type { TestServer } from '../../support/server.ts';
-import { pickAction, setScene } from './actions.ts';
+import { entriesMadeBy, pickAction, setScene } from './actions.ts';
 import { expectAllDelivered, expectCurrentEverywhere } from './checks.ts';
 import { Device } from './device.ts';
 import { seededRandom, type Random } from './random.ts';
@@ -83,22 +83,13 @@ async function act(
   workspaceId: string,
 ): Promise<OutboxEntry[]> {
   if (!client.view.isLoaded(workspaceId)) return [];
-  const made: OutboxEntry[] = [];
-  const mutate = client.mutate.bind(client);
-  client.mutate = async (stream, ...changes) => {
-    const saved = mutate(stream, ...changes);
-    const entries = client.view.outbox().slice(-changes.length);
-    await saved;
-    made.push(...entries);
-  };
-  try {
-    await pickAction(random)[1].run(setScene(client, random, workspaceId));
-  } catch (error) {
-    if (error.message !== 'The disk is full.') throw error;
-  } finally {
-    delete client.mutate;
-  }
-  return made;
+  return entriesMadeBy(client, async () => {
+    try {
+      await pickAction(random)[1].run(setScene(client, random, workspaceId));
+    } catch (error) {
+      if (error.message !== 'The disk is full.') throw error;
+    }
+  });
 }
 
 /** Enough that a first load leaves some of it out. */

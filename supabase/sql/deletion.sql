@@ -35,7 +35,12 @@ begin
     delete from public.threads where id = any (batch);
     perform app.enqueue('erase_workspace', jsonb_build_object('workspace_id', ws));
   else
-    delete from public.invites where workspace_id = ws and invitee_id is null;
+    delete from public.invites
+    where workspace_id = ws and (
+      invitee_id is null
+      or invitee_id in (select user_id from public.deleted_workspaces where workspace_id = ws)
+    );
+    update public.invites set workspace_name = '' where workspace_id = ws;
     delete from public.workspaces where id = ws;
     -- Once more, for devices that got the first signal in one page with rows that it was about.
     update public.deleted_workspaces set version = 0 where workspace_id = ws;

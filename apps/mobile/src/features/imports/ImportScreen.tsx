@@ -1,0 +1,45 @@
+import { MOST_MEGABYTES, MOST_ROWS } from '@ttt/core/imports/limits';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import type { ScreenProps } from '../../navigation/routes';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { Header } from '../../ui/Header';
+import { Loading } from '../../ui/Loading';
+import { Screen } from '../../ui/Screen';
+import { SyncBanner } from '../sync/SyncBanner';
+import { ImportPreview } from './ImportPreview';
+import { useTaskFile } from './useTaskFile';
+
+export function ImportScreen({ navigation, route }: ScreenProps<'Import'>) {
+  const { state, choose } = useTaskFile(route.params.workspaceId);
+  return (
+    <Screen>
+      <Header
+        title="Import tasks"
+        onBack={() => navigation.goBack()}
+        actions={
+          state.at === 'read' && (
+            <Button label="Change file" variant="plain" compact onPress={choose} />
+          )
+        }
+      />
+      <SyncBanner />
+      {state.at === 'failed' && (
+        <Banner flush tone="danger" message={state.message} action={state.remedy} />
+      )}
+      {state.at === 'read' ? (
+        <ImportPreview file={state.file} />
+      ) : state.at === 'reading' ? (
+        <Loading />
+      ) : (
+        <EmptyState
+          icon={FileSpreadsheet}
+          title="Bring in a task list"
+          message={`Save it as CSV with a Subject column, and any of Assignee, Status, Due date and Note. Up to ${MOST_ROWS.toLocaleString('en')} rows and ${MOST_MEGABYTES} MB. You see a preview first.`}
+          action={{ label: 'Choose a file', onPress: choose }}
+        />
+      )}
+    </Screen>
+  );
+}

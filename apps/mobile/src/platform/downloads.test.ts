@@ -1,0 +1,26 @@
+import { expect, jest, test } from '@jest/globals';
+import { readTaskList } from '@ttt/core/imports/task-list';
+import { Linking } from 'react-native';
+import { disk, sharing } from '../../test/files';
+import { downloadFrom, saveCsv } from './downloads';
+
+test('a list goes to the share sheet as a named file', async () => {
+  await saveCsv('threads.csv', 'Subject\r\n');
+  expect(disk.get('file:///cache/threads.csv')).toBe('Subject\r\n');
+  expect(sharing.shareAsync).toHaveBeenCalledWith(
+    'file:///cache/threads.csv',
+    expect.objectContaining({ mimeType: 'text/csv' }),
+  );
+});
+
+test('a large download goes to the browser', async () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
+  await downloadFrom('https://threads.example/exports/workspace.zip');
+  expect(openURL).toHaveBeenCalledWith('https://threads.example/exports/workspace.zip');
+});
+
+test('the phone builds of the parser and the decoder read a file', async () => {
+  const bytes = Uint8Array.from('Task;Due\nM\xFCller;3.2.27', (letter) => letter.charCodeAt(0));
+  const file = { size: bytes.length, arrayBuffer: async () => bytes.buffer } as Blob;
+  expect((await readTaskList(file, 'windows-1252')).rows).toMatchObject([{ subject: 'Müller' }]);
+});

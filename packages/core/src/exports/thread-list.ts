@@ -1,0 +1,104 @@
+// Brings the CSV library: load this module with `import()`.
+import Papa from 'papaparse';
+import type { ArchivePlace } from '../archive/pages.ts';
+import { dayAndTime } from '../dates/days.ts';
+import { millis } from '../instants.ts';
+import { plainText, type StoredText } from '../mentions/body.ts';
+import type { SyncClient } from '../sync/client.ts';
+import type { WireRow } from '../sync/protocol.ts';
+import { listThreads, passes, type ThreadFilter } from '../threads/queries.ts';
+import { statusLabel } from '../threads/statuses.ts';
+import { threads, type Thread } from '../threads/tables.ts';
+import { memberOf, nameOf } from '../workspaces/queries.ts';
+import { guardText } from './spreadsheet-text.ts';
+
+const THREADS_A_CALL = 200;
+
+/** Without it, Excel does not read UTF-8. */
+const BYTE_ORDER_MARK = '\uFEFF';
+
+const HEADER = [
+  'Subject',
+  'Assignee',
+  'Assignee e-mail',
+  'Status',
+  'Due date',
+  'Note',
+  'Private',
+  'Created by',
+  'Created',
+  'Last activity',
+  'Thread ID',
+];
+
+/** Excel splits on semicolons where the comma is the decimal mark. */
+const localDelimiter = () => ((1.5).toLocaleString().includes(',') ? ';' : ',');
+
+/** Every thread of a list, with all its finished pages. Fails with a `CallError`. */
+export async function exportThreads(
+  client: SyncClient,
+  filter: ThreadFilter,
+  delimiter = localDelimiter(),
+) {
+  const write = (rows: string[][]) => `${Papa.unparse(rows, { delimiter, quotes: true })}\r\n`;
+  const member = (userId: string) => memberOf(client.view, filter.workspaceId, userId);
+  const name = (userId: string) => nameOf(member(userId));
+  const cells = (thread: Thread, note: StoredText | undefined) => [
+    guardText(thread.subject),
+    guardText(name(thread.assignee_id)),
+    guardText(member(thread.assignee_id)?.email ?? ''),
+    statusLabel[thread.status],
+    thread.due_on ?? '',
+    guardText(note ? plainText(note, name) : ''),
+    thread.private ? 'Yes' : '',
+    guardText(name(thread.created_by)),
+    localTime(thread.created_at),
+    localTime(thread.last_activity_at),
+    thread.id,
+  ];
+
+  let csv = BYTE_ORDER_MARK + write([HEADER]);
+  const written = new Set<string>();
+  async function add(page: Thread[]) {
+    // One that was finished meanwhile comes twice.
+    const fresh = page.filter(({ id }) => !written.has(id));
+    if (fresh.length === 0) return;
+    const ids = fresh.map(({ id }) => id);
+    const notes = (await client.call('thread_notes', { threads: ids })) as Record<
+      string,
+      StoredText
+    >;
+    csv += write(fresh.map((thread) => cells(thread, notes[thread.id])));
+    for (const id of ids) written.add(id);
+  }
+
+  const open = listThreads(client.view, filter)
+    .map(({ thread }) => thread)
+    .filter(({ status }) => status !== 'finished');
+  while (open.length > 0) await add(open.splice(0, THREADS_A_CALL));
+  if (passes('finished', filter.status)) await eachFinishedPage(client, filter, add);
+  return { csv, count: written.size };
+}
+
+/** Newest first. The pages pass the device's store by, which history must not fill. */
+async function eachFinishedPage(
+  client: SyncClient,
+  { workspaceId, view, assigneeId }: ThreadFilter,
+  take: (page: Thread[]) => Promise<void>,
+) {
+  const list = { ws: workspaceId, view, assignee: assigneeId, most: THREADS_A_CALL };
+  for (let place: Partial<ArchivePlace> | null = {}; place;) {
+    const { rows, next } = (await client.call('finished_threads', { ...list, ...place })) as {
+      rows: WireRow[];
+      next: ArchivePlace | null;
+    };
+    const page = rows.flatMap(({ table, row }) => (table === threads.name ? (row as Thread) : []));
+    await take(page.sort((a, b) => millis(b.last_activity_at) - millis(a.last_activity_at)));
+    place = next;
+  }
+}
+
+function localTime(at: string) {
+  const { day, time } = dayAndTime(millis(at));
+  return `${day} ${time}`;
+}

@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import { defineMutation } from '../sync/mutation.ts';
+import { id } from '../text.ts';
+import { dueOn, subject } from '../threads/mutations.ts';
+import { statuses } from '../threads/statuses.ts';
+
+export const TASKS_A_BATCH = 100;
+
+const task = z.object({
+  key: z.string(),
+  source_id: id.optional(),
+  subject,
+  assignee_id: id,
+  status: z.enum(statuses),
+  due_on: dueOn,
+  note: z.string(),
+  private: z.boolean(),
+});
+
+export type Task = z.output<typeof task>;
+
+/** Only the server knows what was imported before, so this goes by `client.request`. */
+export const importThreads = defineMutation({
+  name: 'import_threads',
+  args: z.object({ tasks: z.array(task).min(1).max(TASKS_A_BATCH) }),
+});

@@ -1,0 +1,153 @@
+import { randomUUID } from 'node:crypto';
+import { exportThreads } from '@ttt/core/exports/thread-list';
+import { importTasks, newRows } from '@ttt/core/imports/actions';
+import { noAnswers, questionsAbout } from '@ttt/core/imports/questions';
+import { readTaskList } from '@ttt/core/imports/task-list';
+import { assignees } from '@ttt/core/threads/assignees';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { startTestServer } from '../support/server.ts';
+import { createWorkspace, pushAs, startTeam } from '../sync/support/team.ts';
+
+const server = await startTestServer();
+afterAll(() => server.stop());
+
+async function team() {
+  const { workspaceId, devices } = await startTeam(server, ['Ana', 'Ben']);
+  onTestFinished(async () => void (await Promise.all(devices.map(({ client }) => client.close()))));
+  return { ws: workspaceId, ana: devices[0], ben: devices[1] };
+}
+
+const rowsIn = async (csv) => (await readTaskList(new Blob([csv]))).rows;
+
+async function importCsv({ client }, ws, csv) {
+  const rows = await rowsIn(csv);
+  const questions = questionsAbout(rows, assignees(client.view, ws));
+  await importTasks(
+    client,
+    ws,
+    rows.map((_, place) => questions.task(place, noAnswers)),
+  );
+}
+
+const everything = (workspaceId) => ({ workspaceId, view: 'everyone', status: 'all' }) as const;
+const count = async (from, ws) =>
+  (await server.sql.query(`select from ${from} = $1`, [ws])).rowCount;
+
+test('two people importing one list at once double nothing, and alert nobody', async () => {
+  const { ws, ana, ben } = await team();
+  await server.sql.query(
+    `insert into private.alert_channels (name, delay) values ('test', '1 day')`,
+  );
+  const lines = Array.from({ length: 120 }, (_, n) => `Task ${n},Ben,,2020-01-01,See @Ana`);
+  const csv = [
+    'Subject,Assignee,Status,Due,Note',
+    ...lines,
+    'Twin,,,2990-01-01,',
+    'Twin,,,2990-01-01,',
+  ].join('\n');
+
+  await Promise.all([importCsv(ana, ws, csv), importCsv(ben, ws, csv)]);
+
+  expect(await count('threads where workspace_id', ws)).toBe(122);
+  expect(await count('messages where workspace_id', ws)).toBe(120);
+  expect(await count('activity where workspace_id', ws)).toBe(0);
+  const queued =
+    '(select thread_id from private.alert_events union all select thread_id from private.alerts) a';
+  expect(await count(`${queued} join threads on id = thread_id where workspace_id`, ws)).toBe(0);
+  // Only the twins are still to be chased, each when due and when overdue.
+  expect(await count('private.schedule where workspace_id', ws)).toBe(4);
+  const grown = await rowsIn(
+    `${csv.replaceAll(',', ';').replaceAll('2020-01-01', '1.1.2020')}\nNew`,
+  );
+  expect(await newRows(ben.client, ws, grown)).toMatchObject([{ subject: 'New' }]);
+});
+
+test('an export keeps text as text, and imports back unchanged', async () => {
+  const { ws, ana, ben } = await team();
+  const subjects = [
+    '=HYPERLINK("x")',
+    '+49 30 1234',
+    '@home',
+    "'=quoted",
+    '0042',
+    '1/2',
+    '請求書; "a", b',
+  ];
+  for (const [n, subject] of subjects.entries()) {
+    const id = randomUUID();
+    await pushAs(
+      server,
+      ana.user,
+      ws,
+      [
+        'create_thread',
+        { id, subject, assignee_id: ben.user.id, private: n === 2, due_on: '2027-02-03' },
+      ],
+      ['send_message', { id: randomUUID(), thread_id: id, body: `- one\n- ${subject}` }],
+      ['set_status', { thread_id: id, status: ['in_progress', 'resolved', 'finished'][n % 3] }],
+    );
+  }
+  const other = await createWorkspace(server, [ana.user, ben.user]);
+  await ana.settle();
+
+  const { csv } = await exportThreads(ana.client, everything(ws), ';');
+
+  expect(csv.startsWith('\uFEFF"Subject";"Assignee"')).toBe(true);
+  expect(csv).toContain('\r\n"\'=HYPERLINK(""x"")";"Ben"');
+  expect(csv).not.toMatch(/(?:^|;)"(?:[=+@-]|0042|1\/2)/m);
+  expect(await newRows(ana.client, ws, await rowsIn(csv))).toEqual([]);
+  await importCsv(ana, other, csv);
+  const content = `select subject, assignee_id, status, due_on, threads.private, body
+    from threads join messages on thread_id = threads.id and seq = 1
+    where threads.workspace_id = $1 order by subject`;
+  const [before, after] = await Promise.all(
+    [ws, other].map((id) => server.sql.query(content, [id])),
+  );
+  expect(before.rows).toHaveLength(subjects.length);
+  expect(after.rows).toEqual(before.rows);
+});
+
+test('an export has every finished page of its list, and no private thread of others', async () => {
+  const { ws, ana, ben } = await team();
+  const lines = Array.from({ length: 230 }, (_, n) => `Old ${n},Ben,Done,`);
+  const csv = ['Subject,Assignee,Status,Private', ...lines, 'Open,Ben,,', 'Pay rise,Ana,Done,Yes'];
+  await importCsv(ana, ws, csv.join('\n'));
+  await ben.settle();
+
+  const exported = async ({ client }, more) =>
+    (await exportThreads(client, { ...everything(ws), ...more })).count;
+  expect(await exported(ana, {})).toBe(232);
+  expect(await exported(ben, {})).toBe(231);
+  expect(await exported(ben, { view: 'mine', status: 'open' })).toBe(1);
+  expect(
+    await exported(ana, { view: 'delegated', status: 'finished', assigneeId: ben.user.id }),
+  ).toBe(230);
+});
+
+test('devices drop their own rows about a deleted workspace, also one that was offline', async () => {
+  const { ws, ana, ben } = await team();
+  const id = randomUUID();
+  await pushAs(
+    server,
+    ana.user,
+    ws,
+    ['create_thread', { id, subject: 'Quote', assignee_id: ben.user.id }],
+    ['set_status', { thread_id: id, status: 'finished' }],
+  );
+  await Promise.all([ana.settle(), ben.settle()]);
+  const about = ({ rows }) =>
+    rows.filter(({ row }) => row.workspace_id === ws).map(({ table }) => table);
+  expect(about(ben)).toEqual(expect.arrayContaining(['activity', 'thread_reads']));
+  ben.goOffline();
+
+  await pushAs(server, ana.user, ws, ['delete_workspace', {}]);
+  await expect.poll(() => count('workspaces where id', ws), { timeout: 10_000 }).toBe(0);
+  ben.goOnline();
+
+  for (const device of [ana, ben]) {
+    await device.settle();
+    await device.restart();
+    await Promise.all(['archive', 'activity'].map((shelf) => device.client.loadShelf(shelf)));
+    expect(about(device)).toEqual(['user_workspaces']);
+  }
+});

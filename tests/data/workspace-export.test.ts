@@ -1,0 +1,86 @@
+import { workspaceExportUrl } from '@ttt/core/exports/workspace';
+import { safeFileName } from '@ttt/server/exports/file-name';
+import { expect, test } from 'vitest';
+import {
+  mutation,
+  newId,
+  newPerson,
+  newTeam,
+  newThread,
+  say,
+  server,
+  times,
+} from '../database/support.ts';
+import { unzip } from './unzip.ts';
+
+const linkFor = ({ id }, ws) =>
+  workspaceExportUrl({ serverUrl: server.url, accessToken: () => server.tokenFor(id) }, ws);
+
+async function attach(ws, author, thread_id, file_name, content) {
+  const id = newId();
+  const path = `ws/${ws}/${thread_id}/${id}`;
+  await author.client.storage
+    .from('attachments')
+    .upload(path, content, { contentType: 'text/plain' });
+  await author.mutate(ws, 'send_message', { id, thread_id, attachments: [{ id, file_name }] });
+  return { id, path };
+}
+
+test('an admin gets what they can see, with its files', async () => {
+  const { ws, admin, member } = await newTeam();
+  const [long, short] = [await newThread(ws, member), await newThread(ws, member)];
+  const send = (n) => mutation('send_message', { id: newId(), thread_id: long, body: `No. ${n}` });
+  await member.mutateAll(ws, times(2050, send));
+  const kept = await attach(ws, member, short, '見積書: März?.txt', 'Twelve chairs');
+  const lost = await attach(ws, member, short, 'lost.txt', 'Gone');
+  await server.files.remove('attachments', [lost.path]);
+  const hidden = await newThread(ws, member, member, { subject: 'Secret', private: true });
+  await say(ws, member, hidden, 'Secret');
+  await attach(ws, member, hidden, 'a.txt', 'Secret');
+
+  const zip = Buffer.from(await (await fetch(await linkFor(admin, ws))).arrayBuffer());
+
+  const entries = unzip(zip);
+  const all = (folder) =>
+    Object.keys(entries).flatMap((name) =>
+      name.startsWith(folder) ? JSON.parse(entries[name]) : [],
+    );
+  expect(JSON.parse(entries['workspace.json'])).toMatchObject({
+    name: 'Ops',
+    members: { length: 3 },
+  });
+  expect(all('threads/')).toHaveLength(2);
+  expect(all('messages/')).toHaveLength(2052);
+  expect(new Set(all('messages/').map(({ id }) => id)).size).toBe(2052);
+  const [file] = all('messages/').find(({ id }) => id === kept.id).attachments;
+  expect(file).toMatchObject({
+    file_name: '見積書: März?.txt',
+    path: `files/${kept.id}/1-見積書_ März_.txt`,
+  });
+  expect(entries[file.path]).toBe('Twelve chairs');
+  expect(all('missing-files')).toEqual([`files/${lost.id}/1-lost.txt`]);
+  for (const secret of ['Secret', hidden]) expect(zip.includes(secret)).toBe(false);
+});
+
+test('nobody else gets it, and a link dies with its admin’s role', async () => {
+  const { ws, admin, member } = await newTeam();
+  for (const person of [member, await newPerson('Otto')]) {
+    await expect(linkFor(person, ws)).rejects.toMatchObject({ code: 'not_admin' });
+  }
+  expect((await fetch(`${server.url}/exports/${ws}`, { method: 'POST' })).status).toBe(401);
+  const link = await linkFor(admin, ws);
+  expect((await fetch(link.slice(0, -4))).status).toBe(401);
+
+  await admin.mutate(ws, 'set_role', { user_id: member.id, role: 'admin' });
+  await member.mutate(ws, 'set_role', { user_id: admin.id, role: 'member' });
+  expect((await fetch(link)).status).toBe(403);
+});
+
+test.each([
+  ['../../a\\b.txt', '1-.._.._a_b.txt'],
+  ['CON.txt', '1-CON.txt'],
+  ['notes.', '1-notes_'],
+  [`${'𠮷'.repeat(250)}.docx`, `1-${'𠮷'.repeat(55)}.docx`],
+])('%.20s is safe in the archive', (name, safe) => {
+  expect(safeFileName(1, name)).toBe(safe);
+});

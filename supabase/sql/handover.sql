@@ -21,28 +21,29 @@ begin
       when not private then heirs[1]
       else (select person from unnest(heirs) person where person = any (participant_ids) limit 1)
     end as heir,
-    gen_random_uuid() as message_id,
+    -- Old history only changes hands. A message and a follower for each would triple the cost.
+    status <> 'finished' or row_number() over (order by last_activity_at desc) <= 500 as noted,
     greatest(moment, last_activity_at + interval '1 millisecond') as at
     from public.threads where workspace_id = m.stream_id and assignee_id = leaver
   ),
   handed as (
     update public.threads
     set assignee_id = heir, reassigned_at = moment,
-      message_count = message_count + (status = 'finished')::integer
+      message_count = message_count + (noted and status = 'finished')::integer
     from handovers where threads.id = handovers.id and heir is not null
-    returning threads.*, message_id, at
+    returning threads.id, workspace_id, created_by, assignee_id, status, private, message_count, noted, at
   ),
   -- On a finished thread the message is on record without counting as activity.
   recorded as (
     insert into public.messages (id, workspace_id, thread_id, seq, author_id, body, event, private, created_at)
-    select message_id, workspace_id, id, message_count, m.user_id, '',
+    select gen_random_uuid(), workspace_id, id, message_count, m.user_id, '',
       app.handover_event(assignee_id, leaver), private, at
-    from handed where status = 'finished'
+    from handed where noted and status = 'finished'
   ),
   followed as (
     insert into public.thread_reads as mark (thread_id, user_id, workspace_id, follow, archived)
     select id, assignee_id, workspace_id, 'following', status = 'finished' from handed
-    where not exists (
+    where noted and not exists (
       select from public.thread_reads where thread_id = id and user_id = assignee_id and follow <> 'none'
     )
     on conflict (thread_id, user_id) do update set follow = 'following'

@@ -33,11 +33,11 @@ test('a list from Excel is asked about, imported once, and exported', async ({ o
 
   await expect(text(page, 'Row 6: Book van')).toBeVisible();
   await expect(button(page, 'Import 3 threads')).toBeDisabled();
-  await page.getByRole('radio', { name: 'Feb 1, 2037' }).click();
+  await page.getByRole('radio', { name: '1 Feb 2037' }).click();
   await page.getByRole('radio', { name: 'In progress' }).click();
   await button(page, /^Who is “Benny”/).click();
   await button(sheet(page), 'Ben').click();
-  await expect(text(page, 'Ben · Due Feb 3, 2037')).toBeVisible();
+  await expect(text(page, 'Ben · Due 3 Feb 2037')).toBeVisible();
   await button(page, 'Import 3 threads').click();
   await button(page, 'Go to Inbox').click();
   await expect(text(page, 'Call Müller')).toBeVisible();

@@ -1,6 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { MOST_MEGABYTES, MOST_ROWS } from '@ttt/core/imports/limits';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import type { ScreenProps } from '../../navigation/routes';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -8,11 +8,13 @@ import { Header } from '../../ui/Header';
 import { Loading } from '../../ui/Loading';
 import { Screen } from '../../ui/Screen';
 import { SyncBanner } from '../sync/SyncBanner';
+import { useWorkspace } from '../workspaces/useWorkspace';
 import { ImportPreview } from './ImportPreview';
 import { useTaskFile } from './useTaskFile';
 
-export function ImportScreen({ navigation, route }: ScreenProps<'Import'>) {
-  const { state, choose } = useTaskFile(route.params.workspaceId);
+export function ImportScreen() {
+  const navigation = useNavigation();
+  const { state, choose } = useTaskFile(useWorkspace().id);
   return (
     <Screen>
       <Header

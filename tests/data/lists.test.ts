@@ -13,7 +13,7 @@ afterAll(() => server.stop());
 
 async function team() {
   const { workspaceId, devices } = await startTeam(server, ['Ana', 'Ben']);
-  onTestFinished(async () => void (await Promise.all(devices.map(({ client }) => client.close()))));
+  for (const device of devices) onTestFinished(() => device.client.close());
   return { ws: workspaceId, ana: devices[0], ben: devices[1] };
 }
 

@@ -43,6 +43,10 @@ class File extends Directory {
     return disk.get(this.uri)?.length ?? 0;
   }
 
+  async write(content: string) {
+    disk.set(this.uri, content);
+  }
+
   async copy(to: File) {
     const content = disk.get(this.uri);
     if (content === undefined) throw new Error(`${this.uri} does not exist.`);

@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { ImportScreen } from '../features/imports/ImportScreen';
 import { ThreadScreen } from '../features/messages/ThreadScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { UnsentScreen } from '../features/sync/UnsentScreen';
@@ -58,6 +59,12 @@ export function Navigation() {
           component={WorkspaceSettingsScreen}
           layout={inLinkedWorkspace}
           options={{ title: 'Workspace settings' }}
+        />
+        <Stack.Screen
+          name="Import"
+          component={ImportScreen}
+          layout={inLinkedWorkspace}
+          options={{ title: 'Import tasks' }}
         />
         <Stack.Screen name="Workspaces" component={WorkspacesScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />

@@ -12,16 +12,26 @@ import { radius, space } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 import { usePane } from '../ui/pane';
 
+interface TabScreenProps {
+  title: string;
+  /** A button beside the title. */
+  action?: ReactNode;
+  children: ReactNode;
+}
+
 /** The frame of each tab: the workspace, the title, the way to Settings, and any banner. */
-export function TabScreen({ title, children }: { title: string; children: ReactNode }) {
+export function TabScreen({ title, action, children }: TabScreenProps) {
   return (
     <Screen inTabs>
       {usePane().wide ? (
-        <Text variant="heading" role="heading" style={styles.wideTitle}>
-          {title}
-        </Text>
+        <View style={styles.wideHeader}>
+          <Text variant="heading" role="heading" style={styles.wideTitle}>
+            {title}
+          </Text>
+          {action}
+        </View>
       ) : (
-        <PhoneHeader title={title} />
+        <PhoneHeader title={title} action={action} />
       )}
       <SyncBanner />
       <InviteBanner />
@@ -31,7 +41,7 @@ export function TabScreen({ title, children }: { title: string; children: ReactN
 }
 
 /** Holds what the sidebar holds on a wide screen. */
-function PhoneHeader({ title }: { title: string }) {
+function PhoneHeader({ title, action }: Omit<TabScreenProps, 'children'>) {
   const navigation = useNavigation();
   const me = useProfile();
   return (
@@ -42,6 +52,7 @@ function PhoneHeader({ title }: { title: string }) {
           {title}
         </Text>
       </View>
+      {action}
       <Touchable
         aria-label="Settings"
         feedback="fade"
@@ -63,7 +74,8 @@ const styles = StyleSheet.create({
     paddingRight: space.md,
     paddingBottom: space.sm,
   },
-  wideTitle: { padding: space.lg, paddingBottom: space.md },
+  wideHeader: { flexDirection: 'row', alignItems: 'center', paddingRight: space.md },
+  wideTitle: { flex: 1, padding: space.lg, paddingBottom: space.md },
   words: { flex: 1, alignItems: 'flex-start' },
   // Tucks under the switcher, whose touch target is taller than its text.
   title: { marginTop: -space.sm, pointerEvents: 'none' },

@@ -18,6 +18,7 @@ export type StackRoutes = {
   NewThread: { workspaceId: string; assigneeId?: string };
   MemberThreads: { workspaceId: string; memberId: string; view?: 'everyone' };
   WorkspaceSettings: { workspaceId: string };
+  Import: { workspaceId: string };
   Workspaces: undefined;
   Settings: undefined;
   Unsent: undefined;
@@ -55,6 +56,7 @@ export const linking: LinkingOptions<StackRoutes> = {
       NewThread: 'w/:workspaceId/new',
       MemberThreads: 'w/:workspaceId/team/:memberId',
       WorkspaceSettings: 'w/:workspaceId/settings',
+      Import: 'w/:workspaceId/import',
       Workspaces: 'workspaces',
       Settings: 'settings',
       Unsent: 'unsent',

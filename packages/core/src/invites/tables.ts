@@ -8,4 +8,5 @@ export const invites: Table<Invite> = {
   name: 'invites',
   key: (invite) => invite.id,
   stream: (invite) => invite.invitee_id,
+  scope: (invite) => invite.workspace_id,
 };

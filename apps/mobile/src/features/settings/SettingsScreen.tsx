@@ -4,6 +4,7 @@ import { explainError } from '@ttt/core/refusals';
 import { change } from '@ttt/core/sync/client';
 import { isAdmin } from '@ttt/core/workspaces/queries';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
@@ -18,6 +19,7 @@ import { Screen } from '../../ui/Screen';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { MailSettings } from '../mail/MailSettings';
 import { NotificationSettings } from '../notifications/NotificationSettings';
+import { DeleteAccount } from '../deletion/DeleteAccount';
 import { AvatarEditor } from '../profiles/AvatarEditor';
 import { nameField } from '../profiles/name-field';
 import { useProfile } from '../profiles/useProfile';
@@ -50,6 +52,14 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             onPress={() => navigation.navigate('WorkspaceSettings', { workspaceId })}
           />
         )}
+        {workspace && (
+          <ListRow
+            icon={FileSpreadsheet}
+            title="Import tasks from CSV"
+            chevron
+            onPress={() => navigation.navigate('Import', { workspaceId })}
+          />
+        )}
         <ListRow
           icon={ArrowLeftRight}
           title="Switch workspace"
@@ -58,6 +68,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         />
         <SectionTitle>Account</SectionTitle>
         <SignOutButton asRow />
+        <DeleteAccount asRow />
       </ScrollView>
     </Screen>
   );

@@ -8,12 +8,16 @@ import { Loading } from '../../ui/Loading';
 import { Screen } from '../../ui/Screen';
 import { showToast } from '../../ui/toast';
 import { useSession } from '../accounts/useSession';
+import { isDeleted, watchForDeletion } from '../deletion/watch-for-deletion';
 import { PersonPhoto } from '../profiles/PersonPhoto';
 import { openDeviceClient, type DeviceClient } from './device-client';
 import { reportRefusals } from './report-refusals';
 import { SyncContext, type Sync } from './useClient';
 
-/** Opens the signed-in user's data. A session that ends unasked leaves it on the device. */
+/**
+ * Opens the signed-in user's data. A session that ends unasked leaves it on the device, unless
+ * the account was deleted.
+ */
 export function SyncProvider({ children }: { children: ReactNode }) {
   const [attempt, setAttempt] = useState(0);
   return (
@@ -30,22 +34,21 @@ function OpenData({ children, onRetry }: { children: ReactNode; onRetry: () => v
   useEffect(() => {
     async function signOut(device: DeviceClient) {
       setSync('busy');
-      await device.erase().catch(() => {
-        showToast('Your data could not be erased from this device.', { error: true });
-      });
-      forgetLink();
+      await wipe(device);
       await session.signOut();
     }
 
     const opening = openDeviceClient(session, userId).then(
       (device) => {
         device.client.onClose(reportRefusals(device.client));
+        device.client.onClose(watchForDeletion(device.client, session));
         setSync({ client: device.client, cabinet: device.cabinet, signOut: () => signOut(device) });
         return device;
       },
       (error: unknown) => setSync(error instanceof NewerStoreError ? 'newer' : 'failed'),
     );
-    return () => void opening.then((device) => device?.close());
+    return () =>
+      void opening.then((device) => device && (isDeleted(session) ? wipe(device) : device.close()));
   }, [session, userId]);
 
   if (sync === 'busy') return <Loading />;
@@ -77,4 +80,11 @@ function OpenData({ children, onRetry }: { children: ReactNode; onRetry: () => v
       />
     </Screen>
   );
+}
+
+async function wipe(device: DeviceClient) {
+  await device.erase().catch(() => {
+    showToast('Your data could not be erased from this device.', { error: true });
+  });
+  forgetLink();
 }

@@ -9,6 +9,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Fab } from '../../ui/Fab';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
+import { ExportButton } from '../exports/ExportButton';
 import { SyncBanner } from '../sync/SyncBanner';
 import { useQuery } from '../sync/useQuery';
 import { EmptyInbox } from '../threads/EmptyInbox';
@@ -51,7 +52,11 @@ export function MemberThreadsScreen({ navigation, route }: ScreenProps<'MemberTh
 
   return (
     <Screen>
-      <Header title={`${relation} ${name}`} onBack={() => navigation.goBack()} />
+      <Header
+        title={`${relation} ${name}`}
+        actions={<ExportButton filter={{ workspaceId, view, status, sort, assigneeId }} />}
+        onBack={() => navigation.goBack()}
+      />
       <SyncBanner />
       <StatusChips
         value={status}

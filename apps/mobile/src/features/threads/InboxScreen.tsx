@@ -6,6 +6,7 @@ import { TabScreen } from '../../navigation/TabScreen';
 import { Fab } from '../../ui/Fab';
 import { TabRow } from '../../ui/TabRow';
 import { createStyles, space } from '../../ui/theme';
+import { ExportButton } from '../exports/ExportButton';
 import { PermissionBanner } from '../notifications/PermissionBanner';
 import { SnoozedThreads } from '../snooze/SnoozedThreads';
 import { useWorkspace } from '../workspaces/useWorkspace';
@@ -37,7 +38,7 @@ export function InboxScreen() {
   );
 
   return (
-    <TabScreen title="Inbox">
+    <TabScreen title="Inbox" action={<ExportButton filter={{ workspaceId, view, status, sort }} />}>
       <PermissionBanner />
       <View style={styles.views}>
         <View style={styles.tabs}>

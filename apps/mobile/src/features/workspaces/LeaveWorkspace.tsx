@@ -1,30 +1,23 @@
-import { explainError } from '@ttt/core/refusals';
 import { change } from '@ttt/core/sync/client';
-import { deleteWorkspace, leaveWorkspace, setRole } from '@ttt/core/workspaces/mutations';
+import { leaveWorkspace, setRole } from '@ttt/core/workspaces/mutations';
 import { nameOf } from '@ttt/core/workspaces/queries';
 import type { Member } from '@ttt/core/workspaces/tables';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { z } from 'zod';
-import { Avatar } from '../../ui/Avatar';
-import { ChoiceSheet } from '../../ui/ChoiceSheet';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { ListRow } from '../../ui/ListRow';
-import { PromptSheet } from '../../ui/PromptSheet';
-import { Text } from '../../ui/Text';
-import { space } from '../../ui/theme';
-import { showToast } from '../../ui/toast';
+import { DeleteWorkspaceSheet } from '../deletion/DeleteWorkspaceSheet';
 import { attempt } from '../sync/attempt';
 import { useClient } from '../sync/useClient';
+import { SuccessorSheet } from './SuccessorSheet';
 import { useOpenTabs } from './useOpenTabs';
 import { useWorkspace } from './useWorkspace';
 
 type Step = { at: 'successor' | 'delete' } | { at: 'confirm'; successor?: Member };
 
 /** The last admin must first name a successor, or else delete the workspace. */
-export function LeaveWorkspace({ members }: { members: Member[] }) {
+export function LeaveWorkspace({ members, admin }: { members: Member[]; admin: boolean }) {
   const client = useClient();
   const { id, name } = useWorkspace();
   const openTabs = useOpenTabs();
@@ -41,45 +34,39 @@ export function LeaveWorkspace({ members }: { members: Member[] }) {
     openTabs(null);
   }
 
-  async function erase() {
-    await client.request(id, change(deleteWorkspace, {}));
-    openTabs(null);
-    showToast(`${name} was deleted`);
-  }
-
   return (
     <>
-      <ListRow
-        icon={alone ? Trash : DoorOpen}
-        title={alone ? 'Delete workspace' : 'Leave workspace'}
-        danger
-        divided={false}
-        onPress={() => setStep({ at: alone ? 'delete' : lastAdmin ? 'successor' : 'confirm' })}
-      />
+      {!alone && (
+        <ListRow
+          icon={DoorOpen}
+          title="Leave workspace"
+          danger
+          divided={admin}
+          onPress={() => setStep({ at: lastAdmin ? 'successor' : 'confirm' })}
+        />
+      )}
+      {admin && (
+        <ListRow
+          icon={Trash}
+          title="Delete workspace"
+          danger
+          divided={false}
+          onPress={() => setStep({ at: 'delete' })}
+        />
+      )}
       {step?.at === 'successor' && (
-        <ChoiceSheet
-          title="Who takes over?"
-          choices={[
-            ...others.map((successor) => ({
-              key: successor.user_id,
-              label: nameOf(successor),
-              description: successor.email,
-              leading: <Avatar id={successor.user_id} name={nameOf(successor)} />,
-              onPress: () => setStep({ at: 'confirm', successor }),
-            })),
-            {
-              label: 'Delete the workspace instead',
-              icon: Trash,
-              danger: true,
-              onPress: () => setStep({ at: 'delete' }),
-            },
-          ]}
+        <SuccessorSheet
+          name={name}
+          others={others}
+          instead={{
+            label: 'Delete the workspace instead',
+            icon: Trash,
+            danger: true,
+            onPress: () => setStep({ at: 'delete' }),
+          }}
+          onChoose={(successor) => setStep({ at: 'confirm', successor })}
           onClose={close}
-        >
-          <Text color="muted" style={styles.why}>
-            You are the only admin of {name}. Choose the next one before you leave.
-          </Text>
-        </ChoiceSheet>
+        />
       )}
       {step?.at === 'confirm' && (
         <ConfirmDialog
@@ -91,30 +78,7 @@ export function LeaveWorkspace({ members }: { members: Member[] }) {
           onClose={close}
         />
       )}
-      {step?.at === 'delete' && (
-        <PromptSheet
-          title={`Delete ${name}?`}
-          message="Every thread and message in it is erased, for everyone. This cannot be undone."
-          field={{ label: 'Type the workspace’s name to confirm', autoCorrect: false }}
-          schema={z
-            .string()
-            .refine((typed) => comparable(typed) === comparable(name), `Type “${name}”.`)}
-          submitLabel="Delete for ever"
-          danger
-          onSubmit={erase}
-          explain={explainError}
-          onClose={close}
-        />
-      )}
+      {step?.at === 'delete' && <DeleteWorkspaceSheet onClose={close} />}
     </>
   );
 }
-
-/** Phone keyboards capitalise, add spaces and curl apostrophes. */
-const comparable = (name: string) =>
-  name
-    .normalize()
-    .toLowerCase()
-    .replace(/[\s'’]/g, '');
-
-const styles = StyleSheet.create({ why: { paddingHorizontal: space.lg, paddingBottom: space.sm } });

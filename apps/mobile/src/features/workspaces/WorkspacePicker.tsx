@@ -18,6 +18,7 @@ import { space } from '../../ui/theme';
 import { countOf } from '../../ui/words';
 import { useProfile } from '../profiles/useProfile';
 import { useSnoozeClock } from '../snooze/useSnoozeClock';
+import { DeleteAccount } from '../deletion/DeleteAccount';
 import { SignOutButton } from '../sync/SignOutButton';
 import { SyncBanner } from '../sync/SyncBanner';
 import { useQuery } from '../sync/useQuery';
@@ -80,6 +81,7 @@ export function WorkspacePicker({ onBack }: { onBack?: () => void }) {
             onPress={() => setCreating(true)}
           />
           {!onBack && <SignOutButton />}
+          {!onBack && <DeleteAccount />}
         </View>
       </ScrollView>
       {creating && <CreateWorkspaceSheet onCreated={openTabs} onClose={() => setCreating(false)} />}

@@ -14,6 +14,7 @@ import { PromptSheet } from '../../ui/PromptSheet';
 import { Screen } from '../../ui/Screen';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { countOf } from '../../ui/words';
+import { ExportWorkspaceRow } from '../exports/ExportWorkspaceRow';
 import { SyncBanner } from '../sync/SyncBanner';
 import { useClient } from '../sync/useClient';
 import { useQuery } from '../sync/useQuery';
@@ -42,7 +43,9 @@ export function WorkspaceSettingsScreen({ navigation }: ScreenProps<'WorkspaceSe
         {members.map((member) => (
           <MemberRow key={member.user_id} member={member} editable={admin} />
         ))}
-        <LeaveWorkspace members={members} />
+        <SectionTitle>Workspace</SectionTitle>
+        {admin && <ExportWorkspaceRow />}
+        <LeaveWorkspace members={members} admin={admin} />
       </ScrollView>
     </Screen>
   );

@@ -1,7 +1,7 @@
 const { getAndroidPreset, getIOSPreset } = require('jest-expo/config/getPlatformPreset');
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const ES_MODULES = ['@shopify/flash-list', 'lucide-react-native'];
+const ES_MODULES = ['@exodus/bytes', '@shopify/flash-list', 'lucide-react-native'];
 
 function project({ watchPlugins, passWithNoTests, ...preset }) {
   return {

@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { DATABASE_NAME, runningCluster } from '@ttt/server/database/cluster';
-import { urlFor } from '@ttt/server/database/provision';
+import { ownerRole, urlFor } from '@ttt/server/database/provision';
 import { expect, test } from 'vitest';
 import { query } from '../backup/support.ts';
 import { expectRefusal, launch, postgresRuns, scratchFolder, serve } from './command.ts';
@@ -13,7 +13,7 @@ async function backUp(...args: string[]) {
 }
 
 const sql = async (data: string, text: string) =>
-  query(urlFor(await runningCluster(data), DATABASE_NAME), text);
+  query(urlFor(await runningCluster(data), DATABASE_NAME, ownerRole), text);
 
 test('backs up a running or stopped server, and replaces data only when asked', async () => {
   const data = scratchFolder();

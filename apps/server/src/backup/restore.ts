@@ -41,7 +41,8 @@ export async function restoreBackup(request: RestoreRequest) {
   const staging = stagingFolder(dataDir);
   const wasCutOff = existsSync(staging);
   await stage(request, manifest, staging).catch(async (error: unknown) => {
-    if (!wasCutOff) await rm(staging, { recursive: true, force: true });
+    // It stays, to keep the server out, where something outside it may be half done.
+    if (!wasCutOff && !request.databaseUrl) await rm(staging, { recursive: true, force: true });
     throw error;
   });
 

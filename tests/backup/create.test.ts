@@ -13,6 +13,9 @@ import { scratchFolder } from '../cli/command.ts';
 import { startTestServer } from '../support/server.ts';
 import { backUp, openFolder, query, startFirm } from './support.ts';
 
+// A restore makes a cluster and flushes it, which a busy disk draws out.
+vi.setConfig({ testTimeout: 180_000 });
+
 const log = createLog({ logLevel: 'silent' });
 const kindsIn = (folder: string) =>
   fs.readdirSync(folder).map((name) => readManifest(join(folder, name)).kind);

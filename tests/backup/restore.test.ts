@@ -6,7 +6,7 @@ import { threads } from '@ttt/core/threads/tables';
 import { findPostgres } from '@ttt/launcher/programs/postgres';
 import { refuseHalfRestored, restoreBackup } from '@ttt/server/backup/restore';
 import { urlFor } from '@ttt/server/database/provision';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { scratchFolder } from '../cli/command.ts';
 import { expectCurrentEverywhere } from '../sync/support/checks.ts';
 import {
@@ -18,6 +18,9 @@ import {
   serveFolder,
   startFirm,
 } from './support.ts';
+
+// A restore makes a cluster and flushes it, which a busy disk draws out.
+vi.setConfig({ testTimeout: 180_000 });
 
 /** What a restore empties or changes on purpose. */
 const RESET = /^(private\.(jobs|alerts|alert_events|push_tickets|streams)|accounts\.verification)$/;

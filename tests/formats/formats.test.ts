@@ -5,13 +5,16 @@ import { NewerStoreError } from '@ttt/core/sync/store-format';
 import { threads } from '@ttt/core/threads/tables';
 import { restoreBackup } from '@ttt/server/backup/restore';
 import { release } from '@ttt/server/release';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { bodiesIn, readStored, serveFolder, startFirm } from '../backup/support.ts';
 import { scratchFolder } from '../cli/command.ts';
 import { expectCurrentEverywhere } from '../sync/support/checks.ts';
 import { Device } from '../sync/support/device.ts';
 import { Disk } from '../sync/support/disk.ts';
 import { writeFixture } from './fixture.ts';
+
+// A restore makes a cluster and flushes it, which a busy disk draws out.
+vi.setConfig({ testTimeout: 180_000 });
 
 // `npm run fixtures` keeps this release's here. A released one is never changed or removed.
 const RELEASES = join(import.meta.dirname, 'releases');

@@ -100,6 +100,12 @@ test('the palette finds commands, threads and workspaces', async ({
   const ben = await signIn(ops.ben, backlog.paths[0]);
   await createWorkspace(server, 'Sales', ops.ben);
   await expect(sidebar(ben)).toBeVisible();
+  await press(ben, 'ControlOrMeta+k');
+  await expect(ben.getByRole('option', { selected: true })).toContainText('New thread');
+  await press(ben, 'ArrowDown');
+  await expect(ben.getByRole('option', { selected: true })).toContainText('Search');
+  await press(ben, 'Escape');
+  await expect(sheet(ben)).toBeHidden();
   await runFromPalette(ben, 'DRÍLL');
   await expect(heading(ben, 'Fire drill')).toBeVisible();
   await runFromPalette(ben, 'reply');

@@ -18,7 +18,7 @@ export const isWide = (width = Dimensions.get('window').width) => hasPanes() && 
 export function paneWidths(width: number) {
   const compact = width < SIDEBAR_WITH_WORDS;
   const sidebar = compact ? 64 : 224;
-  const list = Math.round(Math.min(Math.max((width - sidebar) * 0.42, 320), 440));
+  const list = Math.round(Math.min(Math.max((width - sidebar) * 0.42, 340), 440));
   return { compact, sidebar, list };
 }
 

@@ -45,7 +45,8 @@ export function usePaletteEntries(typed: string): PaletteEntry[] {
   );
 
   const terms = termsOf(typed);
-  const matches = ({ label }: PaletteEntry) => hasAll(wordList(label), terms);
+  const fits = (words: string) => terms.length === 0 || hasAll(words, terms);
+  const matches = ({ label }: PaletteEntry) => fits(wordList(label));
   const q = searchText.safeParse(typed).data;
 
   const commands = offered.map(({ id, group, label, keys }) => ({
@@ -56,7 +57,7 @@ export function usePaletteEntries(typed: string): PaletteEntry[] {
     run: () => runCommand(id),
   }));
   const found = indexed
-    .filter(({ words }) => hasAll(words, terms))
+    .filter(({ words }) => fits(words))
     .slice(0, terms.length > 0 ? MOST_THREADS : RECENT_THREADS)
     .map(({ thread: { id: threadId, subject, status } }) => ({
       id: threadId,

@@ -24,12 +24,18 @@ export function SelectionBar({ ids, onSelectAll, onClear }: SelectionBarProps) {
   return (
     <View role="toolbar" aria-label="Selected threads" style={styles.bar}>
       <IconButton icon={X} label="Clear selection" color="muted" onPress={onClear} />
-      <Text variant="secondary" weight="semibold" aria-live="polite" style={styles.count}>
+      <Text variant="caption" weight="semibold" aria-live="polite" style={styles.count}>
         {ids.length} selected
       </Text>
       <IconButton icon={ListChecks} label="Select all" color="muted" onPress={onSelectAll} />
       <Button label="Status" variant="secondary" compact onPress={chooseStatus} />
-      <Button label="Assign" variant="secondary" compact onPress={chooseAssignee} />
+      <Button
+        label="Assign"
+        variant="secondary"
+        compact
+        onPress={chooseAssignee}
+        style={styles.last}
+      />
       {sheet}
     </View>
   );
@@ -41,7 +47,6 @@ const useStyles = createStyles((colors) => ({
     minHeight: 76,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.xs,
     paddingLeft: space.xs,
     paddingRight: space.sm,
     borderTopWidth: 1,
@@ -49,4 +54,5 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.background,
   },
   count: { flex: 1 },
+  last: { marginLeft: space.sm },
 }));

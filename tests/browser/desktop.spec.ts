@@ -14,7 +14,7 @@ test('a thread opens beside its marked row, and the title counts the unread', as
   await expect(ben).toHaveTitle('(4) Inbox · Team Task Threads');
   await row(ben, 'Stock count').click();
 
-  await expect(ben).toHaveURL(backlog.paths[1]!);
+  await expect(ben).toHaveURL(backlog.paths[1]);
   await expect(heading(ben, 'Stock count')).toBeVisible();
   await expect(row(ben, 'Stock count')).toHaveAttribute('aria-current', 'true');
   await expect(button(sidebar(ben), 'Inbox, 3 unread')).toHaveAttribute('aria-current', 'page');
@@ -37,7 +37,7 @@ test('Back and Forward retrace threads, tabs and pages', async ({ ops, backlog, 
     [button(sidebar(ben), /^Inbox/), '/', 'Inbox'],
   ] as const;
   async function isAt([, path, title]: (typeof visits)[number]) {
-    await expect(ben).toHaveURL(path!);
+    await expect(ben).toHaveURL(path);
     await expect(heading(ben, title)).toBeVisible();
   }
 

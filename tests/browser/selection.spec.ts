@@ -55,7 +55,7 @@ test.describe('on a desktop', () => {
       .poll(() => backlog.stored('status'))
       .toEqual(['resolved', 'resolved', 'resolved', 'in_progress']);
 
-    const thread_id = backlog.paths[1]!.split('/').at(-1);
+    const thread_id = backlog.paths[1].split('/').at(-1);
     const signOff = { thread_id, status: 'finished', at: Date.now() };
     await mutate(server, ops.ana, ops.id, 'set_status', signOff);
     await expect(row(ben, 'Stock count')).toBeHidden();
@@ -77,7 +77,7 @@ test.describe('on a desktop', () => {
     await expect(text(ben, '4 selected')).toBeVisible();
     await press(ben, 'Escape', 'x', 'Shift+J', 'j');
     await expect(text(ben, '2 selected')).toBeVisible();
-    await expect(ben).toHaveURL(backlog.paths[2]!);
+    await expect(ben).toHaveURL(backlog.paths[2]);
     await press(ben, 's');
     await button(sheet(ben), /^Finished/).press('Enter');
 

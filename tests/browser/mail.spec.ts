@@ -1,0 +1,75 @@
+import { clientMail, PDF } from '../mail/support/samples.ts';
+import { expect, shellCached, test } from './support/fixtures.ts';
+import { button, field, text } from './support/locators.ts';
+
+async function drop(page, name: string, bytes: Buffer) {
+  const dataTransfer = await page.evaluateHandle(
+    ([fileName, content]) => {
+      const transfer = new DataTransfer();
+      transfer.items.add(new File([new Uint8Array(content)], fileName));
+      return transfer;
+    },
+    [name, [...bytes]],
+  );
+  await page.dispatchEvent('body', 'drop', { dataTransfer });
+}
+
+test('a mail dropped on New thread fills it in, and what cannot be taken is named', async ({
+  ops,
+  signIn,
+}) => {
+  const ana = await signIn(ops.ana, `/w/${ops.id}/new`);
+  await field(ana, 'First message').fill('Please call her.');
+  await drop(ana, 'notes.eml', Buffer.from('Just some words'));
+  await expect(ana.getByRole('alert')).toHaveText('“notes.eml” could not be read as a mail.');
+
+  const attachments = ['Größe.pdf', 'plans.zip'].map((filename) => ({ filename, content: PDF }));
+  await drop(ana, 'Roof.EML', await clientMail({ subject: 'AW: Roof repair', attachments }));
+  await expect(field(ana, 'Subject')).toHaveValue('Roof repair');
+  await expect(field(ana, 'First message')).toHaveValue(
+    /^Please call her\.\n\nFrom: Jo Nordbau <jo@nordbau.example>\nDate: .*\n\nThe gutter leaks\.$/,
+  );
+  await expect(ana.getByRole('alert')).toContainText('“plans.zip” is not a supported type');
+  await button(ana, 'Save').click();
+  await expect(button(ana, 'Open Größe.pdf')).toBeVisible();
+});
+
+test('Settings tells an admin that mail is not set up, and then shows the address', async ({
+  ops,
+  server,
+  signIn,
+}) => {
+  const ana = await signIn(ops.ana, '/settings');
+  await expect(ana.getByText(/^Mail is not set up/)).toBeVisible();
+
+  await server.sql.query(`select app.set_up_mail(true, 'tasks@firm.example', '5 minutes')`);
+  await ana.reload();
+  await ana.getByRole('switch', { name: /^Morning digest/ }).click();
+  await expect
+    .poll(
+      async () => (await server.sql.query('select id from public.users where mail_digest')).rows,
+    )
+    .toEqual([{ id: ops.ana.id }]);
+
+  const address = ana.getByText(/^tasks\+\w{24}@firm\.example$/);
+  const old = await address.innerText();
+  await ana.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await button(ana, 'Copy').click();
+  await expect.poll(() => ana.evaluate(() => navigator.clipboard.readText())).toBe(old);
+  await button(ana, 'Renew').click();
+  await button(ana, 'Renew address').click();
+  await expect(address).not.toHaveText(old);
+});
+
+test('an unsubscribe link asks first, also in a browser that holds the app', async ({
+  ops,
+  server,
+  signIn,
+}) => {
+  const ben = await signIn(ops.ben);
+  await shellCached(ben);
+  const { rows } = await server.sql.query('select app.unsubscribe_key($1) as key', [ops.ben.id]);
+  await ben.goto(`/mail/unsubscribe?key=${rows[0].key}&list=alerts`);
+  await button(ben, 'Unsubscribe').click();
+  await expect(text(ben, 'Unsubscribed')).toBeVisible();
+});

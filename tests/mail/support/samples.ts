@@ -10,15 +10,21 @@ export const compose = async (mail: SendMailOptions) =>
 export const picture = (bytes: number) => Buffer.alloc(bytes, 'png');
 export const PDF = Buffer.from('%PDF-1.7 an offer');
 
-const inner = (html: string) => /<body>(.*)<\/body>/s.exec(html)?.[1];
+const inner = (html = '') => /<body>(.*)<\/body>/s.exec(html)?.[1];
 const escaped = (text: string) => text.replaceAll('<', '&lt;').replaceAll('>', '&gt;');
-const prefixed = (text: string) => text.replace(/^/gm, '> ');
+const prefixed = (text = '') => text.replace(/^/gm, '> ');
 const US = 'Team Task Threads <no-reply@localhost>';
 const wordLines = (...lines: string[]) =>
   lines.map((line) => `<p class=MsoNormal>${line || '&nbsp;'}<o:p></o:p></p>\n`).join('');
 
+interface Ours {
+  subject?: string;
+  text?: string;
+  html?: string;
+}
+
 /** Each takes what the member typed and the mail of ours that they answer. */
-export const replies: Record<string, (typed: string, ours) => SendMailOptions> = {
+export const replies: Record<string, (typed: string, ours: Ours) => SendMailOptions> = {
   Gmail: (typed, ours) => ({
     html: `<div dir="ltr"><div>${typed}</div><div><br></div><span class="gmail_signature_prefix">-- </span><br><div dir="ltr" class="gmail_signature" data-smartmail="gmail_signature">Max Berg<br><img src="cid:ii_logo"></div></div><br><div class="gmail_quote gmail_quote_container"><div dir="ltr" class="gmail_attr">On Tue, Jan 5, 2027 at 9:12\u202fAM ${escaped(US)} wrote:<br></div><blockquote class="gmail_quote" style="margin:0px 0px 0px 0.8ex;border-left:1px solid rgb(204,204,204);padding-left:1ex">${inner(ours.html)}</blockquote></div>`,
     attachments: [{ filename: 'logo.png', cid: 'ii_logo', content: picture(40_000) }],
@@ -39,7 +45,7 @@ export const replies: Record<string, (typed: string, ours) => SendMailOptions> =
     html: `<html><head><style type="text/css" style="display:none;"> P {margin-top:0;} </style></head><body dir="ltr"><div class="elementToProof">${typed}</div><div id="Signature"><div>Max Berg</div><div>Chef de chantier</div></div><div id="appendonsend"></div><hr style="display:inline-block;width:98%" tabindex="-1"><div id="divRplyFwdMsg" dir="ltr"><font face="Calibri"><b>De&nbsp;:</b> ${escaped(US)}<br><b>Envoyé&nbsp;:</b> mardi 5 janvier 2027 09:12<br><b>À&nbsp;:</b> Max Berg<br><b>Objet&nbsp;:</b> ${ours.subject}</font><div>&nbsp;</div></div><div>${inner(ours.html)}</div></body></html>`,
   }),
   'Outlook in plain text': (typed, ours) => ({
-    text: `${typed}\n\nBest regards,\nMax\n\n-----Original Message-----\nFrom: ${US} \nSent: Tuesday, January 5, 2027 9:12 AM\nTo: Max Berg\nSubject: ${ours.subject}\n\n${ours.text.replace(/(.{30,40}) /g, '$1\n')}`,
+    text: `${typed}\n\nBest regards,\nMax\n\n-----Original Message-----\nFrom: ${US} \nSent: Tuesday, January 5, 2027 9:12 AM\nTo: Max Berg\nSubject: ${ours.subject}\n\n${ours.text?.replace(/(.{30,40}) /g, '$1\n')}`,
   }),
   'Apple Mail on an iPhone': (typed, ours) => ({
     html: `<html><body dir="auto">${typed}<br id="lineBreakAtBeginningOfSignature"><div dir="ltr">Von meinem iPhone gesendet</div><div dir="ltr"><br><blockquote type="cite">Am 05.01.2027 um 09:12 schrieb ${escaped(US)}:<br><br></blockquote></div><blockquote type="cite"><div dir="ltr">\ufeff${inner(ours.html)}</div></blockquote></body></html>`,

@@ -70,10 +70,12 @@ begin
   perform app.set_participant(next_id, person, true) from unnest(thread.participant_ids) person;
 
   select * into next from public.threads where id = next_id;
+  perform app.follow(next, person) from unnest(next.participant_ids) person;
   select * into brief from public.messages
   where thread_id = thread.id and seq = 1 and author_id = thread.created_by and body <> '';
   if found then
-    perform workspace_mutations.send_message((
+    -- A leaver's name in place of their mention can make it too long. That must not stop the batch.
+    perform app.apply_mutation('send_message', (
       gen_random_uuid(), thread.workspace_id, thread.created_by,
       jsonb_build_object(
         'id', gen_random_uuid(), 'thread_id', next_id, 'body', brief.body, 'mentions', brief.mention_ids

@@ -5,12 +5,15 @@ create function app.arm_chases() returns trigger
 language plpgsql set search_path = '' as $$
 begin
   if (new.due_on, new.assignee_id) is distinct from (old.due_on, old.assignee_id) then
-    delete from private.schedule where thread_id = new.id and kind <> 'repeat';
-    if new.due_on is not null then
-      insert into private.schedule (thread_id, kind, workspace_id, user_id, day) values
-        (new.id, 'due', new.workspace_id, new.assignee_id, new.due_on),
-        (new.id, 'overdue', new.workspace_id, new.created_by, new.due_on + 1);
-    end if;
+    delete from private.schedule where thread_id = new.id and kind = 'due';
+    insert into private.schedule (thread_id, kind, workspace_id, user_id, day)
+    select new.id, 'due', new.workspace_id, new.assignee_id, new.due_on where new.due_on is not null;
+  end if;
+  -- The creator hears once of each day, however often the thread changes hands.
+  if new.due_on is distinct from old.due_on then
+    delete from private.schedule where thread_id = new.id and kind = 'overdue';
+    insert into private.schedule (thread_id, kind, workspace_id, user_id, day)
+    select new.id, 'overdue', new.workspace_id, new.created_by, new.due_on + 1 where new.due_on is not null;
   end if;
   update private.schedule set paused = not paused
   where thread_id = new.id and kind <> 'repeat' and paused = (new.status = 'in_progress');

@@ -6,7 +6,7 @@ begin
   while app.run_schedule(now()) loop end loop;
 
   -- Whatever was waiting to go out has very likely gone.
-  delete from private.jobs where kind <> 'remove_files';
+  delete from private.jobs where kind <> 'remove_files' and not starts_with(kind, 'erase_');
   delete from private.alert_events where true;
   delete from private.alerts where true;
   delete from private.push_tickets where true;

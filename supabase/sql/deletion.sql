@@ -113,6 +113,10 @@ begin
   delete from public.users where id = person;
   insert into private.deleted_accounts values (person, address);
   perform app.enqueue('erase_credentials', jsonb_build_object('user_id', person));
+  -- Later than any push that is on its way, which would make Knock's user anew.
+  insert into private.jobs (kind, payload, run_at)
+  select 'erase_knock_user', jsonb_build_object('user_id', person), now() + interval '5 minutes'
+  from private.alert_channels where name = 'knock';
   perform app.publish();
 
   -- Devices reload the stream, find no profile in it, and ask the accounts service why.

@@ -19,7 +19,7 @@ async function startMock(answer) {
     const raw = req.headers['content-encoding'] === 'gzip' ? gunzipSync(bytes) : bytes;
     const isJson = req.headers['content-type'] === 'application/json';
     const body = isJson ? JSON.parse(raw.toString()) : raw;
-    const request = { path: req.url, headers: req.headers, body };
+    const request = { method: req.method, path: req.url, headers: req.headers, body };
     mock.requests.push(request);
 
     const fault = mock.faults.shift();
@@ -44,8 +44,12 @@ export async function startKnock() {
   const tokens = new Map();
   const bodiesByKey = new Map();
 
-  const mock = await startMock(({ path, headers, body }) => {
+  const mock = await startMock(({ method, path, headers, body }) => {
     if (headers.authorization !== 'Bearer sk_test') return [401, { code: 'api_key_invalid' }];
+    if (method === 'DELETE') {
+      const known = tokens.delete(path.replace('/v1/users/', ''));
+      return known ? [204, {}] : [404, { code: 'resource_missing' }];
+    }
     const [, userId] = new RegExp(`^/v1/users/(.+)/channel_data/${channelId}$`).exec(path) ?? [];
     if (userId) {
       tokens.set(userId, body.data.tokens);
@@ -66,6 +70,7 @@ export async function startKnock() {
 
   return Object.assign(mock, {
     settings: { knockApiKey: 'sk_test', knockBaseUrl: mock.url, knockChannelId: channelId },
+    knows: ({ id }) => tokens.has(id),
     runsFor: ({ id }) => runs.filter(({ recipient }) => recipient === id),
   });
 }

@@ -2,6 +2,7 @@ import type { Accounts } from './accounts/accounts.ts';
 import { createApi } from './api.ts';
 import type { Database } from './database/database.ts';
 import { checkMigrated } from './database/migrate.ts';
+import { createKnockErasureHandler } from './deletion/knock.ts';
 import { createWorkspaceErasureHandler } from './deletion/workspaces.ts';
 import type { FileStore } from './files/file-store.ts';
 import { createFileRemovalHandler, startFileSweep } from './files/removal.ts';
@@ -41,6 +42,9 @@ export async function startServer(settings: Settings, options: GatewayOptions): 
     const handlers = {
       erase_credentials: accounts.eraseCredentials,
       erase_workspace: createWorkspaceErasureHandler(database),
+      ...(settings.push.knockApiKey && {
+        erase_knock_user: createKnockErasureHandler(settings.push),
+      }),
       remove_files: createFileRemovalHandler(database, files),
       invite_mail: createInviteMailHandler({ database, settings, mailer }),
     };

@@ -2,6 +2,7 @@ import { APIError, Knock } from '@knocklabs/node';
 import { ProviderError, type Channel, type ChannelParts } from '../channel.ts';
 import { phoneTokensOf } from '../devices.ts';
 import type { Notice } from '../notices.ts';
+import type { PushSettings } from '../settings.ts';
 
 /** Their files are in knock/workflows. Any other kind goes by `thread-update`. */
 export const workflows: Record<string, string> = {
@@ -12,14 +13,26 @@ export const workflows: Record<string, string> = {
   summary: 'summary',
 };
 
-export function knockChannel({ pool, settings, log }: ChannelParts): Channel {
-  const knock = new Knock({
+const connect = (settings: PushSettings) =>
+  new Knock({
     apiKey: settings.knockApiKey,
     baseURL: settings.knockBaseUrl,
     timeout: settings.timeoutMs,
     maxRetries: 3,
     logLevel: 'off',
   });
+
+/** Knock answers 404 for someone who was never sent anything. */
+export async function deleteKnockUser(settings: PushSettings, userId: string): Promise<void> {
+  try {
+    await connect(settings).users.delete(userId);
+  } catch (error) {
+    if (!(error instanceof APIError && error.status === 404)) rethrow(error);
+  }
+}
+
+export function knockChannel({ pool, settings, log }: ChannelParts): Channel {
+  const knock = connect(settings);
 
   /** Replaces Knock's copy before each trigger, so a token that has changed hands is never used. */
   async function shareTokens(userId: string) {
@@ -52,12 +65,16 @@ export function knockChannel({ pool, settings, log }: ChannelParts): Channel {
           await shared.get(notice.userId);
           await trigger(notice);
         } catch (error) {
-          if (!(error instanceof APIError) || typeof error.status !== 'number') throw error;
-          const headers: unknown = error.headers;
-          const retryAfter = headers instanceof Headers ? headers.get('retry-after') : null;
-          throw new ProviderError(error.status, retryAfter);
+          rethrow(error);
         }
       });
     },
   };
+}
+
+function rethrow(error: unknown): never {
+  if (!(error instanceof APIError) || typeof error.status !== 'number') throw error;
+  const headers: unknown = error.headers;
+  const retryAfter = headers instanceof Headers ? headers.get('retry-after') : null;
+  throw new ProviderError(error.status, retryAfter);
 }

@@ -7,6 +7,7 @@ import { UnsentScreen } from '../features/sync/UnsentScreen';
 import { MemberThreadsScreen } from '../features/team/MemberThreadsScreen';
 import { NewThreadScreen } from '../features/threads/NewThreadScreen';
 import { CurrentWorkspaceGate, LinkedWorkspaceGate } from '../features/workspaces/WorkspaceGate';
+import { WorkspaceInboxLink } from '../features/workspaces/WorkspaceInboxLink';
 import { WorkspaceSettingsScreen } from '../features/workspaces/WorkspaceSettingsScreen';
 import { WorkspacesScreen } from '../features/workspaces/WorkspacesScreen';
 import { Loading } from '../ui/Loading';
@@ -65,6 +66,12 @@ export function Navigation() {
           component={ImportScreen}
           layout={inLinkedWorkspace}
           options={{ title: 'Import tasks' }}
+        />
+        <Stack.Screen
+          name="WorkspaceInbox"
+          component={WorkspaceInboxLink}
+          layout={inLinkedWorkspace}
+          options={{ title: 'Inbox', animation: 'none' }}
         />
         <Stack.Screen name="Workspaces" component={WorkspacesScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />

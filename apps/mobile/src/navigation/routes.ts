@@ -14,6 +14,7 @@ export type TabRoutes = {
 /** Opening a route that has a `workspaceId` makes that workspace the current one. */
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  WorkspaceInbox: { workspaceId: string };
   Thread: { workspaceId: string; threadId: string; messageId?: string };
   NewThread: { workspaceId: string; assigneeId?: string };
   MemberThreads: { workspaceId: string; memberId: string; view?: 'everyone' };
@@ -52,6 +53,7 @@ export const linking: LinkingOptions<StackRoutes> = {
           Search: 'search',
         },
       },
+      WorkspaceInbox: 'w/:workspaceId',
       Thread: 'w/:workspaceId/t/:threadId/:messageId?',
       NewThread: 'w/:workspaceId/new',
       MemberThreads: 'w/:workspaceId/team/:memberId',

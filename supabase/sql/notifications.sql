@@ -106,7 +106,8 @@ end $$;
 
 -- Who may still be told what. Every channel goes by this, at each attempt to send.
 create view app.standing_alerts with (security_invoker) as
-select alert.*, thread.workspace_id, thread.subject, message.body, message.event, message.mention_ids
+select alert.*, thread.workspace_id, thread.subject, message.body, message.event, message.mention_ids,
+  (thread.due_on < (now() at time zone person.time_zone)::date) is true as past_due
 from private.alerts alert
 join public.users person on person.id = alert.user_id
 join public.threads thread on thread.id = alert.thread_id

@@ -173,7 +173,7 @@ language plpgsql immutable set search_path = '' as $$
 declare
   width constant integer := 160;
   lead constant integer := 24;
-  line constant text := app.one_line(typed);
+  line constant text := app.one_line(regexp_replace(typed, '^>( |$)', '', 'gn'));
   folded constant text := ' ' || app.fold(line);
   term constant text := (select t from unnest(terms) t order by length(t) desc limit 1);
   target constant integer := coalesce(nullif(strpos(folded, ' ' || term), 0), strpos(folded, term));

@@ -13,7 +13,7 @@ const hasDesktopCode = (page: Page) =>
     performance.getEntriesByType('resource').some(({ name }) => name.includes('/Desktop-')),
   );
 
-test('on a phone a long press selects, and no desktop code is loaded', async ({
+test('on a phone a long press leads to selecting, and no desktop code is loaded', async ({
   ops,
   backlog,
   signIn,
@@ -24,8 +24,10 @@ test('on a phone a long press selects, and no desktop code is loaded', async ({
   const touch = await ben.context().newCDPSession(ben);
   const touchPoints = [{ x: box!.x + 120, y: box!.y + 20 }];
   await touch.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints });
-  await expect(text(ben, '1 selected')).toBeVisible();
+  await expect(sheet(ben)).toBeVisible();
   await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await button(sheet(ben), 'Select').tap();
+  await expect(text(ben, '1 selected')).toBeVisible();
   await row(ben, 'New laptop').tap();
   await choose(ben, 'Assign', 'Ana');
 

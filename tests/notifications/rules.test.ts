@@ -172,6 +172,21 @@ describe('checked again when sending', () => {
 });
 
 describe('the queue', () => {
+  test.each([
+    [0, 'This is due today'],
+    [1, 'This is overdue'],
+  ])('a due alert that leaves %i days late says "%s"', async (late, body) => {
+    const [{ due_on }] = await sql(
+      `select ((now() at time zone time_zone)::date - $2::int)::text as due_on from users where id = $1`,
+      max.id,
+      late,
+    );
+    await max.mutate(ws, 'set_due', { thread_id: thread, due_on, at: Date.now() });
+    await news(max);
+    await sql(`select app.alert($1, $2, 'due')`, thread, max.id);
+    expect(await news(max)).toMatchObject([{ body }]);
+  });
+
   test('a message writes one row, and people with no device cost no more', async () => {
     await sql('delete from private.devices');
     await mention(ws, ada, thread, max, cleo);

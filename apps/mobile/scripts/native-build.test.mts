@@ -42,10 +42,13 @@ await test('prebuild writes projects that open links and reach an office server'
   assert.match(manifest, /android:scheme="teamtaskthreads"/);
   assert.match(manifest, /android:usesCleartextTraffic="true"/);
   assert.match(manifest, /android:allowBackup="false"/);
+  assert.match(manifest, /SYSTEM_ALERT_WINDOW" tools:node="remove"/);
 
   const plist = readOnlyMatch(project, 'ios/*/Info.plist').toString();
   assert.match(plist, /<string>teamtaskthreads<\/string>/);
   assert.match(plist, /NSAllowsLocalNetworking<\/key>\s*<true\/>/);
   assert.match(plist, /NSLocalNetworkUsageDescription<\/key>\s*<string>Connects to your team/);
+  assert.match(plist, /NSPhotoLibraryUsageDescription<\/key>\s*<string>Lets you choose/);
+  assert.match(plist, /NSCameraUsageDescription<\/key>\s*<string>Lets you take/);
   assert.match(plist, /UIUserInterfaceStyle<\/key>\s*<string>Automatic/);
 });

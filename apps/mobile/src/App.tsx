@@ -7,27 +7,30 @@ import { CurrentWorkspaceProvider } from './features/workspaces/current-workspac
 import { Navigation } from './navigation/Navigation';
 import { KeyboardProvider } from './platform/keyboard';
 import { forgetLink } from './platform/links';
+import { GestureRoot } from './platform/sideways-drag';
 import { ErrorBoundary } from './ui/ErrorBoundary';
 import { ToastHost } from './ui/toast';
 
 export function App() {
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <KeyboardProvider>
-        <StatusBar style="auto" />
-        <ErrorBoundary onReset={forgetLink}>
-          <AccountGate>
-            <SyncProvider>
-              <ProfileGate>
-                <CurrentWorkspaceProvider>
-                  <Navigation />
-                </CurrentWorkspaceProvider>
-              </ProfileGate>
-            </SyncProvider>
-          </AccountGate>
-        </ErrorBoundary>
-        <ToastHost />
-      </KeyboardProvider>
-    </SafeAreaProvider>
+    <GestureRoot>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <StatusBar style="auto" />
+          <ErrorBoundary onReset={forgetLink}>
+            <AccountGate>
+              <SyncProvider>
+                <ProfileGate>
+                  <CurrentWorkspaceProvider>
+                    <Navigation />
+                  </CurrentWorkspaceProvider>
+                </ProfileGate>
+              </SyncProvider>
+            </AccountGate>
+          </ErrorBoundary>
+          <ToastHost />
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureRoot>
   );
 }

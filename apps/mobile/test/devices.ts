@@ -1,5 +1,6 @@
 // Stand-ins for the native modules, under every Jest test.
 import { afterAll, jest } from '@jest/globals';
+import 'react-native-gesture-handler/jestSetup';
 import { eraseDatabases } from './expo-sqlite';
 import { Dimensions } from 'react-native';
 
@@ -15,6 +16,10 @@ jest.mock('react-native-image-crop-picker', () => require('./files').imagePicker
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('react-native-worklets', () => ({
+  ...require('react-native-worklets/src/mock'),
+  getUIRuntimeHolder: undefined,
+}));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );

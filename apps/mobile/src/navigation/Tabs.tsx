@@ -47,6 +47,8 @@ export function Tabs() {
         headerShown: false,
         tabBarIcon: iconOf(route.name),
         tabBarInactiveTintColor: colors.muted,
+        // Five labels cannot grow side by side. On iOS a held tab shows its label large.
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { fontFamily: 'System', fontSize: 11, lineHeight: 14, fontWeight: '500' },
         tabBarStyle: { height: 56 + insets.bottom, elevation: 0 },

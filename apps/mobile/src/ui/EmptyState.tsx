@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button } from './Button';
 import { Icon, type Glyph } from './Icon';
@@ -11,9 +12,10 @@ interface EmptyStateProps {
   /** Says what to do next. */
   message?: string;
   action?: Action;
+  children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
+export function EmptyState({ icon, title, message, action, children }: EmptyStateProps) {
   const styles = useStyles();
   return (
     <ScrollView contentContainerStyle={styles.frame}>
@@ -29,6 +31,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
         </Text>
       ) : null}
       {action && <Button {...action} variant="secondary" compact style={styles.action} />}
+      {children}
     </ScrollView>
   );
 }
@@ -39,7 +42,7 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
-    padding: space.xxl,
+    padding: space.xl,
   },
   disc: {
     padding: 18,

@@ -1,10 +1,10 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Platform, Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
-import { hapticTick } from '../platform/haptics';
 import { Icon } from './Icon';
 import { createStyles, radius, size, space } from './theme';
 import { Touchable } from './Touchable';
+import { useLongPress } from './useLongPress';
 
 interface MenuTargetProps {
   /** Names the menu. */
@@ -24,28 +24,19 @@ export function MenuTarget(props: MenuTargetProps) {
   const [hovered, setHovered] = useState(false);
   const [focused, setFocused] = useState(false);
   const offered = hovered || focused || alwaysOffered;
-
-  const held = useRef(false);
-
-  function longPress() {
-    held.current = true;
-    hapticTick();
-    onMenu?.();
-  }
+  const { onLongPress, around } = useLongPress(onMenu);
 
   return (
     <View
       onPointerEnter={({ nativeEvent }) => setHovered(nativeEvent.pointerType === 'mouse')}
-      onTouchStart={() => (held.current = false)}
-      // A browser would follow the lifted finger with a click, on whatever the menu put there.
-      onTouchEnd={(event) => held.current && event.preventDefault()}
+      {...around}
       onPointerLeave={() => setHovered(false)}
     >
       <Pressable
         tabIndex={-1}
         aria-current={highlighted || undefined}
         // A held mouse button is selecting text.
-        onLongPress={onMenu && !hovered ? longPress : undefined}
+        onLongPress={onMenu && !hovered ? onLongPress : undefined}
         accessibilityActions={onMenu && [{ name: 'longpress', label }]}
         onAccessibilityAction={onMenu}
         style={({ pressed }) => [

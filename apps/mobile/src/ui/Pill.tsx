@@ -11,13 +11,25 @@ interface PillProps extends Omit<TouchableProps, 'children' | 'style'> {
   tone?: Tone;
   icon?: Glyph;
   leading?: ReactNode;
+  /** Leaves out the chevron. */
+  plain?: boolean;
+  /** Is the one in its row whose label is cut short for lack of room. */
+  yielding?: boolean;
 }
 
 /** Shows a current value, and opens the choice of another. */
-export function Pill({ label, tone = 'neutral', icon, leading, ...rest }: PillProps) {
+export function Pill({
+  label,
+  tone = 'neutral',
+  icon,
+  leading,
+  plain,
+  yielding,
+  ...rest
+}: PillProps) {
   const colors = useColors();
   return (
-    <Touchable feedback="fade" style={styles.target} {...rest}>
+    <Touchable feedback="fade" style={[styles.target, yielding && styles.yielding]} {...rest}>
       <View style={[styles.pill, { backgroundColor: colors[`${tone}Tint`] }]}>
         {leading}
         {icon && <Icon icon={icon} color={tone} size={15} />}
@@ -30,14 +42,15 @@ export function Pill({ label, tone = 'neutral', icon, leading, ...rest }: PillPr
         >
           {label}
         </Text>
-        <Icon icon={ChevronDown} color={tone} size={14} />
+        {!plain && <Icon icon={ChevronDown} color={tone} size={14} />}
       </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: size.touch, flexShrink: 1, justifyContent: 'center' },
+  target: { minHeight: size.touch, maxWidth: '100%', justifyContent: 'center' },
+  yielding: { minWidth: size.touch, flexShrink: 1 },
   pill: {
     minHeight: 32,
     flexDirection: 'row',

@@ -19,6 +19,8 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
+      // Titles start large, and at full scale would leave no room for what they head.
+      maxFontSizeMultiplier={variant === 'title' || variant === 'heading' ? 1.6 : 2.4}
       {...rest}
       style={[
         variants[variant],

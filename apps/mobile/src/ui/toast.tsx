@@ -1,9 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { Icon } from './Icon';
 import { InlineAction, type Action } from './InlineAction';
+import { usePane } from './pane';
 import { Text } from './Text';
 import { createStyles, floating, radius, size, space } from './theme';
 
@@ -12,15 +14,51 @@ interface ToastOptions {
   action?: Action;
 }
 
+let showing: { message: string; options: ToastOptions } | undefined;
+let topOffset: number | undefined;
+
 export function showToast(message: string, options: ToastOptions = {}) {
-  const visibilityTime = options.error || options.action ? 7000 : 3500;
-  Toast.show({ type: 'app', text1: message, props: options, visibilityTime });
+  showing = { message, options };
+  present();
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+function present() {
+  if (!showing) return;
+  const { message, options } = showing;
+  Toast.show({
+    type: 'app',
+    text1: message,
+    props: options,
+    visibilityTime: options.error || options.action ? 7000 : 3500,
+    onHide: () => (showing = undefined),
+    ...(topOffset !== undefined && { position: 'top', topOffset }),
+  });
+}
+
+function hangFrom(offset: number | undefined) {
+  topOffset = offset;
+  present();
+}
+
+/** Goes around a header. While it shows, toasts hang under it, clear of what is newest below. */
+export function ToastsBelow({ children }: { children: ReactNode }) {
+  const { top } = useSafeAreaInsets();
+  const { shown } = usePane();
+  const [height, setHeight] = useState(0);
+  useEffect(() => {
+    if (!shown || height === 0) return;
+    hangFrom(top + height + space.sm);
+    return () => hangFrom(undefined);
+  }, [shown, top, height]);
+  return (
+    <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>{children}</View>
+  );
 }
 
 const config = { app: (params: ToastConfigParams<ToastOptions>) => <ToastCard {...params} /> };
 
-/** Mounted once, last. Toasts sit above the tab bar, the + button and a composer. */
+/** Mounted once, last. Toasts sit above the tab bar and the + button. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   return <Toast config={config} type="app" position="bottom" bottomOffset={insets.bottom + 140} />;
@@ -53,6 +91,8 @@ function ToastCard({ isVisible, text1, props, hide }: ToastConfigParams<ToastOpt
 
 const useStyles = createStyles((colors) => ({
   card: {
+    // Only its action takes a press.
+    pointerEvents: 'box-none',
     width: '92%',
     maxWidth: size.form,
     flexDirection: 'row',
@@ -63,5 +103,5 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.text,
     ...floating,
   },
-  message: { flex: 1, paddingVertical: 14 },
+  message: { flex: 1, paddingVertical: 14, pointerEvents: 'none' },
 }));

@@ -23,6 +23,8 @@ export interface Alert {
   queued_at: string;
   /** Quiet hours have held it back. */
   held: boolean;
+  /** The thread's due day is over, in the person's zone. */
+  past_due: boolean;
 }
 
 const routeBatch = 2000;

@@ -22,7 +22,7 @@ export function wordAlert(alert: Alert): string {
     case 'reply':
       return `${actor}: ${quote(alert) || 'Sent a file'}`;
     case 'due':
-      return 'This is due today';
+      return alert.past_due ? 'This is overdue' : 'This is due today';
     case 'overdue':
       return 'This is overdue';
     default: {

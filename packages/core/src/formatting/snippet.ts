@@ -16,15 +16,14 @@ const [STARS, UNDERSCORES] = [marked('\\*{1,3}', '\\*'), marked('_', '_')];
  * which lists must not wait for, so the outer of two nested pairs of stars stays.
  */
 export function snippetOf(stored: StoredText, nameOf: NameOf): string {
-  const body = stored.body
-    .slice(0, MOST_READ)
-    .split('\n')
-    .map((line) => line.replace(QUOTE, '').replaceAll(FENCE, '').split(CODE).map(unmarked).join(''))
-    .join(' ');
+  const body = stored.body.slice(0, MOST_READ).split('\n').map(withoutMarks).join(' ');
   return plainText({ ...stored, body }, nameOf)
     .replace(/\s+/g, ' ')
     .trim();
 }
+
+export const withoutMarks = (line: string) =>
+  line.replace(QUOTE, '').replaceAll(FENCE, '').split(CODE).map(unmarked).join('');
 
 /** Every second piece is code. */
 const unmarked = (piece: string, place: number) =>

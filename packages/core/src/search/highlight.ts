@@ -51,7 +51,10 @@ function joined(spans: Span[]): Span[] {
 
 /** One line of a text, from a little before its longest term, like `app.snippet` in SQL. */
 export function snippetOf(text: string, terms: string[]): string {
-  const line = text.replace(/\s+/g, ' ').trim();
+  const line = text
+    .replace(/^>( |$)/gm, '')
+    .replace(/\s+/g, ' ')
+    .trim();
   const longest = [...terms].sort((a, b) => b.length - a.length).slice(0, 1);
   const at = highlights(line, longest)[0]?.start ?? 0;
   const rest =

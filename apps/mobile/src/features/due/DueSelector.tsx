@@ -40,6 +40,7 @@ export function DueSelector(props: DueSelectorProps) {
     const day = (late ? overdueLabel : dueLabel)(due_on, today);
     return (
       <Pill
+        plain={discreet}
         label={day}
         aria-label={`Due date: ${day}${repeat ? `, ${repeatLabel[repeat]}` : ''}`}
         icon={repeat ? Repeat : Calendar}

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardAvoider } from '../../platform/keyboard';
 import { Header } from '../../ui/Header';
 import { Loading } from '../../ui/Loading';
-import { showToast } from '../../ui/toast';
+import { showToast, ToastsBelow } from '../../ui/toast';
 import { attempt } from '../sync/attempt';
 import { useClient } from '../sync/useClient';
 import { SyncBanner } from '../sync/SyncBanner';
@@ -37,7 +37,7 @@ export function ThreadView({ onBack, ...address }: ThreadAddress & { onBack: () 
   }
 
   const send = async (text: Written, files: DraftFile[]) => {
-    // The toast would cover a run of messages, so only the first gets one.
+    // One toast is enough for a run of messages.
     const isFirst = conversation(client.view, thread.id).items.every(
       ({ delivery }) => delivery === 'sent' || delivery === 'failed',
     );
@@ -50,8 +50,10 @@ export function ThreadView({ onBack, ...address }: ThreadAddress & { onBack: () 
 
   return (
     <KeyboardAvoider bottomInset={insets.bottom}>
-      <ThreadHeader thread={thread} onBack={onBack} />
-      <SyncBanner />
+      <ToastsBelow>
+        <ThreadHeader thread={thread} onBack={onBack} />
+        <SyncBanner />
+      </ToastsBelow>
       {ready ? (
         // A linked message that comes late, after a reconnection, still gets shown.
         <Conversation key={targetId} {...{ thread, targetId, opening, list }} />

@@ -22,6 +22,7 @@ export function PersonFilter({ value, onChange }: PersonFilterProps) {
   return (
     <View style={styles.row}>
       <Pill
+        yielding
         label={`Assigned to ${value ? name : 'anyone'}`}
         icon={User}
         tone={value ? 'accent' : 'neutral'}

@@ -2,13 +2,15 @@ import type { ThreadSummary } from '@ttt/core/threads/summaries';
 import Check from 'lucide-react-native/icons/check';
 import { memo, useState } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
-import { hapticTick } from '../../platform/haptics';
 import { CurrentRow, currentProps } from '../../ui/CurrentRow';
 import { Icon } from '../../ui/Icon';
 import { usePane } from '../../ui/pane';
+import { SwipeRow } from '../../ui/SwipeRow';
 import { createStyles, radius, size, space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useLongPress } from '../../ui/useLongPress';
 import { ThreadRow } from '../threads/ThreadRow';
+import type { RowActions } from '../threads/useRowActions';
 
 interface SelectableRowProps {
   summary: ThreadSummary;
@@ -20,13 +22,14 @@ interface SelectableRowProps {
   selecting: boolean;
   onOpen: (threadId: string) => void;
   onTick: (threadId: string, range?: boolean) => void;
+  actionsOf: (summary: ThreadSummary) => RowActions;
 }
 
 const heldKeys = ({ nativeEvent }: GestureResponderEvent) => nativeEvent as Partial<MouseEvent>;
 
-/** A thread's row, whose avatar turns into a checkbox. */
+/** A thread's row, which can be swiped or held, and whose avatar turns into a checkbox. */
 export const SelectableRow = memo(function SelectableRow(props: SelectableRowProps) {
-  const { summary, today, current, ticked, selecting, onOpen, onTick } = props;
+  const { summary, today, current, ticked, selecting, onOpen, onTick, actionsOf } = props;
   const styles = useStyles();
   const { wide } = usePane();
   const [pointedAt, setPointedAt] = useState(false);
@@ -38,41 +41,51 @@ export const SelectableRow = memo(function SelectableRow(props: SelectableRowPro
     else onOpen(summary.id);
   }
 
-  function onLongPress() {
-    hapticTick();
-    onTick(summary.id);
-  }
+  const { advance, snooze, openMenu } = actionsOf(summary);
+  const select = { label: 'Select', onPress: () => onTick(summary.id) };
+  const { onLongPress, around } = useLongPress(selecting ? select.onPress : openMenu);
+  const spoken = snooze ? [advance, snooze, select] : [advance, select];
 
   return (
-    <CurrentRow
-      current={current}
-      tinted={ticked}
-      onPointerEnter={({ nativeEvent }) => setPointedAt(nativeEvent.pointerType === 'mouse')}
-      onPointerLeave={() => setPointedAt(false)}
-    >
-      <ThreadRow
-        {...{ summary, today, onOpen }}
-        touch={{ ...currentProps(current), onPress, onLongPress }}
-      />
-      {(wide || selecting) && (
-        <Touchable
-          role="checkbox"
-          aria-label={`Select ${summary.subject}`}
-          aria-checked={ticked}
-          feedback="fade"
-          onFocus={() => setFocused(true)}
-          onBlur={() => setFocused(false)}
-          onPress={(event) => onTick(summary.id, heldKeys(event).shiftKey)}
-          style={styles.target}
-        >
-          {(selecting || pointedAt || focused) && (
-            <View style={[styles.disc, ticked && styles.ticked]}>
-              {ticked ? <Icon icon={Check} color="onAccent" /> : <View style={styles.box} />}
-            </View>
-          )}
-        </Touchable>
-      )}
-    </CurrentRow>
+    <SwipeRow id={summary.id} {...(!selecting && { toRight: advance, toLeft: snooze })}>
+      <CurrentRow
+        {...around}
+        current={current}
+        tinted={ticked}
+        onPointerEnter={({ nativeEvent }) => setPointedAt(nativeEvent.pointerType === 'mouse')}
+        onPointerLeave={() => setPointedAt(false)}
+      >
+        <ThreadRow
+          {...{ summary, today, onOpen }}
+          touch={{
+            ...currentProps(current),
+            onPress,
+            onLongPress,
+            accessibilityActions: spoken.map(({ label }) => ({ name: label, label })),
+            onAccessibilityAction: ({ nativeEvent }) =>
+              spoken.find(({ label }) => label === nativeEvent.actionName)?.onPress(),
+          }}
+        />
+        {(wide || selecting) && (
+          <Touchable
+            role="checkbox"
+            aria-label={`Select ${summary.subject}`}
+            aria-checked={ticked}
+            feedback="fade"
+            onFocus={() => setFocused(true)}
+            onBlur={() => setFocused(false)}
+            onPress={(event) => onTick(summary.id, heldKeys(event).shiftKey)}
+            style={styles.target}
+          >
+            {(selecting || pointedAt || focused) && (
+              <View style={[styles.disc, ticked && styles.ticked]}>
+                {ticked ? <Icon icon={Check} color="onAccent" /> : <View style={styles.box} />}
+              </View>
+            )}
+          </Touchable>
+        )}
+      </CurrentRow>
+    </SwipeRow>
   );
 });
 

@@ -16,6 +16,8 @@ export function AssigneeSelector({ people, value, onChange }: AssigneeSelectorPr
   return (
     <>
       <Pill
+        plain
+        yielding
         label={name}
         aria-label={`Assignee: ${name}`}
         leading={<Avatar id={value} name={name} size={20} />}

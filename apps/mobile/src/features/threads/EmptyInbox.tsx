@@ -5,6 +5,7 @@ import Forward from 'lucide-react-native/icons/forward';
 import Inbox from 'lucide-react-native/icons/inbox';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { EmptyState } from '../../ui/EmptyState';
+import { FirstSteps } from './FirstSteps';
 import { statusLook } from './status-look';
 
 const byView = {
@@ -37,7 +38,12 @@ interface EmptyInboxProps {
 }
 
 export function EmptyInbox({ view, status, onShowAll }: EmptyInboxProps) {
-  if (status === 'open' || status === 'all') return <EmptyState {...byView[view]} />;
+  if (status === 'open' || status === 'all')
+    return (
+      <EmptyState {...byView[view]}>
+        <FirstSteps />
+      </EmptyState>
+    );
   return (
     <EmptyState
       icon={statusLook[status].icon}

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { hapticTick } from '../../platform/haptics';
 import { Header } from '../../ui/Header';
 import { space } from '../../ui/theme';
+import { useCramped } from '../../ui/useCramped';
 import { DueSelector } from '../due/DueSelector';
 import { ParticipantsButton } from '../participants/ParticipantsButton';
 import { useAskToAdd } from '../participants/useAskToAdd';
@@ -34,7 +35,7 @@ export function ThreadHeader({ thread, onBack }: { thread: Thread; onBack: () =>
         </>
       }
     >
-      <View style={styles.facts}>
+      <View style={[styles.facts, useCramped() && styles.wrapped]}>
         <StatusSelector
           value={thread.status}
           onChange={(status) => apply(changeStatus(client, thread, status))}
@@ -62,10 +63,10 @@ export function ThreadHeader({ thread, onBack }: { thread: Thread; onBack: () =>
 const styles = StyleSheet.create({
   facts: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     columnGap: space.sm,
     marginTop: -space.xs,
     paddingHorizontal: space.lg,
     paddingBottom: space.xs,
   },
+  wrapped: { flexWrap: 'wrap' },
 });

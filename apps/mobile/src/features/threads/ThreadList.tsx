@@ -15,6 +15,7 @@ import { useQuery } from '../sync/useQuery';
 import { FetchNotice } from './FetchNotice';
 import { useFinishedPages } from './useFinishedPages';
 import { useRefresh } from './useRefresh';
+import { useRowActions } from './useRowActions';
 import { SelectableRow } from '../selection/SelectableRow';
 import { SelectionBar } from '../selection/SelectionBar';
 import { useSelection } from '../selection/useSelection';
@@ -52,6 +53,7 @@ function FilteredList({ filter, empty, footer, hideSnoozed, onOpen }: ThreadList
   const summaries = useQuery(summariesFrom, { ...filter, awakeAt }, completeFrom);
   const { list, ids, ticked, openId, tick, tickAll, clear } = useSelection(summaries, onOpen);
   const selecting = ids.length > 0;
+  const { actionsOf, sheet } = useRowActions(tick);
 
   function whenEmpty() {
     if (!loadMore) return footer ? null : empty;
@@ -78,7 +80,7 @@ function FilteredList({ filter, empty, footer, hideSnoozed, onOpen }: ThreadList
             current={item.id === openId}
             ticked={ticked.has(item.id)}
             onTick={tick}
-            {...{ today, selecting, onOpen }}
+            {...{ today, selecting, onOpen, actionsOf }}
           />
         )}
         // Otherwise a thread that moves to the top would land out of sight.
@@ -99,6 +101,7 @@ function FilteredList({ filter, empty, footer, hideSnoozed, onOpen }: ThreadList
         contentContainerStyle={styles.content}
       />
       {selecting && <SelectionBar ids={ids} onSelectAll={tickAll} onClear={clear} />}
+      {sheet}
     </PausedWhileCovered>
   );
 }

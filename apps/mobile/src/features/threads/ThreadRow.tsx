@@ -11,6 +11,7 @@ import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { createStyles, radius, space } from '../../ui/theme';
 import { Touchable, type TouchableProps } from '../../ui/Touchable';
+import { useCramped } from '../../ui/useCramped';
 import { statusLook } from './status-look';
 import { UnsentMark, unsentLabel } from './UnsentMark';
 
@@ -30,6 +31,7 @@ export const ThreadRow = memo(function ThreadRow({
 }: ThreadRowProps) {
   const styles = useStyles();
   const { id, subject, status, unread, snippet, person, parties, unsent } = summary;
+  const cramped = useCramped();
   const time = shortTime(summary.activeAt, today);
   const note = rowNote(summary, today);
   const spoken = [
@@ -54,7 +56,11 @@ export const ThreadRow = memo(function ThreadRow({
       <View style={styles.words}>
         <View style={styles.line}>
           {summary.private && <Icon icon={Lock} size={14} />}
-          <Text weight={unread ? 'bold' : 'regular'} numberOfLines={1} style={styles.fill}>
+          <Text
+            weight={unread ? 'bold' : 'regular'}
+            numberOfLines={cramped ? 2 : 1}
+            style={styles.fill}
+          >
             {subject}
           </Text>
           <Text variant="caption" color="muted">
@@ -64,9 +70,9 @@ export const ThreadRow = memo(function ThreadRow({
         <Text variant="secondary" color="muted" numberOfLines={1}>
           {snippet}
         </Text>
-        <View style={[styles.line, styles.facts]}>
+        <View style={[styles.line, styles.facts, cramped && styles.wrapped]}>
           <Badge label={statusLabel[status]} {...statusLook[status]} />
-          <View style={styles.standing}>
+          <View style={[styles.standing, cramped && styles.whole]}>
             <Text variant="caption" color="muted" numberOfLines={1} style={styles.parties}>
               {parties}
             </Text>
@@ -112,6 +118,8 @@ const useStyles = createStyles((colors) => ({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   facts: { marginTop: space.xs },
   standing: { flex: 1, flexDirection: 'row', gap: space.xs },
+  wrapped: { flexWrap: 'wrap', rowGap: space.xs },
+  whole: { flex: 0, flexBasis: 'auto', maxWidth: '100%' },
   // Long names give way before the note does, but never wholly.
   parties: { flexShrink: 1 },
   note: { maxWidth: '66%' },

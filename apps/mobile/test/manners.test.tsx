@@ -1,0 +1,127 @@
+import { afterAll, beforeAll, expect, jest, test } from '@jest/globals';
+import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import '@shopify/flash-list/jestSetup';
+import { selectionAsync } from 'expo-haptics';
+import { AppState, BackHandler, Dimensions } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { App } from '../src/App';
+import * as turnBar from '../src/features/turns/TurnBar';
+import './network';
+import { startServer } from './server';
+
+jest.mock('@react-native-community/datetimepicker', () => () => null);
+jest.mock('expo-haptics', () => ({
+  selectionAsync: require('@jest/globals').jest.fn(async () => {}),
+}));
+jest.mock('expo-linking', () => ({ createURL: () => 'teamtaskthreads://' }));
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map();
+  return {
+    getItemAsync: async (key) => keychain.get(key) ?? null,
+    setItemAsync: async (key, value) => void keychain.set(key, value),
+  };
+});
+
+configure({ asyncUtilTimeout: 15_000 });
+AppState.currentState = 'active';
+
+let server;
+beforeAll(async () => void (server = await startServer()));
+afterAll(() => server.stop());
+
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const type = async (label, words) =>
+  fireEvent.changeText(await screen.findByLabelText(label), words);
+const row = (status) => screen.findByRole('button', { name: new RegExp(`^Quote, ${status}`) });
+
+const swipe = (threadId, translationX, state = State.END) =>
+  fireGestureHandler(getByGestureTestId(threadId), [
+    { state: State.BEGAN },
+    { state: State.ACTIVE },
+    { state: State.ACTIVE, translationX },
+    { state, translationX },
+  ]);
+
+const backHandlers = new Set();
+jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, handler) => {
+  backHandlers.add(handler);
+  return { remove: () => backHandlers.delete(handler) };
+});
+/** Android asks an open modal first, and otherwise the handlers from the newest. */
+function pressBack() {
+  const modal = screen.container.queryAll((node) => node.props.onRequestClose).at(-1);
+  if (modal) modal.props.onRequestClose();
+  else [...backHandlers].toReversed().some((handler) => handler());
+}
+
+test('swipes, the row’s menu, Back, large text and a render error', async () => {
+  // A real server answers when it will, so its updates cannot be wrapped in `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  const bar = jest.spyOn(turnBar, 'TurnBar');
+  await render(<App />);
+  await type('Server address', server.url);
+  await press('Continue');
+  await type('E-mail', server.user.email);
+  await type('Password', server.user.password);
+  await press('Sign in');
+  await press('Create workspace');
+  await type('Workspace name', 'Ops');
+  await press('Create');
+  await press(/^Delegate a first thread/);
+  await type('Subject', 'Quote');
+  await press('Save');
+  await type('Reply', 'Half a thought');
+  const { id } = bar.mock.lastCall[0].thread;
+
+  // A render error loses no draft.
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+  bar.mockImplementation(() => {
+    throw new Error('Broken');
+  });
+  await press('Status: In progress');
+  await press(/^Resolved/);
+  await screen.findByText('Something went wrong');
+  bar.mockRestore();
+  await press('Start again');
+  logged.mockRestore();
+  await press(/^Quote, /);
+  expect(await screen.findByLabelText('Reply')).toHaveDisplayValue('Half a thought');
+  await press('Status: Resolved');
+  await press(/^In progress/);
+  await screen.findByRole('button', { name: 'Status: In progress' });
+  await press('Back');
+
+  // Only a swipe that goes far enough, and is let go, acts.
+  await row('In progress');
+  swipe(id, -40);
+  swipe(id, -120, State.CANCELLED);
+  selectionAsync.mockClear();
+  swipe(id, 120);
+  expect(selectionAsync).toHaveBeenCalledTimes(1);
+  await row('Resolved');
+  expect(screen.queryByText('Snooze until')).toBeNull();
+  await press('Undo');
+  await row('In progress');
+
+  swipe(id, -120);
+  await screen.findByText('Snooze until');
+  pressBack();
+  await waitFor(() => expect(screen.queryByText('Snooze until')).toBeNull());
+
+  await fireEvent(await row('In progress'), 'longPress');
+  await press('Select');
+  await screen.findByText('1 selected');
+  await waitFor(() => {
+    pressBack();
+    expect(screen.queryByText('1 selected')).toBeNull();
+  });
+
+  const nativeEvent = { actionName: 'Resolve' };
+  await fireEvent(await row('In progress'), 'accessibilityAction', { nativeEvent });
+  await row('Resolved');
+
+  const large = { ...Dimensions.get('window'), fontScale: 2 };
+  Dimensions.set({ window: large, screen: large });
+  await waitFor(() => expect(screen.getByText('Quote')).toHaveProp('numberOfLines', 2));
+}, 180_000);

@@ -1,0 +1,71 @@
+import { randomUUID } from 'node:crypto';
+import type { Locator } from '@playwright/test';
+import { expect, test } from './support/fixtures.ts';
+import { expectToFit } from './support/layout.ts';
+import { button, field, heading, sheet, text } from './support/locators.ts';
+import { createThread, createWorkspace, mutate } from './support/seed.ts';
+
+const UNBROKEN = 'Donaudampfschifffahrt'.repeat(6).slice(0, 120);
+const SURNAME = 'Wolfeschlegelsteinhausenbergerdorff-Featherstonehaugh';
+const ARABIC = 'عرض سعر لتجديد المطبخ قبل نهاية الشهر 🎉👩🏽‍🔧 مع جميع التفاصيل المطلوبة';
+
+test.use({ viewport: { width: 320, height: 568 } });
+
+test('long names, long subjects, emoji and Arabic hold on a 320-point screen', async ({
+  server,
+  signIn,
+}) => {
+  test.slow();
+  const me = await server.createUser(`Ana ${SURNAME}`, 'ana@example.com');
+  const other = await server.createUser(`Ben ${SURNAME}`, `${SURNAME.toLowerCase()}@example.com`);
+  const ws = await createWorkspace(server, UNBROKEN.slice(0, 60), me, [other]);
+  await createThread(server, ws, { subject: ARABIC, from: other, to: me });
+  const thread_id = await createThread(server, ws, { subject: UNBROKEN, from: me, to: other });
+  await mutate(server, me, ws, 'set_due', { thread_id, due_on: '2021-11-24', at: Date.now() });
+  for (const body of [ARABIC, `Needle https://example.com/${UNBROKEN}`, '🎉'.repeat(40)])
+    await mutate(server, other, ws, 'send_message', { id: randomUUID(), thread_id, body });
+  await mutate(server, other, ws, 'set_status', { thread_id, status: 'resolved', at: Date.now() });
+
+  const page = await signIn(me);
+  async function check(screen: string, sign: Locator) {
+    await expect(sign.first()).toBeVisible();
+    await expectToFit(page, screen);
+  }
+  async function checkSheet(opener: string | RegExp) {
+    await button(page, opener).click();
+    await check(`sheet of ${opener}`, sheet(page));
+    await button(sheet(page), 'Close').click();
+  }
+
+  await check('Inbox', text(page, ARABIC));
+  await page.getByRole('tab', { name: 'Delegated' }).click();
+  await check('Delegated', text(page, UNBROKEN));
+  for (const [path, sign] of [
+    ['/team', text(page, /^Ben Wolfe/)],
+    [`/w/${ws}/team/${other.id}`, text(page, UNBROKEN)],
+    ['/activity', text(page, UNBROKEN)],
+    ['/search?q=needle', text(page, 'Needle')],
+    ['/settings', heading(page, 'Settings')],
+    [`/w/${ws}/settings`, text(page, /^Ben Wolfe/)],
+    ['/workspaces', text(page, /^Donau/)],
+    [`/w/${ws}/new?assigneeId=${other.id}`, field(page, 'Subject')],
+    [`/w/${ws}/t/${thread_id}`, button(page, 'Finish')],
+  ] as const) {
+    await page.goto(path);
+    await check(path, sign);
+  }
+  for (const opener of [/^Status:/, /^Assignee:/, /^Due date:/, 'Thread menu'])
+    await checkSheet(opener);
+
+  await page.setViewportSize({ width: 375, height: 667 });
+  const topOf = async (name: RegExp) => (await button(page, name).boundingBox())?.y;
+  await expect
+    .poll(async () => (await topOf(/^Due date:/)) === (await topOf(/^Status:/)))
+    .toBe(true);
+  await expectToFit(page, 'the thread at 375 points');
+
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto('/reminders');
+  await check('Reminders', heading(page, 'Reminders'));
+  await checkSheet('New reminder');
+});

@@ -42,6 +42,7 @@ test('a list from Excel is asked about, imported once, and exported', async ({ o
   await button(page, 'Go to Inbox').click();
   await expect(text(page, 'Call Müller')).toBeVisible();
 
+  await button(page, 'List menu').click();
   const csv = await download(page, 'Export as CSV');
   expect(String(csv)).toContain(
     `"Call Müller","Ana","${ops.ana.email}","In progress","2037-02-01"`,

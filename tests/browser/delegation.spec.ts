@@ -104,8 +104,8 @@ test('lists, Team and Activity show what is late and who owes what', async ({
   await page.getByRole('tab', { name: 'Delegated' }).click();
   await expect(rows.first()).toContainText('Your sign-off');
   await expect(rows.nth(1)).toContainText('Due tomorrow');
-  await button(page, 'Sort: Last activity').click();
-  await button(sheet(page), 'Due date').click();
+  await button(page, 'List menu').click();
+  await button(sheet(page), 'Sort by due date').click();
   await expect(rows.nth(1)).toContainText('3 days overdue');
 
   await page.goto('/activity');

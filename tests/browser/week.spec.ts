@@ -144,8 +144,8 @@ test('a manager’s week', async ({ server, knock, newDevice }) => {
     await told(manager, 'overdue').toEqual(['stock count']);
     await server.restart();
     await inbox(ana, 'Delegated');
-    await button(ana, 'Sort: Last activity').click();
-    await button(sheet(ana), 'Due date').click();
+    await button(ana, 'List menu').click();
+    await button(sheet(ana), 'Sort by due date').click();
     await expect(button(ana, /, To Ben,/).first()).toContainText(/stock count.*Due yesterday/);
 
     await ana.goto('/reminders');

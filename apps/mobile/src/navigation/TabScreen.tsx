@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'flex-end',
-    gap: space.md,
+    gap: space.xs,
     paddingLeft: space.lg,
     paddingRight: space.md,
     paddingBottom: space.sm,

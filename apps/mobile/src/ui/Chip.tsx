@@ -62,7 +62,7 @@ const useStyles = createStyles((colors) => ({
   target: { minHeight: size.touch, minWidth: size.touch, justifyContent: 'center' },
   chip: {
     alignItems: 'center',
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.sm + 2,
     paddingVertical: 6,
     borderRadius: radius.full,
     // Translucent, so that it also shows on a sheet.

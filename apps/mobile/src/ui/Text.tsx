@@ -23,6 +23,7 @@ export function Text({
       maxFontSizeMultiplier={variant === 'title' || variant === 'heading' ? 1.6 : 2.4}
       {...rest}
       style={[
+        styles.text,
         variants[variant],
         { color: colors[color] },
         weight && weights[weight],
@@ -40,4 +41,8 @@ const weights = StyleSheet.create({
   semibold: { fontWeight: '600' },
   bold: { fontWeight: '700' },
 });
-const styles = StyleSheet.create({ centered: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  // A browser would otherwise widen a row to its longest word.
+  text: { minWidth: 0 },
+  centered: { textAlign: 'center' },
+});

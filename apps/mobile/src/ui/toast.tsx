@@ -93,15 +93,15 @@ const useStyles = createStyles((colors) => ({
   card: {
     // Only its action takes a press.
     pointerEvents: 'box-none',
-    width: '92%',
     maxWidth: size.form,
+    marginHorizontal: space.lg,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
+    gap: space.md,
     paddingHorizontal: space.lg,
     borderRadius: radius.md,
     backgroundColor: colors.text,
     ...floating,
   },
-  message: { flex: 1, paddingVertical: 14, pointerEvents: 'none' },
+  message: { flexShrink: 1, paddingVertical: space.md, pointerEvents: 'none' },
 }));

@@ -36,7 +36,7 @@ export const HitRow = memo(function HitRow({ hit, current, terms, today, onOpen 
     >
       <Avatar {...hit.person} />
       <View style={styles.fill}>
-        <View style={styles.line}>
+        <View style={[styles.line, styles.top]}>
           <Text numberOfLines={author ? 1 : 3} style={styles.fill}>
             <Highlighted text={subject} terms={terms} />
           </Text>
@@ -70,6 +70,7 @@ const useStyles = createStyles((colors) => ({
     borderBottomColor: colors.line,
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  top: { alignItems: 'baseline' },
   facts: { marginTop: space.xs },
   fill: { flex: 1 },
 }));

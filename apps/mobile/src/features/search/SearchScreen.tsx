@@ -38,8 +38,12 @@ function WorkspaceSearch({ workspaceId, name }: { workspaceId: string; name: str
   return (
     <>
       <SearchField value={typed} onChange={setTyped} />
-      <StatusChips value={status} onChange={setStatus} />
-      <PersonFilter value={assigneeId} onChange={setAssigneeId} />
+      {(typed !== '' || status !== 'all' || assigneeId !== undefined) && (
+        <>
+          <StatusChips value={status} onChange={setStatus} />
+          <PersonFilter value={assigneeId} onChange={setAssigneeId} />
+        </>
+      )}
       {request ? (
         <Results key={JSON.stringify(request)} request={request} onClearFilters={clearFilters} />
       ) : (

@@ -8,6 +8,7 @@ import Reply from 'lucide-react-native/icons/reply';
 import { useState } from 'react';
 import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
 import { useMinute } from '../../ui/useMinute';
 import { useClient } from '../sync/useClient';
 import { snoozeWithUndo } from './snooze-with-undo';
@@ -40,7 +41,11 @@ export function SnoozeSheet({ thread, onSnoozed, onClose }: SnoozeSheetProps) {
               key={label}
               icon={Clock}
               title={label}
-              subtitle={dueTime(at, now)}
+              trailing={
+                <Text variant="secondary" color="muted">
+                  {dueTime(at, now).replace(/^(Today|Tomorrow), /, '')}
+                </Text>
+              }
               divided={false}
               onPress={() => choose(at)}
             />

@@ -9,10 +9,10 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Fab } from '../../ui/Fab';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
-import { ExportButton } from '../exports/ExportButton';
 import { SyncBanner } from '../sync/SyncBanner';
 import { useQuery } from '../sync/useQuery';
 import { EmptyInbox } from '../threads/EmptyInbox';
+import { ListMenu } from '../threads/ListMenu';
 import { StatusChips } from '../threads/StatusChips';
 import { ThreadList } from '../threads/ThreadList';
 import { OwedThreads } from './OwedThreads';
@@ -31,6 +31,7 @@ export function MemberThreadsScreen({ navigation, route }: ScreenProps<'MemberTh
   const present = member !== undefined && !member.removed;
   const [status, setStatus] = useChoiceParam('status', statusFilters, 'open');
   const [sort, setSort] = useChoiceParam('sort', ['activity', 'due'], 'activity');
+  const filter: ThreadFilter = { workspaceId, view, status, sort, assigneeId };
   const owed = useQuery(owedTo, assigneeId, { workspaceId, status, sort });
   const open = useCallback(
     (threadId: string) => navigation.navigate('Thread', { workspaceId, threadId }),
@@ -54,17 +55,13 @@ export function MemberThreadsScreen({ navigation, route }: ScreenProps<'MemberTh
     <Screen>
       <Header
         title={`${relation} ${name}`}
-        actions={<ExportButton filter={{ workspaceId, view, status, sort, assigneeId }} />}
+        actions={<ListMenu filter={filter} onSort={setSort} />}
         onBack={() => navigation.goBack()}
       />
       <SyncBanner />
-      <StatusChips
-        value={status}
-        onChange={setStatus}
-        sort={{ workspaceId, value: sort, onChange: setSort }}
-      />
+      <StatusChips value={status} onChange={setStatus} />
       <ThreadList
-        filter={{ workspaceId, view, status, sort, assigneeId }}
+        filter={filter}
         empty={empty}
         footer={
           owed.length > 0 ? <OwedThreads name={name} summaries={owed} onOpen={open} /> : undefined

@@ -12,7 +12,7 @@ const byView = {
   mine: {
     icon: Inbox,
     title: 'Nothing assigned to you',
-    message: 'Threads that are yours to move on appear here. Start one with +.',
+    message: 'Work that is yours appears here.',
   },
   delegated: {
     icon: Forward,

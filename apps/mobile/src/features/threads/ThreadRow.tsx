@@ -34,6 +34,8 @@ export const ThreadRow = memo(function ThreadRow({
   const cramped = useCramped();
   const time = shortTime(summary.activeAt, today);
   const note = rowNote(summary, today);
+  // This note names the other party itself.
+  const awaited = status === 'resolved' && summary.turn?.mine === false;
   const spoken = [
     subject,
     summary.private && 'private',
@@ -74,9 +76,9 @@ export const ThreadRow = memo(function ThreadRow({
           <Badge label={statusLabel[status]} {...statusLook[status]} />
           <View style={[styles.standing, cramped && styles.whole]}>
             <Text variant="caption" color="muted" numberOfLines={1} style={styles.parties}>
-              {parties}
+              {awaited ? note?.text : parties}
             </Text>
-            {note && (
+            {note && !awaited && (
               <Text variant="caption" color="muted" numberOfLines={1} style={styles.note}>
                 {'· '}
                 <Text
@@ -122,6 +124,6 @@ const useStyles = createStyles((colors) => ({
   whole: { flex: 0, flexBasis: 'auto', maxWidth: '100%' },
   // Long names give way before the note does, but never wholly.
   parties: { flexShrink: 1 },
-  note: { maxWidth: '66%' },
+  note: { maxWidth: '78%', flexShrink: 0 },
   fill: { flex: 1 },
 }));

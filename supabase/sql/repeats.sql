@@ -71,8 +71,8 @@ begin
 
   select * into next from public.threads where id = next_id;
   perform app.follow(next, person) from unnest(next.participant_ids) person;
-  select * into brief from public.messages
-  where thread_id = thread.id and seq = 1 and author_id = thread.created_by and body <> '';
+  select * into brief from signed_in.opening_message(thread.id)
+  where author_id = thread.created_by and body <> '';
   if found then
     -- A leaver's name in place of their mention can make it too long. That must not stop the batch.
     perform app.apply_mutation('send_message', (

@@ -168,13 +168,17 @@ test('after downtime one thread starts, with the brief and the same participants
   expect(await series(member, ws)).toHaveLength(2);
 });
 
-test('those added to a private series follow its next thread', async () => {
+test('those added as a private series starts follow its next thread, which has the brief', async () => {
   const { ws, admin, member, colleague } = await newTeam();
   const more = { private: true, due_on: '2127-01-10', repeat: 'weekly' };
   const thread_id = await newThread(ws, admin, member, more);
   await admin.mutate(ws, 'add_participant', { thread_id, user_id: colleague.id });
+  await say(ws, admin, thread_id, 'Count aisle 4');
   await runAt('2127-01-11T12:00Z');
   const [, next] = await series(colleague, ws);
+  expect((await messagesAs(colleague, next.id))[0]).toMatchObject({ body: 'Count aisle 4' });
+  const notes = await admin.rpc('thread_notes', { threads: [thread_id] });
+  expect(notes).toMatchObject({ [thread_id]: { body: 'Count aisle 4' } });
   expect(await readMarkOf(colleague, next.id)).toMatchObject({ follow: 'following' });
 });
 

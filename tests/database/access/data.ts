@@ -29,6 +29,10 @@ const importedKeys = (tasks) => [
 export const functions = {
   'public.imported_keys': importedKeys((tasks) => ({ tasks })),
   'signed_in.imported_keys': importedKeys((tasks) => ({ tasks: JSON.stringify(tasks) })),
+  'signed_in.opening_message': [
+    { args: (w) => ({ thread: w.thread }), reveals: () => TEAM_TEXT, to: members },
+    { args: (w) => ({ thread: w.privateThread }), reveals: () => PRIVATE_TEXT, to: ['member'] },
+  ],
   'public.thread_notes': [
     {
       args: (w) => ({ threads: [w.thread, w.privateThread] }),

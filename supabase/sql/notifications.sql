@@ -104,6 +104,15 @@ begin
   return taken;
 end $$;
 
+-- Null once the thread is finished.
+create function app.waits_on(thread public.threads) returns uuid
+language sql immutable set search_path = '' as $$
+  select case thread.status
+    when 'in_progress' then thread.assignee_id
+    when 'resolved' then thread.created_by
+  end
+$$;
+
 -- Who may still be told what. Every channel goes by this, at each attempt to send.
 create view app.standing_alerts with (security_invoker) as
 select alert.*, thread.workspace_id, thread.subject, message.body, message.event, message.mention_ids,
@@ -122,7 +131,14 @@ where not member.removed and app.takes_part(thread, alert.user_id)
   and message.deleted is not true
   and (mark.last_read_at >= alert.happened_at) is not true
   and entry.read_at is null
-  and (alert.kind in ('reply', 'status') and mark.snoozed_until > alert.happened_at) is not true
+  and (
+    alert.kind in ('reply', 'status') and mark.snoozed_until > alert.happened_at
+      and thread.status <> 'finished'
+  ) is not true
+  -- A chase that is armed again was about another day.
+  and (alert.kind not in ('due', 'overdue') or thread.due_on is not null and not exists (
+    select from private.schedule where thread_id = thread.id and kind = alert.kind
+  ))
   and case alert.kind
     when 'assignment' then person.notify_assignments and thread.assignee_id = alert.user_id
     when 'mention' then person.notify_mentions and alert.user_id = any (message.mention_ids)
@@ -133,6 +149,7 @@ where not member.removed and app.takes_part(thread, alert.user_id)
       and thread.assignee_id = alert.user_id
     when 'overdue' then
       person.notify_assignments and thread.status = 'in_progress'
+    when 'nudge' then person.notify_assignments and alert.user_id = app.waits_on(thread)
     else person.notify_assignments
   end;
 

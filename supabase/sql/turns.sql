@@ -47,10 +47,7 @@ create function workspace_mutations.nudge(m app.mutation) returns void
 language plpgsql set search_path = '' as $$
 declare
   thread public.threads := app.thread_of(m);
-  person constant uuid := case thread.status
-    when 'in_progress' then thread.assignee_id
-    when 'resolved' then thread.created_by
-  end;
+  person constant uuid := app.waits_on(thread);
 begin
   perform app.require(
     person = (m.args ->> 'user_id')::uuid and person <> m.user_id and app.can_read(thread, person),

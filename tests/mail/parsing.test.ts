@@ -6,8 +6,9 @@ import { readEnvelope } from '@ttt/server/mail/in/envelope';
 import { replyText } from '@ttt/server/mail/in/reply-text';
 import { answersIn, lineSums } from '@ttt/server/mail/line-sums';
 import { readSettings } from '@ttt/server/settings';
+import EmailReplyParser from 'email-reply-parser';
 import * as fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { clientMail, compose, replies } from './support/samples.ts';
 
 const assignee_id = crypto.randomUUID();
@@ -91,6 +92,13 @@ test('an answer between two of our lines is found, however they are wrapped', ()
       expect(answersIn(quotation, lineSums(`${first}\n${second}`))).toEqual(['Yes, 12!']);
     }),
   ));
+
+test('the slow signature parser gets no more work from more answers', () => {
+  using read = vi.spyOn(EmailReplyParser.prototype, 'read');
+  const text = replyText('> Why?\nBecause\n'.repeat(5000), { marks: [] });
+  expect(text.split('\n\n')).toHaveLength(5000);
+  expect(read.mock.calls.length).toBe(1);
+});
 
 test('deeply nested HTML says that it was not all read', async () => {
   const { text } = await readLetter(await compose({ html: `Top${'<div>'.repeat(20_000)}Bottom` }));

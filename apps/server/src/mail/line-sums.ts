@@ -7,7 +7,12 @@ const TOKENS = /(?:https?:\/\/|mailto:)[^\s>]*|([\p{L}\p{N}]+)/gu;
 const MOST_WORDS = 6000;
 const MOST_WORDS_A_LINE = 1000;
 
-const wordsOf = (text: string) => [...text.matchAll(TOKENS)].filter((token) => token[1]);
+const wordsOf = (text: string) =>
+  text
+    .matchAll(TOKENS)
+    .filter((token) => token[1])
+    .take(MOST_WORDS)
+    .toArray();
 const add = (sum: number, word: string) => crc32(`${word} `, sum);
 
 export const lineSums = (text: string) =>
@@ -19,7 +24,7 @@ export const lineSums = (text: string) =>
 
 /** What was written between our lines, however they have been wrapped since. */
 export function answersIn(quotation: string, sums: number[]): string[] {
-  const words = wordsOf(quotation).slice(0, MOST_WORDS);
+  const words = wordsOf(quotation);
   const answers: string[] = [];
   let nextLine = 0;
   let afterOurs: number | undefined;

@@ -27,8 +27,11 @@ export function replyText(text: string, { marks, lineSums = [] }: Answered): str
     tidy(
       [...runs.map((run) => run.join('\n')), ...inside].join('\n\n').replaceAll(SIGNATURE_MARK, ''),
     );
+  // People sign above the quotation, or under their last answer.
+  const last = between.findLastIndex((run) => run.some(Boolean));
+  const answers = between.map((run, at) => (at === last ? withoutSignature(run) : run));
   // With nothing else, the "signature" is the reply: "Cheers!", or text typed into that field.
-  return join([above, ...between].map(withoutSignature)) || join([above, ...between]);
+  return join([withoutSignature(above), ...answers]) || join([above, ...between]);
 }
 
 function ownRuns(lines: string[]): string[][] {

@@ -1,4 +1,5 @@
 import { buffer } from 'node:stream/consumers';
+import { DiskNearlyFull } from '@ttt/server/limits/free-disk';
 import { receive } from '@ttt/server/mail/in/receive';
 import { expect, test } from 'vitest';
 import { join, messagesAs, newPerson, newTeam, server, sql, times } from '../database/support.ts';
@@ -107,6 +108,16 @@ test('a file for which there is no room is named', async () => {
   expect(notices()).toEqual([expect.stringContaining('“a.pdf” was left out')]);
 });
 
+test('so is one that the disk has no room for, and the text is posted', async () => {
+  const { usual, messages, notices } = await office();
+  const files = { ...parts.files, put: () => Promise.reject(new DiskNearlyFull()) };
+  const raw = await compose({ ...usual, attachments: [{ filename: 'a.pdf', content: PDF }] });
+  await receive({ ...parts, files }, incoming(raw));
+  await runJobs();
+  expect(await messages()).toMatchObject([{ body: 'It leaks', attachments: null }]);
+  expect(notices()).toEqual([expect.stringContaining('“a.pdf” was left out')]);
+});
+
 test('a mail that is too large is reported without being fetched', async () => {
   const { ws, usual, notices } = await office();
   const source = () => Promise.reject(new Error('Fetched'));
@@ -132,7 +143,8 @@ test('a mail is handled once, across a failure, two readers and a second deliver
 test('the address and the sender must both be right, and only the member is told', async () => {
   const { ws, member, colleague, address, forward, notices } = await office();
   await forward({ to: 'tasks@firm.example' });
-  await forward({ to: `tasks+${'0'.repeat(24)}@firm.example` });
+  await forward({ from: 'jo@nordbau.example', to: `tasks+${'0'.repeat(24)}@firm.example` });
+  expect(smtp.to({ email: 'jo@nordbau.example' })).toEqual([]);
   expect(notices()).toEqual([]);
   await forward({ from: colleague.email });
   await forward({ from: { name: member.email, address: 'jo@nordbau.example' } });
@@ -169,8 +181,9 @@ test("a removed member's address is dead, also after they come back", async () =
   const { ws, admin, member, forward, notices } = await office();
   await admin.mutate(ws, 'remove_member', { user_id: member.id });
   await forward();
+  expect(notices()).toEqual([]);
   await join(ws, admin, member);
   await forward();
   expect(await threadsIn(ws)).toEqual([]);
-  expect(notices()).toEqual([]);
+  expect(notices()).toEqual([expect.stringContaining('leads to no thread')]);
 });

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { messagesAs, newTeam, newThread, say } from '../database/support.ts';
-import { addressOf, answering, arrive, sendLater, smtp } from './support/office.ts';
+import { messagesAs, newTeam, newThread, say, sql } from '../database/support.ts';
+import { addressOf, answering, arrive, MAILBOX, sendLater, smtp } from './support/office.ts';
 import { picture, replies } from './support/samples.ts';
 
 const QUESTIONS =
@@ -36,6 +36,14 @@ test('answers between quoted lines are kept', async () => {
     text: 'See below.\n\nOn 5 Jan 2027, Team Task Threads wrote:\n> Can you deliver?\nYes\n\n> How many?\n\nTwelve\n> Open the thread\n\n-- \nMax',
   });
   expect(await bodies()).toEqual(['See below.\n\nYes\n\nTwelve']);
+});
+
+test('an answer between quoted lines is never taken for a farewell', async () => {
+  const { bodies, reply } = await asked();
+  await reply({
+    text: '> Where are the tiles?\nSent from the depot\n> How many?\nTwelve\n\nBest regards\nMax',
+  });
+  expect(await bodies()).toEqual(['Sent from the depot\n\nTwelve']);
 });
 
 test.for(Object.keys(replies))(
@@ -106,6 +114,23 @@ test('renewing ends the reply addresses too', async () => {
   await addressOf(member, ws, true);
   await reply({ text: 'Late' });
   expect(await bodies()).toEqual([]);
+});
+
+test('a reply whose address a restore has lost is reported', async () => {
+  const { member, bodies, reply, notices } = await asked();
+  await sql('delete from private.mail_keys where user_id = $1', member.id);
+  await reply({ text: 'Forged', headers: { 'Authentication-Results': 'mx; dmarc=fail' } });
+  await reply({ text: 'Twelve' });
+  expect(await bodies()).toEqual([]);
+  expect(notices()).toMatchObject([{ text: expect.stringContaining('leads to no thread') }]);
+});
+
+test('so is one to a mail without a reply address, a few times at most', async () => {
+  const { reply, notices } = await asked();
+  await reply({ to: MAILBOX, text: 'Twelve' });
+  for (let turn = 0; turn < 5; turn++)
+    await reply({ to: MAILBOX, inReplyTo: notices().at(-1)?.messageId, text: 'Why?' });
+  expect(notices()).toHaveLength(3);
 });
 
 test('someone who has left a private thread cannot reply to it', async () => {

@@ -2,6 +2,7 @@ import { attachTo, draftFile, type Attachment } from '@ttt/core/attachments/atta
 import { fileProblem, MOST_ATTACHMENTS } from '@ttt/core/attachments/limits';
 import type { MailFile } from '@ttt/core/mail/letter';
 import { explainRefusal } from '@ttt/core/refusals';
+import { DiskNearlyFull } from '../../limits/free-disk.ts';
 import { idFrom } from '../ids.ts';
 import type { MailParts } from '../parts.ts';
 import { pushAs, type Mutation } from '../push.ts';
@@ -78,9 +79,14 @@ async function store(
        or exists (select from storage.objects where bucket_id = 'attachments' and name = $4)`,
     [owner.user_id, owner.workspace_id, body.length, path],
   );
-  if (rowCount)
+  if (!rowCount) return false;
+  try {
     await files.put({ bucket: 'attachments', path, mime, ownerId: owner.user_id, body });
-  return Boolean(rowCount);
+    return true;
+  } catch (error) {
+    if (error instanceof DiskNearlyFull) return false;
+    throw error;
+  }
 }
 
 function sortFiles(files: MailFile[]) {

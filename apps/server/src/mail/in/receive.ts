@@ -8,6 +8,7 @@ import { readEnvelope, type Envelope } from './envelope.ts';
 import { ownersOf, type Owner } from './owner.ts';
 import { preparePost, type Post } from './post.ts';
 import { settle } from './settle.ts';
+import { reportStray } from './stray.ts';
 
 export interface IncomingMail {
   header: Buffer;
@@ -24,9 +25,11 @@ export async function receive(parts: MailParts, mail: IncomingMail, giveUp = fal
   const envelope = await readEnvelope(mail.header).catch(() => {
     log.warn('Passed over a mail whose header cannot be read');
   });
-  if (!envelope || envelope.automatic || envelope.keys.length === 0) return;
+  if (!envelope || envelope.automatic) return;
 
-  for (const owner of await ownersOf(database.pool, envelope.keys)) {
+  const owners = await ownersOf(database.pool, envelope.keys);
+  if (owners.length === 0) return reportStray(parts, envelope);
+  for (const owner of owners) {
     const id = idFrom(owner.key, envelope.identity);
     const known = await database.pool.query('select from private.mail_received where id = $1', [
       id,
@@ -46,6 +49,7 @@ export async function receive(parts: MailParts, mail: IncomingMail, giveUp = fal
     await settle(parts, {
       ...post,
       id,
+      user_id: owner.user_id,
       owner,
       subject: envelope.subject,
       suspect: Boolean(doubt),

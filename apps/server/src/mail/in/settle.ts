@@ -7,7 +7,9 @@ import type { Post } from './post.ts';
 
 interface Settlement extends Post {
   id: string;
-  owner: Owner;
+  user_id: string;
+  /** Missing if the mail came to no known address. */
+  owner?: Owner;
   subject: string;
   /** It may not come from the member. */
   suspect: boolean;
@@ -20,8 +22,7 @@ const MOST_WARNINGS_AN_HOUR = 3;
 
 /** Posts, queues the member's notice and records the mail as handled: all of it or none. */
 export function settle({ database }: MailParts, settlement: Settlement): Promise<void> {
-  const { id, owner, subject, suspect, exposed, mutations } = settlement;
-  const { user_id } = owner;
+  const { id, user_id, owner, subject, suspect, exposed, mutations } = settlement;
   return database.asOwner(async (db) => {
     // A second reader waits here for the first one's commit.
     const { rows } = await db.query<{ warnings: number }>(
@@ -37,11 +38,11 @@ export function settle({ database }: MailParts, settlement: Settlement): Promise
 
     const problems = [...settlement.problems];
     const refusal =
-      mutations.length > 0 && (await pushAs(db, user_id, owner.workspace_id, mutations));
+      owner && mutations.length > 0 && (await pushAs(db, user_id, owner.workspace_id, mutations));
     if (refusal) problems.unshift(explainRefusal(refusal));
 
     // A sender can be forged where DMARC is not enforced, so a secret that is out must end.
-    const retiring = exposed && !owner.retired;
+    const retiring = owner && exposed && !owner.retired;
     if (retiring) {
       await db.query('update private.mail_keys set retired = true where key = $1', [owner.key]);
       problems.push(
@@ -52,7 +53,7 @@ export function settle({ database }: MailParts, settlement: Settlement): Promise
     }
 
     const silent =
-      suspect && !retiring && (owner.retired || rows[0].warnings >= MOST_WARNINGS_AN_HOUR);
+      suspect && !retiring && (owner?.retired || rows[0].warnings >= MOST_WARNINGS_AN_HOUR);
     if (problems.length === 0 || silent) return;
     const posted = mutations.length > 0 && !refusal;
     const notice: Notice = { user_id, mail_id: id, subject, posted, problems };

@@ -1,0 +1,35 @@
+import { idFrom } from '../ids.ts';
+import type { MailParts } from '../parts.ts';
+import type { Envelope } from './envelope.ts';
+import { settle } from './settle.ts';
+
+const OUR_MESSAGE_ID = /^<[0-9a-f]{8}-[0-9a-f]{4}-8[0-9a-f-]{21}@(.+)>$/;
+const LEADS_NOWHERE =
+  'The address that it went to leads to no thread. Write in the app, reply to a newer mail about the thread, or use the secret address in Settings.';
+
+/**
+ * Tells a member of mail that was meant for us but has no owner: a reply to a summary, or to an
+ * address that a restore or a deletion took. The mailbox's other mail is none of our business.
+ */
+export async function reportStray(parts: MailParts, envelope: Envelope): Promise<void> {
+  const { keys, inReplyTo = '', sender, failsDmarc, identity, subject } = envelope;
+  const answersUs = OUR_MESSAGE_ID.exec(inReplyTo)?.[1] === new URL(parts.origin).hostname;
+  if (failsDmarc || (keys.length === 0 && !answersUs)) return;
+
+  const { rows } = await parts.database.pool.query<{ user_id: string }>(
+    `select user_id from public.users join public.user_workspaces on user_id = users.id
+     where email = $1 and not removed limit 1`,
+    [sender],
+  );
+  if (!rows[0]) return;
+  await settle(parts, {
+    // As in `receive`, so that a mail that was posted while its key lived stays handled.
+    id: idFrom(keys[0], identity),
+    user_id: rows[0].user_id,
+    subject,
+    mutations: [],
+    problems: [LEADS_NOWHERE],
+    suspect: true,
+    exposed: false,
+  });
+}

@@ -1,8 +1,10 @@
 // The whole server between a real IMAP server and a real SMTP server: `npm run test:mail`.
 import { randomUUID as newId } from 'node:crypto';
+import { SERVER } from '@ttt/launcher/builds';
 import { startServer } from '@ttt/server/server';
 import { readSettings } from '@ttt/server/settings';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { serve } from '../cli/command.ts';
 import { startTestServer } from '../support/server.ts';
 import { startDovecot } from './support/dovecot.ts';
 import { compose, forwards, replies } from './support/samples.ts';
@@ -40,8 +42,19 @@ async function team() {
   return { ws, ada, max, forward, subjects };
 }
 
+/** Leaves the mail to the bundle that people install, until the test ends. */
+async function useBuiltServer() {
+  await server.pause();
+  onTestFinished(() => server.resume());
+  await serve(['--data', server.settings.dataDir], {
+    via: [process.execPath, SERVER.output],
+    env: { ...env, DATABASE_URL: server.databaseUrl },
+  });
+}
+
 test('a forward becomes a thread, its assignee gets mail, and their reply gets back', async () => {
   const { ws, ada, max, forward } = await team();
+  await useBuiltServer();
   const about = (person) => smtp.to(person).find(({ subject }) => subject === '[Ops] Roof repair');
   await dovecot.deliver(
     await forward({ ...(await forwards.Outlook()), subject: 'WG: Roof repair @max' }),

@@ -1,4 +1,3 @@
-/* oxlint-disable no-misleading-character-class -- The class lists single code points. */
 import { firstCharacters } from '../text.ts';
 import { fold, isUnspaced } from './words.ts';
 

@@ -57,7 +57,6 @@ export function Palette({ onClose }: { onClose: () => void }) {
                 setPlace(0);
               }}
               onKeyPress={onKeyPress}
-              // oxlint-disable-next-line jsx-a11y/no-autofocus -- The palette is for typing.
               autoFocus
               autoComplete="off"
               maxLength={200}

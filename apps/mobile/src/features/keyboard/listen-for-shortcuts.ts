@@ -38,7 +38,6 @@ export function listenForShortcuts() {
 /** As the table writes it. Nothing for a key that an input method or the browser should have. */
 function nameOf(event: KeyboardEvent) {
   // Autofill sends events with no key, and Safari marks the end of a conversion only by 229.
-  // oxlint-disable-next-line typescript/no-deprecated
   if (!event.key || event.isComposing || event.keyCode === 229) return undefined;
   const mod = event[modifier];
   if (event.altKey || (!mod && (event.ctrlKey || event.metaKey))) return undefined;

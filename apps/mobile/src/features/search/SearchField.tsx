@@ -43,7 +43,6 @@ export function SearchField({ value, onChange }: SearchFieldProps) {
         onChangeText={onChange}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        // oxlint-disable-next-line jsx-a11y/no-autofocus -- Typing is all that this tab is for.
         autoFocus
         autoCapitalize="none"
         autoComplete="off"

@@ -38,12 +38,13 @@
         display: flex;
       }
       /* The tight ring keeps focus visible on a control that is itself the accent colour. */
-      :focus-visible:not(input, textarea) {
+      :focus-visible:not(input, textarea, h1) {
         outline: 2px solid var(--focus);
         outline-offset: -2px;
         box-shadow: inset 0 0 0 4px var(--background);
       }
-      /* Fields show focus on the box around them. */
+      /* Fields show focus on the box around them. A heading only holds it for a screen reader. */
+      h1,
       input,
       textarea {
         outline: none;

@@ -14,10 +14,14 @@ export function useReturnFocus(): void {
   );
 }
 
+let steppedTo: HTMLElement | undefined;
+export const isSteppedTo = (element: Element) => element === steppedTo;
+
 /** Once it is drawn, focuses the list's marked row, which also brings it into sight. */
 export function focusCurrentRow(): void {
   requestAnimationFrame(() => {
     const rows = document.querySelectorAll<HTMLElement>('main [aria-current="true"]');
-    [...rows].find((row) => row.offsetParent)?.focus();
+    steppedTo = [...rows].find((row) => row.offsetParent);
+    steppedTo?.focus();
   });
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useScreenFocus } from '../platform/screen-focus';
 import { createStyles, size } from './theme';
 import { usePane } from './pane';
 
@@ -14,6 +15,8 @@ interface ScreenProps {
 export function Screen({ children, inTabs }: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { shown, beside } = usePane();
+  const frame = useScreenFocus(shown);
   const padding = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
@@ -21,8 +24,8 @@ export function Screen({ children, inTabs }: ScreenProps) {
     paddingBottom: inTabs ? 0 : insets.bottom,
   };
   return (
-    <View style={[styles.screen, padding]}>
-      <View style={[styles.column, !usePane().beside && styles.readable]}>{children}</View>
+    <View ref={frame} style={[styles.screen, padding]}>
+      <View style={[styles.column, !beside && styles.readable]}>{children}</View>
     </View>
   );
 }

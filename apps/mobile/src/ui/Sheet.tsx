@@ -1,20 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ReactNode } from 'react';
-import {
-  AccessibilityInfo,
-  Animated,
-  Easing,
-  Modal,
-  Platform,
-  Pressable,
-  ScrollView,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Animated, Modal, Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReturnFocus } from '../platform/focus';
 import { KeyboardAvoider } from '../platform/keyboard';
 import { IconButton } from './IconButton';
+import { glide } from './motion';
 import { Text } from './Text';
 import { createStyles, floating, radius, size, space } from './theme';
 
@@ -84,14 +75,7 @@ export function Sheet({ title, onClose, flush, broad, children }: SheetProps) {
 function useEntrance() {
   const [progress] = useState(() => new Animated.Value(0));
   useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then((reduced) =>
-      Animated.timing(progress, {
-        toValue: 1,
-        duration: reduced ? 0 : 160,
-        easing: Easing.bezier(0.2, 0, 0, 1),
-        useNativeDriver: Platform.OS !== 'web',
-      }).start(),
-    );
+    Animated.timing(progress, { toValue: 1, ...glide() }).start();
   }, [progress]);
   return progress;
 }

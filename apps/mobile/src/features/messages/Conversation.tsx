@@ -14,6 +14,7 @@ import { JumpToLatest } from './JumpToLatest';
 import { MessageList, type MessageListHandle } from './MessageList';
 import { MessageMenu, type MenuStep } from './MessageMenu';
 import { NoMessages } from './NoMessages';
+import { useAnnounceNews } from './useAnnounceNews';
 import { useReading } from './useReading';
 
 interface ConversationProps {
@@ -29,6 +30,7 @@ export function Conversation({ thread, targetId, opening, list }: ConversationPr
   const [atEnd, setAtEnd] = useState<boolean>();
   const { newAfter, unread } = useReading(thread, atEnd ?? thread.message_count === 0);
   const onInSight = useSeenActivity(thread);
+  useAnnounceNews(thread);
   const [seamId, setSeamId] = useState<string>();
   const { rows, hasEarlier, hasLatest } = useQuery(timeline, thread.id, { newAfter, seamId });
   const earlier = useFetch(() => {

@@ -1,0 +1,46 @@
+import { useEffect, useState } from 'react';
+import { isSteppedTo } from './focus.web';
+
+/** How to enter each screen that is in sight, the newest last. */
+const inSight = new Set<() => void>();
+const lastFocused = new WeakMap<HTMLElement, HTMLElement>();
+
+/**
+ * Gives a ref for a screen's frame. When the screen comes into sight, the focus goes to where it
+ * last was in it, or else to its heading.
+ */
+export function useScreenFocus(shown: boolean) {
+  const [frame, setFrame] = useState<HTMLElement | null>(null);
+  useEffect(() => {
+    if (!frame || !shown) return;
+    const remember = ({ target }: FocusEvent) => {
+      if (target instanceof HTMLElement) lastFocused.set(frame, target);
+    };
+    const enter = () => focusIn(frame);
+    frame.addEventListener('focusin', remember);
+    inSight.add(enter);
+    if (!frame.contains(document.activeElement) && !isInUse(document.activeElement)) enter();
+    return () => {
+      frame.removeEventListener('focusin', remember);
+      inSight.delete(enter);
+      // Such as the list, when the thread beside it closes.
+      queueMicrotask(() => document.activeElement === document.body && [...inSight].at(-1)?.());
+    };
+  }, [frame, shown]);
+  return setFrame;
+}
+
+/** Someone who types, answers a sheet or steps through a list keeps their place. */
+const isInUse = (focused: Element | null) =>
+  focused instanceof HTMLElement &&
+  focused.offsetParent &&
+  (isSteppedTo(focused) || focused.closest('input, textarea, [aria-modal]'));
+
+function focusIn(frame: HTMLElement) {
+  const last = lastFocused.get(frame);
+  // A field would bring up the keyboard of a touch screen unasked.
+  const returning = last?.offsetParent && !last.matches('input, textarea');
+  const target = returning ? last : frame.querySelector('h1');
+  if (!returning) target?.setAttribute('tabindex', '-1');
+  target?.focus({ preventScroll: true });
+}

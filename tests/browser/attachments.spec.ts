@@ -34,7 +34,7 @@ test('Acceptance 7: attachments', async ({ ops, quote, signIn }) => {
   // A browser with a PDF viewer gets a tab, and any other a download.
   const viewer = await ben.evaluate(() => navigator.pdfViewerEnabled);
   const opened = viewer ? ben.waitForEvent('popup') : ben.waitForEvent('download');
-  await button(ben, 'Open quote.pdf').click();
+  await button(ben, /^Open quote\.pdf,/).click();
   await expect.poll(async () => (await opened).url()).toMatch(/^blob:/);
   expect((await download(ben, 'quote.pdf')).buffer.equals(file.buffer)).toBe(true);
 });
@@ -53,7 +53,7 @@ test('a new thread takes documents by their extension, and gives the same names 
   await attachDocuments(ana, ...files, pdf('setup.exe'));
   await expect(ana.getByRole('alert')).toContainText('“setup.exe” is not a supported type.');
   await button(ana, 'Save').click();
-  await expect(button(ana, 'Open hours.csv')).toBeVisible();
+  await expect(button(ana, /^Open hours\.csv,/)).toBeVisible();
 
   const ben = await signIn(ops.ben, new URL(ana.url()).pathname);
   for (const { name, buffer } of files) expect(await download(ben, name)).toEqual({ name, buffer });
@@ -142,7 +142,7 @@ test('an upload shows its progress, and can be cancelled and taken up again', as
   await button(ana, 'Send').click();
   await expect(ana.getByRole('progressbar', { name: 'Upload' })).toBeVisible();
   await button(ana, 'Cancel').click();
-  await expect(button(ana, 'Open slow.pdf')).toBeHidden();
+  await expect(button(ana, /^Open slow\.pdf,/)).toBeHidden();
 
   await ana.context().unroute(uploads);
   await button(ana, 'Undo').click();

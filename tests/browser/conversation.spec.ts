@@ -24,10 +24,10 @@ test('a reaction shows for both, and leaves the thread read', async ({ ops, quot
   await longPress(ben, 'Sent it off');
   await button(ben, 'React with 👍').click();
   await ana.getByRole('tab', { name: 'Delegated' }).click();
-  await row(ana, 'Quote for client, In progress').click();
-  await button(ana, '👍 Ben').click();
-  await button(ben, '👍 You, Ana').click();
-  await expect(button(ana, '👍 You')).toBeVisible();
+  await row(ana, 'Quote for client, [\\d:]+').click();
+  await button(ana, '👍 1: Ben').click();
+  await button(ben, '👍 2: You, Ana').click();
+  await expect(button(ana, '👍 1: You')).toBeVisible();
 });
 
 test('a message is linked to, and marked unread', async ({ ops, quote, signIn, server }) => {
@@ -45,12 +45,12 @@ test('a message is linked to, and marked unread', async ({ ops, quote, signIn, s
   await expect(text(ben, 'Link copied')).toBeHidden();
   await longPress(ben, 'two');
   await button(ben, 'Mark unread').click();
-  await expect(row(ben, 'Quote for client, unread')).toBeVisible();
+  await expect(row(ben, 'Quote for client, \\(unread\\)')).toBeVisible();
   const laptop = await signIn(ops.ben);
-  await row(laptop, 'Quote for client, unread').click();
+  await row(laptop, 'Quote for client, \\(unread\\)').click();
   const top = async (words) => (await message(laptop, words).boundingBox()).y;
   await expect.poll(async () => (await top('one')) < (await top('New'))).toBe(true);
-  await expect(row(ben, 'Quote for client, In progress')).toBeVisible();
+  await expect(row(ben, 'Quote for client, [\\d:]+')).toBeVisible();
 });
 
 test('a snooze is undone, woken, and ended by a reply', async ({ ops, quote, signIn }) => {
@@ -69,7 +69,7 @@ test('a snooze is undone, woken, and ended by a reply', async ({ ops, quote, sig
   await choose(laptop, '1 snoozed', 'Wake Quote for client');
   await snooze(/^The next reply/);
   await quote.post(ops.ana, 'Any news?');
-  await expect(row(laptop, 'Quote for client, unread')).toBeVisible();
+  await expect(row(laptop, 'Quote for client, \\(unread\\)')).toBeVisible();
   await expect(button(laptop, '1 snoozed')).toBeHidden();
 });
 

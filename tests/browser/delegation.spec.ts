@@ -109,14 +109,14 @@ test('lists, Team and Activity show what is late and who owes what', async ({
   await expect(rows.nth(1)).toContainText('3 days overdue');
 
   await page.goto('/activity');
-  await expect(button(page, /^Overdue with Ben, unread, Stock/)).toBeVisible();
+  await expect(button(page, /^Overdue with Ben, \(unread\), .*Stock/)).toBeVisible();
 
   await page.goto('/team');
-  await button(page, 'Ben 3 threads 1 overdue 1 to sign off 2 in progress').click();
+  await button(page, 'Ben, 2 in progress, 3 threads, 1 overdue, 1 to sign off').click();
   await expect(heading(page, 'What you owe Ben')).toBeVisible();
   await expect(rows).toHaveCount(4);
   await page.goto('/team');
   await page.getByRole('tab', { name: 'Everyone' }).click();
-  await button(page, 'Ana 1 open thread 1 in progress').click();
+  await button(page, 'Ana, 1 in progress, 1 open thread').click();
   await expect(rows).toHaveText([/Lease/]);
 });

@@ -33,7 +33,7 @@ test('Back and Forward retrace threads, tabs and pages', async ({ ops, backlog, 
     [row(ben, 'Quote for client'), backlog.paths[0], 'Quote for client'],
     [button(sidebar(ben), 'Team'), '/team', 'Team'],
     [button(sidebar(ben), 'Reminders'), '/reminders', 'Reminders'],
-    [button(sidebar(ben), 'Settings'), '/settings', 'Settings'],
+    [button(sidebar(ben), 'Ben, Settings'), '/settings', 'Settings'],
     [button(sidebar(ben), /^Inbox/), '/', 'Inbox'],
   ] as const;
   async function isAt([, path, title]: (typeof visits)[number]) {
@@ -107,7 +107,7 @@ test('a list that was covered follows a change of colour scheme', async ({
   const ben = await signIn(ops.ben, backlog.paths[0]);
   const subject = row(ben, 'Fire drill').getByText('Fire drill');
   await expect(subject).toHaveCSS('color', 'rgb(20, 23, 31)');
-  await button(ben, 'Settings').click();
+  await button(ben, /Settings$/).click();
   await expect(subject).toBeHidden();
   await ben.emulateMedia({ colorScheme: 'dark' });
   await expect(heading(ben, 'Settings')).toHaveCSS('color', 'rgb(236, 238, 243)');

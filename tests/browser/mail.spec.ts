@@ -31,7 +31,7 @@ test('a mail dropped on New thread fills it in, and what cannot be taken is name
   );
   await expect(ana.getByRole('alert')).toContainText('“plans.zip” is not a supported type');
   await button(ana, 'Save').click();
-  await expect(button(ana, 'Open Größe.pdf')).toBeVisible();
+  await expect(button(ana, /^Open Größe\.pdf,/)).toBeVisible();
 });
 
 test('Settings tells an admin that mail is not set up, and then shows the address', async ({

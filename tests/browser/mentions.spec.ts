@@ -50,13 +50,13 @@ test('Acceptance 4: mention', async ({ team, signIn }) => {
   await expect(message(ana, '@Ben please check')).toBeVisible();
 
   await expect(entries(ben)).toHaveAccessibleName(
-    /^Ana mentioned you, unread, Quote, @Ben please check/,
+    /^Ana mentioned you, \(unread\), [\d:]+, Quote, @Ben please check/,
   );
   await expectBadge(ben, 1);
   await entries(ben).click();
   await expect(ben.locator('[aria-current=true]')).toContainText('@Ben please check');
   await button(ben, 'Back').click();
-  await expect(entries(ben)).toHaveAccessibleName(/^Ana mentioned you, Quote/);
+  await expect(entries(ben)).toHaveAccessibleName(/^Ana mentioned you, [\d:]+, Quote/);
   await expectBadge(ben, 0);
 });
 
@@ -165,7 +165,7 @@ test('message 3 of 200 stays unread until seen, reads offline, and opens in plac
   await expect(message(ben, 'Message 200')).toBeInViewport();
   await button(ben, 'Back').click();
   await activityTab(ben).click();
-  await expect(entries(ben)).toHaveAccessibleName(/unread, Quote, @Ben far back/);
+  await expect(entries(ben)).toHaveAccessibleName(/\(unread\), .*Quote, @Ben far back/);
 
   await Promise.all([shellCached(ben), onDevice(ben, 'far back')]);
   await ben.context().setOffline(true);

@@ -13,10 +13,10 @@ test('Acceptance 6: team count', async ({ server, ops: { id, ana, ben }, signIn 
   await start('His own', ben, ben);
 
   const page = await signIn(ana, '/team');
-  await expect(button(page, 'Ben 3 threads 2 in progress')).toBeVisible();
+  await expect(button(page, 'Ben, 2 in progress, 3 threads')).toBeVisible();
   await expect(button(page, /^Ana/)).toBeHidden();
   await setStatus(quote, 'resolved');
-  await button(page, 'Ben 3 threads 1 to sign off 1 in progress').click();
+  await button(page, 'Ben, 1 in progress, 3 threads, 1 to sign off').click();
 
   await expect(text(page, 'Stock count')).toBeVisible();
   await expect(text(page, /Lease|own$/)).toBeHidden();
@@ -26,13 +26,13 @@ test('Acceptance 6: team count', async ({ server, ops: { id, ana, ben }, signIn 
 
 test('the + in Member threads delegates to that member', async ({ ops, signIn }) => {
   const page = await signIn(ops.ana, '/team');
-  await button(page, 'Ben Nothing delegated').click();
+  await button(page, 'Ben, Nothing delegated').click();
   await button(page, 'New thread for Ben').click();
   await field(page, 'Subject').fill('Van insurance');
   await button(page, 'Save').click();
   await expect(heading(page, 'Van insurance')).toBeVisible();
   await page.goto('/team');
-  await expect(button(page, 'Ben 1 thread 1 in progress')).toBeVisible();
+  await expect(button(page, 'Ben, 1 in progress, 1 thread')).toBeVisible();
 });
 
 test('an admin with no team is led to inviting', async ({ server, signIn }) => {

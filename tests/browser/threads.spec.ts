@@ -36,7 +36,7 @@ test('Acceptance 2: assignment (Inbox)', async ({ ops, signIn }) => {
   await expect(heading(ana, 'Quote for client')).toBeVisible();
 
   await expect(row(ben, 'Quote for client')).toHaveAccessibleName(
-    /unread, In progress, From Ana, Ana: Can you price the kitchen\?/,
+    /\(unread\), .*Ana: Can you price the kitchen\?, In progress, From Ana/,
   );
   await row(ben, 'Quote for client').click();
   await expect(message(ben, 'Can you price the kitchen?')).toBeVisible();
@@ -47,7 +47,9 @@ test('Acceptance 2: assignment (Inbox)', async ({ ops, signIn }) => {
   await ana.goBack();
   await expect(text(ana, 'Nothing assigned to you')).toBeVisible();
   await tab(ana, 'Delegated').click();
-  await expect(row(ana, 'Quote for client')).toHaveAccessibleName(/client, In progress, To Ben/);
+  await expect(row(ana, 'Quote for client')).toHaveAccessibleName(
+    /client, \d.*In progress, To Ben/,
+  );
 });
 
 test('Acceptance 5: status change', async ({ ops, quote, signIn }) => {
@@ -109,7 +111,7 @@ test('New thread checks its fields, finds people and keeps a draft', async ({ se
   await expect(button(sheet(page), 'Ida')).toBeHidden();
   await field(page, 'Find a person').fill('sam');
   await button(sheet(page), `Sam ${secondSam.email}`).click();
-  await expect(button(page, 'Assignee: Sam')).toContainText(secondSam.email);
+  await expect(button(page, /^Assignee: Sam/)).toContainText(secondSam.email);
   await field(page, 'First message').fill('Start in aisle 4');
   await onDevice(page, 'aisle 4');
 
@@ -378,7 +380,7 @@ test('with a clock ten minutes slow, the answer is below the question', async ({
 
   await button(ben, 'Back').click();
   await expect(row(ben, 'Quote for client')).toHaveAccessibleName(
-    /client, In progress, From Ana, You: Answer/,
+    /client, [\d:]+, You: Answer.*In progress, From Ana/,
   );
 });
 
@@ -388,9 +390,9 @@ test('times in the Inbox move with the clock', async ({ server, ops, newDevice }
   await page.clock.install();
   await page.goto('/');
   await submitSignIn(page, ops.ben);
-  await expect(row(page, 'Lease')).toHaveAccessibleName(/, \d\d?:\d\d$/);
+  await expect(row(page, 'Lease')).toHaveAccessibleName(/, \d\d?:\d\d,/);
   await page.clock.fastForward('48:00:00');
-  await expect(row(page, 'Lease')).toHaveAccessibleName(/, (Mon|Tue|Wed|Thu|Fri|Sat|Sun)$/);
+  await expect(row(page, 'Lease')).toHaveAccessibleName(/, (Mon|Tue|Wed|Thu|Fri|Sat|Sun),/);
 });
 
 test('a private thread of others says that there is no access', async ({ server, ops, signIn }) => {

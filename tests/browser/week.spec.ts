@@ -114,7 +114,7 @@ test('a manager’s week', async ({ server, knock, newDevice }) => {
     await send(ben, 'Starting tomorrow');
     await longPress(ana, 'Starting tomorrow');
     await button(ana, 'React with 👍').click();
-    await expect(button(ben, '👍 Ana')).toBeVisible();
+    await expect(button(ben, '👍 1: Ana')).toBeVisible();
 
     await open(ana, 'Mine', 'Sign the lease');
     await choose(ana, 'Thread menu', 'Snooze');
@@ -146,7 +146,7 @@ test('a manager’s week', async ({ server, knock, newDevice }) => {
     await inbox(ana, 'Delegated');
     await button(ana, 'List menu').click();
     await button(sheet(ana), 'Sort by due date').click();
-    await expect(button(ana, /, To Ben,/).first()).toContainText(/stock count.*Due yesterday/);
+    await expect(button(ana, /, To Ben\b/).first()).toContainText(/stock count.*Due yesterday/);
 
     await ana.goto('/reminders');
     await expect(heading(ana, 'Overdue')).toBeVisible();
@@ -177,7 +177,7 @@ test('a manager’s week', async ({ server, knock, newDevice }) => {
     await tab(ana, 'Everyone').click();
     await expect(button(ana, /^Ana 1 open thread/)).toBeVisible();
     await inbox(ana, 'Delegated');
-    await button(ana, /, To Ben,/)
+    await button(ana, /, To Ben\b/)
       .first()
       .click();
     await button(ana, 'Send back').click();
@@ -191,7 +191,7 @@ test('a manager’s week', async ({ server, knock, newDevice }) => {
     await open(ben, 'Mine', 'timesheets');
     await choose(ben, 'Status: In progress', /^Finished/);
     await inbox(ana, 'Delegated');
-    await expect(button(ana, /, To Ben,/)).toHaveText([/pay review/]);
+    await expect(button(ana, /, To Ben\b/)).toHaveText([/pay review/]);
   });
 
   await test.step('next Monday: one new timesheets thread, and nothing was said twice', async () => {

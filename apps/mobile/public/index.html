@@ -37,6 +37,9 @@
       #root {
         display: flex;
       }
+      [data-ornament]::before {
+        content: attr(data-ornament);
+      }
       /* The tight ring keeps focus visible on a control that is itself the accent colour. */
       :focus-visible:not(input, textarea, h1) {
         outline: 2px solid var(--focus);

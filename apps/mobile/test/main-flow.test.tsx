@@ -94,7 +94,7 @@ test('the main flow, from the first start to a restart with no network', async (
   setAirplaneMode(true);
   await render(<App />);
   await screen.findByText(/You’re offline/);
-  await press(/^Quote for client, Resolved/);
+  await press(/^Quote for client, .*, Resolved,/);
   await screen.findByText('Oak or laminate?');
   await screen.findByText('Oak comes to 8,400');
   expect(screen.getByLabelText('Reply')).toHaveDisplayValue('Sent from the cellar');

@@ -33,7 +33,7 @@ afterAll(() => server.stop());
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const type = async (label, words) =>
   fireEvent.changeText(await screen.findByLabelText(label), words);
-const row = (status) => screen.findByRole('button', { name: new RegExp(`^Quote, ${status}`) });
+const row = (status) => screen.findByRole('button', { name: new RegExp(`^Quote, .*, ${status},`) });
 
 const swipe = (threadId, translationX, state = State.END) =>
   fireGestureHandler(getByGestureTestId(threadId), [

@@ -110,7 +110,7 @@ test('Acceptance 2: assignment', async () => {
 
   const { content } = await assign(ops, 'Quote for client');
   expect(content).toMatchObject({ title: 'Quote for client', body: 'Ben assigned this to you' });
-  await screen.findByRole('button', { name: /^Quote for client, unread, In progress/ });
+  await screen.findByRole('button', { name: /^Quote for client, \(unread\), .*In progress/ });
   await waitFor(() => expect(phone.badge).toBe(Platform.OS === 'ios' ? 1 : 0));
 });
 

@@ -12,6 +12,11 @@ export function useReturnFocus(): void {
     },
     [opener],
   );
+  // A sheet that moves to its next step takes away the control that had the focus.
+  useEffect(() => {
+    if (document.activeElement === document.body)
+      document.querySelector<HTMLElement>('[aria-modal] button')?.focus();
+  });
 }
 
 let steppedTo: HTMLElement | undefined;

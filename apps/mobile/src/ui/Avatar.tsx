@@ -1,5 +1,6 @@
 import { createContext, createElement, use, type ComponentType } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Ornament } from './Ornament';
 import { avatarColors } from './theme';
 
 interface AvatarProps {
@@ -19,9 +20,12 @@ export function Avatar({ id, name, size = 40, square }: AvatarProps) {
   const shape = { width: size, height: size, borderRadius: size / (square ? 4 : 2) };
   return (
     <View aria-hidden style={[styles.avatar, shape, { backgroundColor: fillFor(id) }]}>
-      <Text allowFontScaling={false} style={[styles.initial, { fontSize: size * 0.44 }]}>
+      <Ornament
+        allowFontScaling={false}
+        style={[styles.initial, { fontSize: size * 0.44, lineHeight: size * 0.6 }]}
+      >
         {initialOf(name)}
-      </Text>
+      </Ornament>
       {!square && createElement(use(AvatarPhoto), { id })}
     </View>
   );

@@ -1,8 +1,9 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { Animated, Platform, View } from 'react-native';
+import { Animated, View } from 'react-native';
 import { hapticTick } from '../platform/haptics';
 import { SidewaysDrag } from '../platform/sideways-drag';
 import { Icon, type Glyph } from './Icon';
+import { glide } from './motion';
 import { Text } from './Text';
 import { createStyles, space, useColors, type Tone } from './theme';
 
@@ -48,11 +49,9 @@ export function SwipeRow({ id, toRight, toLeft, children }: SwipeRowProps) {
     drag.current = { id, ...AT_REST };
     // A list may have handed this row to another item under the finger.
     if (released && armed && begunOn === id) actionOn(side)?.onPress();
-    Animated.timing(translateX, {
-      toValue: 0,
-      duration: 160,
-      useNativeDriver: Platform.OS !== 'web',
-    }).start(({ finished }) => finished && setShown(AT_REST));
+    Animated.timing(translateX, { toValue: 0, ...glide() }).start(
+      ({ finished }) => finished && setShown(AT_REST),
+    );
   }
 
   const action = actionOn(shown.side);

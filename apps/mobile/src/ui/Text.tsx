@@ -1,4 +1,6 @@
+import { use } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeProps } from 'react-native';
+import { InLabelledControl } from './spoken';
 import { typography, useColors, type ColorName } from './theme';
 
 export interface TextProps extends NativeProps {
@@ -8,15 +10,20 @@ export interface TextProps extends NativeProps {
   centered?: boolean;
 }
 
+/** Without it, tools that compare a label with what it shows run neighbouring texts together. */
+const WORD_BREAK = '\u200B';
+
 export function Text({
   variant = 'body',
   color = 'text',
   weight,
   centered,
   style,
+  children,
   ...rest
 }: TextProps) {
   const colors = useColors();
+  const apart = use(InLabelledControl) && Boolean(children);
   return (
     <NativeText
       // Titles start large, and at full scale would leave no room for what they head.
@@ -30,7 +37,16 @@ export function Text({
         centered && styles.centered,
         style,
       ]}
-    />
+    >
+      {apart ? (
+        <InLabelledControl value={false}>
+          {children}
+          {WORD_BREAK}
+        </InLabelledControl>
+      ) : (
+        children
+      )}
+    </NativeText>
   );
 }
 

@@ -1,5 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { InLabelledControl } from './spoken';
 import { createStyles } from './theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
@@ -10,7 +17,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 }
 
 /** The base of everything that can be tapped. The web's focus ring is in public/index.html. */
-export function Touchable({ feedback = 'shade', style, ...rest }: TouchableProps) {
+export function Touchable({ feedback = 'shade', style, children, ...rest }: TouchableProps) {
   const styles = useStyles();
   const [hovered, setHovered] = useState(false);
   return (
@@ -25,7 +32,13 @@ export function Touchable({ feedback = 'shade', style, ...rest }: TouchableProps
         pressed && styles[`${feedback}Pressed`],
         rest.disabled && styles.disabled,
       ]}
-    />
+    >
+      {Platform.OS === 'web' && rest['aria-label'] ? (
+        <InLabelledControl value>{children}</InLabelledControl>
+      ) : (
+        children
+      )}
+    </Pressable>
   );
 }
 

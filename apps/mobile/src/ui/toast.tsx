@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { Icon } from './Icon';
 import { InlineAction, type Action } from './InlineAction';
+import { glide } from './motion';
 import { usePane } from './pane';
 import { Text } from './Text';
 import { createStyles, floating, radius, size, space } from './theme';
@@ -31,6 +32,7 @@ function present() {
     text1: message,
     props: options,
     visibilityTime: options.error || options.action ? 7000 : 3500,
+    animationConfig: { type: 'timing', ...glide() },
     onHide: () => (showing = undefined),
     ...(topOffset !== undefined && { position: 'top', topOffset }),
   });

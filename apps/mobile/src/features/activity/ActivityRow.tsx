@@ -3,6 +3,7 @@ import { shortTime } from '@ttt/core/messages/times';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '../../ui/Avatar';
+import { aside, spoken } from '../../ui/spoken';
 import { Text } from '../../ui/Text';
 import { createStyles, radius, space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
@@ -24,7 +25,7 @@ export const ActivityRow = memo(function ActivityRow(props: ActivityRowProps) {
   const snippet = lacksText && offline ? 'Not on this device yet' : summary.snippet;
   return (
     <Touchable
-      aria-label={[headline, unread && 'unread', subject, snippet, time].filter(Boolean).join(', ')}
+      aria-label={spoken(headline, aside(unread && 'unread'), time, subject, snippet)}
       onPress={() => onOpen(summary)}
       style={styles.row}
       {...currentProps(props.current)}

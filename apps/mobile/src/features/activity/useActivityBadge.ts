@@ -1,4 +1,5 @@
 import { unreadActivityCount } from '@ttt/core/activity/queries';
+import { Platform } from 'react-native';
 import { space, useColors } from '../../ui/theme';
 import { useQuery } from '../sync/useQuery';
 import { useWorkspace } from '../workspaces/useWorkspace';
@@ -16,6 +17,7 @@ export function useActivityBadge() {
       end: -space.sm,
       fontSize: 11,
     },
-    tabBarAccessibilityLabel: `Activity, ${count} unread`,
+    // In a browser the name must be what the tab shows, in that order.
+    tabBarAccessibilityLabel: Platform.OS === 'web' ? undefined : `Activity, ${count} unread`,
   };
 }

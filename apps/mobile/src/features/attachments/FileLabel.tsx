@@ -7,6 +7,9 @@ import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { createStyles, radius, space } from '../../ui/theme';
 
+export const typeAndSize = (file: DraftFile) =>
+  `${extensionOf(file.file_name).toUpperCase()} · ${describeSize(file.size_bytes)}`;
+
 /** A file's icon, name, type and size. `face` takes the icon's place. */
 export function FileLabel({ file, face }: { file: DraftFile; face?: ReactNode }) {
   const styles = useStyles();
@@ -18,7 +21,7 @@ export function FileLabel({ file, face }: { file: DraftFile; face?: ReactNode })
           {file.file_name}
         </Text>
         <Text variant="caption" color="muted" numberOfLines={1}>
-          {extensionOf(file.file_name).toUpperCase()} · {describeSize(file.size_bytes)}
+          {typeAndSize(file)}
         </Text>
       </View>
     </View>

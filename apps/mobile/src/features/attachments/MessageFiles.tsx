@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { createStyles, radius, space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { FileLabel } from './FileLabel';
+import { FileLabel, typeAndSize } from './FileLabel';
 import { ImageViewer } from './ImageViewer';
 import { ShareButton } from './ShareButton';
 import { Thumbnail } from './Thumbnail';
@@ -56,7 +56,7 @@ function Document(props: { message: Message; file: Attachment; onLongPress: () =
   return (
     <View style={styles.document}>
       <Touchable
-        aria-label={`Open ${file.file_name}`}
+        aria-label={`Open ${file.file_name}, ${typeAndSize(file)}`}
         aria-busy={busy}
         onPress={open}
         onLongPress={onLongPress}

@@ -68,7 +68,7 @@ export function Sidebar({ routes, compact }: { routes: Route<string>[]; compact:
       )}
       <SidebarItem
         label={me.name}
-        aria-label="Settings"
+        aria-label={`${me.name}, Settings`}
         leading={<Avatar id={me.id} name={me.name} size={compact ? 28 : 24} />}
         trailing={<Icon icon={Settings} size={18} />}
         current={section === 'Settings'}

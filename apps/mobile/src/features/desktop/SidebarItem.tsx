@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type Glyph } from '../../ui/Icon';
+import { Ornament } from '../../ui/Ornament';
 import { Text } from '../../ui/Text';
 import { createStyles, radius, size, space } from '../../ui/theme';
 import { Touchable, type TouchableProps } from '../../ui/Touchable';
@@ -33,7 +34,7 @@ export function SidebarItem(props: SidebarItemProps) {
   } = props;
   const styles = useStyles();
   const color = filled ? 'onAccent' : current ? 'accent' : 'text';
-  const end = unread > 99 ? '99+' : unread || note;
+  const end = unread > 99 ? '99+' : String(unread || (note ?? ''));
   return (
     <Touchable
       aria-label={unread > 0 ? `${label}, ${unread} unread` : label}
@@ -64,9 +65,9 @@ export function SidebarItem(props: SidebarItemProps) {
             {label}
           </Text>
           {end ? (
-            <Text variant="caption" weight="medium" color={color === 'text' ? 'muted' : color}>
+            <Ornament variant="caption" weight="medium" color={color === 'text' ? 'muted' : color}>
               {end}
-            </Text>
+            </Ornament>
           ) : null}
           {trailing}
         </>

@@ -25,7 +25,7 @@ export function ReactionBar({
       {chosen.map(({ emoji, names, mine }) => (
         <Touchable
           key={emoji}
-          aria-label={`${emoji} ${names.join(', ')}`}
+          aria-label={`${emoji} ${names.length}: ${names.join(', ')}`}
           feedback="fade"
           onPress={() => attempt(toggleReaction(client, message, emoji))}
           onLongPress={onLongPress}

@@ -6,6 +6,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '../../ui/Avatar';
 import { Badge } from '../../ui/Badge';
+import { spoken } from '../../ui/spoken';
 import { Text } from '../../ui/Text';
 import { createStyles, space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
@@ -26,10 +27,16 @@ export const HitRow = memo(function HitRow({ hit, current, terms, today, onOpen 
   const { subject, status, snippet, author, assignee } = hit;
   const time = shortTime(millis(hit.written_at), today);
   const owner = `Assigned to ${assignee}`;
-  const spoken = [subject, statusLabel[status], owner, author && `${author}: ${snippet}`, time];
+  const label = spoken(
+    subject,
+    time,
+    author && `${author}: ${snippet}`,
+    statusLabel[status],
+    owner,
+  );
   return (
     <Touchable
-      aria-label={spoken.filter(Boolean).join(', ')}
+      aria-label={label}
       onPress={() => onOpen(hit)}
       style={styles.row}
       {...currentProps(current)}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Avatar } from '../../ui/Avatar';
 import { Badge } from '../../ui/Badge';
 import { Icon } from '../../ui/Icon';
+import { spoken } from '../../ui/spoken';
 import { Text } from '../../ui/Text';
 import { createStyles, space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
@@ -33,7 +34,7 @@ export function TeammateRow({ teammate, view, scale, onOpen }: TeammateRowProps)
   const badge = inProgress > 0 && `${inProgress} in progress`;
   return (
     <Touchable
-      aria-label={[name, count, late, waiting, badge].filter(Boolean).join(' ')}
+      aria-label={spoken(name, badge, count, late, waiting)}
       onPress={() => onOpen(id)}
       style={styles.row}
     >

@@ -27,7 +27,7 @@ export function AssigneeField({ people, value, error, onChange }: AssigneeFieldP
         Assignee
       </Text>
       <Touchable
-        aria-label={`Assignee: ${label}`}
+        aria-label={`Assignee: ${label}${person?.hasNamesake ? `, ${person.email}` : ''}`}
         onPress={() => {
           Keyboard.dismiss();
           setChoosing(true);

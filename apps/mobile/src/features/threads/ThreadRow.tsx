@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { Avatar } from '../../ui/Avatar';
 import { Badge } from '../../ui/Badge';
 import { Icon } from '../../ui/Icon';
+import { aside, spoken } from '../../ui/spoken';
 import { Text } from '../../ui/Text';
 import { createStyles, radius, space } from '../../ui/theme';
 import { Touchable, type TouchableProps } from '../../ui/Touchable';
@@ -36,23 +37,18 @@ export const ThreadRow = memo(function ThreadRow({
   const note = rowNote(summary, today);
   // This note names the other party itself.
   const awaited = status === 'resolved' && summary.turn?.mine === false;
-  const spoken = [
+  const label = spoken(
     subject,
-    summary.private && 'private',
-    unread && 'unread',
-    statusLabel[status],
-    parties,
-    note?.text,
-    snippet,
+    aside(summary.private && 'private', unread && 'unread'),
     time,
-  ];
+    snippet,
+    statusLabel[status],
+    !awaited && parties,
+    note?.text,
+    unsent && unsentLabel[unsent],
+  );
   return (
-    <Touchable
-      aria-label={[...spoken, unsent && unsentLabel[unsent]].filter(Boolean).join(', ')}
-      onPress={() => onOpen(id)}
-      style={styles.row}
-      {...touch}
-    >
+    <Touchable aria-label={label} onPress={() => onOpen(id)} style={styles.row} {...touch}>
       {unread && <View style={styles.dot} />}
       <Avatar {...person} />
       <View style={styles.words}>

@@ -1,0 +1,87 @@
+import type { Page } from '@playwright/test';
+import { desktop, press, sidebar } from './support/desktop.ts';
+import { expect } from './support/fixtures.ts';
+import { button, field, heading, sheet } from './support/locators.ts';
+import { choose, message, row, send, test } from './support/threads.ts';
+
+/** The lines of the live region, as the browser gives them to a screen reader. */
+async function announced(page: Page) {
+  const browser = await page.context().newCDPSession(page);
+  const { nodes } = await browser.send('Accessibility.getFullAXTree');
+  const wordsOf = (node) =>
+    node.role?.value === 'StaticText'
+      ? [node.name.value]
+      : nodes.filter(({ parentId }) => parentId === node.nodeId).flatMap(wordsOf);
+  return nodes.filter(({ role }) => role?.value === 'log').flatMap(wordsOf);
+}
+
+test('the focus goes to a new screen, and back to where it was', async ({ ops, quote, signIn }) => {
+  const ben = await signIn(ops.ben);
+  await expect(heading(ben, 'Inbox')).toBeFocused();
+  await row(ben, 'Quote for client').press('Enter');
+  await expect(ben).toHaveURL(quote.path);
+  await expect(heading(ben, 'Quote for client')).toBeFocused();
+  await press(ben, 'Tab');
+  await expect(button(ben, 'Thread menu')).toBeFocused();
+
+  await press(ben, 'Enter');
+  await button(sheet(ben), 'Remind me').press('Enter');
+  await expect(field(ben, 'Title')).toBeVisible();
+  await press(ben, 'Escape');
+  await expect(button(ben, 'Thread menu')).toBeFocused();
+
+  await button(ben, 'Back').press('Enter');
+  await expect(row(ben, 'Quote for client')).toBeFocused();
+});
+
+test('news from others and toasts are announced', async ({ ops, quote, signIn }) => {
+  await quote.post(ops.ana, 'Already here');
+  const ben = await signIn(ops.ben, quote.path);
+  await expect(message(ben, 'Already here')).toBeVisible();
+  await send(ben, 'Oak?');
+  await expect.poll(quote.stored).toContain('Oak?');
+  await quote.post(ops.ana, 'Yes, **oak**');
+  await expect.poll(() => announced(ben)).toEqual(['Ana: Yes, oak']);
+  await quote.change(ops.ana, 'set_status', { status: 'finished', at: Date.now() });
+  await expect.poll(() => announced(ben)).toContain('Ana set status to Finished');
+
+  await choose(ben, 'Thread menu', /^Mute/);
+  await expect(ben.getByRole('alert')).toContainText(/muted/i);
+});
+
+test('a sheet slides in only for those who allow motion', async ({ ops, quote, signIn }) => {
+  const ben = await signIn(ops.ben, quote.path);
+  await expect(button(ben, 'Thread menu')).toBeVisible();
+  await ben.clock.install();
+  await ben.clock.pauseAt(Date.now() + 60_000);
+  for (const reducedMotion of ['no-preference', 'reduce'] as const) {
+    await ben.emulateMedia({ reducedMotion });
+    await button(ben, 'Thread menu').click();
+    await expect(heading(ben, 'Quote for client')).toHaveCount(2);
+    await ben.clock.runFor(40);
+    const panel = ben.locator('[aria-modal] [style*="translateY"]');
+    const offset = await panel.evaluate((node) => new DOMMatrix(node.style.transform).f);
+    expect(offset > 0).toBe(reducedMotion === 'no-preference');
+    await press(ben, 'Escape');
+    await expect(sheet(ben)).toBeHidden();
+  }
+});
+
+test.describe('side by side', () => {
+  test.use(desktop);
+
+  test('the focus goes from sidebar to list to thread, and back', async ({
+    ops,
+    quote,
+    signIn,
+  }) => {
+    const ben = await signIn(ops.ben, '/team');
+    await sidebar(ben).getByText('Inbox').click();
+    await expect(heading(ben, 'Inbox')).toBeFocused();
+    await row(ben, 'Quote for client').press('Enter');
+    await expect(ben).toHaveURL(quote.path);
+    await expect(heading(ben, 'Quote for client')).toBeFocused();
+    await press(ben, 'Escape');
+    await expect(row(ben, 'Quote for client')).toBeFocused();
+  });
+});

@@ -1,7 +1,7 @@
 // The built server, in a process with little memory, pushed past each limit of docs/limits.md.
 // Run it through `npm test`, which builds first.
 import { once } from 'node:events';
-import { readdirSync } from 'node:fs';
+import { readdirSync, statfsSync } from 'node:fs';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import { SERVER } from '@ttt/launcher/builds';
@@ -148,10 +148,19 @@ test.for(['storage_mib_per_user', 'storage_mib_per_workspace'])('%s', async (lim
 });
 
 test('the floor of free disk', async () => {
-  const { upload, output, expectOthersServed } = await startCapped({ FREE_DISK_MIB: '1000000000' });
+  const { bavail, bsize } = statfsSync(dataDir);
+  const FREE_DISK_MIB = String(Math.ceil((1.5 * bavail * bsize) / MIB));
+  const { upload, output, expectOthersServed } = await startCapped({ FREE_DISK_MIB });
   expect((await upload(endless)).body.message).toBe('storage_full');
   await expect.poll(() => output.stderr).toMatch(/The disk is nearly full/);
   await expectOthersServed();
+});
+
+test('half that floor, where text waits too and everything can still be read', async () => {
+  const { push, rpc, output } = await startCapped({ FREE_DISK_MIB: '1000000000' });
+  expect((await push(max, [message()])).status).toBe(429);
+  expect((await rpc('pull', max, JSON.stringify({ stream: ws, since: 0 }))).status).toBe(200);
+  await expect.poll(() => output.stderr).toMatch(/no more changes are taken/);
 });
 
 test('calls and changes', async () => {

@@ -25,12 +25,18 @@ const headers = {
 };
 
 /** PostgREST's `POST /rpc/:name`. What the caller may do is PostgreSQL's decision. */
-export async function rpcRoutes(database: Database, verifyToken: VerifyToken, log: Log) {
+export async function rpcRoutes(
+  database: Database,
+  verifyToken: VerifyToken,
+  requireDisk: () => void,
+  log: Log,
+) {
   const functions = await readFunctions(database.pool);
   const pushInLine = groupCommit(database);
   const holdBody = limitBodiesHeld();
 
   function call(caller: Identity, name: string, text: string) {
+    if (name === 'push') requireDisk();
     const body = readArguments(text);
     const statement = callStatement(functions, name, body);
     return name === 'push' && caller.role !== 'anon' && typeof body.stream === 'string'

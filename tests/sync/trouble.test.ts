@@ -84,8 +84,11 @@ describe('the outbox', () => {
     const before = pushes();
     await say('patient');
     await hurry(() => pushes() > before + 10 || unsent().includes('server_error'));
+    await ben.client.refresh();
+    const meanwhile = ben.view.status().connection;
     await server.sql.query('drop function app.fault cascade');
     await ben.settle();
+    expect([meanwhile, ben.view.status().connection]).toEqual(['busy', 'online']);
     expect(unsent()).toEqual([]);
     await expect.poll(bodies).toEqual(['patient']);
   });

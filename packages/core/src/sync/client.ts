@@ -66,7 +66,8 @@ export class SyncClient {
   private constructor({ userId, model, clock, newId, prepare, ...devices }: SyncOptions) {
     const health: Health = (this.health = new Health((previous) => {
       this.keeper.update([], ['status']);
-      const isBack = previous.connection === 'offline' && health.status.connection === 'online';
+      const wasAway = previous.connection === 'offline' || previous.connection === 'busy';
+      const isBack = wasAway && health.status.connection === 'online';
       if (isBack) this.pusher.wake();
     }));
     const store = (this.store = health.watchStore(devices.store));

@@ -6,6 +6,8 @@ import type { SyncStatus } from './view.ts';
 export class Health {
   status: SyncStatus = { connection: 'connecting', storageFailing: false, storageLost: false };
   private readonly awaitingFailure: (() => void)[] = [];
+  /** The calls that must wait. A pull that works says nothing of a limit on pushes. */
+  private readonly putOff = new Set<string>();
   private readonly onChange: (previous: SyncStatus) => void;
 
   constructor(onChange: (previous: SyncStatus) => void) {
@@ -25,12 +27,15 @@ export class Health {
         const vital = name === 'pull' || name === 'push';
         try {
           const reply = await transport.call(name, args);
-          if (vital) this.set({ connection: 'online' });
+          this.putOff.delete(name);
+          if (vital) this.set({ connection: this.putOff.size > 0 ? 'busy' : 'online' });
           return reply;
         } catch (error) {
           const kind = error instanceof CallError ? error.kind : 'failed';
           if (vital && kind !== 'not_member') {
-            this.set({ connection: kind === 'outdated' ? 'outdated' : 'offline' });
+            if (kind === 'busy') this.putOff.add(name);
+            else this.putOff.clear();
+            this.set({ connection: kind === 'outdated' || kind === 'busy' ? kind : 'offline' });
             for (const resolve of this.awaitingFailure.splice(0)) resolve();
           }
           throw error;

@@ -5,8 +5,11 @@ import { RowIndex, type Rows } from './row-index.ts';
 import { groupOf, type Table, type TableRow, type Versioned } from './table.ts';
 
 export interface SyncStatus {
-  /** `offline` also covers a server that answers with errors; `outdated` means the app is too old. */
-  connection: 'connecting' | 'online' | 'offline' | 'outdated';
+  /**
+   * `busy` means that the server asks us to wait, and `offline` covers its other errors too.
+   * `outdated` means that the app is too old.
+   */
+  connection: 'connecting' | 'online' | 'busy' | 'offline' | 'outdated';
   /** The device's store refused the last write. */
   storageFailing: boolean;
   /** The store has been closed, and perhaps emptied: only what is in memory is sure to be left. */

@@ -6,22 +6,25 @@ import { Screen } from '../../ui/Screen';
 import { useClient } from './useClient';
 import { useSyncStatus } from './useQuery';
 
+const WORDING = {
+  offline: {
+    title: 'You’re offline',
+    message: 'The first load needs a connection. After that, it works offline.',
+  },
+  busy: { title: 'The server is busy', message: 'The app keeps trying.' },
+  outdated: { title: 'This app is too old for the server', message: 'Update it to go on.' },
+};
+
 /** Stands in for data that this device has never had. `escape` is a way out if it cannot come. */
 export function FirstLoad({ escape }: { escape: ReactNode }) {
   const client = useClient();
   const { connection } = useSyncStatus();
   if (connection === 'connecting' || connection === 'online') return <Loading />;
-  const offline = connection === 'offline';
   return (
     <Screen>
       <EmptyState
         icon={CloudOff}
-        title={offline ? 'You’re offline' : 'This app is too old for the server'}
-        message={
-          offline
-            ? 'The first load needs a connection. After that, it works offline.'
-            : 'Update it to go on.'
-        }
+        {...WORDING[connection]}
         action={{ label: 'Retry', onPress: () => client.wake() }}
       />
       {escape}

@@ -1,6 +1,7 @@
 import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import { Banner } from '../../ui/Banner';
 import { showToast } from '../../ui/toast';
 import { useClient } from './useClient';
@@ -28,6 +29,10 @@ export function StatusBanner() {
   if (connection === 'outdated') {
     const message = 'This app is too old for the server. Update it; your unsent changes are kept.';
     return <Banner flush tone="warning" icon={CircleArrowUp} message={message} />;
+  }
+  if (connection === 'busy') {
+    const message = 'The server is busy. Your changes are kept, and will be sent later.';
+    return <Banner flush tone="warning" icon={Hourglass} message={message} />;
   }
   if (connection === 'offline') {
     const message = 'You’re offline. Changes will be sent later.';

@@ -4,6 +4,7 @@ language plpgsql set search_path = '' as $$
 begin
   -- What has come due since the backup may have been announced already.
   while app.run_schedule(now()) loop end loop;
+  perform app.queue_digests();
 
   -- Whatever was waiting to go out has very likely gone.
   delete from private.jobs where kind <> 'remove_files' and not starts_with(kind, 'erase_');

@@ -11,6 +11,8 @@ begin
   delete from private.alert_events where true;
   delete from private.alerts where true;
   delete from private.push_tickets where true;
+  -- A phone may have changed hands since. Those that are still signed in register again.
+  delete from private.devices where true;
   -- And these codes may have been used.
   delete from accounts.verification where true;
   delete from accounts.code_requests where true;

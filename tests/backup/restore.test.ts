@@ -23,7 +23,8 @@ import {
 vi.setConfig({ testTimeout: 180_000 });
 
 /** What a restore empties or changes on purpose. */
-const RESET = /^(private\.(jobs|alerts|alert_events|push_tickets|streams)|accounts\.verification)$/;
+const RESET =
+  /^(private\.(jobs|alerts|alert_events|devices|push_tickets|streams)|accounts\.verification)$/;
 
 /** Every row of every table, and who may do what. */
 async function contentOf(url: string) {
@@ -127,7 +128,7 @@ test('devices that were ahead of the backup recover, and keep their outbox and d
   await expectCurrentEverywhere(ben);
 });
 
-test('mail and alerts that were waiting are not sent again', async () => {
+test('waiting mail and alerts are not sent again, nor push to a phone that may have changed hands', async () => {
   const { server, ana, thread } = await startFirm();
   await server.pause();
   await server.sql.query(`select app.enqueue('invite_mail', '{}'), app.alert($1, $2, 'due')`, [
@@ -137,16 +138,21 @@ test('mail and alerts that were waiting are not sent again', async () => {
   await server.sql.query(`
     insert into private.alerts (channel, user_id, thread_id, kind, happened_at, queued_at, run_at)
     select name, '${ana.user.id}', '${thread.id}', 'due', now(), now(), now() from private.alert_channels`);
+  await server.sql.query(
+    `insert into private.devices (id, user_id, platform, token) values ($1, $1, 'ios', 'ExpoPushToken[a]')`,
+    [ana.user.id],
+  );
   const waiting = `select exists (select from private.jobs where kind = 'invite_mail') as mail,
+    exists (select from private.devices) as devices,
     exists (select from private.alert_events) as events, exists (select from private.alerts) as alerts`;
   expect(await query(server.databaseUrl, waiting)).toEqual([
-    { mail: true, events: true, alerts: true },
+    { mail: true, devices: true, events: true, alerts: true },
   ]);
 
   const dataDir = scratchFolder();
   await restoreBackup({ backup: await backUp(server), dataDir });
   expect(await query(await openFolder(dataDir), waiting)).toEqual([
-    { mail: false, events: false, alerts: false },
+    { mail: false, devices: false, events: false, alerts: false },
   ]);
 });
 

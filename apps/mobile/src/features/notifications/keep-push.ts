@@ -16,7 +16,7 @@ export function keepPush(client: Client, session: Session): void {
   keepTimeZone(client);
 }
 
-/** Once for each start of the app, which is also when a token can have changed. */
+/** At each start of the app, which is when a token can have changed, and after a server's restore. */
 function keepRegistered(client: Client, session: Session) {
   let registered = false;
   const registering = persist(async () => {
@@ -31,6 +31,19 @@ function keepRegistered(client: Client, session: Session) {
   });
   client.onClose(registering.stop);
   client.onClose(onPermissionChange(registering.again));
+
+  // A restore forgets every device, and shows here as a second first load.
+  const loaded = client.query((view) => view.isLoaded(view.userId));
+  let wasLoaded = loaded.get();
+  client.onClose(
+    loaded.subscribe(() => {
+      const restored = wasLoaded && !loaded.get();
+      wasLoaded = loaded.get();
+      if (!restored) return;
+      registered = false;
+      registering.again();
+    }),
+  );
 }
 
 function keepBadge(client: Client) {

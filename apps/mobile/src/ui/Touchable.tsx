@@ -45,7 +45,7 @@ export function Touchable({ feedback = 'shade', style, children, ...rest }: Touc
 const useStyles = createStyles((colors) => ({
   shadeHovered: { backgroundColor: colors.highlight },
   shadePressed: { backgroundColor: colors.line },
-  fadeHovered: { opacity: 0.88 },
+  fadeHovered: { opacity: 0.93 },
   fadePressed: { opacity: 0.68 },
   disabled: { opacity: 0.5 },
 }));

@@ -48,7 +48,7 @@ const dark: Colors = {
   successTint: '#12321F',
   neutral: '#B4BAC7',
   neutralTint: '#262A33',
-  highlight: 'rgba(236, 238, 243, 0.07)',
+  highlight: 'rgba(236, 238, 243, 0.055)',
   scrim: 'rgba(0, 0, 0, 0.6)',
 };
 

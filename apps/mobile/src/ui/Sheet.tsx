@@ -8,6 +8,7 @@ import { IconButton } from './IconButton';
 import { glide } from './motion';
 import { Text } from './Text';
 import { createStyles, floating, radius, size, space } from './theme';
+import { ModalToasts } from './toast';
 
 export interface SheetProps {
   title: string;
@@ -68,6 +69,7 @@ export function Sheet({ title, onClose, flush, broad, children }: SheetProps) {
           </View>
         </KeyboardAvoider>
       </Animated.View>
+      <ModalToasts />
     </Modal>
   );
 }
@@ -95,7 +97,7 @@ const useStyles = createStyles((colors) => ({
   },
   widePanel: { width: size.form, borderRadius: radius.lg, ...floating },
   bar: { flexDirection: 'row', alignItems: 'flex-start', padding: space.sm, paddingBottom: 0 },
-  title: { flex: 1, paddingLeft: space.sm, paddingVertical: 10 },
+  title: { flex: 1, paddingLeft: space.sm, marginVertical: 10 },
   padded: { padding: space.lg, paddingTop: space.sm, gap: space.lg },
   flush: { paddingBottom: space.sm },
 }));

@@ -15,25 +15,30 @@ interface ToastOptions {
   action?: Action;
 }
 
-let showing: { message: string; options: ToastOptions } | undefined;
+let showing: { message: string; options: ToastOptions; until: number } | undefined;
 let topOffset: number | undefined;
 
 export function showToast(message: string, options: ToastOptions = {}) {
-  showing = { message, options };
+  showing = {
+    message,
+    options,
+    until: Date.now() + (options.error || options.action ? 7000 : 3500),
+  };
   present();
   AccessibilityInfo.announceForAccessibility(message);
 }
 
 function present() {
-  if (!showing) return;
-  const { message, options } = showing;
+  const toast = showing;
+  if (!toast || toast.until <= Date.now()) return;
+  const { message, options, until } = toast;
   Toast.show({
     type: 'app',
     text1: message,
     props: options,
-    visibilityTime: options.error || options.action ? 7000 : 3500,
+    visibilityTime: until - Date.now(),
     animationConfig: { type: 'timing', ...glide() },
-    onHide: () => (showing = undefined),
+    onHide: () => (toast.until = 0),
     ...(topOffset !== undefined && { position: 'top', topOffset }),
   });
 }
@@ -64,6 +69,18 @@ const config = { app: (params: ToastConfigParams<ToastOptions>) => <ToastCard {.
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   return <Toast config={config} type="app" position="bottom" bottomOffset={insets.bottom + 140} />;
+}
+
+/** Goes last in a `Modal`, which would hide the app's own. What it shows outlives it. */
+export function ModalToasts() {
+  const insets = useSafeAreaInsets();
+  useEffect(() => {
+    const earlier = showing;
+    return () => {
+      if (showing !== earlier) present();
+    };
+  }, []);
+  return <Toast config={config} type="app" position="top" topOffset={insets.top + space.sm} />;
 }
 
 function ToastCard({ isVisible, text1, props, hide }: ToastConfigParams<ToastOptions>) {

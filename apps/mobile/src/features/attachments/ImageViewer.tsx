@@ -11,6 +11,7 @@ import { Picture } from '../../platform/Picture';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { createStyles, space } from '../../ui/theme';
+import { ModalToasts } from '../../ui/toast';
 import { Zoomable } from '../../ui/Zoomable';
 import { ShareButton } from './ShareButton';
 import { useFileActions } from './useFileActions';
@@ -80,6 +81,7 @@ export function ImageViewer({ message, images, index, onView }: ImageViewerProps
           </View>
         )}
       </View>
+      <ModalToasts />
     </Modal>
   );
 }

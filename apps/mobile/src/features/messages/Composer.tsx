@@ -11,6 +11,7 @@ import { GrowingInput } from '../../ui/GrowingInput';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { createStyles, space } from '../../ui/theme';
+import { useCramped } from '../../ui/useCramped';
 import { AttachButton } from '../attachments/AttachButton';
 import { DraftTray } from '../attachments/DraftTray';
 import { useDraftFiles } from '../attachments/useDraftFiles';
@@ -29,6 +30,7 @@ interface ComposerProps {
 /** Holds its own text, so that typing renders nothing else. */
 export function Composer({ threadId, onSend }: ComposerProps) {
   const styles = useStyles();
+  const cramped = useCramped();
   const input = useRef<TextInputInstance>(null);
   const draft = useDraft(replyDraftKey(threadId));
   const files = useDraftFiles(replyDraftKey(threadId));
@@ -67,7 +69,7 @@ export function Composer({ threadId, onSend }: ComposerProps) {
         <GrowingInput
           ref={input}
           label="Reply"
-          placeholder="Reply, or @ to mention"
+          placeholder={cramped ? 'Reply' : 'Reply, or @ to mention'}
           {...mentions.field}
           onSubmit={send}
         />

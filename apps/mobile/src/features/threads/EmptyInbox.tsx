@@ -12,7 +12,7 @@ const byView = {
   mine: {
     icon: Inbox,
     title: 'Nothing assigned to you',
-    message: 'Work that is yours appears here.',
+    message: 'Your work appears here. Start a thread with +.',
   },
   delegated: {
     icon: Forward,

@@ -2,7 +2,8 @@ import { changeDue } from '@ttt/core/due/actions';
 import { changeAssignee, changeStatus } from '@ttt/core/threads/actions';
 import { assignees } from '@ttt/core/threads/assignees';
 import type { Thread } from '@ttt/core/threads/tables';
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { hapticTick } from '../../platform/haptics';
 import { Header } from '../../ui/Header';
 import { space } from '../../ui/theme';
@@ -35,7 +36,7 @@ export function ThreadHeader({ thread, onBack }: { thread: Thread; onBack: () =>
         </>
       }
     >
-      <View style={[styles.facts, useCramped() && styles.wrapped]}>
+      <PillRow>
         <StatusSelector
           value={thread.status}
           onChange={(status) => apply(changeStatus(client, thread, status))}
@@ -54,9 +55,24 @@ export function ThreadHeader({ thread, onBack }: { thread: Thread; onBack: () =>
           status={thread.status}
           onChange={(due) => apply(changeDue(client, thread, due))}
         />
-      </View>
+      </PillRow>
       {question}
     </Header>
+  );
+}
+
+/** One line, so that the messages keep their room. Where it cannot fit, it scrolls. */
+function PillRow({ children }: { children: ReactNode }) {
+  if (!useCramped()) return <View style={[styles.place, styles.facts]}>{children}</View>;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.place}
+    >
+      <View style={styles.facts}>{children}</View>
+    </ScrollView>
   );
 }
 
@@ -64,9 +80,8 @@ const styles = StyleSheet.create({
   facts: {
     flexDirection: 'row',
     columnGap: space.sm,
-    marginTop: -space.xs,
     paddingHorizontal: space.lg,
     paddingBottom: space.xs,
   },
-  wrapped: { flexWrap: 'wrap' },
+  place: { flexGrow: 0, marginTop: -space.xs },
 });

@@ -33,8 +33,10 @@ export function SignOffBar({ thread, since, onSendBack }: SignOffBarProps) {
           Waiting{forHowLong(since, now)}
         </Text>
       </View>
-      <Button label="Send back" variant="secondary" compact onPress={onSendBack} />
-      <Button label="Finish" compact onPress={finish} />
+      <View style={styles.buttons}>
+        <Button label="Send back" variant="secondary" compact onPress={onSendBack} />
+        <Button label="Finish" compact onPress={finish} />
+      </View>
     </View>
   );
 }
@@ -52,5 +54,6 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radius.md,
     backgroundColor: colors.surface,
   },
-  words: { flex: 1, minWidth: 96 },
+  words: { flexGrow: 1, flexBasis: 92 },
+  buttons: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: space.xs + 2 },
 }));

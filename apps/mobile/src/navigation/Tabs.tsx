@@ -9,6 +9,7 @@ import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActivityScreen } from '../features/activity/ActivityScreen';
 import { useActivityBadge } from '../features/activity/useActivityBadge';
+import { useFormattingAhead } from '../features/formatting/useBlocks';
 import { RemindersScreen } from '../features/reminders/RemindersScreen';
 import { SearchScreen } from '../features/search/SearchScreen';
 import { TeamScreen } from '../features/team/TeamScreen';
@@ -30,6 +31,7 @@ export function Tabs() {
   const badge = useActivityBadge();
   const insets = useSafeAreaInsets();
   const { wide } = usePane();
+  useFormattingAhead();
   return (
     <Tab.Navigator
       // In a browser the stack keeps the history, that of the tabs too.

@@ -10,8 +10,10 @@ const load = () =>
     () => undefined,
   );
 
-// Begun at start-up, so that it is there before a thread opens and no message changes its height.
-void load();
+/** For the first screen to call, so that no message changes its height after a thread has opened. */
+export function useFormattingAhead() {
+  useEffect(() => void load(), []);
+}
 
 export function useBlocks(body: string): Block[] {
   const [parser, setParser] = useState(loaded);

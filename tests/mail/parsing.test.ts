@@ -100,6 +100,15 @@ test('the slow signature parser gets no more work from more answers', () => {
   expect(read.mock.calls.length).toBe(1);
 });
 
+test.for([
+  ['<blockquote>', '> '.repeat(6)],
+  ['<ul><li>', '- '.repeat(6)],
+  ['<ol><li>', '1. '.repeat(6)],
+])('%s is indented only so far, since each level rewrites every line', async ([tag, indent]) => {
+  const { text } = await readLetter(await compose({ html: `${tag.repeat(90)}Deep` }));
+  expect(text).toBe(`${indent}Deep`);
+});
+
 test('deeply nested HTML says that it was not all read', async () => {
   const { text } = await readLetter(await compose({ html: `Top${'<div>'.repeat(20_000)}Bottom` }));
   expect(text).toBe('Top\n[nested too deeply to read]');

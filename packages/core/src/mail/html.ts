@@ -12,6 +12,8 @@ const SIGNATURES = [
   'div#AppleMailSignature',
 ];
 const LINE = { leadingLineBreaks: 1, trailingLineBreaks: 1 };
+/** Each level of quotation or list rewrites every line inside it. */
+const MOST_INDENTS = 6;
 
 /**
  * The text as a reader sees it, with quoted lines behind ">". `logos` says of each embedded
@@ -20,6 +22,7 @@ const LINE = { leadingLineBreaks: 1, trailingLineBreaks: 1 };
 export function readHtml(html: string) {
   const logos = new Map<string, boolean>();
   let signatureDepth = 0;
+  let indents = 0;
 
   const mark: FormatCallback = (_element, _walk, builder) => {
     builder.openBlock(LINE);
@@ -49,10 +52,26 @@ export function readHtml(html: string) {
     builder.addInline(' ');
   };
 
+  const indented =
+    (format: string): FormatCallback =>
+    (element, walk, builder, options) => {
+      const chosen = indents++ < MOST_INDENTS ? format : 'block';
+      builder.options.formatters?.[chosen]?.(element, walk, builder, options);
+      indents--;
+    };
+
   const text = convert(html, {
     wordwrap: false,
     limits: { maxInputLength: Infinity, maxDepth: 200, ellipsis: '[nested too deeply to read]' },
-    formatters: { mark, signature, picture, cell },
+    formatters: {
+      mark,
+      signature,
+      picture,
+      cell,
+      quote: indented('blockquote'),
+      bullets: indented('unorderedList'),
+      numbers: indented('orderedList'),
+    },
     selectors: [
       ...SIGNATURES.map((selector) => ({ selector, format: 'signature' })),
       { selector: 'br#lineBreakAtBeginningOfSignature', format: 'mark' },
@@ -69,7 +88,11 @@ export function readHtml(html: string) {
       { selector: 'td', format: 'cell' },
       { selector: 'th', format: 'cell' },
       { selector: 'title', format: 'skip' },
-      { selector: 'ul', options: { itemPrefix: '- ' } },
+      { selector: 'blockquote', format: 'quote' },
+      { selector: 'ul', format: 'bullets', options: { itemPrefix: '- ' } },
+      { selector: 'ol', format: 'numbers' },
+      // Only those of a list that is too deep to indent come here.
+      { selector: 'li', format: 'block', options: LINE },
       ...[1, 2, 3, 4, 5, 6].map((level) => ({
         selector: `h${level}`,
         options: { uppercase: false },

@@ -127,6 +127,16 @@ test('a mail that is too large is reported without being fetched', async () => {
   expect(notices()).toEqual([expect.stringContaining('at most 50 MB')]);
 });
 
+test('so is one with more text than can be read safely, in itself or in what it encloses', async () => {
+  const { ws, forward, notices } = await office();
+  const html = '<p>a'.repeat(60_000);
+  const enclosed = { contentType: 'message/rfc822', content: await compose({ html }) };
+  await forward({ html: html + html });
+  await forward({ html, attachments: [enclosed] });
+  expect(await threadsIn(ws)).toEqual([]);
+  expect(notices()).toEqual(times(2, () => expect.stringContaining('too much text')));
+});
+
 test('a mail is handled once, across a failure, two readers and a second delivery', async () => {
   const { ws, usual, messages, notices } = await office();
   const attachments = ['a.pdf', 'b.exe'].map((filename) => ({ filename, content: PDF }));

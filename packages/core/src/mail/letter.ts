@@ -1,6 +1,7 @@
 import PostalMime, { type Attachment } from 'postal-mime';
 import { extensionOf, fileTypes } from '../attachments/limits.ts';
 import { readHtml } from './html.ts';
+import { textAllowance } from './limits.ts';
 import { withoutSecrets } from './secrets.ts';
 
 export interface MailFile {
@@ -24,16 +25,21 @@ const MOST_NESTING = 3;
 const MOST_LOGO_BYTES = 10_000;
 const DIGITAL_SIGNATURE = /^application\/(x-)?(pkcs7|pgp)-signature$/;
 
-export async function readLetter(raw: Uint8Array | ArrayBuffer, depth = 0): Promise<Letter> {
+/** Fails with `TooMuchText`. */
+export async function readLetter(
+  raw: Uint8Array | ArrayBuffer,
+  depth = 0,
+  allow = textAllowance(),
+): Promise<Letter> {
   const mail = await PostalMime.parse(raw, { forceRfc822Attachments: true });
-  const html = mail.html ? readHtml(mail.html) : undefined;
+  const html = mail.html ? readHtml(allow(mail.html)) : undefined;
   const files: MailFile[] = [];
   const enclosed: Letter[] = [];
   for (const part of mail.attachments) {
     const file = { name: nameOf(part), bytes: bytesOf(part) };
     if (DIGITAL_SIGNATURE.test(part.mimeType) || isLogo(part, file, html?.logos)) continue;
     if (extensionOf(file.name) === 'eml' && depth < MOST_NESTING)
-      enclosed.push(await readLetter(file.bytes, depth + 1));
+      enclosed.push(await readLetter(file.bytes, depth + 1, allow));
     else files.push(file);
   }
 
@@ -43,7 +49,7 @@ export async function readLetter(raw: Uint8Array | ArrayBuffer, depth = 0): Prom
     sender: oneLine(name && address ? `${name} <${address}>` : name || address),
     date: oneLine(mail.headers.find(({ key }) => key === 'date')?.value),
     // The HTML says where signatures start, and its lines are not wrapped.
-    text: tidy(html?.text ?? '') || tidy(mail.text ?? ''),
+    text: tidy(html?.text ?? '') || tidy(allow(mail.text ?? '')),
     files,
     enclosed,
   };

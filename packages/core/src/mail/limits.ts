@@ -1,3 +1,26 @@
 /** A file of 25 MB is about 34 MB in a mail. */
 export const MOST_MAIL_BYTES = 50 * 1024 * 1024;
 export const MAIL_TOO_LARGE = 'A mail can be at most 50 MB.';
+
+const MOST_CHARACTERS = 5_000_000;
+/** Each takes up to a kilobyte of memory while it is read. */
+const MOST_LINES_AND_TAGS = 100_000;
+
+export class TooMuchText extends Error {
+  constructor() {
+    super('It has too much text. Forward only the part that matters, or attach it as a document.');
+  }
+}
+
+/** Counts the text of a mail and of those that it encloses, and throws past the limits. */
+export function textAllowance() {
+  let characters = 0;
+  let pieces = 0;
+  return (text: string) => {
+    characters += text.length;
+    if (characters > MOST_CHARACTERS) throw new TooMuchText();
+    for (const starts = /<|\r\n?|\n/g; starts.test(text);)
+      if (++pieces > MOST_LINES_AND_TAGS) throw new TooMuchText();
+    return text;
+  };
+}

@@ -1,4 +1,4 @@
-import { MAIL_TOO_LARGE, MOST_MAIL_BYTES } from '@ttt/core/mail/limits';
+import { MAIL_TOO_LARGE, MOST_MAIL_BYTES, TooMuchText } from '@ttt/core/mail/limits';
 import { keyIn, withoutSecrets } from '@ttt/core/mail/secrets';
 import { explainRefusal } from '@ttt/core/refusals';
 import { idFrom } from '../ids.ts';
@@ -40,11 +40,9 @@ export async function receive(parts: MailParts, mail: IncomingMail, giveUp = fal
     const problem = doubt ?? obstacle(owner, mail, giveUp);
     const post: Post = problem
       ? { mutations: [], problems: [problem] }
-      : await preparePost(
-          parts,
-          owner,
-          id,
-          await draftFrom(parts, owner, envelope, await mail.source()),
+      : await draftFrom(parts, owner, envelope, await mail.source()).then(
+          (draft) => preparePost(parts, owner, id, draft),
+          refuseIfTooLong,
         );
     await settle(parts, {
       ...post,
@@ -56,6 +54,11 @@ export async function receive(parts: MailParts, mail: IncomingMail, giveUp = fal
       exposed: exposes(envelope, owner, parts.settings.mail.mailbox?.address),
     });
   }
+}
+
+function refuseIfTooLong(error: unknown): Post {
+  if (!(error instanceof TooMuchText)) throw error;
+  return { mutations: [], problems: [error.message] };
 }
 
 function doubtAbout({ sender, failsDmarc }: Envelope, { email }: Owner) {

@@ -42,7 +42,10 @@ export function openDatabase(
     idleTimeoutMillis: 300_000,
     application_name: 'team-task-threads',
   });
-  pool.on('error', (err) => log.warn({ err }, 'Lost an idle database connection'));
+  pool.on('error', (err) => {
+    // `end` resolves before the sockets have closed, so PostgreSQL may stop first.
+    if (!pool.ending) log.warn({ err }, 'Lost an idle database connection');
+  });
   // A borrowed connection's failure reaches its query. Unheard, the event would end the process.
   pool.on('connect', (client) => client.on('error', () => {}));
 

@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { Icon } from './Icon';
@@ -65,10 +65,13 @@ export function ToastsBelow({ children }: { children: ReactNode }) {
 
 const config = { app: (params: ToastConfigParams<ToastOptions>) => <ToastCard {...params} /> };
 
-/** Mounted once, last. Toasts sit above the tab bar and the + button. */
+/** Mounted once, last. Toasts sit above the tab bar and the + button, or the selection's bar. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={config} type="app" position="bottom" bottomOffset={insets.bottom + 140} />;
+  const clearance = useWindowDimensions().width >= size.wide ? 80 : 140;
+  return (
+    <Toast config={config} type="app" position="bottom" bottomOffset={insets.bottom + clearance} />
+  );
 }
 
 /** Goes last in a `Modal`, which would hide the app's own. What it shows outlives it. */

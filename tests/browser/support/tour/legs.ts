@@ -1,0 +1,227 @@
+import {
+  attachPhoto,
+  holdARow,
+  chooseTaskList,
+  closes,
+  invitedByOtto,
+  key,
+  loseAMessage,
+  menuOfFirstMessage,
+  opens,
+  see,
+  signInAs,
+  tab,
+  type,
+} from './steps.ts';
+import type { Place } from './walk.ts';
+
+const THREAD = 'w/:workspaceId/t/:threadId/:messageId?';
+const threadMenu = (subject: string) => ['Thread menu', opens(subject)];
+const quoteMenu = threadMenu('Quote for client');
+const messageMenu = [menuOfFirstMessage, opens('Your message')];
+const participants = [/^Private: /, opens('Participants')];
+
+const signedOut: Place = {
+  route: '',
+  stops: {
+    SignInScreen: [see('Forgot password?')],
+    'SignInScreen, with errors': ['Sign in', see('Enter your e-mail address.')],
+    ResetScreen: ['Forgot password?', see('Reset your password')],
+    SignUpScreen: ['Back', 'Create an account', see('Your name')],
+    CodeScreen: [
+      'Back',
+      type('E-mail', 'marek@example.com'),
+      'E-mail me a code instead',
+      see('Send a new code'),
+    ],
+  },
+};
+
+const inbox: Place = {
+  stops: {
+    InboxScreen: [signInAs('ana'), see('Van insurance')],
+    'InboxScreen, delegated': [tab('Delegated'), see('Quote for client')],
+    useRowActions: [holdARow, opens('Quote for client')],
+    ListMenu: ['List menu', opens('This list')],
+    SelectionBar: [holdARow, opens('Quote for client'), 'Select', see('1 selected')],
+  },
+};
+
+const keyboard: Place = {
+  needsKeyboard: true,
+  stops: {
+    Palette: [key('ControlOrMeta+k'), opens('Commands')],
+    ShortcutsSheet: [key('?'), opens('Keyboard shortcuts')],
+  },
+};
+
+const lists: Place[] = [
+  signedOut,
+  inbox,
+  keyboard,
+  { route: 'w/:workspaceId', stops: { WorkspaceInboxLink: [see('Van insurance')] } },
+  { route: 'team', stops: { TeamScreen: [see('Zoë')] } },
+  {
+    route: 'w/:workspaceId/team/:memberId',
+    stops: { MemberThreadsScreen: [see('Quote for client')] },
+  },
+  { route: 'activity', stops: { ActivityScreen: [see('Spring catalogue proof')] } },
+  {
+    route: 'reminders',
+    stops: {
+      RemindersScreen: [see('Call the accountant')],
+      'ReminderSheet, new': ['New reminder', opens('New reminder')],
+      'ReminderSheet, editing': [/^Chase the supplier/, opens('Edit reminder')],
+    },
+  },
+  {
+    route: 'search',
+    stops: {
+      SearchScreen: [see('Search Ops')],
+      'SearchScreen, with results': [type('Search', 'oak'), see('Quote for client')],
+      PersonFilter: ['Assigned to anyone', opens('Assigned to')],
+    },
+  },
+  {
+    route: 'w/:workspaceId/new',
+    stops: {
+      NewThreadScreen: [see('First message')],
+      'NewThreadScreen, with offers': [
+        type('Subject', '@ben stock count by Friday'),
+        see('To Ben'),
+      ],
+    },
+  },
+];
+
+const threads: Place[] = [
+  { stops: { 'InboxScreen, on arrival': [signInAs('ana')] } },
+  {
+    route: THREAD,
+    thread: 'Quote for client',
+    stops: {
+      ThreadScreen: [see('can you price')],
+      StatusSelector: [/^Status: /, opens('Status')],
+      AssigneeSheet: [/^Assignee: /, opens('Assign to')],
+      DueSheet: [/^Due date: /, opens('Due date')],
+      'TurnBar, sending back': ['Send back', opens('Send back')],
+      ThreadMenu: quoteMenu,
+      'ThreadMenu, subject': [...quoteMenu, 'Edit subject', opens('Edit subject')],
+      SnoozeSheet: [...quoteMenu, 'Snooze', opens('Snooze until')],
+      'SnoozeSheet, a time': [
+        ...quoteMenu,
+        'Snooze',
+        opens('Snooze until'),
+        'Pick a time',
+        see(/^Day$/),
+      ],
+      MessageMenu: messageMenu,
+      EditSheet: [...messageMenu, 'Edit', opens('Edit message')],
+      'MessageMenu, deleting': [...messageMenu, 'Delete', opens('Delete this message?')],
+      AttachButton: ['Attach files', opens('Attach files')],
+      MentionList: [type('Reply', 'Thanks @'), see('Zoë')],
+      DraftTray: [type('Reply', 'The worktop'), attachPhoto],
+      ImageViewer: ['Send', /^View Worktop/, opens(/^Worktop/)],
+      'toast, with Undo': [
+        ...quoteMenu,
+        'Snooze',
+        opens('Snooze until'),
+        /^The next reply/,
+        see('Undo'),
+      ],
+    },
+  },
+  {
+    route: THREAD,
+    thread: 'Approve the overtime sheets',
+    stops: { MessageFiles: [see('overtime.csv')] },
+  },
+  { route: '', stops: { SnoozedThreads: ['1 snoozed', opens('Snoozed')] } },
+  {
+    route: THREAD,
+    thread: 'Pay review',
+    stops: {
+      'ThreadScreen, private': [see('the new rate')],
+      ParticipantsSheet: participants,
+      'ParticipantsButton, adding': [...participants, 'Add someone', opens('Add to this thread')],
+      'ParticipantsButton, leaving': [...participants, 'Leave', opens('Leave this thread?')],
+      useAskToAdd: [/^Assignee: /, opens('Assign to'), /^Ben/, opens(/^Add Ben/)],
+      'MissingThread, no access': [loseAMessage, see('You no longer have access')],
+    },
+  },
+  {
+    route: 'unsent',
+    stops: {
+      UnsentScreen: [see('ten o’clock')],
+      'UnsentScreen, discarding': ['Discard', opens('Discard this text?')],
+    },
+  },
+  { route: 'settings', stops: { SignOutButton: ['Sign out', opens(/^Sign out and lose/)] } },
+];
+
+const member = [/^Ben/, opens('Ben')];
+const invite = ['Invite people', opens('Invite to Ops')];
+const leave = ['Leave workspace', opens('Who takes over?')];
+
+const settings: Place[] = [
+  { stops: { InviteBanner: [signInAs('ana'), invitedByOtto, see(/invite/)] } },
+  {
+    route: 'settings',
+    stops: {
+      SettingsScreen: [see('Quiet hours')],
+      'SettingsScreen, name': [/Change your name$/, opens('Change your name')],
+      AvatarEditor: ['Add a photo', opens('Your photo')],
+      QuietHoursSheet: [/^Quiet hours/, opens('Quiet hours')],
+      DeleteAccount: [
+        'Delete account',
+        opens('Who takes over?'),
+        /^Ben/,
+        opens('Delete your account?'),
+      ],
+    },
+  },
+  {
+    route: 'w/:workspaceId/settings',
+    stops: {
+      WorkspaceSettingsScreen: [see('zoe@example.com')],
+      'WorkspaceSettingsScreen, renaming': ['Rename workspace', opens('Rename workspace')],
+      MemberRow: member,
+      'MemberRow, removing': [...member, 'Remove from workspace', opens('Remove Ben?')],
+      SentInvites: invite,
+      SentInviteRow: [
+        ...invite,
+        type('E-mail addresses', 'marek@example.com'),
+        'Send invites',
+        closes,
+        /^marek@example\.com/,
+        opens('marek@example.com'),
+      ],
+      SuccessorSheet: leave,
+      LeaveWorkspace: [...leave, /^Ben/, opens('Leave Ops?')],
+      DeleteWorkspaceSheet: ['Delete workspace', opens('Delete Ops?')],
+    },
+  },
+  {
+    route: 'w/:workspaceId/import',
+    stops: {
+      ImportScreen: [see('Bring in a task list')],
+      ImportPreview: [chooseTaskList, see('Book the van')],
+    },
+  },
+  {
+    route: 'workspaces',
+    stops: {
+      WorkspacesScreen: [see('Otto invited you')],
+      CreateWorkspaceSheet: ['Create workspace', opens('New workspace')],
+    },
+  },
+];
+
+/** Every screen and sheet, as Ana sees them. Each leg starts signed out, with a fresh demo. */
+export const legs = { lists, threads, settings };
+
+/** Sheets that the tour cannot open. Each is a plain ConfirmDialog. */
+export const offTour = {
+  usePicker: 'Only a phone denies access to its photos.',
+  SecretAddress: 'It needs a mailbox for incoming mail.',
+};

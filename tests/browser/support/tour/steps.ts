@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+import type { Person } from '@ttt/server/demo/people';
+import { attachPhotos, jpeg } from '../files.ts';
+import { expect, submitSignIn } from '../fixtures.ts';
+import { button, field, sheet, text } from '../locators.ts';
+import { mutate } from '../seed.ts';
+import type { Scene } from './walk.ts';
+
+export const see =
+  (words: string | RegExp) =>
+  ({ page }: Scene) =>
+    expect(text(page, words).first()).toBeVisible();
+
+/** Waits for the sheet of that title. */
+export const opens =
+  (name: string | RegExp) =>
+  ({ page }: Scene) =>
+    expect(page.getByRole('dialog', { name, exact: true })).toBeVisible();
+
+export const closes = ({ page }: Scene) => expect(sheet(page)).toBeHidden();
+
+export const type =
+  (label: string, words: string) =>
+  ({ page }: Scene) =>
+    field(page, label).and(page.locator('input, textarea')).last().fill(words);
+
+export const key =
+  (name: string) =>
+  ({ page }: Scene) =>
+    page.keyboard.press(name);
+
+export const tab =
+  (name: string) =>
+  ({ page }: Scene) =>
+    page.getByRole('tab', { name, exact: true }).click();
+
+export const signInAs =
+  (person: Person) =>
+  async ({ page, demo }: Scene) => {
+    await page.goto('/');
+    await submitSignIn(page, demo.people[person]);
+    await expect(page.getByRole('heading', { name: 'Inbox' })).toBeVisible();
+  };
+
+export const menuOfFirstMessage = ({ page }: Scene) =>
+  page
+    .locator('div', { has: page.locator('> [aria-label="Message actions"]') })
+    .filter({ hasText: 'can you price' })
+    .getByRole('button', { name: 'Message actions' })
+    .press('Enter');
+
+export async function attachPhoto({ page }: Scene) {
+  await attachPhotos(page, await jpeg(page, 'Worktop.jpg', 400, 300));
+  await expect(button(page, /^Remove Worktop/)).toBeVisible();
+}
+
+export async function chooseTaskList({ page }: Scene) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Choose a file').click();
+  const list = 'Subject,Assignee,Status\nOrder boxes,Benny,Waiting\nBook the van,Ben,Open\n';
+  const file = { name: 'tasks.csv', mimeType: 'text/csv', buffer: Buffer.from(list) };
+  await (await chooser).setFiles(file);
+}
+
+export async function invitedByOtto({ server, demo: { people } }: Scene) {
+  const id = randomUUID();
+  await mutate(server, people.otto, people.otto.id, 'create_workspace', { id, name: 'Market' });
+  await mutate(server, people.otto, id, 'invite_members', { emails: [people.ana.email] });
+}
+
+/** Ana writes in a private thread, and leaves it on another device before her message arrives. */
+export async function loseAMessage({ page, server, demo }: Scene) {
+  const { ana } = demo.people;
+  await page.context().setOffline(true);
+  await field(page, 'Reply').fill('Shall we say ten o’clock?');
+  await button(page, 'Send').click();
+  await expect(text(page, 'Sending').first()).toBeVisible();
+  const removal = { thread_id: demo.threadId('Pay review'), user_id: ana.id };
+  await mutate(server, ana, demo.workspaceId, 'remove_participant', removal);
+  await page.context().setOffline(false);
+}
+
+export async function holdARow({ page }: Scene) {
+  await button(page, /^Quote for client,/).hover();
+  await page.mouse.down();
+  await expect(sheet(page)).toBeVisible();
+  await page.mouse.up();
+}

@@ -1,0 +1,57 @@
+// The pictures of the README and the guide, from the demo team.
+import type { Page } from '@playwright/test';
+import { test } from '../browser/support/demo.ts';
+import { desktop } from '../browser/support/desktop.ts';
+import { see, signInAs, tab, type } from '../browser/support/tour/steps.ts';
+import { walk, type Place, type Scene } from '../browser/support/tour/walk.ts';
+import { mount } from './mount.ts';
+
+const delegated = [signInAs('ana'), 'Dismiss', tab('Delegated'), see('Stock count')];
+const quote = [/^Quote for client,/, see('can you price')];
+
+const onPhone: Place[] = [
+  { stops: { inbox: delegated, thread: quote } },
+  { route: 'team', stops: { team: [see('Zoë')] } },
+  { route: 'activity', stops: { activity: [see('Spring catalogue proof')] } },
+  { route: 'reminders', stops: { reminders: [see('Call the accountant')] } },
+  { route: 'search', stops: { search: [type('Search', 'oak'), see('Showroom lighting')] } },
+  {
+    route: 'w/:workspaceId/new',
+    stops: { newThread: [type('Subject', '@ben order the oak by Friday'), see('To Ben')] },
+  },
+];
+
+test('phone', async ({ page, server, demo, browser }) => {
+  const shots = await shoot({ page, server, demo }, onPhone);
+  await mount(browser, 'phone', [shots.inbox, shots.thread, shots.team]);
+  await mount(browser, 'delegate', [shots.newThread, shots.thread]);
+  await mount(browser, 'keep-up', [shots.activity, shots.reminders, shots.search]);
+});
+
+test.describe(() => {
+  test.use(desktop);
+  test('desktop', async ({ page, server, demo, browser }) => {
+    const shots = await shoot({ page, server, demo }, [
+      { stops: { all: [...delegated, ...quote] } },
+    ]);
+    await mount(browser, 'desktop', [shots.all]);
+  });
+});
+
+async function shoot(scene: Scene, places: Place[]) {
+  const shots: Record<string, Buffer> = {};
+  await walk(scene, places, async (stop) => void (shots[stop] = await atRest(scene.page)));
+  return shots;
+}
+
+/** With nothing pointed at or focused, once two screenshots in a row are the same. */
+async function atRest(page: Page) {
+  await page.mouse.move(0, 0);
+  await page.evaluate(() => (document.activeElement as HTMLElement).blur());
+  let shot = await page.screenshot();
+  for (;;) {
+    const next = await page.screenshot();
+    if (next.equals(shot)) return shot;
+    shot = next;
+  }
+}

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColors, type ColorName } from './theme';
 
@@ -12,12 +13,12 @@ interface IconProps {
 }
 
 /** Decoration: whatever holds an icon carries the label. */
-export function Icon({ icon: Shape, color = 'muted', size = 20 }: IconProps) {
+export const Icon = memo(function Icon({ icon: Shape, color = 'muted', size = 20 }: IconProps) {
   return (
     <View aria-hidden style={styles.icon}>
       <Shape color={useColors()[color]} size={size} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ icon: { pointerEvents: 'none' } });

@@ -58,9 +58,11 @@ export function MenuTarget(props: MenuTargetProps) {
           onBlur={() => setFocused(false)}
           style={[styles.button, !offered && styles.unseen]}
         >
-          <View style={styles.face}>
-            <Icon icon={Ellipsis} size={16} />
-          </View>
+          {offered && (
+            <View style={styles.face}>
+              <Icon icon={Ellipsis} size={16} />
+            </View>
+          )}
         </Touchable>
       )}
     </View>

@@ -1,6 +1,13 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { TimelineRow } from '@ttt/core/messages/timeline';
-import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
+import {
+  useCallback,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { PausedWhileCovered } from '../../ui/PausedWhileCovered';
 import { size, space } from '../../ui/theme';
@@ -50,6 +57,14 @@ export function MessageList(props: MessageListProps) {
   const { handlers, showLatest } = useScrollPlace(list, targetIndex < 0, onAtEndChange);
   useImperativeHandle(ref, () => ({ showLatest }));
 
+  // Given a new function, FlashList renders the frame of every row again.
+  const renderItem = useCallback(
+    ({ item }: { item: TimelineRow }) => (
+      <TimelineItem row={item} highlighted={item.id === targetId} {...{ today, onMenu, onRetry }} />
+    ),
+    [targetId, today, onMenu, onRetry],
+  );
+
   return (
     <PausedWhileCovered>
       <FlashList
@@ -58,13 +73,7 @@ export function MessageList(props: MessageListProps) {
         data={rows}
         keyExtractor={({ id }) => id}
         getItemType={typeOf}
-        renderItem={({ item }) => (
-          <TimelineItem
-            row={item}
-            highlighted={item.id === targetId}
-            {...{ today, onMenu, onRetry }}
-          />
-        )}
+        renderItem={renderItem}
         maintainVisibleContentPosition={FROM_BOTTOM}
         initialScrollIndex={targetIndex >= 0 ? targetIndex : undefined}
         initialScrollIndexParams={targetIndex >= 0 ? ABOVE_TARGET : VERY_END}

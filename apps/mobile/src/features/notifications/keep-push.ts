@@ -4,6 +4,7 @@ import { setTimeZone } from '@ttt/core/notifications/mutations';
 import { badgeCount } from '@ttt/core/notifications/queries';
 import { myProfile } from '@ttt/core/profiles/queries';
 import { change } from '@ttt/core/sync/client';
+import type { LiveQuery } from '@ttt/core/sync/live-query';
 import { notificationPermission, onPermissionChange } from '../../platform/notification-permission';
 import { canTakePush, setBadge } from '../../platform/push';
 import { persist } from './persist';
@@ -51,7 +52,7 @@ function keepBadge(client: Client) {
   // Also on each return to the app, since a push sets the badge while it is away.
   const showing = persist(() => setBadge(count.get()).catch(() => {}));
   client.onClose(showing.stop);
-  client.onClose(count.subscribe(showing.again));
+  client.onClose(onNewResult(count, showing.again));
 }
 
 /** Not on each change of the row, or two devices in different zones would take turns for ever. */
@@ -65,5 +66,15 @@ function keepTimeZone(client: Client) {
     }
   });
   client.onClose(telling.stop);
-  client.onClose(loaded.subscribe(telling.again));
+  client.onClose(onNewResult(loaded, telling.again));
+}
+
+/** A query's own subscribers hear of every change to the view. */
+function onNewResult(query: LiveQuery<unknown>, listener: () => void) {
+  let last = query.get();
+  return query.subscribe(() => {
+    if (query.get() === last) return;
+    last = query.get();
+    listener();
+  });
 }

@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../ui/EmptyState';
 import { FAB_CLEARANCE } from '../../ui/Fab';
 import { Loading } from '../../ui/Loading';
+import { usePane } from '../../ui/pane';
 import { PausedWhileCovered } from '../../ui/PausedWhileCovered';
 import { useToday } from '../../ui/useToday';
 import { useSnoozeClock } from '../snooze/useSnoozeClock';
@@ -53,6 +54,7 @@ function FilteredList({ filter, empty, footer, hideSnoozed, onOpen }: ThreadList
   const summaries = useQuery(summariesFrom, { ...filter, awakeAt }, completeFrom);
   const { list, ids, ticked, openId, tick, tickAll, clear } = useSelection(summaries, onOpen);
   const selecting = ids.length > 0;
+  const { wide } = usePane();
   const { actionsOf, sheet } = useRowActions(tick);
 
   function whenEmpty() {
@@ -80,7 +82,7 @@ function FilteredList({ filter, empty, footer, hideSnoozed, onOpen }: ThreadList
             current={item.id === openId}
             ticked={ticked.has(item.id)}
             onTick={tick}
-            {...{ today, selecting, onOpen, actionsOf }}
+            {...{ today, selecting, wide, onOpen, actionsOf }}
           />
         )}
         // Otherwise a thread that moves to the top would land out of sight.

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { desktop, press, sidebar } from './support/desktop.ts';
-import { expect } from './support/fixtures.ts';
+import { expect, submitSignIn } from './support/fixtures.ts';
 import { button, field, heading, sheet } from './support/locators.ts';
 import { choose, message, row, send, test } from './support/threads.ts';
 
@@ -49,23 +49,31 @@ test('news from others and toasts are announced', async ({ ops, quote, signIn })
   await expect(ben.getByRole('alert')).toContainText(/muted/i);
 });
 
-test('a sheet slides in only for those who allow motion', async ({ ops, quote, signIn }) => {
-  const ben = await signIn(ops.ben, quote.path);
-  await expect(button(ben, 'Thread menu')).toBeVisible();
-  await ben.clock.install();
-  await ben.clock.pauseAt(Date.now() + 60_000);
-  for (const reducedMotion of ['no-preference', 'reduce'] as const) {
-    await ben.emulateMedia({ reducedMotion });
-    await button(ben, 'Thread menu').click();
-    await expect(heading(ben, 'Quote for client')).toHaveCount(2);
-    await ben.clock.runFor(40);
-    const panel = ben.locator('[aria-modal] [style*="translateY"]');
-    const offset = await panel.evaluate((node) => new DOMMatrix(node.style.transform).f);
-    expect(offset > 0).toBe(reducedMotion === 'no-preference');
-    await press(ben, 'Escape');
-    await expect(sheet(ben)).toBeHidden();
-  }
-});
+for (const [reducedMotion, slides] of [
+  ['no-preference', true],
+  ['reduce', false],
+] as const) {
+  test.describe(`with motion set to ${reducedMotion}`, () => {
+    test.use({ reducedMotion });
+    test(`a sheet ${slides ? 'slides in' : 'is in place at once'}`, async ({
+      page,
+      ops,
+      quote,
+    }) => {
+      await page.clock.install();
+      await page.goto(quote.path);
+      await submitSignIn(page, ops.ben);
+      await expect(field(page, 'Reply')).toBeVisible();
+      await page.clock.pauseAt(Date.now() + 60_000);
+      await button(page, 'Thread menu').click();
+      await expect(sheet(page)).toBeAttached();
+      await page.clock.runFor(40);
+      const panel = sheet(page).locator('[style*="translateY"]').first();
+      const offset = () => panel.evaluate((node) => new DOMMatrix(node.style.transform).f);
+      await expect.poll(async () => (await offset()) > 0).toBe(slides);
+    });
+  });
+}
 
 test.describe('side by side', () => {
   test.use(desktop);

@@ -85,7 +85,7 @@ test('mentioning, editing and assigning each ask first', async ({ firm, signIn }
   await expect(message(ben, 'Ana left')).toBeVisible();
   await choose(ben, 'Assignee: Ida', 'Ana');
   await button(ben, 'Add and assign').click();
-  await expect(row(ana, 'Salaries, private')).toBeVisible();
+  await expect(row(ana, 'Salaries, \\(private, unread\\)')).toBeVisible();
 });
 
 test('someone added gets the history, and someone removed loses it', async ({ firm, signIn }) => {

@@ -127,7 +127,7 @@ test('a manager’s week', async ({ server, knock, newDevice }) => {
     await at('Wed', 9);
     await expect(row(ana, 'Sign the lease')).toBeVisible();
     await told(member, 'due').toEqual(['stock count']);
-    await open(ana, 'Delegated', 'pay review, private');
+    await open(ana, 'Delegated', 'pay review, \\(private\\)');
     await expect(text(ana, /^Waiting on Ben/)).toBeVisible();
     const seenByIda = () =>
       server.database.asUser(colleague.id, (sql) => sql.query('select from threads where private'));
@@ -152,7 +152,7 @@ test('a manager’s week', async ({ server, knock, newDevice }) => {
     await expect(heading(ana, 'Overdue')).toBeVisible();
     await expect(button(ana, /^Check the shelves .* · stock count$/)).toBeVisible();
     await ana.goto('/team');
-    await button(ana, /^Ben 3 threads 1 overdue/).click();
+    await button(ana, /^Ben, .*3 threads, 1 overdue/).click();
     await expect(heading(ana, 'What you owe Ben')).toBeVisible();
     await expect(row(ana, 'Sign the lease')).toBeVisible();
   });

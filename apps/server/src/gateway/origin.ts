@@ -2,7 +2,7 @@ import type { Context } from 'hono';
 import type { Settings } from '../settings.ts';
 
 /** Where this client reaches the server. A forged header misleads only whoever sent it. */
-export function publicOrigin(c: Context, settings: Pick<Settings, 'publicUrl'>): string {
+function publicOrigin(c: Context, settings: Pick<Settings, 'publicUrl'>): string {
   if (settings.publicUrl) return settings.publicUrl;
   const { protocol, host } = new URL(c.req.url);
   return `${c.req.header('x-forwarded-proto') === 'https' ? 'https:' : protocol}//${host}`;

@@ -2,8 +2,8 @@ import type { Context } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import { RestError } from './rest-error.ts';
 
-export const maxBodyBytes = 2 * 1024 * 1024;
-export const maxNesting = 32;
+const maxBodyBytes = 2 * 1024 * 1024;
+const maxNesting = 32;
 
 function refuseSize(): never {
   throw new RestError(413, 'PT413', 'The request body is larger than 2 MiB.');

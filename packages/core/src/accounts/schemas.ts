@@ -45,7 +45,7 @@ const FIRST_GUESSES =
   /^(?:\d+|(?:passw[o0]r[dt]|qwert[yz]\w{0,4}|azerty\w{0,4}|abcd\w{0,4}|iloveyou|letmein|welcome|admin)\d*!?)$/i;
 
 /** The one password policy. It holds when a password is chosen, never when one is entered. */
-export const newPassword = password
+const newPassword = password
   .min(PASSWORD_MIN, `Use at least ${PASSWORD_MIN} characters.`)
   .refine(
     (text) => new Set(text).size > 3 && !FIRST_GUESSES.test(text),

@@ -2,7 +2,7 @@ import { fold } from '../threads/assignees.ts';
 import type { Status } from '../threads/tables.ts';
 
 /** Without case, accents, spaces or punctuation. */
-export const bare = (text: string) => fold(text).replace(/[^\p{L}\p{N}]/gu, '');
+const bare = (text: string) => fold(text).replace(/[^\p{L}\p{N}]/gu, '');
 
 const spellings = (list: string) => list.split(',').map(bare);
 

@@ -17,7 +17,7 @@ const previewOf = (message: Message): Preview => ({
   ...previewFiles(message.attachments ?? []),
 });
 
-export function newMessage(
+function newMessage(
   thread: Thread,
   content: Pick<Message, 'id' | 'body' | 'event'> & Partial<Message>,
   { userId, at }: Pick<MutationContext, 'userId' | 'at'>,

@@ -3,7 +3,7 @@ import type { View } from '../sync/view.ts';
 import { linkedSubject, myReminders, repeatAfter } from './queries.ts';
 
 /** iOS keeps no more pending alerts than this. */
-export const MOST_ALERTS = 64;
+const MOST_ALERTS = 64;
 
 export const alertingReminders = (view: View) =>
   myReminders(view)

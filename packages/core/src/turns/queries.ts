@@ -16,7 +16,7 @@ export interface Turn {
   unseen: boolean;
 }
 
-export const assignedAt = (thread: Thread) => thread.reassigned_at ?? thread.created_at;
+const assignedAt = (thread: Thread) => thread.reassigned_at ?? thread.created_at;
 
 export const isDelegatedBy = (thread: Thread, userId: string) =>
   thread.created_by === userId && thread.assignee_id !== userId;

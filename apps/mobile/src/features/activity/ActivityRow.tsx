@@ -4,8 +4,9 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '../../ui/Avatar';
 import { aside, spoken } from '../../ui/spoken';
+import { rowStyle, unreadDotStyle } from '../../ui/row-styles';
 import { Text } from '../../ui/Text';
-import { createStyles, radius, space } from '../../ui/theme';
+import { createStyles, space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { currentProps } from '../../ui/CurrentRow';
 
@@ -55,23 +56,8 @@ export const ActivityRow = memo(function ActivityRow(props: ActivityRowProps) {
 });
 
 const useStyles = createStyles((colors) => ({
-  row: {
-    flexDirection: 'row',
-    gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.line,
-  },
-  dot: {
-    position: 'absolute',
-    top: space.md + 16,
-    left: space.xs,
-    width: space.sm,
-    height: space.sm,
-    borderRadius: radius.full,
-    backgroundColor: colors.accent,
-  },
+  row: rowStyle(colors),
+  dot: unreadDotStyle(colors),
   words: { flex: 1 },
   line: { flexDirection: 'row', gap: space.sm },
 }));

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Avatar } from '../../ui/Avatar';
 import { Badge } from '../../ui/Badge';
 import { spoken } from '../../ui/spoken';
+import { rowStyle } from '../../ui/row-styles';
 import { Text } from '../../ui/Text';
 import { createStyles, space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
@@ -68,14 +69,7 @@ export const HitRow = memo(function HitRow({ hit, current, terms, today, onOpen 
 });
 
 const useStyles = createStyles((colors) => ({
-  row: {
-    flexDirection: 'row',
-    gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.line,
-  },
+  row: rowStyle(colors),
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   top: { alignItems: 'baseline' },
   facts: { marginTop: space.xs },

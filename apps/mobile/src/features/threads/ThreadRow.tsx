@@ -9,8 +9,9 @@ import { Avatar } from '../../ui/Avatar';
 import { Badge } from '../../ui/Badge';
 import { Icon } from '../../ui/Icon';
 import { aside, spoken } from '../../ui/spoken';
+import { rowStyle, unreadDotStyle } from '../../ui/row-styles';
 import { Text } from '../../ui/Text';
-import { createStyles, radius, space } from '../../ui/theme';
+import { createStyles, space } from '../../ui/theme';
 import { Touchable, type TouchableProps } from '../../ui/Touchable';
 import { useCramped } from '../../ui/useCramped';
 import { statusLook } from './status-look';
@@ -95,23 +96,8 @@ export const ThreadRow = memo(function ThreadRow({
 });
 
 const useStyles = createStyles((colors) => ({
-  row: {
-    flexDirection: 'row',
-    gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.line,
-  },
-  dot: {
-    position: 'absolute',
-    top: space.md + 16,
-    left: space.xs,
-    width: space.sm,
-    height: space.sm,
-    borderRadius: radius.full,
-    backgroundColor: colors.accent,
-  },
+  row: rowStyle(colors),
+  dot: unreadDotStyle(colors),
   words: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   facts: { marginTop: space.xs },

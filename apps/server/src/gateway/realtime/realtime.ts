@@ -5,7 +5,7 @@ import type { Authorize } from './authorize.ts';
 import { serveSocket } from './socket.ts';
 import type { Topics } from './topics.ts';
 
-export const maxFrameBytes = 16 * 1024;
+const maxFrameBytes = 16 * 1024;
 
 interface Parts {
   topics: Topics;

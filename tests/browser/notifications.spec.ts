@@ -176,7 +176,7 @@ test.describe('in Berlin', () => {
     await expect.poll(saved).toMatchObject({ time_zone: 'Europe/Berlin' });
 
     await page.context().setOffline(true);
-    await page.getByRole('switch', { name: 'Replies' }).click();
+    await page.getByRole('switch', { name: /^Replies/ }).click();
     await button(page, /^Quiet hours/).click();
     await sheet(page).getByRole('switch').click();
     await field(page, 'Quiet from').fill('08:00');

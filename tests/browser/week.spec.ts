@@ -173,9 +173,9 @@ test('a manager’s week', async ({ server, knock, newDevice }) => {
     await told(manager, 'summary').toEqual(['stock count']);
     await told(member, 'due').toEqual(['stock count', 'timesheets']);
     await ana.goto('/team');
-    await expect(button(ana, /^Ben 3 threads 1 to sign off/)).toBeVisible();
+    await expect(button(ana, /^Ben, .*3 threads, 1 to sign off/)).toBeVisible();
     await tab(ana, 'Everyone').click();
-    await expect(button(ana, /^Ana 1 open thread/)).toBeVisible();
+    await expect(button(ana, /^Ana, .*1 open thread/)).toBeVisible();
     await inbox(ana, 'Delegated');
     await button(ana, /, To Ben\b/)
       .first()

@@ -152,7 +152,8 @@ test('sign-out warns of unsent work, then wipes the device and its other tabs', 
   await button(page, 'Sign out').click();
   await expect(sheet(page)).toContainText('This device holds 1 unsent change');
   await button(page, 'Stay signed in').click();
-  expect(await databases(page)).toHaveLength(1);
+  // One for rows and the outbox, one for files.
+  expect(await databases(page)).toHaveLength(2);
   await button(page, 'Sign out').click();
   await button(page, 'Erase and sign out').click();
   await expect(heading(page, 'Sign in')).toBeVisible();

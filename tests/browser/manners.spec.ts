@@ -18,6 +18,8 @@ async function drag(page: Page, target: Locator, across: number, down = 0) {
   ]);
   for (const part of [0.75, 1])
     await touch.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: at(part) });
+  // The finger rests before it lifts. After a fling, Chromium takes the next tap as stopping it.
+  await page.waitForTimeout(150);
   await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 

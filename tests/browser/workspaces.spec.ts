@@ -178,7 +178,10 @@ test('the last admin deletes the workspace by typing its name', async ({ server,
   await button(ana, 'Delete for ever').click();
 
   await expect(text(ana, 'Welcome, Ana')).toBeVisible();
-  expect((await server.sql.query('select from workspaces')).rowCount).toBe(0);
+  // Access ends at once, and a job erases the rows.
+  await expect
+    .poll(async () => (await server.sql.query('select from workspaces')).rowCount)
+    .toBe(0);
 });
 
 test('creating a workspace offline says why not, and keeps the name', async ({ ops, signIn }) => {

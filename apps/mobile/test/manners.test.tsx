@@ -76,8 +76,9 @@ test('swipes, the row’s menu, Back, large text and a render error', async () =
 
   // A render error loses no draft.
   const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
-  bar.mockImplementation(() => {
-    throw new Error('Broken');
+  bar.mockImplementation(({ thread }) => {
+    if (thread.status === 'resolved') throw new Error('Broken');
+    return null;
   });
   await press('Status: In progress');
   await press(/^Resolved/);

@@ -54,5 +54,6 @@ test('a tablet shows the panes, and keeps the thread and its draft in a split vi
   expect(screen.getByLabelText('Reply')).toHaveDisplayValue('Oak comes to');
   await press('Back');
   await fireEvent(await screen.findByRole('button', { name: /^Quote for client,/ }), 'longPress');
+  await press(/^Select/);
   await screen.findByText('1 selected');
 }, 120_000);

@@ -1,5 +1,5 @@
 import type { Client } from '@ttt/core/client';
-import { markRead } from '@ttt/core/reads/mutations';
+import { model } from '@ttt/core/model';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 import { Button } from '../../ui/Button';
@@ -41,10 +41,13 @@ export function SignOutButton({ asRow }: { asRow?: boolean }) {
   );
 }
 
+/** Read marks and the like, which nobody thinks of as their work. */
+const bookkeeping = new Set(model.mutations.flatMap(({ name, quiet }) => (quiet ? name : [])));
+
 function unsentWork({ view, drafts, files }: Client): string {
   const changes = view
     .outbox()
-    .filter(({ name, state }) => state !== 'sent' && name !== markRead.name);
+    .filter(({ name, state }) => state !== 'sent' && !bookkeeping.has(name));
   const attached = files.held.all.filter(({ draft }) => draft);
   return [
     changes.length > 0 && countOf(changes.length, 'unsent change'),

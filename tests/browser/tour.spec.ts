@@ -4,8 +4,8 @@ import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { test } from './support/demo.ts';
 import { desktop } from './support/desktop.ts';
-import { expect } from './support/fixtures.ts';
-import { sheet } from './support/locators.ts';
+import { expect, submitSignIn } from './support/fixtures.ts';
+import { heading, sheet } from './support/locators.ts';
 import { legs, offTour } from './support/tour/legs.ts';
 import { walk } from './support/tour/walk.ts';
 
@@ -40,18 +40,26 @@ for (const [size, device] of Object.entries({ phone: {}, desktop })) {
     for (const [name, leg] of Object.entries(legs)) {
       test(`${name} meet WCAG 2.2 AA in both themes`, async ({ page, server, demo }) => {
         test.setTimeout(600_000);
-        await walk({ page, server, demo }, leg, async (stop) => {
-          for (const colorScheme of ['dark', 'light'] as const) {
-            await switchTheme(page, colorScheme);
-            expect.soft(await violations(page), `${stop}, ${colorScheme}`).toEqual([]);
-            const folder = process.env.TOUR_PICTURES;
-            if (folder)
-              await page.screenshot({ path: join(folder, size, colorScheme, `${stop}.png`) });
-          }
-        });
+        await walk({ page, server, demo }, leg, (stop) => check(page, size, stop));
       });
     }
+
+    test('the question for a missing name meets them too', async ({ page, server }) => {
+      await page.goto('/');
+      await submitSignIn(page, await server.createUser(''));
+      await expect(heading(page, 'What’s your name?')).toBeVisible();
+      await check(page, size, 'DisplayNameScreen');
+    });
   });
+}
+
+async function check(page: Page, size: string, stop: string) {
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await switchTheme(page, colorScheme);
+    expect.soft(await violations(page), `${stop}, ${colorScheme}`).toEqual([]);
+    const folder = process.env.TOUR_PICTURES;
+    if (folder) await page.screenshot({ path: join(folder, size, colorScheme, `${stop}.png`) });
+  }
 }
 
 async function switchTheme(page: Page, colorScheme: 'light' | 'dark') {

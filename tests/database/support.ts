@@ -152,5 +152,6 @@ export async function openTransaction() {
 export async function untilBlocked(transactions = 1) {
   const blocked = `select from pg_stat_activity
                    where datname = current_database() and wait_event_type = 'Lock'`;
-  await expect.poll(async () => (await sql(blocked)).length).toBe(transactions);
+  // The server's own background work may be waiting as well.
+  await expect.poll(async () => (await sql(blocked)).length).toBeGreaterThanOrEqual(transactions);
 }

@@ -5,10 +5,14 @@ create table private.limits (
 );
 insert into private.limits (name, most) values
   ('changes_a_day', 1000000),
+  ('changes_of_strangers', 100000),
   ('workspaces_per_user', 100),
   ('invites_per_address', 10),
   ('invites_per_sender', 500),
   ('invites_per_server', 2000),
+  ('invites_per_stranger', 100),
+  ('invites_of_strangers', 200),
+  ('storage_mib_of_strangers', 5 * 1024),
   ('storage_mib_per_user', 20 * 1024),
   ('storage_mib_per_workspace', 100 * 1024),
   ('calls_a_minute', 100000),
@@ -18,7 +22,8 @@ insert into private.limits (name, most) values
 -- A row for each stream, so that the stream's lock covers it and no writer waits for another.
 -- Unlogged, since every push writes here, and a crash may as well forgive the day's count.
 create unlogged table private.change_counts (
-  user_id uuid not null references public.users on delete cascade,
+  -- No foreign key, or deleting an account would free its share of a joint limit.
+  user_id uuid not null,
   stream_id uuid not null,
   day date not null,
   changes bigint not null,
@@ -34,8 +39,22 @@ create table private.invite_mails (
   sent_at timestamptz not null default now()
 );
 
+-- Accounts that nobody has vouched for. A row outlives its account, whose files and mails still count.
+create table private.strangers (user_id uuid primary key);
+
+-- Whether the disk is down to the reserve for known people. Hosted, it never is.
+create table private.disk (
+  only_row boolean primary key default true check (only_row),
+  in_reserve boolean not null default false
+);
+insert into private.disk default values;
+
 create index workspaces_of_creator on public.workspaces (created_by);
+create index invites_of_sender on public.invites (invited_by);
+create index invites_of_address on public.invites (email) where status = 'pending';
 
 alter table private.limits enable row level security;
 alter table private.change_counts enable row level security;
 alter table private.invite_mails enable row level security;
+alter table private.strangers enable row level security;
+alter table private.disk enable row level security;

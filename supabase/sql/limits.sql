@@ -47,21 +47,24 @@ create trigger limit_workspaces before insert on public.workspaces
   for each row execute function app.limit_workspaces();
 
 -- Invites skip the outbox, so the admin is there to be told. The lock keeps those from several
--- workspaces at once from passing a limit together.
+-- workspaces at once from passing a limit together. Strangers and known people count apart.
 create function app.count_invite_mail(sender uuid, invite uuid, address text) returns void
 language plpgsql set search_path = '' as $$
 declare
   hash constant bytea := sha256(convert_to(address, 'UTF8'));
+  stranger constant boolean := app.is_stranger(sender);
 begin
   perform pg_advisory_xact_lock(hashtext('private.invite_mails'));
   delete from private.invite_mails where sent_at < now() - interval '1 day';
   perform app.require(
     (
-      select count(*) < app.most('invites_per_server')
-        and count(*) filter (where sender_id = sender) < app.most('invites_per_sender')
+      select count(*) < app.most(case when stranger then 'invites_of_strangers' else 'invites_per_server' end)
+        and count(*) filter (where sender_id = sender)
+          < app.most(case when stranger then 'invites_per_stranger' else 'invites_per_sender' end)
         and count(*) filter (where sender_id = sender and address_hash = hash)
           < app.most('invites_per_address')
-      from private.invite_mails
+      from private.invite_mails left join private.strangers on user_id = sender_id
+      where (user_id is not null) = stranger
     ),
     'too_many_invites'
   );
@@ -79,23 +82,30 @@ end $$;
 create trigger forgive_invite_mails after update of status on public.invites
   for each row when (new.status = 'accepted') execute function app.forgive_invite_mails();
 
--- `ws` is null for a file that belongs to no workspace. Small files count for more than they weigh,
--- which bounds their number.
+-- Small files count for more than they weigh, which bounds their number.
+create view app.file_weights with (security_invoker) as
+select bucket_id, name, owner_id, greatest((metadata ->> 'size')::bigint, 64 * 1024) as weight
+from storage.objects;
+
+-- `ws` is null for a file that belongs to no workspace.
 create function app.has_room(person uuid, ws uuid, bytes bigint) returns boolean
 language plpgsql stable set search_path = '' as $$
 declare
   mib constant bigint := 1024 * 1024;
-  smallest constant bigint := 64 * 1024;
 begin
-  bytes := greatest(bytes, smallest);
+  bytes := greatest(bytes, 64 * 1024);
   return bytes + (
-    select coalesce(sum(greatest((metadata ->> 'size')::bigint, smallest)), 0) from storage.objects
+    select coalesce(sum(weight), 0) from app.file_weights
     where owner_id = person::text
   ) <= app.most('storage_mib_per_user') * mib
   and (ws is null or bytes + (
-    select coalesce(sum(greatest((metadata ->> 'size')::bigint, smallest)), 0) from storage.objects
+    select coalesce(sum(weight), 0) from app.file_weights
     where bucket_id = 'attachments' and starts_with(name, 'ws/' || ws || '/')
-  ) <= app.most('storage_mib_per_workspace') * mib);
+  ) <= app.most('storage_mib_per_workspace') * mib)
+  and (
+    not app.is_stranger(person)
+    or bytes + app.strangers_file_bytes() <= app.most('storage_mib_of_strangers') * mib
+  );
 end $$;
 
 -- Storage passes on the message of this one SQLSTATE. An outsider learns nothing of a workspace.
@@ -114,6 +124,19 @@ end $$;
 
 create policy room_for_uploads on storage.objects as restrictive for insert to authenticated
   with check (bucket_id not in ('attachments', 'avatars') or signed_in.check_room(name, metadata));
+
+-- Signing in is never refused for room, so it must not be a way to fill the disk.
+create function app.limit_sessions() returns trigger
+language plpgsql set search_path = '' as $$
+begin
+  delete from accounts.session where id in (
+    select id from accounts.session where "userId" = new."userId" order by "updatedAt" desc offset 99
+  );
+  return new;
+end $$;
+
+create trigger limit_sessions before insert on accounts.session
+  for each row execute function app.limit_sessions();
 
 -- For a server that is closed to sign-ups. Someone has to be first.
 create function app.is_expected(address text) returns boolean

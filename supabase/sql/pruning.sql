@@ -8,6 +8,7 @@ begin
   delete from accounts.session where "expiresAt" < now();
   delete from accounts.verification where "expiresAt" < now();
   delete from accounts.code_requests where expires_at < now();
+  delete from private.change_counts where day < current_date - 1;
   -- Those that ran out of attempts.
   delete from private.jobs where run_at = 'infinity' and created_at < now() - interval '90 days';
   delete from private.mail_received where received_at < now() - interval '400 days';

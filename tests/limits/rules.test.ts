@@ -20,10 +20,10 @@ import {
   times,
 } from '../database/support.ts';
 import { Device } from '../sync/support/device.ts';
-import { MIB, setLimit, tally } from './support.ts';
+import { MIB, setLimit, tally, upload } from './support.ts';
 
 const inviting = (emails) => mutation('invite_members', { emails });
-const strangers = (count) => times(count, () => newAddress());
+const addresses = (count) => times(count, () => newAddress());
 const message = (thread_id, body = 'Hi') =>
   mutation('send_message', { id: newId(), thread_id, body });
 
@@ -46,7 +46,7 @@ describe('invites', () => {
       workspaces.map((ws) =>
         admin.push(
           ws,
-          times(25, () => inviting(strangers(50))),
+          times(25, () => inviting(addresses(50))),
         ),
       ),
     );
@@ -54,15 +54,15 @@ describe('invites', () => {
     expect(await sql('select from invites where invited_by = $1', admin.id)).toHaveLength(500);
 
     await admin.mutate(workspaces[0], 'delete_workspace');
-    expect(refusals(await admin.push(workspaces[1], [inviting(strangers(1))]))).toEqual([
+    expect(refusals(await admin.push(workspaces[1], [inviting(addresses(1))]))).toEqual([
       'too_many_invites',
     ]);
     await forgetMails();
-    await admin.mutate(workspaces[1], 'invite_members', { emails: strangers(1) });
+    await admin.mutate(workspaces[1], 'invite_members', { emails: addresses(1) });
   });
 
   test('one address gets ten from a sender, and others can still invite it', async () => {
-    const [admin, other, emails] = [await newPerson('Sam'), await newPerson('Ada'), strangers(1)];
+    const [admin, other, emails] = [await newPerson('Sam'), await newPerson('Ada'), addresses(1)];
     const pushed = await admin.push(
       await newWorkspace(admin),
       times(11, () => inviting(emails)),
@@ -76,11 +76,11 @@ describe('invites', () => {
     await setLimit('invites_per_server', 2);
     const { ws, admin } = await newTeam();
     await join(ws, admin, await newPerson('Zoe'));
-    await admin.mutate(ws, 'invite_members', { emails: strangers(2) });
+    await admin.mutate(ws, 'invite_members', { emails: addresses(2) });
 
     const other = await newPerson('Otto');
     const refusal = await other.attempt(await newWorkspace(other), 'invite_members', {
-      emails: strangers(1),
+      emails: addresses(1),
     });
     expect(refusal).toBe('too_many_invites');
   });
@@ -144,13 +144,6 @@ describe('changes', () => {
 });
 
 describe('storage', () => {
-  async function upload(person, ws, thread, bytes) {
-    const { error } = await person.client.storage
-      .from('attachments')
-      .upload(`ws/${ws}/${thread}/${newId()}`, Buffer.alloc(bytes), { contentType: 'text/plain' });
-    return error?.message ?? 'stored';
-  }
-
   test('of a workspace is shared by its members, and is no outsider’s business', async () => {
     await setLimit('storage_mib_per_workspace', 1);
     const { ws, admin, member } = await newTeam();

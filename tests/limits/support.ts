@@ -1,5 +1,6 @@
+import { statfsSync } from 'node:fs';
 import { onTestFinished } from 'vitest';
-import { sql } from '../database/support.ts';
+import { newId, sql } from '../database/support.ts';
 
 export const MIB = 1024 * 1024;
 
@@ -14,3 +15,23 @@ export async function setLimit(name, most) {
 /** How often each value occurs. */
 export const tally = (values) =>
   Object.fromEntries([...Map.groupBy(values, String)].map(([key, all]) => [key, all.length]));
+
+/** Gives 'stored', or the refusal. */
+export async function upload(person, ws, thread, bytes) {
+  const { error } = await person.client.storage
+    .from('attachments')
+    .upload(`ws/${ws}/${thread}/${newId()}`, Buffer.alloc(bytes), { contentType: 'text/plain' });
+  return error?.message ?? 'stored';
+}
+
+/** The disk is the machine's, so the floor is moved until so many floors are free on it. */
+export async function withFloorsFree({ settings, restart }, floors) {
+  const { bavail, bsize } = statfsSync(settings.dataDir);
+  const usual = settings.freeDiskMib;
+  function restartWith(mib) {
+    settings.freeDiskMib = mib;
+    return restart();
+  }
+  onTestFinished(() => restartWith(usual));
+  await restartWith(Math.floor((bavail * bsize) / MIB / floors));
+}

@@ -11,7 +11,8 @@ export const refusalWording: Record<string, string> = {
   no_such_member: 'That person is no longer in this workspace.',
   invite_gone: 'That invite is no longer open.',
   invite_expired: 'That invite has expired. Ask for a new one.',
-  too_many_invites: 'Too many invites went out in the last day. Send the rest tomorrow.',
+  too_many_invites:
+    'Too many invites went out in the last day. Send the rest tomorrow, or ask whoever runs the server.',
   too_many_workspaces:
     'You have created as many workspaces as this server allows. Delete one first.',
   no_such_thread: 'You no longer have access to this thread.',
@@ -42,7 +43,7 @@ export function explainError(error: unknown): string {
     case 'unreachable':
       return 'This needs a connection. Try again when you are back online.';
     case 'busy':
-      return 'The server is taking no more from you for now. Try again later.';
+      return 'The server is taking no more from you for now. Try again later, or ask whoever runs it.';
     case 'failed':
       return 'The server had a problem. Try again in a moment.';
     case 'outdated':

@@ -1,9 +1,12 @@
 import { signedIn } from '../access-world.ts';
 
 export const tables = {
+  'app.file_weights': [],
   'private.change_counts': [],
+  'private.disk': [],
   'private.invite_mails': [],
   'private.limits': [],
+  'private.strangers': [],
 };
 
 export const functions = {

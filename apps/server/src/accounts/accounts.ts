@@ -7,7 +7,7 @@ import { forgetDevicesOf } from '../notifications/devices.ts';
 import type { Platform } from '../platform.ts';
 import type { Settings } from '../settings.ts';
 import type { OpenSession } from './backend.ts';
-import { mayEnter } from './invited-only.ts';
+import { barrierTo } from './barriers.ts';
 import { createRoutes } from './routes.ts';
 import { createThrottle } from './throttle.ts';
 import { createTokenCarrier } from './token-carrier.ts';
@@ -41,20 +41,21 @@ export async function createAccounts({ platform, settings, mailer, log }: Accoun
       settings,
       log,
       ensureUser,
-      mayEnter: (email) => mayEnter(database.pool, settings, email),
+      barrierTo: (email) => barrierTo(database.pool, settings, email),
       forgetDevices: (userId) => forgetDevicesOf(database.pool, userId),
       mintAccessToken: (userId) => mintAccessToken(signingKey, userId, settings.accessTokenSeconds),
     }),
 
     eraseCredentials: deletion.handler,
 
-    /** Makes an account without mailing its code, as for the demo. Gives the user's id. */
+    /** Makes a known account without mailing its code, as for the demo. Gives the user's id. */
     async createVerifiedUser(user: { email: string; password: string; displayName: string }) {
       const email = emailSchema.parse(user.email);
       const code = await backend.createCode(email);
       const session = await backend.signInWithCode(email, code, user.password);
       if (!session) throw new Error('A new code was refused.');
       await ensureUser(session, user.displayName);
+      await database.pool.query('select app.vouch_for($1)', [email]);
       await backend.signOut(session.refreshToken);
       return session.userId;
     },

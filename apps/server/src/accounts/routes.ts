@@ -9,9 +9,9 @@ import type { Log } from '../log.ts';
 import type { Mailer } from '../mail/mailer.ts';
 import type { Settings } from '../settings.ts';
 import type { AccountBackend, OpenSession } from './backend.ts';
+import { barrierMail, NO_CODE, type Barrier } from './barriers.ts';
 import { clientAddress } from './client-address.ts';
 import { codeMail } from './code-mail.ts';
-import { inviteNeededMail, NO_CODE } from './invited-only.ts';
 import { answerFailure } from './refusals.ts';
 import { sameOriginOnly } from './same-origin.ts';
 import type { Throttle } from './throttle.ts';
@@ -29,7 +29,7 @@ interface Parts {
   settings: Settings;
   log: Log;
   ensureUser: (session: OpenSession, displayName?: string) => Promise<void>;
-  mayEnter: (email: string) => Promise<boolean>;
+  barrierTo: (email: string) => Promise<Barrier | null>;
   forgetDevices: (userId: string) => Promise<void>;
   mintAccessToken: (userId: string) => Promise<string>;
 }
@@ -52,13 +52,15 @@ export function createRoutes(parts: Parts) {
     const { email, purpose } = await read(c, schemas.codeRequest);
     await deletion.eraseCredentials(email);
     const code = await throttle.mail(caller(c, email), () => backend.createCode(email));
-    const mail = (await parts.mayEnter(email))
-      ? codeMail(email, code, purpose)
-      : inviteNeededMail(email);
+    const barrier = await parts.barrierTo(email);
+    const { delivery } = mailer;
+    // Without a mail server, the mail itself would go onto the disk.
+    if (barrier === 'no_room' && delivery === 'operator') return c.json({ delivery });
+    const mail = barrier ? barrierMail(email, barrier) : codeMail(email, code, purpose);
     await mailer.send(mail).catch((cause: unknown) => {
       throw new AccountError('mail_failed', undefined, { cause });
     });
-    return c.json({ delivery: mailer.delivery });
+    return c.json({ delivery });
   });
 
   routes.post('/sign-in', async (c) => {
@@ -113,7 +115,7 @@ export function createRoutes(parts: Parts) {
     input: { email: string; code: string; password?: string; displayName?: string },
   ) {
     const { email, password, displayName } = input;
-    const code = (await parts.mayEnter(email)) ? input.code : NO_CODE;
+    const code = (await parts.barrierTo(email)) ? NO_CODE : input.code;
     const session = await throttle.guess('code', caller(c, email), () =>
       backend.signInWithCode(email, code, password),
     );

@@ -6,6 +6,7 @@ interface Signature {
   name: string;
   parameters: { name: string; type: string; optional: boolean }[];
   returns: 'json' | 'value' | 'set' | 'void';
+  writes: boolean;
 }
 
 /** The functions in `public`, by name. */
@@ -29,7 +30,8 @@ export async function readFunctions(pool: Pool): Promise<Functions> {
         when prorettype = 'void'::regtype then 'void'
         when prorettype in ('json'::regtype, 'jsonb'::regtype) then 'json'
         else 'value'
-      end as returns
+      end as returns,
+      provolatile = 'v' as writes
     from pg_proc
     where pronamespace = 'public'::regnamespace and prokind = 'f'
       and prorettype not in ('trigger'::regtype, 'event_trigger'::regtype)`);

@@ -4,7 +4,7 @@ import { openDatabase } from '../database/database.ts';
 import { migrate } from '../database/migrate.ts';
 import { diskFileStore } from '../files/disk-store.ts';
 import { limitCalls } from '../limits/calls.ts';
-import { limitChangesToDisk } from '../limits/free-disk.ts';
+import { watchDisk } from '../limits/disk-watch.ts';
 import { readGatewayLimits } from '../limits/limits.ts';
 import { limitSockets } from '../limits/sockets.ts';
 import type { Log } from '../log.ts';
@@ -45,9 +45,9 @@ export async function openGateway(
     const admit = limitSockets(limits, settings.clientAddressHeader);
     const authorize = createAuthorizer(database.pool, verifyToken, log);
     const routes = new Hono();
-    const requireDisk = limitChangesToDisk(settings.dataDir, settings.freeDiskMib, log);
-    routes.route('/rest/v1/rpc', await rpcRoutes(database, verifyToken, requireDisk, log));
-    const blobs = openBlobs(settings.dataDir, settings.freeDiskMib);
+    const { requireRoom, floorFor } = await watchDisk(database.pool, settings, log);
+    routes.route('/rest/v1/rpc', await rpcRoutes(database, verifyToken, requireRoom, log));
+    const blobs = openBlobs(settings.dataDir, floorFor);
     routes.route(
       '/storage/v1',
       storageRoutes({ database, blobs, verifyToken, secret: secrets.jwt, log }),

@@ -28,7 +28,7 @@ const headers = {
 export async function rpcRoutes(
   database: Database,
   verifyToken: VerifyToken,
-  requireDisk: () => void,
+  requireRoom: (userId: string | undefined) => Promise<void>,
   log: Log,
 ) {
   const functions = await readFunctions(database.pool);
@@ -36,7 +36,6 @@ export async function rpcRoutes(
   const holdBody = limitBodiesHeld();
 
   function call(caller: Identity, name: string, text: string) {
-    if (name === 'push') requireDisk();
     const body = readArguments(text);
     const statement = callStatement(functions, name, body);
     return name === 'push' && caller.role !== 'anon' && typeof body.stream === 'string'
@@ -49,6 +48,7 @@ export async function rpcRoutes(
     .post('/:name', async (c) => {
       const caller = await verifyToken(c.req.header('authorization')?.replace(/^Bearer +/i, ''));
       c.set('role', caller.role);
+      if (functions.get(c.req.param('name'))?.[0]?.writes) await requireRoom(caller.userId);
       const json = await holdBody(caller.userId, expectedBytes(c), async () =>
         call(caller, c.req.param('name'), await readBody(c)),
       );

@@ -1,10 +1,6 @@
-import { statfsSync } from 'node:fs';
 import { statfs } from 'node:fs/promises';
-import type { Log } from '../log.ts';
-import { TooBusy } from './too-busy.ts';
 
 const MIB = 1024 * 1024;
-const NO_CHANGES = 'The disk is nearly full, so no more changes are taken.';
 
 export class DiskNearlyFull extends Error {
   constructor() {
@@ -12,8 +8,13 @@ export class DiskNearlyFull extends Error {
   }
 }
 
+export async function freeMibOf(folder: string) {
+  const { bavail, bsize } = await statfs(folder);
+  return (bavail * bsize) / MIB;
+}
+
 /**
- * Passes a file's bytes on while the disk has `floorMib` free, which is kept for the database.
+ * Passes a file's bytes on while the disk has `floorMib` free.
  * It looks again after each MiB, since other uploads are being written too.
  */
 export async function* whileDiskHasRoom(
@@ -25,29 +26,9 @@ export async function* whileDiskHasRoom(
   for await (const chunk of body) {
     unchecked += chunk.length;
     if (unchecked >= MIB) {
-      const { bavail, bsize } = await statfs(folder);
-      if (bavail * bsize - chunk.length < floorMib * MIB) throw new DiskNearlyFull();
+      if ((await freeMibOf(folder)) - chunk.length / MIB < floorMib) throw new DiskNearlyFull();
       unchecked = 0;
     }
     yield chunk;
   }
-}
-
-/**
- * Gives a check that refuses changes below half the floor for files. So text goes on long after
- * files have stopped, and PostgreSQL still never meets a full disk. It looks once a second at most.
- */
-export function limitChangesToDisk(folder: string, floorMib: number, log: Log) {
-  let lookedAt = -Infinity;
-  let isLow = false;
-  return () => {
-    if (performance.now() - lookedAt > 1000) {
-      lookedAt = performance.now();
-      const { bavail, bsize } = statfsSync(folder);
-      const wasLow = isLow;
-      isLow = bavail * bsize < Math.floor(floorMib / 2) * MIB;
-      if (isLow && !wasLow) log.error(NO_CHANGES);
-    }
-    if (isLow) throw new TooBusy(NO_CHANGES, 60);
-  };
 }

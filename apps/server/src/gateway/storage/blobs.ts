@@ -15,7 +15,7 @@ export const filesFolder = (dataDir: string) => join(dataDir, 'files');
 export type Blobs = ReturnType<typeof openBlobs>;
 
 /** The bytes of stored files. Each lies under its row's id, so no path from a client reaches the disk. */
-export function openBlobs(dataDir: string, freeDiskMib: number) {
+export function openBlobs(dataDir: string, floorFor: (ownerId: string) => Promise<number>) {
   const folder = filesFolder(dataDir);
   const incoming = join(dataDir, 'incoming');
   // Whatever a crash interrupted.
@@ -28,13 +28,13 @@ export function openBlobs(dataDir: string, freeDiskMib: number) {
      * it commits, so that a row never lacks its bytes.
      */
     async receive(
-      id: string,
+      { id, ownerId }: { id: string; ownerId: string },
       body: AsyncIterable<Uint8Array> | Iterable<Uint8Array>,
       record: (size: number, place: () => Promise<void>) => Promise<void>,
     ) {
       const part = join(incoming, id);
       try {
-        await writeFile(part, whileDiskHasRoom(body, incoming, freeDiskMib), {
+        await writeFile(part, whileDiskHasRoom(body, incoming, await floorFor(ownerId)), {
           mode: 0o600,
           flush: true,
         });

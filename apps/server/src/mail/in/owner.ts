@@ -11,11 +11,13 @@ export interface Owner {
   thread_id: string | null;
   /** Null if there is no thread, or they can no longer read it. */
   thread_subject: string | null;
+  /** The disk is too short for anything from them. */
+  held_back: boolean;
 }
 
 export async function ownersOf(pool: Pool, keys: string[]): Promise<Owner[]> {
   const { rows } = await pool.query<Owner>(
-    `select keys.*, email, subject as thread_subject
+    `select keys.*, email, subject as thread_subject, app.is_held_back(email) as held_back
      from private.mail_keys keys
      join public.users on users.id = user_id
      left join public.threads on threads.id = thread_id and app.takes_part(threads, user_id)

@@ -2,7 +2,11 @@ import { defineConfig } from 'tsdown';
 
 // Dependencies go in too: one bundle starts faster than thousands of files.
 export default defineConfig({
-  entry: { main: 'src/cli/main.ts', serverless: 'src/serverless.ts' },
+  entry: {
+    main: 'src/cli/main.ts',
+    serverless: 'src/serverless.ts',
+    'letter-worker': 'src/mail/in/letter-worker.ts',
+  },
   platform: 'node',
   target: 'node24',
   deps: { alwaysBundle: [/./], onlyBundle: false },

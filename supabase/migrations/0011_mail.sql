@@ -41,6 +41,8 @@ create table private.mail_received (
   user_id uuid not null references public.users on delete cascade,
   -- It did not come from the member, as far as anyone can tell.
   suspect boolean not null,
+  -- Checksums of the text that was left out of it, so that the member is told of each only once.
+  cut_sums integer[],
   received_at timestamptz not null default now()
 );
 create index mail_received_of_user on private.mail_received (user_id, received_at);

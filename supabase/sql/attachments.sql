@@ -30,12 +30,12 @@ begin
   if path !~ '^ws(/[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}){3}$' then
     return false;
   end if;
-  return exists (
-    select from public.threads
-    where id = split_part(path, '/', 3)::uuid
-      and workspace_id = split_part(path, '/', 2)::uuid
-      and app.role_of(workspace_id, auth.uid()) is not null
-      and app.takes_part(threads, auth.uid())
+  return app.role_of(split_part(path, '/', 2)::uuid, auth.uid()) is not null and coalesce(
+    (select workspace_id = split_part(path, '/', 2)::uuid and app.takes_part(threads, auth.uid())
+     from public.threads where id = split_part(path, '/', 3)::uuid),
+    -- A mail's thread, whose UUID is of version 8, is made only once its files are stored.
+    substr(split_part(path, '/', 3), 15, 1) = '8'
+      and not exists (select from private.file_claims where bucket_id = 'attachments' and name = path)
   );
 end $$;
 

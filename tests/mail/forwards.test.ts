@@ -1,9 +1,12 @@
 import { buffer } from 'node:stream/consumers';
+import { supabaseFileStore } from '@ttt/server/files/supabase-store';
 import { DiskNearlyFull } from '@ttt/server/limits/free-disk';
+import { idFrom } from '@ttt/server/mail/ids';
 import { receive } from '@ttt/server/mail/in/receive';
 import { expect, test } from 'vitest';
 import { join, messagesAs, newPerson, newTeam, server, sql, times } from '../database/support.ts';
 import { addressOf, arrive, incoming, parts, runJobs, smtp, threadsIn } from './support/office.ts';
+import { photos } from './support/photos.ts';
 import { compose, forwards, PDF, rawMail } from './support/samples.ts';
 
 async function office() {
@@ -148,6 +151,55 @@ test('a mail is handled once, across a failure, two readers and a second deliver
   expect(await threadsIn(ws)).toHaveLength(1);
   expect(await messages()).toMatchObject([{ attachments: [{ file_name: 'a.pdf' }] }]);
   expect(notices()).toHaveLength(1);
+});
+
+test('a forward that keeps failing leaves no thread', async () => {
+  const { ws, usual, notices } = await office();
+  const mail = incoming(
+    await compose({ ...usual, attachments: [{ filename: 'a.pdf', content: PDF }] }),
+  );
+  const files = { ...parts.files, put: () => Promise.reject(new Error('Storage is down')) };
+  await expect(receive({ ...parts, files }, mail)).rejects.toThrow('down');
+  await receive({ ...parts, files }, mail, true);
+  await runJobs();
+  expect(await threadsIn(ws)).toEqual([]);
+  expect(notices()).toEqual([expect.stringContaining('could not read or store')]);
+});
+
+test('nor does one whose message is refused', async () => {
+  const { ws, usual, notices } = await office();
+  const raw = await compose({ ...usual, attachments: [{ filename: 'a.pdf', content: PDF }] });
+  await receive({ ...parts, files: { ...parts.files, put: async () => {} } }, incoming(raw));
+  await runJobs();
+  expect(await threadsIn(ws)).toEqual([]);
+  expect(notices()).toEqual([expect.stringMatching(/not posted.*does not have the file/s)]);
+});
+
+test('Storage takes the files of a thread that is still to come, and keeps them from others', async () => {
+  const { ws, member, colleague, usual, messages } = await office();
+  const files = supabaseFileStore({
+    supabaseUrl: server.url,
+    serviceKey: 'key',
+    tokenFor: server.tokenFor,
+  });
+  const raw = await compose({ ...usual, attachments: [{ filename: 'a.pdf', content: PDF }] });
+  await receive({ ...parts, files }, incoming(raw));
+  expect(await messages()).toMatchObject([{ attachments: [{ file_name: 'a.pdf' }] }]);
+
+  const path = `ws/${ws}/${idFrom('a mail')}/${idFrom('a file')}`;
+  const put = ({ id }) =>
+    files.put({ bucket: 'attachments', path, mime: 'text/plain', ownerId: id, body: PDF });
+  await expect(put(await newPerson('Olaf'))).rejects.toThrow('row-level security');
+  await put(member);
+  const { data } = await colleague.client.storage.from('attachments').createSignedUrl(path, 60);
+  expect(data).toBeNull();
+});
+
+test('a photo loses its position', async () => {
+  const { forward, messages } = await office();
+  await forward({ attachments: [{ filename: 'roof.jpg', content: photos.jpeg(true) }] });
+  const [{ attachments }] = await messages();
+  expect(await bytesOf(attachments[0])).toEqual(photos.jpeg(false));
 });
 
 test('the address and the sender must both be right, and only the member is told', async () => {

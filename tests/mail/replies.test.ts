@@ -27,6 +27,69 @@ test.for(Object.keys(replies))('a reply from %s posts only what was typed', asyn
   expect(await posted()).toMatchObject([
     { author_id: member.id, body: 'Ja, 12 Paletten für Søren.', attachments: null },
   ]);
+  // A job title could be a remark, so the member hears of it, but only the first time.
+  const titled = /Polish|French/.test(program);
+  await reply(replies[program]('Und zwei Eimer.', ours));
+  expect(notices()).toHaveLength(titled ? 1 : 0);
+});
+
+test.for([
+  { text: 'Yes\n\n-- \nMax\n\nand bring the ladder' },
+  { text: 'Yes\n--\nand bring the ladder' },
+  { text: 'Yes\n\nBest regards\nMax\nand bring the ladder' },
+  { html: '<div>Yes</div><div id="Signature">Max Berg<br>and bring the ladder</div>' },
+])('text in the place of a signature is shown to its writer: %j', async (mail) => {
+  const { bodies, reply, notices } = await asked();
+  await reply(mail);
+  expect(await bodies()).toEqual(['Yes']);
+  expect(notices()).toMatchObject([
+    { text: expect.stringMatching(/taken for your signature.*and bring the ladder/s) },
+  ]);
+});
+
+test('so is a remark under a signature that they were told of before', async () => {
+  const { reply, notices } = await asked();
+  await reply({ text: 'Yes\n-- \nMax\nForeman' });
+  await reply({ text: 'No\n-- \nMax\nForeman\n👍' });
+  expect(notices().map(({ text }) => text.includes('👍'))).toEqual([false, true]);
+});
+
+test.for(Object.keys(replies))('and text at either end of the quotation of %s', async (program) => {
+  const { ours, bodies, reply, notices } = await asked();
+  const html = ours.html.replace(
+    /<body>(.*)<\/body>/s,
+    '<body><p>Urgent</p>$1<p>Bring a ladder.</p></body>',
+  );
+  await reply(
+    replies[program]('Yes', { ...ours, html, text: `Urgent\n${ours.text}\nBring a ladder.` }),
+  );
+  expect(await bodies()).toEqual(['Yes']);
+  expect(notices()).toMatchObject([
+    { text: expect.stringMatching(/left out:\s+Urgent\s+Bring a ladder\./) },
+  ]);
+});
+
+test('and that a quotation could not be compared, if a mail server changed our Message-ID', async () => {
+  const { ours, bodies, reply, notices } = await asked();
+  const text = `${ours.text}\nBring a ladder.`;
+  const mail = replies['Outlook in plain text']('Yes', { ...ours, text });
+  await reply({ ...mail, inReplyTo: '<other@relay.example>' });
+  expect(await bodies()).toEqual(['Yes']);
+  expect(notices()).toMatchObject([
+    { text: expect.stringMatching(/left out:\s+Bring a ladder\..*inside the quotation/s) },
+  ]);
+});
+
+test.for([
+  ['Sent from the depot', 'Sent from the depot'],
+  ['Best wishes', 'Best wishes'],
+  ['Best wishes\n\nRegards\nMax', 'Best wishes'],
+  ['Best wishes\nMax\n> Yes or no will do, see https://firm.example/plan.', 'Best wishes\nMax'],
+  ['Twelve\n\nSent from my iPhone', 'Twelve'],
+])('a last answer %j is kept', async ([answer, kept]) => {
+  const { bodies, reply, notices } = await asked();
+  await reply({ text: `See below.\n> How many pallets?\n${answer}` });
+  expect(await bodies()).toEqual([`See below.\n\n${kept}`]);
   expect(notices()).toEqual([]);
 });
 
@@ -60,6 +123,7 @@ test.for(Object.keys(replies))(
 
 test.for([
   'Cheers!',
+  'The card should say:\nBest wishes',
   'Sent from the depot this morning.\nTwo are missing',
   'Plan:\n---\nFirst the roof, then the walls.',
   'Name: Jo\nTime: 09:30\nMail: jo@nordbau.example\n\nCall her',

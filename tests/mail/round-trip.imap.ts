@@ -56,9 +56,10 @@ test('a forward becomes a thread, its assignee gets mail, and their reply gets b
   const { ws, ada, max, forward } = await team();
   await useBuiltServer();
   const about = (person) => smtp.to(person).find(({ subject }) => subject === '[Ops] Roof repair');
-  await dovecot.deliver(
-    await forward({ ...(await forwards.Outlook()), subject: 'WG: Roof repair @max' }),
-  );
+  const mail = await forwards.Outlook();
+  // Large enough to be read in a thread of its own.
+  mail.attachments.push({ filename: 'plan.pdf', content: Buffer.alloc(200_000) });
+  await dovecot.deliver(await forward({ ...mail, subject: 'WG: Roof repair @max' }));
   await expect.poll(() => about(max)?.text).toMatch(/Ada assigned this to you/);
 
   const ours = about(max)!;
@@ -72,7 +73,10 @@ test('a forward becomes a thread, its assignee gets mail, and their reply gets b
   expect(
     await rows('select * from public.messages where workspace_id = $1 order by seq', ws),
   ).toMatchObject([
-    { author_id: ada.id, attachments: [{ file_name: '見積書 März #2.pdf' }] },
+    {
+      author_id: ada.id,
+      attachments: [{ file_name: '見積書 März #2.pdf' }, { size_bytes: 200_000 }],
+    },
     { author_id: max.id, body: 'Fixed on Friday.' },
   ]);
   expect(about(ada)?.replyTo).not.toEqual(ours.replyTo);

@@ -4,8 +4,13 @@ import { crc32 } from 'node:zlib';
 
 /** Links are left out, since mail programs rewrite them. */
 const TOKENS = /(?:https?:\/\/|mailto:)[^\s>]*|([\p{L}\p{N}]+)/gu;
+/** Its full stop, and its link, which some programs write twice. */
+const END_OF_LAST_LINE = /^[^\s\p{L}\p{N}]*(\s*<?https?:[^\s<>]*>?){0,2}/u;
 const MOST_WORDS = 6000;
 const MOST_WORDS_A_LINE = 1000;
+
+/** Ends each mail about a thread, which is enough to tell where its quotation ends. */
+export const LAST_LINE = 'Unsubscribe from these mails';
 
 const wordsOf = (text: string) =>
   text
@@ -22,10 +27,11 @@ export const lineSums = (text: string) =>
     .filter((words) => words.length > 0)
     .map((words) => words.reduce((sum, [word]) => add(sum, word), 0) | 0);
 
-/** What was written between our lines, however they have been wrapped since. */
-export function answersIn(quotation: string, sums: number[]): string[] {
+/** What stands before, between and after our lines, however they have been wrapped since. */
+export function compareQuotation(quotation: string, sums: number[]) {
   const words = wordsOf(quotation);
   const answers: string[] = [];
+  let before = quotation;
   let nextLine = 0;
   let afterOurs: number | undefined;
 
@@ -37,12 +43,17 @@ export function answersIn(quotation: string, sums: number[]): string[] {
       at++;
       continue;
     }
-    if (afterOurs !== undefined) answers.push(answerIn(quotation.slice(afterOurs, found.start)));
+    if (afterOurs === undefined) before = wholeLines(quotation.slice(0, found.start));
+    else answers.push(answerIn(quotation.slice(afterOurs, found.start)));
     afterOurs = found.end;
     nextLine += found.line + 1;
     at += found.words;
   }
-  return answers.filter((answer) => wordsOf(answer).length > 0);
+  return {
+    before,
+    answers: answers.filter((answer) => wordsOf(answer).length > 0),
+    after: quotation.slice(afterOurs ?? quotation.length).replace(END_OF_LAST_LINE, ''),
+  };
 }
 
 /** The earliest of the expected lines with which these words begin a line. */
@@ -64,9 +75,10 @@ function lineAt(words: RegExpExecArray[], expected: number[]) {
   return best;
 }
 
+const wholeLines = (text: string) => text.slice(0, text.lastIndexOf('\n') + 1);
+
 /** Without the end of our line before it, and the start of our line after it. */
 const answerIn = (gap: string) =>
-  gap
-    .slice(0, gap.lastIndexOf('\n') + 1)
+  wholeLines(gap)
     .replace(/^[^\s\p{L}\p{N}]*( ?<https?:[^\s>]*>)?/u, '')
     .trim();

@@ -1,7 +1,7 @@
 import PostalMime, { type Attachment } from 'postal-mime';
 import { extensionOf, fileTypes } from '../attachments/limits.ts';
 import { readHtml } from './html.ts';
-import { textAllowance } from './limits.ts';
+import { checkLineCount, textAllowance } from './limits.ts';
 import { withoutSecrets } from './secrets.ts';
 
 export interface MailFile {
@@ -27,10 +27,11 @@ const DIGITAL_SIGNATURE = /^application\/(x-)?(pkcs7|pgp)-signature$/;
 
 /** Fails with `TooMuchText`. */
 export async function readLetter(
-  raw: Uint8Array | ArrayBuffer,
+  raw: Uint8Array,
   depth = 0,
   allow = textAllowance(),
 ): Promise<Letter> {
+  checkLineCount(raw);
   const mail = await PostalMime.parse(raw, { forceRfc822Attachments: true });
   const html = mail.html ? readHtml(allow(mail.html)) : undefined;
   const files: MailFile[] = [];

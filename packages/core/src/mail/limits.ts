@@ -6,10 +6,19 @@ const MOST_CHARACTERS = 5_000_000;
 /** Each takes up to a kilobyte of memory while it is read. */
 const MOST_LINES_AND_TAGS = 100_000;
 
+/** Of the mail as it is sent, files included. At 76 characters a line, 50 MB make 690,000. */
+const MOST_RAW_LINES = 1_500_000;
+
 export class TooMuchText extends Error {
   constructor() {
     super('It has too much text. Forward only the part that matters, or attach it as a document.');
   }
+}
+
+/** Before parsing, which takes time and memory for each line however short it is. */
+export function checkLineCount(raw: Uint8Array) {
+  for (let lines = 0, at = raw.indexOf(10); at >= 0; at = raw.indexOf(10, at + 1))
+    if (++lines > MOST_RAW_LINES) throw new TooMuchText();
 }
 
 /** Counts the text of a mail and of those that it encloses, and throws past the limits. */

@@ -1,17 +1,19 @@
-import { readLetter, type Letter } from '@ttt/core/mail/letter';
+import type { Letter } from '@ttt/core/mail/letter';
 import { messageFrom, threadFrom, type MailMessage } from '@ttt/core/mail/thread';
 import type { Assignee } from '@ttt/core/threads/assignees';
 import { readAssignee } from '@ttt/core/threads/typed-assignee';
 import { PRODUCT, senderOf } from '../mailer.ts';
 import type { MailParts } from '../parts.ts';
 import type { Envelope } from './envelope.ts';
+import { readLetterAside } from './letter.ts';
 import type { Owner } from './owner.ts';
-import { replyText } from './reply-text.ts';
+import { readReply } from './reply.ts';
 
 /** What a mail asks for. */
 export interface Draft extends MailMessage {
   newThread?: { subject: string; assignee_id: string };
   problems: string[];
+  cuts?: string[];
 }
 
 export async function draftFrom(
@@ -20,7 +22,7 @@ export async function draftFrom(
   envelope: Envelope,
   source: Buffer,
 ): Promise<Draft> {
-  const letter = await readLetter(source);
+  const letter = await readLetterAside(source);
   return owner.thread_id ? reply(parts, owner, envelope, letter) : forward(parts, owner, letter);
 }
 
@@ -37,11 +39,12 @@ async function reply(parts: MailParts, owner: Owner, envelope: Envelope, letter:
     `] ${owner.thread_subject}`,
     ...(typeof sender === 'string' ? sender.split(/["<>]/) : [sender.address]),
   ];
-  const text = replyText(letter.text, {
+  const { text, cuts } = readReply(letter.text, {
     marks: marks.map((mark) => mark.trim()).filter(Boolean),
-    lineSums: rows[0]?.line_sums,
+    sums: rows[0]?.line_sums,
+    author: owner.name,
   });
-  return { ...messageFrom(letter, text), problems: [] };
+  return { ...messageFrom(letter, text), problems: [], cuts };
 }
 
 async function forward({ database }: MailParts, owner: Owner, letter: Letter) {

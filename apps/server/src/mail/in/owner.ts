@@ -6,6 +6,7 @@ export interface Owner {
   retired: boolean;
   user_id: string;
   email: string;
+  name: string;
   workspace_id: string;
   /** Null for the address that starts threads. */
   thread_id: string | null;
@@ -17,7 +18,8 @@ export interface Owner {
 
 export async function ownersOf(pool: Pool, keys: string[]): Promise<Owner[]> {
   const { rows } = await pool.query<Owner>(
-    `select keys.*, email, subject as thread_subject, app.is_held_back(email) as held_back
+    `select keys.*, email, coalesce(display_name, '') as name, subject as thread_subject,
+       app.is_held_back(email) as held_back
      from private.mail_keys keys
      join public.users on users.id = user_id
      left join public.threads on threads.id = thread_id and app.takes_part(threads, user_id)

@@ -5,14 +5,17 @@ import { explainRefusal } from '@ttt/core/refusals';
 import { DiskNearlyFull } from '../../limits/free-disk.ts';
 import { idFrom } from '../ids.ts';
 import type { MailParts } from '../parts.ts';
-import { pushAs, type Mutation } from '../push.ts';
+import type { Mutation } from '../push.ts';
 import type { Draft } from './draft.ts';
 import type { Owner } from './owner.ts';
+import { withoutMetadata } from './photos.ts';
 
 /** What is left to do for a mail, in one transaction. */
 export interface Post {
   mutations: Mutation[];
   problems: string[];
+  /** Text that was left out. Each is told only once, since a signature comes with every mail. */
+  cuts?: string[];
 }
 
 const MOST_MESSAGES = 5;
@@ -25,7 +28,7 @@ export async function preparePost(
   mailId: string,
   draft: Draft,
 ): Promise<Post> {
-  const { user_id, workspace_id } = owner;
+  const { workspace_id } = owner;
   const thread = { id: owner.thread_id ?? idFrom(mailId, 'thread'), workspace_id };
   const mutation = (name: string, id: string, args: object) => ({
     id,
@@ -38,17 +41,10 @@ export async function preparePost(
   if (leftOut.length > MOST_PROBLEMS)
     problems.push(`${leftOut.length - MOST_PROBLEMS} more files were left out.`);
 
-  // Storage takes a file only for a thread that exists.
-  if (draft.newThread && taken.length > 0) {
-    const refusal = await parts.database.asOwner((db) =>
-      pushAs(db, user_id, workspace_id, mutations),
-    );
-    if (refusal) return { mutations, problems };
-  }
-
   for (let part = 0; part === 0 || taken.length > 0; part++) {
     const attachments = [];
-    for (const [index, { name, bytes }] of taken.splice(0, MOST_ATTACHMENTS).entries()) {
+    for (const [index, { name, bytes: sent }] of taken.splice(0, MOST_ATTACHMENTS).entries()) {
+      const bytes = withoutMetadata(sent);
       const id = idFrom(mailId, 'file', part, index);
       const described = draftFile({ id, file_name: name, size_bytes: bytes.length });
       for (const file of attachTo(thread, [described]).attachments ?? []) {
@@ -63,7 +59,7 @@ export async function preparePost(
   }
   if (mutations.length + problems.length === 0)
     problems.push('It had no text above or between the quoted lines.');
-  return { mutations, problems };
+  return { mutations, problems, cuts: draft.cuts };
 }
 
 /** Gives whether there was room. A file from an earlier attempt has its room already. */

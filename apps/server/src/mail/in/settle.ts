@@ -1,7 +1,9 @@
+import { crc32 } from 'node:zlib';
 import { explainRefusal } from '@ttt/core/refusals';
+import type { PoolClient } from 'pg';
 import type { Notice } from '../out/notice.ts';
 import type { MailParts } from '../parts.ts';
-import { pushAs } from '../push.ts';
+import { pushAs, type Mutation } from '../push.ts';
 import type { Owner } from './owner.ts';
 import type { Post } from './post.ts';
 
@@ -22,7 +24,7 @@ const MOST_WARNINGS_AN_HOUR = 3;
 
 /** Posts, queues the member's notice and records the mail as handled: all of it or none. */
 export function settle({ database }: MailParts, settlement: Settlement): Promise<void> {
-  const { id, user_id, owner, subject, suspect, exposed, mutations } = settlement;
+  const { id, user_id, owner, subject, suspect, exposed, mutations, cuts = [] } = settlement;
   return database.asOwner(async (db) => {
     // A second reader waits here for the first one's commit.
     const { rows } = await db.query<{ warnings: number }>(
@@ -37,9 +39,10 @@ export function settle({ database }: MailParts, settlement: Settlement): Promise
     if (!rows[0]) return;
 
     const problems = [...settlement.problems];
-    const refusal =
-      owner && mutations.length > 0 && (await pushAs(db, user_id, owner.workspace_id, mutations));
+    const refusal = owner && mutations.length > 0 && (await pushAllOrNone(db, owner, mutations));
     if (refusal) problems.unshift(explainRefusal(refusal));
+    const posted = mutations.length > 0 && !refusal;
+    problems.push(...(posted ? await untold(db, settlement) : cuts));
 
     // A sender can be forged where DMARC is not enforced, so a secret that is out must end.
     const retiring = owner && exposed && !owner.retired;
@@ -55,7 +58,6 @@ export function settle({ database }: MailParts, settlement: Settlement): Promise
     const silent =
       suspect && !retiring && (owner?.retired || rows[0].warnings >= MOST_WARNINGS_AN_HOUR);
     if (problems.length === 0 || silent) return;
-    const posted = mutations.length > 0 && !refusal;
     const notice: Notice = { user_id, mail_id: id, subject, posted, problems };
     await db.query(`select app.enqueue('notice_mail', $1)`, [
       JSON.stringify(notice, (_, value: unknown) =>
@@ -63,4 +65,25 @@ export function settle({ database }: MailParts, settlement: Settlement): Promise
       ),
     ]);
   });
+}
+
+/** A refused message must not leave its thread behind, empty. */
+async function pushAllOrNone(db: PoolClient, owner: Owner, mutations: Mutation[]) {
+  await db.query('savepoint post');
+  const refusal = await pushAs(db, owner.user_id, owner.workspace_id, mutations);
+  if (refusal) await db.query('rollback to post');
+  return refusal;
+}
+
+/** Records a mail's cuts, and gives those that no earlier mail of the member's had. */
+async function untold(db: PoolClient, { id, user_id, cuts = [] }: Settlement) {
+  if (cuts.length === 0) return [];
+  const sumOf = (cut: string) => crc32(cut) | 0;
+  const { rows } = await db.query<{ sum: number }>(
+    `with recorded as (update private.mail_received set cut_sums = $3 where id = $1)
+     select distinct unnest(cut_sums) as sum from private.mail_received
+     where user_id = $2 and cut_sums && $3`,
+    [id, user_id, cuts.map(sumOf)],
+  );
+  return cuts.filter((cut) => !rows.some(({ sum }) => sum === sumOf(cut)));
 }

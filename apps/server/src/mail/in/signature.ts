@@ -1,46 +1,64 @@
 import { SIGNATURE_MARK } from '@ttt/core/mail/html';
-import EmailReplyParser from 'email-reply-parser';
+import { fold } from '@ttt/core/search/words';
 
 const MOST_LINES = 12;
 const MOST_LINE = 100;
 const POSTSCRIPT = /^p\.? ?s\b/i;
-/** The reply parser knows English and French ones. */
 const FAREWELL =
-  /^((mit )?(freundlichen?|besten?|vielen?) gr(ü|ue)(ß|ss)en?|met vriendelijke groet(en)?|med v[eä]nlig (hilsen|hälsning)|(un )?saludos?( cordiales)?|cordiali saluti|atenciosamente|pozdrawiam),?$/iu;
+  /^(cheers|best wishes|(with |(many )?thanks (and|&) )?(best |kind(est)? |warm(est)? )?regards|(bien |très )?cordialement|bien à vous|bonne (journ|soir)ée|(mit )?(freundlichen?|besten?|vielen?) gr(ü|ue)(ß|ss)en?|met vriendelijke groet(en)?|med v[eä]nlig (hilsen|hälsning)|(un )?saludos?( cordiales)?|cordiali saluti|atenciosamente|pozdrawiam) ?[,!]?$/iu;
+/** "Sent from my iPhone" and "Get Outlook for Android", with or without a link. */
+const DEVICE_NOTE =
+  /^(sent (from|with)|get outlook|von meinem|gesendet von|sendt fra|skickat från|envoyé (de|à partir)|télécharger outlook|enviado desde|inviato da|ver(zonden|stuurd) vanaf|wysłane z).{0,25}\b(iphone'?a?|ipad|ios|android|outlook|galaxy|g?mail|(smart)?phone)( gesendet)?( ?<http[^\s>]*>)?\.?$/iu;
 
 const isMark = (line: string) => line === SIGNATURE_MARK || line === '--';
 const isSentence = (line: string) => /[.?!]$/.test(line) && line.split(' ').length > 3;
+const isDeviceNote = (line: string) => DEVICE_NOTE.test(line);
 
-/** Keeps a postscript, which people write below their name. */
-export function withoutSignature(lines: string[]): string[] {
+/** "Max" or "Max Berg" for someone called Max, but not "Max is away". */
+const isName = (line: string, author: string) =>
+  /^\p{L}[\p{L}\p{M}'-]*( \p{Lu}[\p{L}\p{M}'.-]*){0,3}$/u.test(line) &&
+  fold(author)
+    .split(' ')
+    .includes(fold(line.split(' ')[0] ?? ''));
+
+/** Whether a line is certain to say nothing. A job title is not: it looks like any short remark. */
+export const isFormula = (line: string, author: string) =>
+  isMark(line) ||
+  /^[-_=* ]*$/.test(line) ||
+  FAREWELL.test(line) ||
+  isDeviceNote(line) ||
+  isName(line, author);
+
+/** Keeps a postscript, which people write below their name, and the first `kept` lines. */
+export function splitSignature(lines: string[], kept = 0) {
   const marked = lines.findIndex(isMark);
-  const text = marked < 0 ? lines : lines.slice(0, marked);
-  const signature = lines.slice(signOff(text));
-  const postscript = signature.findIndex((line) => POSTSCRIPT.test(line));
-  const rest = postscript < 0 ? [] : signature.slice(postscript);
-  return [
-    ...lines.slice(0, lines.length - signature.length),
-    ...rest.slice(0, rest.concat('').indexOf('')),
-  ];
+  const start = signOff(marked < 0 ? lines : lines.slice(0, marked), kept);
+  const signature = lines.slice(start);
+  const from = signature.findIndex((line) => POSTSCRIPT.test(line));
+  const postscript =
+    from < 0 ? [] : signature.splice(from, [...signature, ''].indexOf('', from) - from);
+  return { text: [...lines.slice(0, start), ...postscript], signature };
 }
 
-/**
- * Where "Best regards" or "Sent from my iPhone" starts. The parser's patterns are slow on long
- * text and take "Sent from the depot today." for a signature, so it sees only the short lines after the last sentence.
- */
-function signOff(lines: string[]): number {
-  const lastProse = lines.findLastIndex(
-    (line) => !POSTSCRIPT.test(line) && (line.length > MOST_LINE || isSentence(line)),
+/** How many lines under a quoted one are its answer, even if they read like a farewell. */
+export function answerLines(lines: string[], author: string) {
+  const first = lines.findIndex(Boolean);
+  const signed = isDeviceNote(lines[first] ?? '') || isName(lines[first + 1] ?? '', author);
+  return signed ? 0 : first + 1;
+}
+
+/** Where "Best regards" or "Sent from my iPhone" starts, among the short lines after the last sentence. */
+function signOff(lines: string[], kept: number): number {
+  const isProse = (line: string) =>
+    !POSTSCRIPT.test(line) && !isDeviceNote(line) && (line.length > MOST_LINE || isSentence(line));
+  const start = Math.max(kept, lines.findLastIndex(isProse) + 1, lines.length - MOST_LINES);
+  const found = lines.findIndex(
+    (line, at) =>
+      at >= start && (isDeviceNote(line) || (FAREWELL.test(line) && !isAnnounced(lines, at))),
   );
-  const start = Math.max(lastProse + 1, lines.length - MOST_LINES);
-  const found = lines
-    .slice(start)
-    .findIndex((line) => FAREWELL.test(line) || (/\p{L}/u.test(line) && opensSignature(line)));
-  return found < 0 ? lines.length : start + found;
+  return found < 0 ? lines.length : found;
 }
 
-const opensSignature = (line: string) =>
-  new EmailReplyParser()
-    .read(`Text\n${line.slice(0, MOST_LINE)}`)
-    .getFragments()
-    .some((fragment) => fragment.isSignature());
+/** As in "The card should say:". */
+const isAnnounced = (lines: string[], at: number) =>
+  /[:：]$/.test(lines[at - 1] || lines[at - 2] || '');

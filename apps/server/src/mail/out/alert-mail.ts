@@ -3,7 +3,7 @@ import { plainText } from '@ttt/core/mentions/body';
 import type { Alert } from '../../notifications/queue.ts';
 import { actorOf, wordAlert } from '../../notifications/wording.ts';
 import { idFrom } from '../ids.ts';
-import { lineSums } from '../line-sums.ts';
+import { LAST_LINE, lineSums } from '../line-sums.ts';
 import { oneLine } from '../mail-folder.ts';
 import type { Mail } from '../mailer.ts';
 import type { MailParts } from '../parts.ts';
@@ -108,7 +108,7 @@ function blocksOf(alert: Alert, fileNames: string[]): Block[] {
 }
 
 const unsubscribe = ({ unsubscribeUrl }: Recipient): Block => ({
-  text: 'Unsubscribe from these mails',
+  text: LAST_LINE,
   look: 'small',
   href: unsubscribeUrl,
 });

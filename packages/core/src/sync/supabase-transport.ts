@@ -1,7 +1,6 @@
 import { createClient, type RealtimeChannel, type SupabaseClient } from '@supabase/supabase-js';
+import { patientFetch } from './patient-fetch.ts';
 import { CallError, type Range, type Transport } from './protocol.ts';
-
-const TIMEOUT_MS = 15_000;
 
 export interface Credentials {
   config: () => Promise<{ supabaseUrl: string; supabaseKey: string }>;
@@ -24,7 +23,7 @@ export function supabaseTransport(credentials: Credentials): SupabaseTransport {
     const { supabaseUrl, supabaseKey } = await credentials.config();
     return (client ??= createClient(supabaseUrl, supabaseKey, {
       accessToken: credentials.accessToken,
-      db: { timeout: TIMEOUT_MS },
+      global: { fetch: patientFetch },
     }));
   }
 

@@ -170,5 +170,5 @@ begin
   where id = message.id
   returning * into message;
   perform app.refresh_preview(message);
-  perform app.forget_broadcasts(m.stream_id, mentioning => message.id);
+  perform app.forget_broadcasts(m.stream_id, mentioning => message.id, since => message.created_at);
 end $$;

@@ -63,7 +63,7 @@ test('a deleted account leaves its messages to "Former member", and its name now
   await leaver.rpc('register_device', { id: newId(), platform: 'ios', token });
   for (const stream of [ws, former, leaver.id]) {
     await sql(
-      `insert into realtime.messages (topic, extension, payload) values ($1, 'broadcast', $2)`,
+      `insert into realtime.messages (topic, extension, private, payload) values ($1, 'broadcast', true, $2)`,
       `stream:${stream}:old`,
       { user_id: leaver.id, display_name: 'Quillon' },
     );

@@ -68,11 +68,18 @@ test('deleting erases the text from the message, the snippet and stored broadcas
   // Supabase keeps each broadcast like this; our gateway keeps none.
   for (const range of await channel.caughtUp()) {
     await sql(
-      `insert into realtime.messages (topic, extension, payload) values ($1, 'broadcast', $2)`,
+      `insert into realtime.messages (topic, extension, private, payload) values ($1, 'broadcast', true, $2)`,
       channel.topic,
       range,
     );
   }
+  // No real copy is older than its message, so those that are older need not be read.
+  await sql(
+    `insert into realtime.messages (topic, extension, private, payload, inserted_at)
+     values ($1, 'broadcast', true, $2, now() - interval '3 hours')`,
+    channel.topic,
+    { id, body: 'Unread' },
+  );
   // The copies are on a topic that is no longer the current one.
   await sql('update private.streams set epoch = gen_random_uuid() where id = $1', ws);
 
@@ -80,6 +87,7 @@ test('deleting erases the text from the message, the snippet and stored broadcas
 
   const stored = JSON.stringify(await sql('select payload from realtime.messages'));
   expect(stored).toContain('Harmless');
+  expect(stored).toContain('Unread');
   expect(stored + JSON.stringify(await admin.pull(ws))).not.toContain('Regretted');
   expect((await messagesAs(admin, thread_id))[1]).toMatchObject({
     body: '',

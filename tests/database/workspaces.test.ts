@@ -182,7 +182,7 @@ test('deleting a workspace erases its content, tells everyone, and retires its i
   await say(ws, member, await newThread(ws, member, admin, { private: true }));
   const channel = await listen(member, ws);
   await sql(
-    `insert into realtime.messages (topic, extension) values ($1, 'broadcast')`,
+    `insert into realtime.messages (topic, extension, private) values ($1, 'broadcast', true)`,
     channel.topic,
   );
 

@@ -117,11 +117,18 @@ begin
 end $$;
 
 -- Supabase keeps broadcasts for days and can replay them; erased text must go from there too.
-create function app.forget_broadcasts(stream uuid, mentioning uuid default null) returns void
+-- With `since`, the conditions meet its partitions and its index. Its times are those of
+-- transactions' starts and have no zone, hence the margin.
+create function app.forget_broadcasts(
+  stream uuid,
+  mentioning uuid default null,
+  since timestamptz default '-infinity'
+) returns void
 language plpgsql set search_path = '' as $$
 begin
   delete from realtime.messages
-  where topic like 'stream:' || stream || ':%'
+  where inserted_at >= since::timestamp - interval '2 hours' and extension = 'broadcast' and private is true
+    and topic like 'stream:' || stream || ':%'
     and (mentioning is null or position(mentioning::text in payload::text) > 0);
 end $$;
 

@@ -6,6 +6,8 @@ interface ChannelKind {
   /** One notice for each device on these platforms; null for one a person. */
   platforms: string[] | null;
   isOn(settings: PushSettings): boolean;
+  /** Takes over its waiting alerts when it is off. */
+  successor?: string;
   /** Called when there is something to send, so that an idle server loads no SDK. */
   open(parts: ChannelParts): Promise<Channel>;
 }
@@ -15,12 +17,14 @@ export const channelKinds: ChannelKind[] = [
     name: 'knock',
     platforms: null,
     isOn: ({ knockApiKey }) => Boolean(knockApiKey),
+    successor: 'expo',
     open: async (parts) => (await import('./channels/knock.ts')).knockChannel(parts),
   },
   {
     name: 'expo',
     platforms: ['ios', 'android'],
     isOn: ({ knockApiKey }) => !knockApiKey,
+    successor: 'knock',
     open: async (parts) => (await import('./channels/expo.ts')).expoChannel(parts),
   },
   {
@@ -41,18 +45,8 @@ export const channelKinds: ChannelKind[] = [
   },
 ];
 
-/** Tells routing which of these channels are on. Any other channel's row is left alone. */
+/** Tells routing which of these channels are on. */
 export async function switchChannels({ pool, settings }: ChannelParts): Promise<void> {
   const kinds = channelKinds.map((kind) => ({ ...kind, is_on: kind.isOn(settings) }));
-  await pool.query(
-    `with kinds as (
-       select * from jsonb_to_recordset($1) as kind (name text, platforms text[], is_on boolean)
-     ),
-     switched_off as (
-       delete from private.alert_channels where name in (select name from kinds where not is_on)
-     )
-     insert into private.alert_channels (name, platforms)
-     select name, platforms from kinds where is_on on conflict do nothing`,
-    [JSON.stringify(kinds)],
-  );
+  await pool.query('select app.switch_channels($1)', [JSON.stringify(kinds)]);
 }

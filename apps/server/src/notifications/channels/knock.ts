@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { APIError, Knock } from '@knocklabs/node';
 import { ProviderError, type Channel, type ChannelParts } from '../channel.ts';
 import { phoneTokensOf } from '../devices.ts';
@@ -31,7 +32,7 @@ export async function deleteKnockUser(settings: PushSettings, userId: string): P
   }
 }
 
-export function knockChannel({ pool, settings, log }: ChannelParts): Channel {
+export function knockChannel({ pool, settings }: ChannelParts): Channel {
   const knock = connect(settings);
 
   /** Replaces Knock's copy before each trigger, so a token that has changed hands is never used. */
@@ -41,19 +42,15 @@ export function knockChannel({ pool, settings, log }: ChannelParts): Channel {
     await knock.users.setChannelData(userId, settings.knockChannelId, { data: { tokens } });
   }
 
-  async function trigger({ id, userId, title, body, badge, data }: Notice) {
-    try {
-      await knock.workflows.trigger(
-        workflows[data.kind] ?? 'thread-update',
-        // As an object, the recipient need not be known to Knock yet.
-        { recipients: [{ id: userId }], data: { ...data, title, body, badge } },
-        { idempotencyKey: id },
-      );
-    } catch (error) {
-      // Also the answer when an attempt that seemed lost was taken, and the text has since changed.
-      if (!(error instanceof APIError && error.status === 422)) throw error;
-      log.warn({ status: 422, kind: data.kind }, 'Knock refused a trigger');
-    }
+  function trigger({ id, userId, title, body, badge, data }: Notice) {
+    // As an object, the recipient need not be known to Knock yet.
+    const request = { recipients: [{ id: userId }], data: { ...data, title, body, badge } };
+    // Knock refuses a used key with other content, and names no code that tells this from a
+    // request that it has not taken. So the key covers the content, and every refusal is a failure.
+    const content = createHash('sha256').update(JSON.stringify(request)).digest('hex');
+    return knock.workflows.trigger(workflows[data.kind] ?? 'thread-update', request, {
+      idempotencyKey: `${id}:${content}`,
+    });
   }
 
   return {

@@ -24,6 +24,9 @@ create table private.schedule (
   paused boolean not null default false,
   -- The day that a series counts from, which brings the 31st back after February.
   anchor date,
+  -- The last failure and its SQLSTATE. The task then sits out ten minutes.
+  failed_at timestamptz,
+  failure text,
   primary key (thread_id, kind)
 );
 create index schedule_waiting on private.schedule (day) where not paused;

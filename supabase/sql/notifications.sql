@@ -106,10 +106,10 @@ end $$;
 
 -- Null once the thread is finished.
 create function app.waits_on(thread public.threads) returns uuid
-language sql immutable set search_path = '' as $$
+language sql stable set search_path = '' as $$
   select case thread.status
     when 'in_progress' then thread.assignee_id
-    when 'resolved' then thread.created_by
+    when 'resolved' then app.overseer(thread)
   end
 $$;
 

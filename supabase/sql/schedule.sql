@@ -9,11 +9,15 @@ begin
     insert into private.schedule (thread_id, kind, workspace_id, user_id, day)
     select new.id, 'due', new.workspace_id, new.assignee_id, new.due_on where new.due_on is not null;
   end if;
-  -- The creator hears once of each day, however often the thread changes hands.
+  -- The overseer hears once of each day, however often the thread changes hands.
   if new.due_on is distinct from old.due_on then
     delete from private.schedule where thread_id = new.id and kind = 'overdue';
     insert into private.schedule (thread_id, kind, workspace_id, user_id, day)
-    select new.id, 'overdue', new.workspace_id, new.created_by, new.due_on + 1 where new.due_on is not null;
+    select new.id, 'overdue', new.workspace_id, app.overseer(new), new.due_on + 1
+    where new.due_on is not null;
+  else
+    update private.schedule set user_id = app.overseer(new)
+    where thread_id = new.id and kind = 'overdue' and user_id <> app.overseer(new);
   end if;
   update private.schedule set paused = not paused
   where thread_id = new.id and kind <> 'repeat' and paused = (new.status = 'in_progress');
@@ -23,8 +27,21 @@ end $$;
 create trigger arm_first_chases after insert on public.threads
   for each row when (new.due_on is not null) execute function app.arm_chases();
 
-create trigger arm_chases after update of due_on, assignee_id, status on public.threads
+create trigger arm_chases after update of due_on, assignee_id, status, participant_ids on public.threads
   for each row when (coalesce(new.due_on, old.due_on) is not null) execute function app.arm_chases();
+
+create function app.redirect_chases() returns trigger
+language plpgsql set search_path = '' as $$
+begin
+  update private.schedule set user_id = app.overseer(threads)
+  from public.threads
+  where threads.id = thread_id and kind = 'overdue'
+    and schedule.workspace_id = new.workspace_id and created_by = new.user_id;
+  return null;
+end $$;
+
+create trigger redirect_chases after update of removed on public.memberships
+  for each row when (new.removed <> old.removed) execute function app.redirect_chases();
 
 -- What has reached 08:00 on its day, in its person's zone. No zone is a whole day ahead of UTC.
 -- A stranger's series would go on filling the disk with no push, so it waits for room.
@@ -33,6 +50,7 @@ language sql stable set search_path = '' as $$
   select schedule.* from private.schedule join public.users on users.id = user_id
   where not paused and day <= (now at time zone 'UTC')::date + 1
     and (day + time '08:00') at time zone time_zone <= now
+    and (failed_at > now - interval '10 minutes') is not true
     and not ((select in_reserve from private.disk) and app.is_stranger(
       (select created_by from public.threads where id = thread_id and kind = 'repeat')
     ))
@@ -51,6 +69,25 @@ begin
   end if;
 end $$;
 
+-- A failure undoes only its own task.
+create function app.run_task(task private.schedule, now timestamptz) returns void
+language plpgsql set search_path = '' as $$
+declare
+  thread public.threads;
+begin
+  delete from private.schedule where thread_id = task.thread_id and kind = task.kind;
+  select * into thread from public.threads where id = task.thread_id;
+  if task.kind = 'repeat' then
+    perform app.repeat_thread(thread, task.anchor, (now at time zone time_zone)::date)
+    from public.users where id = task.user_id;
+  else
+    perform app.chase(thread, task);
+  end if;
+exception when others then
+  update private.schedule set failed_at = now, failure = sqlstate
+  where thread_id = task.thread_id and kind = task.kind;
+end $$;
+
 -- Does one batch of what is ripe at `now`, and gives whether to call again. Run it in a
 -- transaction of its own.
 create function app.run_schedule(now timestamptz default now()) returns boolean
@@ -59,7 +96,6 @@ declare
   batch_size constant integer := 100;
   batch record;
   task private.schedule;
-  thread public.threads;
   worked boolean := false;
 begin
   for batch in
@@ -73,14 +109,7 @@ begin
     for task in
       select * from app.ripe_tasks(now) where thread_id = any (batch.thread_ids) order by day, kind
     loop
-      delete from private.schedule where thread_id = task.thread_id and kind = task.kind;
-      select * into thread from public.threads where id = task.thread_id;
-      if task.kind = 'repeat' then
-        perform app.repeat_thread(thread, task.anchor, (now at time zone time_zone)::date)
-        from public.users where id = task.user_id;
-      else
-        perform app.chase(thread, task);
-      end if;
+      perform app.run_task(task, now);
     end loop;
   end loop;
   perform app.publish();

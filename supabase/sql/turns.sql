@@ -6,6 +6,14 @@ begin
   return app.takes_part(thread, person) and app.role_of(thread.workspace_id, person) is not null;
 end $$;
 
+-- Who signs a thread off and hears that it is overdue. Once its creator has gone, it is the
+-- assignee's own.
+create function app.overseer(thread public.threads) returns uuid
+language plpgsql stable set search_path = '' as $$
+begin
+  return case when app.can_read(thread, thread.created_by) then thread.created_by else thread.assignee_id end;
+end $$;
+
 -- `assigned_at` is that of the assignment that the device showed, and `at` when it did, in epoch
 -- milliseconds. Only the earliest opening is kept.
 create function workspace_mutations.mark_opened(m app.mutation) returns void

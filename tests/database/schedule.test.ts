@@ -1,7 +1,8 @@
 // Every committed day is far ahead, so the server's own timer finds nothing to do.
-import { runSchedule } from '@ttt/server/schedule/timer';
-import { beforeEach, expect, onTestFinished, test } from 'vitest';
+import { logFailedTasks, runSchedule } from '@ttt/server/schedule/timer';
+import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import {
+  join,
   listen,
   messagesAs,
   mutation,
@@ -118,8 +119,81 @@ test('a creator who has left a private thread hears nothing, and its series ends
   const thread_id = await newThread(ws, admin, member, more);
   await admin.mutate(ws, 'remove_participant', { thread_id, user_id: admin.id });
   await runAt('2127-02-01');
-  expect(await chases(admin)).toEqual([]);
+  expect([await chases(admin), (await chases(member)).toSorted()]).toEqual([
+    [],
+    ['due', 'overdue'],
+  ]);
   expect(await series(member, ws)).toMatchObject([{ repeat: null }]);
+});
+
+test.each(['left', 'deleted their account'])(
+  'once the creator has %s, whoever has the thread hears that it is overdue',
+  async (way) => {
+    const { ws, admin, member, colleague } = await newTeam();
+    const due = { due_on: '2127-01-10' };
+    const [thread_id, dueLater] = [
+      await newThread(ws, member, admin, due),
+      await newThread(ws, member, admin),
+    ];
+    await newThread(ws, member, member, due);
+    if (way === 'left') await member.mutate(ws, 'leave_workspace');
+    else await sql('select app.delete_account($1)', member.id);
+    await admin.mutate(ws, 'assign_thread', { thread_id, assignee_id: colleague.id });
+    await admin.mutate(ws, 'set_due', { thread_id: dueLater, ...due });
+
+    await runAt('2127-02-01');
+    expect((await chases(colleague)).toSorted()).toEqual(['due', 'overdue']);
+    expect((await chases(admin)).toSorted()).toEqual(['due', 'due', 'overdue', 'overdue']);
+  },
+);
+
+test('a private thread’s creator hears while they take part', async () => {
+  const { ws, admin, member } = await newTeam();
+  await newThread(ws, admin, member, { private: true, due_on: '2127-01-10' });
+  await runAt('2127-02-01');
+  expect([await chases(member), await chases(admin)]).toEqual([['due'], ['overdue']]);
+});
+
+test('a creator who is back hears of it again', async () => {
+  const { ws, admin, member } = await newTeam();
+  await newThread(ws, member, admin, { due_on: '2127-01-10' });
+  await member.mutate(ws, 'leave_workspace');
+  await join(ws, admin, member);
+  await runAt('2127-02-01');
+  expect([await chases(admin), await chases(member)]).toEqual([['due'], ['overdue']]);
+});
+
+test('tasks that fail hold up no other, are logged, and are tried again later', async () => {
+  const { ws, admin, member, colleague } = await newTeam();
+  // More than a batch, and ahead of the sound one.
+  const start = () =>
+    mutation('create_thread', {
+      id: newId(),
+      subject: 'Q',
+      assignee_id: member.id,
+      due_on: '2127-01-09',
+    });
+  await admin.mutateAll(ws, times(101, start));
+  await newThread(ws, admin, colleague, { due_on: '2127-01-10' });
+  const mend = () => sql('alter table activity drop constraint if exists fault');
+  onTestFinished(mend);
+  await sql(
+    `alter table activity add constraint fault check (user_id <> '${member.id}') not valid`,
+  );
+
+  const own = await listen(colleague, colleague.id);
+  await runAt('2127-01-10T12:00Z');
+  expect([await chases(member), await chases(colleague)]).toEqual([[], ['due']]);
+  expect(await own.caughtUp()).toHaveLength(1);
+  const warn = vi.fn();
+  await logFailedTasks(server.database, { warn });
+  expect(warn.mock.calls[0][0].tasks[0]).toMatchObject({ kind: 'due', failure: '23514' });
+
+  await mend();
+  await runAt('2127-01-10T12:09Z');
+  expect(await chases(member)).toEqual([]);
+  await runAt('2127-01-10T12:10Z');
+  expect(await chases(member)).toHaveLength(101);
 });
 
 test.each([

@@ -1,5 +1,8 @@
-import { expect, test } from 'vitest';
-import { listen, messagesAs, newTeam, newThread, sql, threadAs } from './support.ts';
+import { threads } from '@ttt/core/threads/tables';
+import { turnOf } from '@ttt/core/turns/queries';
+import { expect, onTestFinished, test } from 'vitest';
+import { Device } from '../sync/support/device.ts';
+import { listen, messagesAs, newTeam, newThread, server, sql, threadAs } from './support.ts';
 
 async function open(ws, person, thread_id, at = Date.now()) {
   const { reassigned_at, created_at } = await threadAs(person, thread_id);
@@ -86,4 +89,25 @@ test('a nudge goes to whoever the thread waits on, once a day', async () => {
   expect(await nudge(admin, member)).toBe('not_their_turn');
   expect(await nudge(member, admin)).toBeNull();
   expect(await nudges(admin)).toHaveLength(1);
+});
+
+test.each([
+  ['workspace', false],
+  ['private thread', true],
+])('once the creator has left the %s, the sign-off is the assignee’s', async (_, isPrivate) => {
+  const { ws, admin, member, colleague } = await newTeam();
+  const thread_id = await newThread(ws, member, colleague, { private: isPrivate });
+  if (isPrivate) await member.mutate(ws, 'add_participant', { thread_id, user_id: admin.id });
+  await colleague.mutate(ws, 'set_status', { thread_id, status: 'resolved' });
+  const token = await server.tokenFor(colleague.id);
+  const device = await new Device(server, { ...colleague, token }).start();
+  onTestFinished(() => device.crash());
+  await device.settle();
+  const turn = () => turnOf(device.view, device.view.get(threads, thread_id));
+  expect(turn()).toMatchObject({ name: 'Max', mine: false });
+
+  if (isPrivate) await member.mutate(ws, 'remove_participant', { thread_id, user_id: member.id });
+  else await member.mutate(ws, 'leave_workspace');
+  await expect.poll(turn).toMatchObject({ name: 'Cleo', mine: true });
+  expect(await admin.attempt(ws, 'nudge', { thread_id, user_id: colleague.id })).toBeNull();
 });

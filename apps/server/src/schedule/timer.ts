@@ -14,15 +14,27 @@ export async function runSchedule(database: Database, now?: Date, signal?: Abort
   }
 }
 
+/** Logs the tasks that have failed since the last turn, here or in another caller. */
+export async function logFailedTasks({ pool }: Database, log: Pick<Log, 'warn'>) {
+  const { rows: tasks } = await pool.query(
+    `select thread_id, kind, failure from private.schedule
+     where failed_at > now() - $1 * interval '1 millisecond' limit 10`,
+    [everyMs],
+  );
+  if (tasks.length > 0) log.warn({ tasks }, 'Scheduled tasks failed, and will be tried again');
+}
+
 /** Runs the schedule at once, to catch up after downtime, and then every minute. */
 export function startSchedule(database: Database, log: Log) {
   const stopping = new AbortController();
   const { signal } = stopping;
   async function loop() {
     while (!signal.aborted) {
-      await runSchedule(database, undefined, signal).catch((err: unknown) => {
-        log.warn({ err }, 'Scheduled work failed, and will be tried again');
-      });
+      await runSchedule(database, undefined, signal)
+        .then(() => logFailedTasks(database, log))
+        .catch((err: unknown) => {
+          log.warn({ err }, 'Scheduled work failed, and will be tried again');
+        });
       await sleep(everyMs, undefined, { signal }).catch(() => {});
     }
   }

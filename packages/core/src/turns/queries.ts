@@ -21,10 +21,17 @@ const assignedAt = (thread: Thread) => thread.reassigned_at ?? thread.created_at
 export const isDelegatedBy = (thread: Thread, userId: string) =>
   thread.created_by === userId && thread.assignee_id !== userId;
 
+/** Someone whose membership has not been loaded yet is taken to be there. */
+const canRead = (view: View, thread: Thread, userId: string) =>
+  !memberOf(view, thread.workspace_id, userId)?.removed &&
+  (!thread.private || thread.participant_ids.includes(userId));
+
 export function turnOf(view: View, thread: Thread): Turn | undefined {
   if (thread.status === 'finished') return undefined;
   const working = thread.status === 'in_progress';
-  const userId = working ? thread.assignee_id : thread.created_by;
+  // Once its creator has gone, a thread is the assignee's own to sign off.
+  const userId =
+    working || !canRead(view, thread, thread.created_by) ? thread.assignee_id : thread.created_by;
   return {
     userId,
     name: nameOf(memberOf(view, thread.workspace_id, userId)),
@@ -58,8 +65,7 @@ export function offersNudge(view: View, thread: Thread): boolean {
   const turn = turnOf(view, thread);
   if (!turn || turn.mine || ![thread.created_by, thread.assignee_id].includes(view.userId))
     return false;
-  const present = memberOf(view, thread.workspace_id, turn.userId)?.removed === false;
-  return present && (!thread.private || thread.participant_ids.includes(turn.userId));
+  return canRead(view, thread, turn.userId);
 }
 
 export const wasJustNudged = (thread: Thread, now: number) =>

@@ -22,7 +22,7 @@ begin
     topic text not null,
     extension text not null,
     event text,
-    payload jsonb,
+    payload json,
     private boolean default false,
     inserted_at timestamp not null default now(),
     updated_at timestamp not null default now()
@@ -44,7 +44,8 @@ $$;
 -- Broadcasts wait in settings that are local to the transaction, so they roll back with it or with
 -- a subtransaction, and cost no write. Each is a line of three JSON values parted by tabs. A full
 -- page is set aside, or a transaction with many broadcasts would copy them all at each call.
-create or replace function realtime.send(payload jsonb, event text, topic text, private boolean default true)
+-- Supabase's payloads are jsonb. Ours are json, which is passed on without being taken apart.
+create or replace function realtime.send(payload json, event text, topic text, private boolean default true)
 returns void
 language plpgsql as $$
 declare
@@ -54,7 +55,9 @@ begin
   -- The gateway has no public channels.
   if private is not true or topic is null or event is null then return; end if;
 
-  lines := concat(lines, to_json(topic), E'\t', to_json(event), E'\t', coalesce(payload, 'null'), E'\n');
+  lines := concat(
+    lines, to_json(topic), E'\t', to_json(event), E'\t', replace(coalesce(payload, 'null')::text, E'\n', ' '), E'\n'
+  );
   if octet_length(lines) > 65536 then
     pages := coalesce(nullif(current_setting('realtime.pages', true), '')::int, 0) + 1;
     perform set_config('realtime.pages', pages::text, true), set_config('realtime.page_' || pages, lines, true);

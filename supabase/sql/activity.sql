@@ -8,7 +8,7 @@ create function public.activity_page(
   only_kind text default null,
   before_at timestamptz default 'infinity',
   before_id uuid default '00000000-0000-0000-0000-000000000000'
-) returns jsonb
+) returns json
 language sql stable set search_path = '' as $$
   with page as (
     select created_at, id, signed_in.wire_row('activity', activity) from public.activity
@@ -18,10 +18,10 @@ language sql stable set search_path = '' as $$
     order by created_at desc, id desc
     limit 50
   )
-  select jsonb_build_object(
-    'rows', (select coalesce(jsonb_agg(wire_row), '[]') from page),
+  select json_build_object(
+    'rows', (select coalesce(json_agg(wire_row), '[]') from page),
     'next', (
-      select jsonb_build_object('before_at', created_at, 'before_id', id) from page
+      select json_build_object('before_at', created_at, 'before_id', id) from page
       order by created_at desc, id desc offset 49
     )
   )
@@ -29,9 +29,9 @@ $$;
 call app.expose('public.activity_page');
 
 -- The messages that the caller can see among these.
-create function public.messages_by_id(ids uuid[]) returns jsonb
+create function public.messages_by_id(ids uuid[]) returns json
 language sql stable set search_path = '' as $$
-  select coalesce(jsonb_agg(signed_in.wire_row('messages', messages)), '[]')
+  select coalesce(json_agg(signed_in.wire_row('messages', messages)), '[]')
   from public.messages where id = any (ids[:200])
 $$;
 call app.expose('public.messages_by_id');

@@ -60,9 +60,8 @@ begin
   perform set_config('app.counting_together', '', true);
 
   for thread in select * from public.threads where id = any (open_ids) order by last_activity_at loop
-    perform app.append_message(
-      thread, gen_random_uuid(), m.user_id, '', app.handover_event(thread.assignee_id, leaver)
-    );
+    m.id := gen_random_uuid();
+    perform app.log_event(m, thread, app.handover_event(thread.assignee_id, leaver));
   end loop;
 end $$;
 

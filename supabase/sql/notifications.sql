@@ -29,26 +29,33 @@ end $$;
 create trigger alert_of_thread after insert on public.threads
   for each row execute function app.alert_of_thread();
 
-create function app.alert_of_message() returns trigger
+create function app.alert_of_messages() returns trigger
 language plpgsql set search_path = '' as $$
 begin
-  if new.event is null or new.event ->> 'type' = 'status' then
-    insert into private.alert_events
-      (thread_id, message_id, actor_id, people, kind, followers_kind, happened_at)
-    values (
-      new.thread_id, new.id, new.author_id, new.mention_ids, 'mention',
-      case when new.event is null then 'reply' else 'status' end, new.created_at
-    );
-  elsif new.event ->> 'type' in ('assignee', 'handover') then
-    perform app.alert(id, assignee_id, 'assignment', new.author_id, new.id, new.created_at)
-    from public.threads
-    where id = new.thread_id and (new.event ->> 'type' = 'assignee' or status <> 'finished');
-  end if;
+  insert into private.alert_events
+    (thread_id, message_id, actor_id, people, kind, followers_kind, happened_at)
+  select
+    thread_id, id, author_id, mention_ids, 'mention',
+    case when event is null then 'reply' else 'status' end, created_at
+  from added where event is null or event ->> 'type' = 'status';
   return null;
 end $$;
 
-create trigger alert_of_message after insert on public.messages
-  for each row execute function app.alert_of_message();
+create trigger alert_of_messages after insert on public.messages
+  referencing new table as added for each statement execute function app.alert_of_messages();
+
+create function app.alert_of_assignment() returns trigger
+language plpgsql set search_path = '' as $$
+begin
+  perform app.alert(id, assignee_id, 'assignment', new.author_id, new.id, new.created_at)
+  from public.threads
+  where id = new.thread_id and (new.event ->> 'type' = 'assignee' or status <> 'finished');
+  return null;
+end $$;
+
+create trigger alert_of_assignment after insert on public.messages
+  for each row when (new.event ->> 'type' in ('assignee', 'handover'))
+  execute function app.alert_of_assignment();
 
 create function app.alert_of_edit() returns trigger
 language plpgsql set search_path = '' as $$

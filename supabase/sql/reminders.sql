@@ -117,7 +117,7 @@ end $$;
 create function public.done_reminders(
   before_at timestamptz default 'infinity',
   before_id uuid default '00000000-0000-0000-0000-000000000000'
-) returns jsonb
+) returns json
 language sql stable set search_path = '' as $$
   with page as (
     select id, done_at, signed_in.wire_row('reminders', reminders) as wire_row
@@ -126,10 +126,10 @@ language sql stable set search_path = '' as $$
     order by done_at desc, id desc
     limit 50
   )
-  select jsonb_build_object(
-    'rows', (select coalesce(jsonb_agg(wire_row), '[]') from page),
+  select json_build_object(
+    'rows', (select coalesce(json_agg(wire_row), '[]') from page),
     'next', (
-      select jsonb_build_object('before_at', done_at, 'before_id', id)
+      select json_build_object('before_at', done_at, 'before_id', id)
       from page order by done_at desc, id desc offset 49
     )
   )

@@ -75,14 +75,19 @@ begin
   where author_id = thread.created_by and body <> '';
   if found then
     -- A leaver's name in place of their mention can make it too long. That must not stop the batch.
-    perform app.apply_mutation('send_message', (
+    perform app.attempt('send_message', array[(
       gen_random_uuid(), thread.workspace_id, thread.created_by,
       jsonb_build_object(
         'id', gen_random_uuid(), 'thread_id', next_id, 'body', brief.body, 'mentions', brief.mention_ids
       )
-    )::app.mutation);
+    )::app.mutation], array[thread.created_by]);
   end if;
-  perform app.append_message(
-    next, gen_random_uuid(), thread.created_by, '', '{"type": "repeated"}', quiet => true
+
+  -- On record without counting as activity, so that the thread's row still shows the brief.
+  update public.threads set message_count = message_count + 1 where id = next_id returning * into next;
+  insert into public.messages (id, workspace_id, thread_id, seq, author_id, body, event, private, created_at)
+  values (
+    gen_random_uuid(), next.workspace_id, next_id, next.message_count, next.created_by, '',
+    '{"type": "repeated"}', next.private, next.last_activity_at + interval '1 millisecond'
   );
 end $$;

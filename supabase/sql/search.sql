@@ -1,79 +1,8 @@
--- Starts each indexed word, so that a search reads only its own workspace's part of the index.
--- Workspaces that share a tag cost each other time and nothing else.
-create function app.search_tag(ws uuid, in_subject boolean) returns text
-language plpgsql immutable set search_path = '' as $$
-begin
-  return left(md5(ws::text), 5) || case when in_subject then 's' else 'm' end;
-end $$;
-
-create function app.search_vector(tag text, typed text) returns tsvector
-language plpgsql immutable set search_path = '' as $$
-begin
-  return array_to_tsvector(
-    string_to_array(tag || array_to_string(app.words(typed), ' ' || tag), ' ')
-  );
-end $$;
-
 -- Words hold no quote or backslash, so nothing that is typed can act as an operator.
 create function app.search_query(tag text, terms text[]) returns tsquery
 language sql immutable set search_path = '' as $$
   select string_agg(distinct '''' || tag || term || ''':*', ' & ')::tsquery from unnest(terms) term
 $$;
-
--- A message's text and file names. A mention is left out of the index, where a rename could not
--- follow it, and is a name in a snippet.
-create function app.searched_text(message public.messages, with_names boolean) returns text
-language plpgsql stable set search_path = '' as $$
-declare
-  searched text := message.body;
-  person uuid;
-  shown text := ' ';
-begin
-  foreach person in array message.mention_ids loop
-    if with_names then
-      select '@' || coalesce(nullif(display_name, ''), email) into shown from public.memberships
-      where workspace_id = message.workspace_id and user_id = person;
-    end if;
-    searched := replace(searched, app.mention_token(person), coalesce(shown, ' '));
-  end loop;
-  if message.attachments is not null then
-    select concat_ws(' · ', nullif(searched, ''), string_agg(file ->> 'file_name', ' · '))
-    into searched from jsonb_array_elements(message.attachments) file;
-  end if;
-  return searched;
-end $$;
-
-create function app.index_subject() returns trigger
-language plpgsql set search_path = '' as $$
-begin
-  insert into private.search_entries values (
-    new.id, 0, new.workspace_id, new.created_at,
-    app.search_vector(app.search_tag(new.workspace_id, true), new.subject)
-  )
-  on conflict (thread_id, seq) do update set words = excluded.words;
-  return null;
-end $$;
-
-create trigger index_subject after insert or update of subject on public.threads
-  for each row execute function app.index_subject();
-
-create function app.index_message() returns trigger
-language plpgsql set search_path = '' as $$
-begin
-  if tg_op = 'UPDATE' then
-    delete from private.search_entries where thread_id = old.thread_id and seq = old.seq;
-  end if;
-  if not new.deleted then
-    insert into private.search_entries values (
-      new.thread_id, new.seq, new.workspace_id, new.created_at,
-      app.search_vector(app.search_tag(new.workspace_id, false), app.searched_text(new, false))
-    );
-  end if;
-  return null;
-end $$;
-
-create trigger index_message after insert or update of body, mention_ids, attachments, deleted on public.messages
-  for each row when (new.event is null) execute function app.index_message();
 
 create type app.search_match as (thread_id uuid, seq integer);
 
@@ -204,7 +133,7 @@ create function public.search_threads(
   assignee uuid default null,
   skip integer default 0
 ) returns jsonb
-language plpgsql stable security definer set search_path = '' as $$
+language plpgsql security definer set search_path = '' as $$
 declare
   page_size constant integer := 30;
   wanted constant integer := least(greatest(skip, 0), 3000) + page_size;
@@ -220,6 +149,11 @@ begin
   terms := app.words(coalesce(q, ''), in_query => true);
   if terms = '{}' or length(btrim(q)) < 2 then
     return '[]';
+  end if;
+
+  -- The server's indexer is a second or so behind, and a search must not be.
+  if exists (select from app.unindexed_workspaces where workspace_id = ws) then
+    while app.index_messages(ws) loop end loop;
   end if;
 
   matches := app.newest_matches(ws, true, terms, statuses, assignee, '{}', wanted);

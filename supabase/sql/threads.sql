@@ -11,11 +11,10 @@ declare
   thread public.threads;
 begin
   select * into thread from public.threads where id = (m.args ->> 'thread_id')::uuid;
-  perform app.require(
-    thread.workspace_id = m.stream_id and app.takes_part(thread, m.user_id),
-    'no_such_thread'
-  );
-  return thread;
+  if thread.workspace_id = m.stream_id and app.takes_part(thread, m.user_id) then
+    return thread;
+  end if;
+  perform app.require(false, 'no_such_thread');
 end $$;
 
 -- Last write wins, by the device's time (`at`, in epoch milliseconds) capped at the time of

@@ -41,9 +41,7 @@ describe('names', () => {
       `select proname, prosrc from pg_proc where pronamespace::regnamespace::text ~ '^app$|_mutations$'`,
     );
     const codes = bodies.flatMap(({ proname, prosrc }) => {
-      const given = ['push', 'apply_mutation'].includes(proname)
-        ? /(?:return|outcome :=) '(\w+)';/g
-        : /app\.require\([^;]*'(\w+)'\s*\);/g;
+      const given = proname === 'attempt' ? /'(\w+)'\)?;/g : /app\.require\([^;]*'(\w+)'\s*\);/g;
       return [...prosrc.matchAll(given)].map(([, code]) => code);
     });
     const fromStorage = ['storage_full'];

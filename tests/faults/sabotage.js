@@ -10,10 +10,12 @@ import { ensurePostgres } from '../../launcher/programs/postgres.js';
 const SABOTAGES = [
   {
     name: 'deduplication',
-    file: 'supabase/sql/foundation/6_push.sql',
+    file: 'supabase/sql/foundation/6_outcomes.sql',
     edits: [
-      ['and mutation_id = m.id;', 'and false;'],
-      ['values (person, m.id, outcome);', 'values (person, m.id, outcome) on conflict do nothing;'],
+      [
+        'select m.user_id, m.id from unnest(run) m',
+        'select m.user_id, gen_random_uuid() from unnest(run) m',
+      ],
     ],
     test: 'tests/sync/simulation.test.ts',
   },

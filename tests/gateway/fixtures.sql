@@ -35,7 +35,7 @@ create policy fixture_listeners on realtime.messages for select to authenticated
 create function public.shout(topic text, payload jsonb, times int default 1) returns void
 language plpgsql security definer set search_path = '' as $$
 begin
-  perform realtime.send(payload, 'news', topic, true) from generate_series(1, times);
+  perform realtime.send(payload::json, 'news', topic, true) from generate_series(1, times);
 end $$;
 
 create function public.shout_and_retract(topic text) returns void language plpgsql as $$

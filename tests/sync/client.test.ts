@@ -338,6 +338,7 @@ test('after a restore, devices reload and push again what they had not retired',
     delete from private.outcomes where user_id = '${ben.user.id}';
     delete from messages where thread_id = '${threadId}';
     delete from private.search_entries where thread_id = '${threadId}' and seq > 0;
+    update private.search_progress set version = 0 where workspace_id = '${workspaceId}';
     set local session_replication_role = replica;
     update threads set message_count = 0, last_message = null, version = ${rows[0].version} where id = '${threadId}';
     update private.streams set identity = gen_random_uuid(), version = ${rows[0].version} where id = '${workspaceId}'`);

@@ -14,6 +14,7 @@ import { createLog } from './log.ts';
 import { startMail } from './mail/start.ts';
 import { startAlertWorker } from './notifications/worker.ts';
 import { startSchedule } from './schedule/timer.ts';
+import { startIndexer } from './search/indexer.ts';
 import type { Settings } from './settings.ts';
 import { createInviteMailHandler } from './workspaces/invite-mail.ts';
 
@@ -52,6 +53,7 @@ export async function startServer(settings: Settings, options: GatewayOptions): 
     const stopSweep = startFileSweep(database, log);
     const alerts = await startAlertWorker({ pool: database.pool, settings: settings.push, log });
     const schedule = startSchedule(database, log);
+    const indexer = startIndexer(database.pool, log);
     const origin = settings.publicUrl ?? http.url;
     const mail = await startMail({ database, files, mailer, settings, log, origin });
 
@@ -59,7 +61,8 @@ export async function startServer(settings: Settings, options: GatewayOptions): 
     const stop = async () => {
       realtime?.close();
       stopSweep();
-      await Promise.all([http.close(), worker.stop(), alerts.stop(), schedule.stop(), mail.stop()]);
+      const workers = [worker, alerts, schedule, indexer, mail];
+      await Promise.all([http.close(), ...workers.map((running) => running.stop())]);
       await database.close();
     };
     return { url: http.url, database, accounts, files, stop: () => (stopped ??= stop()) };

@@ -15,9 +15,15 @@ alter table app.synced_tables enable row level security;
 create function app.stamp_row() returns trigger
 language plpgsql set search_path = '' as $$
 declare
-  stream text := to_jsonb(new) ->> tg_argv[1];
+  stream text;
   unstamped text;
 begin
+  -- The busiest tables are spared the cost of turning the whole row into JSON.
+  if tg_argv[1] = 'workspace_id' then
+    stream := new.workspace_id;
+  else
+    stream := to_jsonb(new) ->> tg_argv[1];
+  end if;
   if stream = current_setting('app.stream', true) then
     new.version := set_config('app.head', (current_setting('app.head')::bigint + 1)::text, true);
     return new;
@@ -61,11 +67,12 @@ begin
   end loop;
 end $$;
 
--- How a row travels to devices, by whichever way.
-create function signed_in.wire_row(table_name text, row_value anyelement) returns jsonb
+-- How a row travels to devices, by whichever way. It is `json`, which unlike `jsonb` is not taken
+-- apart again each time that it is put into something larger.
+create function signed_in.wire_row(table_name text, row_value anyelement) returns json
 language plpgsql stable set search_path = '' as $$
 begin
-  return jsonb_build_object('table', table_name, 'row', to_jsonb(row_value));
+  return json_build_object('table', table_name, 'row', row_value);
 end $$;
 
 -- The last three arguments are SQL expressions over the table's columns:

@@ -1,6 +1,10 @@
 import { members, PRIVATE_TEXT, TEAM_TEXT } from '../access-world.ts';
 
-export const tables = { 'private.search_entries': [] };
+export const tables = {
+  'app.unindexed_workspaces': [],
+  'private.search_entries': [],
+  'private.search_progress': [],
+};
 
 const searching = (q) => (w) => ({ ws: w.ws, q });
 

@@ -9,14 +9,15 @@ export interface Broadcast {
 /** Must be a transaction's last statement. */
 export const collectBroadcasts = { text: 'select realtime.collect() as lines', values: [] };
 
-/** Reads the lines of `realtime.collect()`. JSON holds no raw tab or line break. */
+/** Reads the lines of `realtime.collect()`. */
 export function parseBroadcasts(lines: string | null | undefined): Broadcast[] {
   if (!lines) return [];
   return lines
     .slice(0, -1)
     .split('\n')
     .map((line) => {
-      const [topic = '', event = '', payload = ''] = line.split('\t');
+      const [topic = '', event = ''] = line.split('\t', 2);
+      const payload = line.slice(topic.length + event.length + 2);
       return { topic: String(JSON.parse(topic)), event: String(JSON.parse(event)), payload };
     });
 }

@@ -2,14 +2,9 @@ import { DatabaseError, Pool, type PoolClient } from 'pg';
 import type { Log } from '../log.ts';
 import { runBatch, type Statement } from './batch.ts';
 import { collectBroadcasts, parseBroadcasts, type Broadcast } from './broadcasts.ts';
-import { assume, userIdentity, type Identity } from './identity.ts';
+import { assume, limitTime, userIdentity, type Identity } from './identity.ts';
 
 type Work<T> = (client: PoolClient) => Promise<T>;
-
-export interface Call {
-  identity: Identity;
-  statement: Statement;
-}
 
 export interface Database {
   /** Connections as the owner. Whatever is broadcast straight through these reaches nobody. */
@@ -20,8 +15,8 @@ export interface Database {
   asUser<T>(userId: string, work: Work<T>): Promise<T>;
   /** The same for one statement, in one round trip. Gives its first value as text. */
   call(identity: Identity, statement: Statement): Promise<string | null>;
-  /** Several calls as one transaction. All but the last see the setting `request.more_calls`. */
-  callTogether(calls: Call[]): Promise<(string | null)[]>;
+  /** The same as the owner. `afterCommit` runs before the broadcasts are delivered. */
+  callAsOwner(statement: Statement, afterCommit: () => unknown): Promise<string | null>;
   close(): Promise<void>;
 }
 
@@ -78,17 +73,14 @@ export function openDatabase(
     });
   }
 
-  async function callTogether(calls: Call[]) {
-    const statements = calls.flatMap(({ identity, statement: { text, values } }, index) => [
-      assume(identity, { moreCalls: index < calls.length - 1 }),
-      // Roles must not share a plan: the right to run an inlined function is checked at planning.
-      { text: `/* ${identity.role} */ ${text}`, values },
-    ]);
+  async function call(preamble: Statement, statement: Statement, afterCommit?: () => unknown) {
+    const statements = [preamble, statement];
     const values = deliver
       ? await withClient((client) => runBatch(client, [...statements, collectBroadcasts]))
       : await asOwner((client) => runUnprepared(client, statements));
+    await afterCommit?.();
     if (deliver) parseBroadcasts(values.at(-1)).forEach(deliver);
-    return calls.map((_, index) => values[2 * index + 1] ?? null);
+    return values[1] ?? null;
   }
 
   return {
@@ -99,11 +91,10 @@ export function openDatabase(
         await client.query(assume(userIdentity(userId)));
         return work(client);
       }),
-    async call(identity, statement) {
-      const [result = null] = await callTogether([{ identity, statement }]);
-      return result;
-    },
-    callTogether,
+    // Roles must not share a plan: the right to run an inlined function is checked at planning.
+    call: (identity, { text, values }) =>
+      call(assume(identity), { text: `/* ${identity.role} */ ${text}`, values }),
+    callAsOwner: (statement, afterCommit) => call(limitTime, statement, afterCommit),
     close: () => pool.end(),
   };
 }

@@ -11,11 +11,12 @@ export function userIdentity(userId: string): Identity {
   return { role: 'authenticated', claims: JSON.stringify({ sub: userId, role: 'authenticated' }) };
 }
 
+export const limitTime = { text: `select set_config('statement_timeout', '8s', true)`, values: [] };
+
 /** The settings last until the transaction ends, so the connection's next user inherits nothing. */
-export function assume({ role, claims }: Identity, { moreCalls = false } = {}) {
+export function assume({ role, claims }: Identity) {
   return {
-    text: `select set_config('role', $1, true), set_config('request.jwt.claims', $2, true),
-                  set_config('statement_timeout', '8s', true), set_config('request.more_calls', $3, true)`,
-    values: [role, claims, String(moreCalls)],
+    text: `${limitTime.text}, set_config('role', $1, true), set_config('request.jwt.claims', $2, true)`,
+    values: [role, claims],
   };
 }

@@ -1,10 +1,17 @@
-import type { Call, Database } from '../database/database.ts';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import type { Database } from '../database/database.ts';
 
-const MOST_CALLS = 32;
+const MOST_PUSHES = 32;
 
-interface Waiting extends PromiseWithResolvers<string | null> {
-  call: Call;
+interface Push {
+  userId: string;
+  /** The call's arguments: a JSON object, already parsed once. */
+  body: string;
+  /** Runs it as any other call. */
+  alone: () => Promise<string | null>;
 }
+
+type Waiting = Push & PromiseWithResolvers<string | null>;
 
 /**
  * Pushes to one stream would only queue for its lock, each paying for its own commit and its own
@@ -15,25 +22,36 @@ export function groupCommit(database: Database) {
   const lines = new Map<string, Waiting[]>();
 
   async function serve(stream: string, line: Waiting[]) {
-    while (line.length > 0) {
-      const group = line.splice(0, MOST_CALLS);
-      try {
-        const results = await database.callTogether(group.map(({ call }) => call));
-        group.forEach(({ resolve }, index) => resolve(results[index] ?? null));
-      } catch (error) {
-        if (group.length === 1) group[0]?.reject(error);
-        // One caller's error must not become another's, and a push is safe to repeat.
-        else await Promise.all(group.map(callAlone));
-      }
+    const group = line.splice(0, MOST_PUSHES);
+    const people = `{${group.map(({ userId }) => JSON.stringify(userId)).join()}}`;
+    const bodies = `[${group.map(({ body }) => body).join()}]`;
+    const statement = {
+      text: 'select app.push_waiting($1, $2, $3)',
+      values: [stream, people, bodies],
+    };
+    let next: Promise<void> | undefined;
+    const handOn = () => (next ??= serveNext(stream, line));
+    try {
+      const replies = await database.callAsOwner(statement, handOn);
+      replies?.split('\n').forEach((reply, index) => group[index]?.resolve(reply));
+    } catch (error) {
+      if (group.length === 1) group[0]?.reject(error);
+      // One caller's error must not become another's, and a push is safe to repeat.
+      else
+        await Promise.all(group.map(({ alone, resolve, reject }) => alone().then(resolve, reject)));
+      await handOn();
     }
-    lines.delete(stream);
   }
 
-  const callAlone = ({ call, resolve, reject }: Waiting) =>
-    database.call(call.identity, call.statement).then(resolve, reject);
+  /** Resolves once the next group is on its way, so that PostgreSQL works while we deliver. */
+  async function serveNext(stream: string, line: Waiting[]) {
+    if (line.length === 0) return void lines.delete(stream);
+    void serve(stream, line);
+    await nextTurn();
+  }
 
-  return (stream: string, call: Call): Promise<string | null> => {
-    const waiting = { call, ...Promise.withResolvers<string | null>() };
+  return (stream: string, push: Push): Promise<string | null> => {
+    const waiting = { ...push, ...Promise.withResolvers<string | null>() };
     const line = lines.get(stream);
     if (line) {
       line.push(waiting);

@@ -11,7 +11,7 @@ import { callStatement, readFunctions } from './functions.ts';
 import { groupCommit } from './group-commit.ts';
 import { toRestError } from './rest-error.ts';
 import { expectedBytes, readArguments, readBody } from './rpc-body.ts';
-import type { VerifyToken } from './tokens.ts';
+import type { Caller, VerifyToken } from './tokens.ts';
 
 const compress = promisify(gzip);
 const compressFromLength = 4096;
@@ -35,12 +35,13 @@ export async function rpcRoutes(
   const pushInLine = groupCommit(database);
   const holdBody = limitBodiesHeld();
 
-  function call(caller: Identity, name: string, text: string) {
+  function call(caller: Caller, name: string, text: string) {
     const body = readArguments(text);
     const statement = callStatement(functions, name, body);
-    return name === 'push' && caller.role !== 'anon' && typeof body.stream === 'string'
-      ? pushInLine(body.stream, { identity: caller, statement })
-      : database.call(caller, statement);
+    const alone = () => database.call(caller, statement);
+    return name === 'push' && caller.userId && typeof body.stream === 'string'
+      ? pushInLine(body.stream, { userId: caller.userId, body: text, alone })
+      : alone();
   }
 
   return new Hono<{ Variables: { role?: Identity['role'] } }>()

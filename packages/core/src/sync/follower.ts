@@ -65,11 +65,11 @@ export class Follower {
 
   /** Waits until the replica holds `head`. False if it never will, because the server was restored. */
   async reach(head: Head): Promise<boolean> {
-    if (!this.holds(head) && this.channel && head.version !== null) await this.waitBrieflyFor(head);
+    if (!this.holds(head) && this.channel) await this.waitBrieflyFor(head);
     if (this.holds(head)) return true;
     await this.pull();
     const cursor = this.options.replica.cursor(this.stream);
-    return !cursor || this.holds({ ...head, version: head.version ?? 0 });
+    return !cursor || this.holds(head);
   }
 
   stop() {
@@ -83,7 +83,7 @@ export class Follower {
 
   private holds({ identity, version }: Head) {
     const cursor = this.options.replica.cursor(this.stream);
-    return cursor?.identity === identity && version !== null && cursor.version >= version;
+    return cursor?.identity === identity && cursor.version >= version;
   }
 
   private waitBrieflyFor(head: Head) {

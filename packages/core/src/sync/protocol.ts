@@ -35,8 +35,7 @@ export interface Range {
 export interface Head {
   stream: string;
   identity: string;
-  /** Null when only a pull can tell. */
-  version: number | null;
+  version: number;
 }
 
 export interface PushReply {

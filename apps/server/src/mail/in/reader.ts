@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { ImapFlow } from 'imapflow';
 import type { MailParts } from '../parts.ts';
-import { repeat } from '../repeat.ts';
+import { repeat } from '../../repeat.ts';
 import type { Mailbox } from '../settings.ts';
 import { createFolderReader } from './folder.ts';
 

@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { within } from '../within.ts';
+import { within } from './within.ts';
 
 const stopGraceMs = 3000;
 

@@ -1,0 +1,39 @@
+import { randomUUID } from 'node:crypto';
+import { withConnection } from '@ttt/server/database/connection';
+import { expect, onTestFinished, test } from 'vitest';
+import { createTestDatabase } from '../support/cluster.ts';
+
+// Our own realtime.send takes json, so nothing else would notice a call that Supabase's refuses.
+const supabaseSend = `
+  alter table realtime.messages alter payload type jsonb;
+  drop function realtime.send;
+  create function realtime.send(payload jsonb, event text, topic text, private boolean default true)
+  returns void language sql as $$
+    insert into realtime.messages (payload, event, topic, private, extension)
+    values (payload, event, topic, private, 'broadcast')
+  $$`;
+
+test('changes and notices are sent where payloads are jsonb', async () => {
+  const { url, drop } = await createTestDatabase();
+  onTestFinished(drop);
+  await withConnection(url, async (db) => {
+    await db.query(supabaseSend);
+    const [person, ws] = [randomUUID(), randomUUID()];
+    await db.query(`select app.ensure_user($1, 'ana@example.com')`, [person]);
+    const mutations = [
+      { id: randomUUID(), name: 'create_workspace', args: { id: ws, name: 'Ops' } },
+    ];
+    await db.query('select app.push($1, $1, $2)', [person, JSON.stringify(mutations)]);
+    await db.query('select app.change_topic($1)', [ws]);
+
+    const sent = await db.query(
+      'select event, payload from realtime.messages where topic ~ $1 order by 1',
+      [ws],
+    );
+    expect(sent.rows.map(({ event }) => event)).toEqual(['changes', 'rejoin']);
+    expect(sent.rows[0].payload.rows).toContainEqual({
+      table: 'workspaces',
+      row: expect.objectContaining({ name: 'Ops' }),
+    });
+  });
+});

@@ -1,0 +1,32 @@
+import { expect, test } from 'vitest';
+import { newWorkspace, server } from './support.ts';
+
+const entries = async (word) =>
+  (await server.sql.query('select from private.search_entries where words::text ~ $1', [word]))
+    .rowCount;
+
+test('the server indexes and erases words without waiting for a search', async () => {
+  const team = await newWorkspace();
+  const thread_id = await team.thread('Misc');
+  const id = await team.say(thread_id, 'juniper');
+  await expect.poll(() => entries('juniper'), { timeout: 10_000 }).toBe(1);
+  await team.push(['delete_message', { thread_id, id }]);
+  await expect.poll(() => entries('juniper'), { timeout: 10_000 }).toBe(0);
+});
+
+test('a search finds what was just sent, however far behind the index is', async () => {
+  const team = await newWorkspace();
+  const thread = await team.thread('Busy');
+  await server.sql.query(`
+    begin;
+    select app.open_stream('${team.ws}');
+    insert into messages (id, workspace_id, thread_id, seq, author_id, body, private, created_at)
+    select gen_random_uuid(), workspace_id, id, seq, created_by, 'word' || seq, false, now()
+    from threads, generate_series(1, 1700) seq where id = '${thread}';
+    select app.publish();
+    commit`);
+  const searches = await Promise.all([1, 500, 501, 1700].map((seq) => team.onServer(`word${seq}`)));
+  expect(searches.map((hits) => hits.map(({ thread_id }) => thread_id))).toEqual(
+    searches.map(() => [thread]),
+  );
+});

@@ -11,6 +11,15 @@ jest.mock('expo-file-system', () => require('./files').fileSystem);
 jest.mock('expo-image', () => ({ Image: 'Image' }));
 jest.mock('expo-image-manipulator', () => require('./files').imageManipulator);
 jest.mock('expo-document-picker', () => require('./files').documentPicker);
+jest.mock('@react-native-community/datetimepicker', () => () => null);
+jest.mock('expo-linking', () => ({ createURL: () => 'teamtaskthreads://' }));
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map();
+  return {
+    getItemAsync: async (key) => keychain.get(key) ?? null,
+    setItemAsync: async (key, value) => void keychain.set(key, value),
+  };
+});
 jest.mock('expo-sharing', () => require('./files').sharing);
 jest.mock('react-native-image-crop-picker', () => require('./files').imagePicker);
 jest.mock('@react-native-community/netinfo', () =>

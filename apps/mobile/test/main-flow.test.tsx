@@ -1,70 +1,28 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, expect, jest, test } from '@jest/globals';
-import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import '@shopify/flash-list/jestSetup';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import * as times from '@ttt/core/messages/times';
-import { AppState } from 'react-native';
 import { App } from '../src/App';
 import * as today from '../src/ui/useToday';
-import { otherFetch, setAirplaneMode } from './network';
+import { setAirplaneMode } from './network';
 import { startServer } from './server';
-
-jest.mock('@react-native-community/datetimepicker', () => () => null);
-jest.mock('expo-linking', () => ({ createURL: () => 'teamtaskthreads://' }));
-jest.mock('expo-secure-store', () => {
-  const keychain = new Map();
-  return {
-    getItemAsync: async (key) => keychain.get(key) ?? null,
-    setItemAsync: async (key, value) => void keychain.set(key, value),
-  };
-});
-
-configure({ asyncUtilTimeout: 15_000 });
-AppState.currentState = 'active';
+import { mutate, press, rpc, startWorkspace, type } from './whole-app';
 
 let server;
 beforeAll(async () => void (server = await startServer()));
 afterAll(() => server.stop());
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
-
-/** Asks the server as Ana on another device. */
-async function rpc(name, args) {
-  const { supabaseKey } = await (await otherFetch(`${server.url}/config`)).json();
-  const reply = await otherFetch(`${server.url}/rest/v1/rpc/${name}`, {
-    method: 'POST',
-    headers: {
-      apikey: supabaseKey,
-      Authorization: `Bearer ${server.user.token}`,
-      'Content-Type': 'application/json',
-    },
-    body: JSON.stringify(args),
-  });
-  return reply.json();
-}
-
 async function stored(table) {
-  const [workspace] = await rpc('my_workspaces', {});
-  const { rows } = await rpc('pull', { stream: workspace.id, since: 0 });
+  const [workspace] = await rpc(server, server.user, 'my_workspaces', {});
+  const { rows } = await rpc(server, server.user, 'pull', { stream: workspace.id, since: 0 });
   return rows.filter((wire) => wire.table === table).map(({ row }) => row);
 }
 
 const storedBodies = async () => (await stored('messages')).flatMap(({ body }) => body || []);
 
 test('the main flow, from the first start to a restart with no network', async () => {
-  // A real server answers when it will, so its updates cannot be wrapped in `act`.
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   await render(<App />);
-  await type('Server address', server.url);
-  await press('Continue');
-  await type('E-mail', server.user.email);
-  await type('Password', server.user.password);
-  await press('Sign in');
-
-  await press('Create workspace');
-  await type('Workspace name', 'Ops');
-  await press('Create');
+  await startWorkspace(server);
   await screen.findByText('Nothing assigned to you');
 
   await press('New thread');
@@ -114,8 +72,7 @@ test('the main flow, from the first start to a restart with no network', async (
   // What comes from another device draws only the row that it changes.
   await press('Back');
   const [{ workspace_id: stream }] = await stored('threads');
-  const push = (name, args) =>
-    rpc('push', { stream, mutations: [{ id: randomUUID(), name, args }] });
+  const push = (name, args) => mutate(server, server.user, stream, name, args);
   const id = randomUUID();
   await push('create_thread', { id, subject: 'Van insurance', assignee_id: server.user.id });
   await screen.findByText('Van insurance');

@@ -1,38 +1,22 @@
 import { afterAll, beforeAll, expect, jest, test } from '@jest/globals';
-import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import '@shopify/flash-list/jestSetup';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { selectionAsync } from 'expo-haptics';
-import { AppState, BackHandler, Dimensions } from 'react-native';
+import { BackHandler, Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { App } from '../src/App';
 import * as turnBar from '../src/features/turns/TurnBar';
-import './network';
 import { startServer } from './server';
+import { press, startWorkspace, type } from './whole-app';
 
-jest.mock('@react-native-community/datetimepicker', () => () => null);
 jest.mock('expo-haptics', () => ({
   selectionAsync: require('@jest/globals').jest.fn(async () => {}),
 }));
-jest.mock('expo-linking', () => ({ createURL: () => 'teamtaskthreads://' }));
-jest.mock('expo-secure-store', () => {
-  const keychain = new Map();
-  return {
-    getItemAsync: async (key) => keychain.get(key) ?? null,
-    setItemAsync: async (key, value) => void keychain.set(key, value),
-  };
-});
-
-configure({ asyncUtilTimeout: 15_000 });
-AppState.currentState = 'active';
 
 let server;
 beforeAll(async () => void (server = await startServer()));
 afterAll(() => server.stop());
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-const type = async (label, words) =>
-  fireEvent.changeText(await screen.findByLabelText(label), words);
 const row = (status) => screen.findByRole('button', { name: new RegExp(`^Quote, .*, ${status},`) });
 
 const swipe = (threadId, translationX, state = State.END) =>
@@ -56,18 +40,9 @@ function pressBack() {
 }
 
 test('swipes, the row’s menu, Back, large text and a render error', async () => {
-  // A real server answers when it will, so its updates cannot be wrapped in `act`.
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   const bar = jest.spyOn(turnBar, 'TurnBar');
   await render(<App />);
-  await type('Server address', server.url);
-  await press('Continue');
-  await type('E-mail', server.user.email);
-  await type('Password', server.user.password);
-  await press('Sign in');
-  await press('Create workspace');
-  await type('Workspace name', 'Ops');
-  await press('Create');
+  await startWorkspace(server);
   await press(/^Delegate a first thread/);
   await type('Subject', 'Quote');
   await press('Save');

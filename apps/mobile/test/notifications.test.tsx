@@ -1,26 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeAll, beforeEach, expect, jest, test } from '@jest/globals';
-import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import '@shopify/flash-list/jestSetup';
-import { AppState, Linking, Platform } from 'react-native';
+import { afterAll, beforeAll, expect, jest, test } from '@jest/globals';
+import { render, screen, waitFor } from '@testing-library/react-native';
+import { Linking, Platform } from 'react-native';
 import { startExpo } from '../../../tests/support/push-providers.ts';
 import { App } from '../src/App';
 import { phone, receive, tap } from './expo-notifications';
-import { otherFetch, setAirplaneMode } from './network';
+import { setAirplaneMode } from './network';
 import { startServer } from './server';
-
-jest.mock('@react-native-community/datetimepicker', () => () => null);
-jest.mock('expo-linking', () => ({ createURL: () => 'teamtaskthreads://' }));
-jest.mock('expo-secure-store', () => {
-  const keychain = new Map();
-  return {
-    getItemAsync: async (key) => keychain.get(key) ?? null,
-    setItemAsync: async (key, value) => void keychain.set(key, value),
-  };
-});
-
-configure({ asyncUtilTimeout: 15_000 });
-AppState.currentState = 'active';
+import { mutate, press, rpc, signIn, type } from './whole-app';
 
 // The tests are one story: Ana has the phone, and Ben writes to her from elsewhere.
 let expo, server, ana, ben;
@@ -34,37 +21,14 @@ beforeAll(async () => {
   await share(ops, 'Ops');
 });
 afterAll(() => Promise.all([server.stop(), expo.stop()]));
-// A real server answers when it will, so its updates cannot be wrapped in `act`.
-beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const heading = (name) => screen.findByRole('heading', { name });
 
-async function rpc(user, name, args) {
-  const { supabaseKey: apikey } = await (await otherFetch(`${server.url}/config`)).json();
-  const reply = await otherFetch(`${server.url}/rest/v1/rpc/${name}`, {
-    method: 'POST',
-    headers: { apikey, Authorization: `Bearer ${user.token}`, 'Content-Type': 'application/json' },
-    body: JSON.stringify(args),
-  });
-  return JSON.parse((await reply.text()) || 'null');
-}
-
-const mutate = (user, stream, name, args) =>
-  rpc(user, 'push', { stream, mutations: [{ id: randomUUID(), name, args }] });
-
 async function share(id, name) {
-  await mutate(ben, ben.id, 'create_workspace', { id, name });
-  await mutate(ben, id, 'invite_members', { emails: [ana.email] });
-  const [invite] = await rpc(ben, 'workspace_invites', { ws: id });
-  await mutate(ana, ana.id, 'accept_invite', { id: invite.id });
-}
-
-async function signIn() {
-  await type('E-mail', ana.email);
-  await type('Password', ana.password);
-  await press('Sign in');
+  await mutate(server, ben, ben.id, 'create_workspace', { id, name });
+  await mutate(server, ben, id, 'invite_members', { emails: [ana.email] });
+  const [invite] = await rpc(server, ben, 'workspace_invites', { ws: id });
+  await mutate(server, ana, ana.id, 'accept_invite', { id: invite.id });
 }
 
 /** What Expo was last asked to bring to the phone, as the system would hand it to the app. */
@@ -77,7 +41,7 @@ async function pushAfter(cause) {
 
 const assign = (ws, subject) =>
   pushAfter(() =>
-    mutate(ben, ws, 'create_thread', { id: randomUUID(), subject, assignee_id: ana.id }),
+    mutate(server, ben, ws, 'create_thread', { id: randomUUID(), subject, assignee_id: ana.id }),
   );
 
 const untilAsked = (fetches, path) =>
@@ -90,7 +54,7 @@ test('the Inbox offers notifications, and says so when they are denied', async (
   await render(<App />);
   await type('Server address', server.url);
   await press('Continue');
-  await signIn();
+  await signIn(ana);
   await screen.findByText('Get notified of assignments and mentions.');
   expect(phone.prompts).toBe(0);
 
@@ -159,14 +123,22 @@ test('signing out offline ends push later, and a tap waits for the next sign-in'
   await untilAsked(fetches, '/push/unregister');
   // Ben's phone shows when the dispatcher has been past Ana's alert.
   const token = `ExponentPushToken[${randomUUID()}]`;
-  await rpc(ben, 'register_device', { id: randomUUID(), platform: 'ios', token });
+  await rpc(server, ben, 'register_device', { id: randomUUID(), platform: 'ios', token });
   const sent = expo.sentTo(phone.token).length;
-  await mutate(ben, ops, 'create_thread', { id: randomUUID(), subject: 'A', assignee_id: ana.id });
-  await mutate(ana, ops, 'create_thread', { id: randomUUID(), subject: 'B', assignee_id: ben.id });
+  await mutate(server, ben, ops, 'create_thread', {
+    id: randomUUID(),
+    subject: 'A',
+    assignee_id: ana.id,
+  });
+  await mutate(server, ana, ops, 'create_thread', {
+    id: randomUUID(),
+    subject: 'B',
+    assignee_id: ben.id,
+  });
   await waitFor(() => expect(expo.sentTo(token)).toHaveLength(1));
   expect(expo.sentTo(phone.token)).toHaveLength(sent);
 
   tap(earlier);
-  await signIn();
+  await signIn(ana);
   await heading('Year-end accounts');
 });

@@ -9,8 +9,6 @@ export default defineConfig({
     // These only end a test that hangs: real servers on a busy machine need the room.
     testTimeout: 60_000,
     hookTimeout: 60_000,
-    // Dropping a test's database cuts connections that are still closing. Any other error fails the run.
-    onUnhandledError: (error) => !('code' in error && error.code === '57P01'),
     retry: process.env.CI ? 1 : 0,
     expect: { poll: { timeout: 15_000 } },
   },

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
 import { startTestServer } from '../support/server.ts';
-import { createWorkspace, pushAs } from '../sync/support/team.ts';
+import { createWorkspace, pushAs } from '../support/scene.ts';
 import { getCode, newAddress, otherThan, post } from './helpers.ts';
 
 const server = await startTestServer({ signUp: 'invited' });
@@ -15,7 +15,7 @@ const first = await enter(founder);
 const admin = { id: first.body.userId };
 
 async function invite() {
-  const [ws, email] = [await createWorkspace(server, [admin]), newAddress()];
+  const [ws, email] = [await createWorkspace(server, 'Ops', admin), newAddress()];
   await pushAs(server, admin, ws, ['invite_members', { emails: [email] }]);
   await expect.poll(() => server.mails().some(({ to }) => to === email)).toBe(true);
   return email;

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { unzip } from '../data/unzip.ts';
 import { expect, test } from './support/fixtures.ts';
 import { button, field, heading, sheet, text } from './support/locators.ts';
-import { createThread, mutate } from './support/seed.ts';
+import { createThread, mutate } from '../support/scene.ts';
 
 async function chooseFile(page, buffer) {
   const chooser = page.waitForEvent('filechooser');

@@ -1,7 +1,7 @@
 import { runSchedule } from '@ttt/server/schedule/timer';
 import { expect, submitSignIn, test } from './support/fixtures.ts';
 import { button, field, heading, sheet, text } from './support/locators.ts';
-import { createThread, mutate } from './support/seed.ts';
+import { createThread, mutate } from '../support/scene.ts';
 
 const inDays = (days) => new Date(Date.now() + days * 86_400_000).toLocaleDateString('sv');
 

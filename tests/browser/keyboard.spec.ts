@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { desktop, press, sidebar, test } from './support/desktop.ts';
 import { expect } from './support/fixtures.ts';
 import { button, field, heading, sheet, text } from './support/locators.ts';
-import { createWorkspace } from './support/seed.ts';
+import { createWorkspace } from '../support/scene.ts';
 import { message, row } from './support/threads.ts';
 
 test.use(desktop);

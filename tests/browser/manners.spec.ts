@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { expect, submitSignIn } from './support/fixtures.ts';
 import { button, field, heading, sheet, text } from './support/locators.ts';
-import { createWorkspace } from './support/seed.ts';
+import { createWorkspace } from '../support/scene.ts';
 import { choose, longPress, message, row, test } from './support/threads.ts';
 
 async function drag(page: Page, target: Locator, across: number, down = 0) {

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { expect, shellCached, test as base } from './support/fixtures.ts';
 import { button, field, heading, sheet, text } from './support/locators.ts';
-import { createThread, createWorkspace, mutate } from './support/seed.ts';
-import { ageHistory, message, mutateAll, onDevice, row, tab } from './support/threads.ts';
+import { createThread, createWorkspace, mutate, mutateAll } from '../support/scene.ts';
+import { ageHistory, message, onDevice, row, tab } from './support/threads.ts';
 
 /** Ana's own thread, so that nobody has Activity yet, in a team with two people called Sam. */
 const test = base.extend({

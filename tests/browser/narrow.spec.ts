@@ -3,7 +3,7 @@ import type { Locator } from '@playwright/test';
 import { expect, test } from './support/fixtures.ts';
 import { expectToFit } from './support/layout.ts';
 import { button, field, heading, sheet, text } from './support/locators.ts';
-import { createThread, createWorkspace, mutate } from './support/seed.ts';
+import { createThread, createWorkspace, mutate } from '../support/scene.ts';
 
 const UNBROKEN = 'Donaudampfschifffahrt'.repeat(6).slice(0, 120);
 const SURNAME = 'Wolfeschlegelsteinhausenbergerdorff-Featherstonehaugh';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { startKnock, startWebPush } from '../support/push-providers.ts';
 import { expect, shellCached, submitSignIn, test } from './support/fixtures.ts';
 import { button, field, heading, sheet, text } from './support/locators.ts';
-import { createThread, createWorkspace, mutate } from './support/seed.ts';
+import { createThread, createWorkspace, mutate } from '../support/scene.ts';
 
 const devices = async (server) => (await server.sql.query('select * from private.devices')).rows;
 

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { expect, shellCached, submitSignIn } from './support/fixtures.ts';
 import { button, field, heading, text } from './support/locators.ts';
 import { networkOf } from './support/network.ts';
-import { mutate } from './support/seed.ts';
+import { mutate } from '../support/scene.ts';
 import {
   test as base,
   bodies,

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { test as base, expect, submitSignIn } from './support/fixtures.ts';
 import { button, field, heading, sheet, text } from './support/locators.ts';
 import { networkOf } from './support/network.ts';
-import { createWorkspace, mutate } from './support/seed.ts';
+import { createWorkspace, mutate } from '../support/scene.ts';
 import {
   choose,
   longPress,

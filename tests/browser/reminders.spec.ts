@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, shellCached, submitSignIn, test } from './support/fixtures.ts';
 import { button, field, heading, sheet, text } from './support/locators.ts';
-import { createThread } from './support/seed.ts';
+import { createThread } from '../support/scene.ts';
 
 const DAY = 86_400_000;
 const dayIn = (days) =>

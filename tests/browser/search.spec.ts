@@ -3,8 +3,8 @@ import type { Page } from '@playwright/test';
 import { expect, shellCached } from './support/fixtures.ts';
 import { button, sheet, text } from './support/locators.ts';
 import { networkOf } from './support/network.ts';
-import { createThread, createWorkspace } from './support/seed.ts';
-import { chip, message, mutateAll, onDevice, row, test } from './support/threads.ts';
+import { createThread, createWorkspace, mutateAll } from '../support/scene.ts';
+import { chip, message, onDevice, row, test } from './support/threads.ts';
 
 const SEARCH = '**/rpc/search_threads';
 const box = (page: Page) => page.getByRole('searchbox', { name: 'Search' });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from './support/fixtures.ts';
-import { createThread, createWorkspace, mutate } from './support/seed.ts';
+import { createThread, createWorkspace, mutate } from '../support/scene.ts';
 
 const markup = (label: string) => `<img src=x onerror=alert(1) id=ran>${label}`;
 

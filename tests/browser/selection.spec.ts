@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { desktop, press, sidebar, test } from './support/desktop.ts';
 import { expect } from './support/fixtures.ts';
 import { button, sheet, text } from './support/locators.ts';
-import { mutate } from './support/seed.ts';
+import { mutate } from '../support/scene.ts';
 import { choose, row } from './support/threads.ts';
 
 const checkbox = (page: Page, subject: string) =>

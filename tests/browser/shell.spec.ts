@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { lastCode, newAddress } from '../accounts/helpers.ts';
 import { expect, shellCached, submitSignIn, test } from './support/fixtures.ts';
 import { button, field, heading, sheet, text } from './support/locators.ts';
-import { createThread, createWorkspace, mutate } from './support/seed.ts';
+import { createThread, createWorkspace, mutate } from '../support/scene.ts';
 
 const databases = (page: Page) =>
   page.evaluate(async () =>

@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures.ts';
 import { button, field, heading, text } from './support/locators.ts';
-import { createThread, createWorkspace, mutate } from './support/seed.ts';
+import { createThread, createWorkspace, mutate } from '../support/scene.ts';
 
 test('Acceptance 6: team count', async ({ server, ops: { id, ana, ben }, signIn }) => {
   const start = (subject, from, to) => createThread(server, id, { subject, from, to });

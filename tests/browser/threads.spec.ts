@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { expect, submitSignIn } from './support/fixtures.ts';
 import { button, field, heading, sheet, text } from './support/locators.ts';
-import { createThread, createWorkspace, mutate } from './support/seed.ts';
+import { createThread, createWorkspace, mutate, mutateAll } from '../support/scene.ts';
 import {
   ageHistory,
   bodies,
@@ -10,7 +10,6 @@ import {
   choose,
   longPress,
   message,
-  mutateAll,
   onDevice,
   row,
   send,

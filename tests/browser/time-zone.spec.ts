@@ -1,6 +1,6 @@
 import { expect, submitSignIn, test } from './support/fixtures.ts';
 import { text } from './support/locators.ts';
-import { createThread } from './support/seed.ts';
+import { createThread } from '../support/scene.ts';
 
 test('two devices in different zones do not take turns', async ({ browser, server, ops }) => {
   const { id, ana, ben } = ops;

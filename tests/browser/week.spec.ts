@@ -5,7 +5,7 @@ import { startTestServer } from '../support/server.ts';
 import { sharedClock } from './support/clock.ts';
 import { test as base, expect, submitSignIn } from './support/fixtures.ts';
 import { button, field, heading, sheet, text } from './support/locators.ts';
-import { createThread, createWorkspace } from './support/seed.ts';
+import { createThread, createWorkspace } from '../support/scene.ts';
 import { chip, choose, longPress, message, row, send, tab } from './support/threads.ts';
 
 const test = base.extend<{ knock }>({

@@ -3,7 +3,7 @@ import { lastCode, newAddress } from '../accounts/helpers.ts';
 import type { TestServer } from '../support/server.ts';
 import { expect, test } from './support/fixtures.ts';
 import { button, field, heading, sheet, text } from './support/locators.ts';
-import { createThread, createWorkspace, mutate } from './support/seed.ts';
+import { createThread, createWorkspace, mutate } from '../support/scene.ts';
 
 const inboxOf = (page: Page, workspace: string) =>
   button(page, new RegExp(`^${workspace}\\. Switch workspace`));

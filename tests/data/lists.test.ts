@@ -6,7 +6,8 @@ import { readTaskList } from '@ttt/core/imports/task-list';
 import { assignees } from '@ttt/core/threads/assignees';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { startTestServer } from '../support/server.ts';
-import { createWorkspace, pushAs, startTeam } from '../sync/support/team.ts';
+import { createWorkspace, pushAs } from '../support/scene.ts';
+import { startTeam } from '../sync/support/team.ts';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
@@ -87,7 +88,7 @@ test('an export keeps text as text, and imports back unchanged', async () => {
       ['set_status', { thread_id: id, status: ['in_progress', 'resolved', 'finished'][n % 3] }],
     );
   }
-  const other = await createWorkspace(server, [ana.user, ben.user]);
+  const other = await createWorkspace(server, 'Ops', ana.user, [ben.user]);
   await ana.settle();
 
   const { csv } = await exportThreads(ana.client, everything(ws), ';');

@@ -16,18 +16,17 @@ import {
   sql,
   threadAs,
   times,
-  untilBlocked,
 } from './support.ts';
 
 const send = (thread_id) => mutation('send_message', { id: newId(), thread_id, body: 'Hello' });
 const removal = ({ id }) => mutation('remove_member', { user_id: id });
 
 /** Starts `second` while `first` holds its locks, and gives the second's result. */
-async function race(first, second) {
+async function race(first, second, call = 'push') {
   const transaction = await openTransaction();
   expect(refusals(await transaction.push(...first))).not.toContainEqual(expect.any(String));
   const result = second();
-  await untilBlocked();
+  await transaction.untilBlocking(call);
   await transaction.commit();
   return result;
 }
@@ -83,13 +82,13 @@ describe('an invite that races', () => {
     const { ws, admin } = await newTeam();
     const [one, two, twoId] = [newAddress(), newAddress(), newId()];
     const first = [admin, ws, [mutation('invite_members', { emails: [one] })]];
-    const person = await race(first, () => newPerson('One', one));
+    const person = await race(first, () => newPerson('One', one), 'ensure_user');
     expect(await person.load(person.id, 'invites')).toHaveLength(1);
 
     const signUp = await openTransaction();
     await signUp.query('select app.ensure_user($1, $2)', twoId, two);
     const invited = invite(ws, admin, two);
-    await untilBlocked();
+    await signUp.untilBlocking('push');
     await signUp.commit();
     expect(await sql('select invitee_id from invites where id = $1', await invited)).toEqual([
       { invitee_id: twoId },
@@ -103,7 +102,7 @@ describe('an invite that races', () => {
     const batch = await openTransaction();
     await batch.push(admin, ws, [mutation('rename_workspace', { name: 'Sales' })]);
     const signUp = newPerson('New', address);
-    await untilBlocked();
+    await batch.untilBlocking('ensure_user');
     const resend = batch.push(admin, ws, [mutation('invite_members', { emails: [address] })]);
     const [person] = await Promise.all([signUp, resend.then(batch.commit)]);
     expect(await person.load(person.id, 'invites')).toMatchObject([{ workspace_name: 'Sales' }]);

@@ -16,7 +16,6 @@ import {
   server,
   sql,
   times,
-  untilBlocked,
 } from './support.ts';
 
 beforeEach(() => sql('delete from private.schedule'));
@@ -90,7 +89,7 @@ test('a second worker waits for the first, and does what a crashed one left', as
     const first = await openTransaction();
     await first.query(`select app.run_schedule('2127-01-10T12:00Z')`);
     const second = runAt('2127-01-10T12:00Z');
-    await untilBlocked();
+    await first.untilBlocking('run_schedule');
     await first.query(ending);
     await second;
     expect(await chases(member)).toHaveLength(index + 1);

@@ -1,6 +1,7 @@
 // Importing this starts a server for the test file. Each test makes its own people and workspaces.
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, onTestFinished } from 'vitest';
+import * as scene from '../support/scene.ts';
 import { startTestServer } from '../support/server.ts';
 
 export const server = await startTestServer();
@@ -68,21 +69,15 @@ export async function newTeam() {
   return { ws, admin, member, colleague };
 }
 
-export async function newWorkspace(admin, members = []) {
-  const ws = newId();
-  await admin.mutate(admin.id, 'create_workspace', { id: ws, name: 'Ops' });
-  for (const person of members) await join(ws, admin, person);
-  return ws;
-}
+export const newWorkspace = (admin, members = []) =>
+  scene.createWorkspace(server, 'Ops', admin, members);
+
+export const join = (ws, admin, person) => scene.join(server, ws, admin, person);
 
 /** Gives the invite's id. */
 export async function invite(ws, admin, email) {
   await admin.mutate(ws, 'invite_members', { emails: [email] });
-  return (await admin.rpc('workspace_invites', { ws })).find((open) => open.email === email).id;
-}
-
-export async function join(ws, admin, person) {
-  await person.mutate(person.id, 'accept_invite', { id: await invite(ws, admin, person.email) });
+  return scene.inviteFor(server, ws, email);
 }
 
 export async function newThread(ws, creator, assignee = creator, more = {}) {
@@ -146,6 +141,7 @@ export async function openTransaction() {
   const db = await server.sql.connect();
   onTestFinished(() => db.release(true));
   await db.query('begin');
+  const [{ pid }] = (await db.query('select pg_backend_pid() as pid')).rows;
   return {
     async push(person, stream, mutations) {
       const values = [person.id, stream, JSON.stringify(mutations)];
@@ -153,12 +149,10 @@ export async function openTransaction() {
     },
     query: (text, ...values) => db.query(text, values),
     commit: () => db.query('commit'),
+    /** Until it holds up one call of this SQL function. The server's workers may wait for it too. */
+    async untilBlocking(name) {
+      const blocked = `select from pg_stat_activity where $1 = any (pg_blocking_pids(pid)) and query ~ $2`;
+      await expect.poll(() => sql(blocked, pid, name)).toHaveLength(1);
+    },
   };
-}
-
-export async function untilBlocked(transactions = 1) {
-  const blocked = `select from pg_stat_activity
-                   where datname = current_database() and wait_event_type = 'Lock'`;
-  // The server's own background work may be waiting as well.
-  await expect.poll(async () => (await sql(blocked)).length).toBeGreaterThanOrEqual(transactions);
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
-import { createThread, createWorkspace } from '../browser/support/seed.ts';
+import { createThread, createWorkspace } from '../support/scene.ts';
 import { startTestServer } from '../support/server.ts';
 
 const server = await startTestServer();

@@ -1,10 +1,10 @@
 // The whole server between a real IMAP server and a real SMTP server: `npm run test:mail`.
-import { randomUUID as newId } from 'node:crypto';
 import { SERVER } from '@ttt/launcher/builds';
 import { startServer } from '@ttt/server/server';
 import { readSettings } from '@ttt/server/settings';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { serve } from '../cli/command.ts';
+import { createWorkspace } from '../support/scene.ts';
 import { startTestServer } from '../support/server.ts';
 import { startDovecot } from './support/dovecot.ts';
 import { compose, forwards, replies } from './support/samples.ts';
@@ -20,19 +20,11 @@ const server = await startTestServer({ smtpUrl, mail });
 afterAll(() => server.stop());
 
 const rows = async (text, ...values) => (await server.sql.query(text, values)).rows;
-const rpc = async (user, name, args) =>
-  (await server.supabase(user).rpc(name, args).throwOnError()).data;
-const mutate = (user, stream, name, args) =>
-  rpc(user, 'push', { stream, mutations: [{ id: newId(), name, args }] });
 
 async function team() {
   const [ada, max] = [await server.createUser('Ada'), await server.createUser('Max')];
-  const ws = newId();
-  await mutate(ada, ada.id, 'create_workspace', { id: ws, name: 'Ops' });
-  await mutate(ada, ws, 'invite_members', { emails: [max.email] });
-  const [invite] = await rpc(ada, 'workspace_invites', { ws });
-  await mutate(max, max.id, 'accept_invite', { id: invite.id });
-  const { key } = await rpc(ada, 'mail_setup', { ws });
+  const ws = await createWorkspace(server, 'Ops', ada, [max]);
+  const { key } = (await server.supabase(ada).rpc('mail_setup', { ws }).throwOnError()).data;
   const forward = (more) =>
     compose({ from: ada.email, to: `tasks+${key}@firm.example`, text: 'Hello', ...more });
   const subjects = async () =>
@@ -56,10 +48,10 @@ test('a forward becomes a thread, its assignee gets mail, and their reply gets b
   const { ws, ada, max, forward } = await team();
   await useBuiltServer();
   const about = (person) => smtp.to(person).find(({ subject }) => subject === '[Ops] Roof repair');
-  const mail = await forwards.Outlook();
+  const outlook = await forwards.Outlook();
   // Large enough to be read in a thread of its own.
-  mail.attachments.push({ filename: 'plan.pdf', content: Buffer.alloc(200_000) });
-  await dovecot.deliver(await forward({ ...mail, subject: 'WG: Roof repair @max' }));
+  outlook.attachments.push({ filename: 'plan.pdf', content: Buffer.alloc(200_000) });
+  await dovecot.deliver(await forward({ ...outlook, subject: 'WG: Roof repair @max' }));
   await expect.poll(() => about(max)?.text).toMatch(/Ada assigned this to you/);
 
   const ours = about(max)!;

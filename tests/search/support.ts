@@ -6,7 +6,7 @@ import { termsOf } from '@ttt/core/search/words';
 import { afterAll, expect, onTestFinished } from 'vitest';
 import { startTestServer } from '../support/server.ts';
 import { Device } from '../sync/support/device.ts';
-import { createWorkspace, pushAs } from '../sync/support/team.ts';
+import { createWorkspace, pushAs } from '../support/scene.ts';
 
 export const server = await startTestServer();
 afterAll(() => server.stop());
@@ -15,7 +15,7 @@ export const [ana, ben] = await Promise.all([server.createUser('Ana'), server.cr
 
 /** A new workspace of Ana and Ben, in which Ana writes. */
 export async function newWorkspace() {
-  const ws = await createWorkspace(server, [ana, ben]);
+  const ws = await createWorkspace(server, 'Ops', ana, [ben]);
   const push = async (...changes) =>
     expect((await pushAs(server, ana, ws, ...changes)).filter(Boolean)).toEqual([]);
 

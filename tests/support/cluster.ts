@@ -32,8 +32,9 @@ export async function createTestDatabase({ empty = false } = {}) {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   const drop = async () => {
     if (cluster.stop) return cluster.stop();
+    // Not by force: PostgreSQL waits for connections that are closing, and one left open is a fault.
     await withConnection(cluster.adminUrl, (admin) =>
-      admin.query(`drop database if exists ${name} with (force)`),
+      admin.query(`drop database if exists ${name}`),
     );
   };
 

@@ -8,7 +8,8 @@ import { startThread } from '@ttt/core/threads/actions';
 import { threads } from '@ttt/core/threads/tables';
 import { afterAll, afterEach, beforeAll, beforeEach, expect, test } from 'vitest';
 import { startTestServer } from '../support/server.ts';
-import { pushAs, startTeam } from './support/team.ts';
+import { pushAs } from '../support/scene.ts';
+import { startTeam } from './support/team.ts';
 
 let server, workspaceId, ana, ben, thread;
 const patiently = { timeout: 15_000 };

@@ -17,7 +17,8 @@ import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test } fr
 import { startTestServer } from '../support/server.ts';
 import { expectCurrentEverywhere } from './support/checks.ts';
 import { Device } from './support/device.ts';
-import { pushAs, startTeam } from './support/team.ts';
+import { pushAs } from '../support/scene.ts';
+import { startTeam } from './support/team.ts';
 
 let server, workspaceId, ana, ben, ida, threadId;
 const extras = [];

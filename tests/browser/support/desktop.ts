@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { test as base } from './fixtures.ts';
-import { createThread } from './seed.ts';
+import { createThread } from '../../support/scene.ts';
 
 export const desktop = { viewport: { width: 1360, height: 800 }, isMobile: false, hasTouch: false };
 export const subjects = ['Quote for client', 'Stock count', 'Fire drill', 'New laptop'];

@@ -1,6 +1,6 @@
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 import { startTestServer, type TestServer, type TestUser } from '../../support/server.ts';
-import { createWorkspace } from './seed.ts';
+import { createWorkspace } from '../../support/scene.ts';
 
 export { expect };
 

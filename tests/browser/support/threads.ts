@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import type { TestServer, TestUser } from '../../support/server.ts';
 import { test as base, expect } from './fixtures.ts';
 import { button, field, sheet } from './locators.ts';
-import { createThread, mutate } from './seed.ts';
+import { createThread, mutate, mutateAll } from '../../support/scene.ts';
 
 interface Quote {
   id: string;
@@ -54,21 +54,6 @@ export async function ageHistory(server: TestServer, workspaceId: string, user: 
   });
   const sends = Array.from({ length: 250 }, () => ({ id: randomUUID(), thread_id, body: 'Hi' }));
   await mutateAll(server, user, workspaceId, 'send_message', sends);
-}
-
-export async function mutateAll(
-  server: TestServer,
-  user: TestUser,
-  stream: string,
-  name: string,
-  each: object[],
-) {
-  const all = each.map((args) => ({ id: randomUUID(), name, args }));
-  while (all.length > 0) {
-    const batch = { stream, mutations: all.splice(0, 50) };
-    const { data } = await server.supabase(user).rpc('push', batch).throwOnError();
-    expect(data.outcomes.filter(({ refusal }: { refusal: unknown }) => refusal)).toEqual([]);
-  }
 }
 
 export const row = (page: Page, subject: string) => button(page, new RegExp(`^${subject},`));

@@ -4,7 +4,7 @@ import { PASSWORD, PEOPLE } from '@ttt/server/demo/people';
 import { expect } from 'vitest';
 import { expectAllDelivered, expectCurrentEverywhere } from '../../sync/support/checks.ts';
 import { Device } from '../../sync/support/device.ts';
-import { createWorkspace, pushAs } from '../../sync/support/team.ts';
+import { createWorkspace, pushAs } from '../../support/scene.ts';
 import { startProviders } from './providers.ts';
 import { startProxy } from './proxy.ts';
 import { ServerProcess } from './server-process.ts';
@@ -49,7 +49,7 @@ export async function openFirm(dataDir: string, running: AsyncDisposableStack) {
   const [zoe, ...users] = await Promise.all(
     [PEOPLE.zoe, PEOPLE.ana, PEOPLE.ben, PEOPLE.ida].map(signIn),
   );
-  const workspaceId = await createWorkspace(server, users);
+  const workspaceId = await createWorkspace(server, 'Ops', users[0], users.slice(1));
   for (const user of users) {
     const thread = { id: randomUUID(), subject: 'Stock', assignee_id: user.id };
     await pushAs(server, user, workspaceId, ['create_thread', thread]);

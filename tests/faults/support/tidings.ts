@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
-import { createWorkspace } from '../../sync/support/team.ts';
+import { createWorkspace } from '../../support/scene.ts';
 
 /** Pushes and mails that must arrive, from a workspace in which nothing else happens. */
 export async function openTidings({ server, providers, work, sender, to }) {
-  const workspaceId = await createWorkspace(server, [sender.user, to]);
+  const workspaceId = await createWorkspace(server, 'Ops', sender.user, [to]);
   const token = `ExponentPushToken[${randomUUID()}]`;
   await server.database.asUser(to.id, (sql) =>
     sql.query(`select public.register_device($1, 'ios', $2)`, [randomUUID(), token]),

@@ -6,7 +6,7 @@ import { entriesMadeBy, pickAction, setScene } from './actions.ts';
 import { expectAllDelivered, expectCurrentEverywhere } from './checks.ts';
 import { Device } from './device.ts';
 import { seededRandom, type Random } from './random.ts';
-import { createWorkspace, join, pushAs } from './team.ts';
+import { createWorkspace, inviteFor, pushAs } from '../../support/scene.ts';
 
 const FAULT_RATE = 0.08;
 
@@ -18,13 +18,22 @@ export async function simulate(server: TestServer, seed: number, steps: number) 
   const random = seededRandom(seed);
   const users = await Promise.all(['Ana', 'Ben', 'Ida', 'Sam'].map((n) => server.createUser(n)));
   const [admin, ...members] = users;
-  const workspaceIds = [await createWorkspace(server, users), await createWorkspace(server, users)];
+  const workspaceIds = [
+    await createWorkspace(server, 'Ops', admin, members),
+    await createWorkspace(server, 'Ops', admin, members),
+  ];
   await writeHistory(server, users, workspaceIds[0], random);
 
   const devices = [...users, members[0]].map((user) => new Device(server, user));
   devices.push(new Device(server, members[1], devices[2].disk));
   const accepted = new Map(devices.map((device) => [device, [] as OutboxEntry[]]));
 
+  /** Whatever is refused for someone who is still a member does not matter. */
+  async function bringBack(member, workspaceId) {
+    await pushAs(server, admin, workspaceId, ['invite_members', { emails: [member.email] }]);
+    const id = await inviteFor(server, workspaceId, member.email);
+    if (id) await pushAs(server, member, member.id, ['accept_invite', { id }]);
+  }
   const mishaps: ((device: Device) => unknown)[] = [
     (device: Device) => device.goOffline(),
     (device: Device) => device.goOnline(),
@@ -36,8 +45,7 @@ export async function simulate(server: TestServer, seed: number, steps: number) 
         'remove_member',
         { user_id: random.pick(members).id },
       ]),
-    () =>
-      Promise.all(members.map((member) => join(server, admin, random.pick(workspaceIds), member))),
+    () => Promise.all(members.map((member) => bringBack(member, random.pick(workspaceIds)))),
   ];
 
   try {

@@ -3,7 +3,7 @@ import type { Person } from '@ttt/server/demo/people';
 import { attachPhotos, jpeg } from '../files.ts';
 import { expect, submitSignIn } from '../fixtures.ts';
 import { button, field, sheet, text } from '../locators.ts';
-import { mutate } from '../seed.ts';
+import { mutate } from '../../../support/scene.ts';
 import type { Scene } from './walk.ts';
 
 export const see =

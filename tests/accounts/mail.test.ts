@@ -1,68 +1,48 @@
-import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { readdirSync, statSync } from 'node:fs';
-import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
-import { buffer } from 'node:stream/consumers';
 import { createLog } from '@ttt/server/log';
 import { mailFolder } from '@ttt/server/mail/mail-folder';
 import { createMailer } from '@ttt/server/mail/mailer';
 import { createInviteMailHandler } from '@ttt/server/workspaces/invite-mail';
-import PostalMime, { type Email } from 'postal-mime';
-import { SMTPServer } from 'smtp-server';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
-import { startTestServer, type TestServer, type TestUser } from '../support/server.ts';
+import { createWorkspace, mutate } from '../support/scene.ts';
+import { startTestServer, type TestServer } from '../support/server.ts';
+import { startSmtp } from '../support/smtp.ts';
 import { newAddress, post } from './helpers.ts';
 
+let refusalsLeft = 0;
+const smtp = await startSmtp({
+  disabledCommands: ['STARTTLS'],
+  allowInsecureAuth: true,
+  onAuth: ({ username, password }, _session, done) =>
+    password === 'p@ss' ? done(null, { user: username }) : done(new Error('Wrong password')),
+  onRcptTo: (_address, _session, done) => done(refusalsLeft-- > 0 ? new Error('Busy') : null),
+});
+
 describe('with SMTP_URL', () => {
-  let received: (Email & { recipients: string[] })[] = [];
-  let refusalsLeft = 0;
-  const smtp = new SMTPServer({
-    disabledCommands: ['STARTTLS'],
-    allowInsecureAuth: true,
-    disableReverseLookup: true,
-    onAuth: ({ username, password }, _session, done) =>
-      password === 'p@ss' ? done(null, { user: username }) : done(new Error('Wrong password')),
-    onRcptTo: (_address, _session, done) => done(refusalsLeft-- > 0 ? new Error('Busy') : null),
-    onData(stream, { envelope }, done) {
-      void buffer(stream).then(async (raw) => {
-        const recipients = envelope.rcptTo.map(({ address }) => address);
-        received.push({ ...(await PostalMime.parse(raw)), recipients });
-        done();
-      });
-    },
-  });
+  const received = smtp.mails;
   let server: TestServer;
 
   beforeAll(async () => {
-    await once(smtp.listen(0, '127.0.0.1'), 'listening');
-    const { port } = smtp.server.address() as AddressInfo;
     server = await startTestServer({
-      smtpUrl: `smtp://office%40firm.example:p%40ss@127.0.0.1:${port}`,
+      smtpUrl: smtp.url.replace('//', '//office%40firm.example:p%40ss@'),
       publicUrl: 'https://threads.firm.example',
       logLevel: 'silent',
     });
   });
   beforeEach(() => {
-    received = [];
+    received.length = 0;
     refusalsLeft = 0;
   });
   afterAll(async () => {
     await server.stop();
-    await new Promise<void>((resolve) => smtp.close(resolve));
+    await smtp.stop();
   });
-
-  async function push(user: TestUser, stream: string, name: string, args: object) {
-    const mutations = [{ id: randomUUID(), name, args }];
-    const { data, error } = await server.supabase(user).rpc('push', { stream, mutations });
-    expect(error ?? data.outcomes[0].refusal).toBeNull();
-  }
 
   async function invite(email: string, inviter = 'Ana', name = 'Ops') {
     const admin = await server.createUser(inviter);
-    const id = randomUUID();
-    await push(admin, admin.id, 'create_workspace', { id, name });
-    await push(admin, id, 'invite_members', { emails: [email] });
+    const id = await createWorkspace(server, name, admin);
+    await mutate(server, admin, id, 'invite_members', { emails: [email] });
   }
 
   test('the mailed code signs in, and stays off the disk', async () => {

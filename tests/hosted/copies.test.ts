@@ -73,7 +73,7 @@ test('copies share sessions and jobs, the project accepts their tokens, and no f
   expect((await client.rpc('my_workspaces')).data).toMatchObject([{ id: ws, name: 'Ops' }]);
 
   await push(ws, 'invite_members', { emails: [invited] });
-  await expect.poll(() => project.mails.filter(({ to }) => to === invited)).toHaveLength(1);
+  await expect.poll(() => project.smtp.to({ email: invited })).toHaveLength(1);
   expect(existsSync(dataDir)).toBe(false);
 });
 

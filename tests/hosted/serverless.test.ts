@@ -1,11 +1,19 @@
 import { createClient } from '@supabase/supabase-js';
 import { LIMITS } from '@ttt/server/accounts/throttle';
+import { Pool } from 'pg';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
 import { newAddress } from '../accounts/helpers.ts';
 import { startProject } from './support.ts';
 
 const project = await startProject();
-afterAll(() => project.stop());
+// A function never closes its connections: its host ends it.
+const connect = vi.spyOn(Pool.prototype, 'connect');
+const pools = new Set<Pool>();
+afterEach(() => connect.mock.contexts.forEach((pool) => pools.add(pool)));
+afterAll(async () => {
+  for (const pool of pools) if (pool !== project.sql) await pool.end();
+  await project.stop();
+});
 afterEach(() => vi.unstubAllEnvs());
 
 /** A new instance of the function, which is handed bare requests as its host would. */

@@ -1,15 +1,12 @@
-import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { buffer } from 'node:stream/consumers';
 import { openGateway } from '@ttt/server/gateway/gateway';
 import { listen } from '@ttt/server/http-server';
 import { createLog } from '@ttt/server/log';
 import { readSettings } from '@ttt/server/settings';
-import PostalMime from 'postal-mime';
-import { SMTPServer } from 'smtp-server';
 import { createTestDatabase } from '../support/cluster.ts';
+import { startSmtp } from '../support/smtp.ts';
 import { hostedEnvironment } from './environment.ts';
 
 /**
@@ -17,21 +14,7 @@ import { hostedEnvironment } from './environment.ts';
  * server. `env` is what an operator would give each hosted copy.
  */
 export async function startProject() {
-  const mails: { to: string; text: string }[] = [];
-  const smtp = new SMTPServer({
-    authOptional: true,
-    disabledCommands: ['STARTTLS'],
-    disableReverseLookup: true,
-    onData(stream, { envelope }, done) {
-      void buffer(stream).then(async (raw) => {
-        const { text = '' } = await PostalMime.parse(raw);
-        mails.push({ to: envelope.rcptTo[0].address, text });
-        done();
-      });
-    },
-  });
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
-
+  const smtp = await startSmtp();
   const database = await createTestDatabase();
   const dataDir = mkdtempSync(join(tmpdir(), 'ttt-project-'));
   const { signingKey } = readSettings({}, hostedEnvironment).supabase!;
@@ -44,19 +27,22 @@ export async function startProject() {
   return {
     url: http.url,
     sql: platform.database.pool,
-    mails,
-    codeFor: (email) => mails.findLast(({ to }) => to === email)?.text.match(/^\d{6}$/m)?.[0],
+    smtp,
+    codeFor: (email) =>
+      smtp
+        .to({ email })
+        .at(-1)
+        ?.text.match(/^\d{6}$/m)?.[0],
     env: {
       ...hostedEnvironment,
       SUPABASE_URL: http.url,
       DATABASE_URL: database.url,
-      SMTP_URL: `smtp://127.0.0.1:${(smtp.server.address() as any).port}`,
+      SMTP_URL: smtp.url,
       LOG_LEVEL: 'error',
     },
     async stop() {
       realtime.close();
-      smtp.close();
-      await http.close();
+      await Promise.all([smtp.stop(), http.close()]);
       await platform.database.close();
       await database.drop();
       rmSync(dataDir, { recursive: true, force: true });

@@ -11,7 +11,7 @@ import {
   times,
 } from '../database/support.ts';
 import { routeAlerts, runJobs, sendDue, sendLater, smtp } from './support/office.ts';
-import { headerOf } from './support/smtp.ts';
+import { headerOf } from '../support/smtp.ts';
 
 const set = (person, settings) => person.mutate(person.id, 'update_notifications', settings);
 const waitingFor = ({ id }) =>

@@ -8,7 +8,7 @@ import { createWorkspace } from '../support/scene.ts';
 import { startTestServer } from '../support/server.ts';
 import { startDovecot } from './support/dovecot.ts';
 import { compose, forwards, replies } from './support/samples.ts';
-import { startSmtp } from './support/smtp.ts';
+import { startSmtp } from '../support/smtp.ts';
 
 const smtp = await startSmtp();
 afterAll(() => smtp.stop());

@@ -1,6 +1,5 @@
-import { once } from 'node:events';
-import { SMTPServer } from 'smtp-server';
 import { startExpo } from '../../support/push-providers.ts';
+import { startSmtp } from '../../support/smtp.ts';
 
 const OUTAGE = 10_000;
 
@@ -11,10 +10,7 @@ export async function startProviders() {
   let down = false;
   let refusedMails = 0;
 
-  const smtp = new SMTPServer({
-    disabledCommands: ['STARTTLS', 'AUTH'],
-    disableReverseLookup: true,
-    closeTimeout: 100,
+  const smtp = await startSmtp({
     onConnect(_session, done) {
       if (down) refusedMails++;
       done(down ? Object.assign(new Error('Down'), { responseCode: 421 }) : null);
@@ -26,12 +22,9 @@ export async function startProviders() {
       });
     },
   });
-  // A killed server resets its connections.
-  smtp.on('error', () => {});
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
 
   return {
-    env: { EXPO_BASE_URL: expo.url, SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}` },
+    env: { EXPO_BASE_URL: expo.url, SMTP_URL: smtp.url },
     mailedTo,
     pushedTo: expo.sentTo,
     setDown(isDown: boolean) {
@@ -40,6 +33,6 @@ export async function startProviders() {
       expo.faults = Array.from({ length: isDown ? OUTAGE : 0 }, () => 503);
     },
     bothRefused: () => refusedMails > 0 && expo.faults.length < OUTAGE,
-    stop: () => Promise.all([expo.stop(), new Promise((resolve) => smtp.close(resolve))]),
+    stop: () => Promise.all([expo.stop(), smtp.stop()]),
   };
 }

@@ -9,7 +9,7 @@ import { readSettings } from '@ttt/server/settings';
 import { afterAll, expect } from 'vitest';
 import { server, sql } from '../../database/support.ts';
 import { compose } from './samples.ts';
-import { startSmtp } from './smtp.ts';
+import { startSmtp } from '../../support/smtp.ts';
 
 export const MAILBOX = 'tasks@firm.example';
 export const smtp = await startSmtp();

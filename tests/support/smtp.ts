@@ -4,10 +4,10 @@ import { buffer } from 'node:stream/consumers';
 import PostalMime, { type Email } from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
 
-export type SentMail = Email & { recipients: string[] };
+type SentMail = Email & { recipients: string[] };
 
 /** An SMTP server on loopback that keeps what it is given. `refuse` can answer for a recipient. */
-export async function startSmtp() {
+export async function startSmtp(options = {}) {
   const mails: SentMail[] = [];
   const refuse = new Map<string, { code: number; text: string }>();
   const smtp = new SMTPServer({
@@ -25,10 +25,14 @@ export async function startSmtp() {
         done();
       });
     },
+    ...options,
   });
+  // A server that stops or is killed in the middle of a mail resets its connection.
+  smtp.on('error', () => {});
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
   return {
     url: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
+    mails,
     refuse,
     to: ({ email }) => mails.filter(({ recipients }) => recipients.includes(email)),
     stop: () => new Promise<void>((done) => smtp.close(done)),

@@ -3,18 +3,21 @@ call app.sync_table('threads', 'workspace',
   first_load => $$status <> 'finished'$$,
   delivery => $$case when private then 'hidden' else 'broadcast' end$$);
 
--- The thread that a mutation names. One that its user cannot see is refused like one that does
--- not exist.
-create function app.thread_of(m app.mutation) returns public.threads
+-- A thread that a mutation's user cannot see is refused like one that does not exist.
+create function app.visible_thread(m app.mutation, thread public.threads) returns public.threads
 language plpgsql set search_path = '' as $$
-declare
-  thread public.threads;
 begin
-  select * into thread from public.threads where id = (m.args ->> 'thread_id')::uuid;
   if thread.workspace_id = m.stream_id and app.takes_part(thread, m.user_id) then
     return thread;
   end if;
   perform app.require(false, 'no_such_thread');
+end $$;
+
+-- The thread that a mutation names.
+create function app.thread_of(m app.mutation) returns public.threads
+language plpgsql set search_path = '' as $$
+begin
+  return app.visible_thread(m, (select threads from public.threads where id = (m.args ->> 'thread_id')::uuid));
 end $$;
 
 -- Last write wins, by the device's time (`at`, in epoch milliseconds) capped at the time of

@@ -41,7 +41,8 @@ begin
   return new;
 end $$;
 
--- The views `changes` and `first_load` list the rows of all synced tables in one shape.
+-- The views `changes` and `first_load` list the rows of all synced tables, in the shape of
+-- signed_in.wire_row. They spell it out, as a call for each row would cost as much again.
 create procedure app.define_change_views()
 language plpgsql set search_path = '' as $$
 declare
@@ -55,7 +56,7 @@ begin
         select string_agg(
           format(
             'select %L::text as kind, t.%I as stream_id, t.version, (%s)::text as delivery,
-               signed_in.wire_row(%L, t) as wire_row from public.%I t',
+               json_build_object(''table'', %L, ''row'', t) as wire_row from public.%I t',
             kind, stream_column, delivery, name, name
           ) || case when view_name = 'first_load' then ' where ' || first_load else '' end,
           ' union all '

@@ -28,6 +28,8 @@ declare
   batch uuid[];
 begin
   perform app.open_stream(ws);
+  -- Waits out the indexer, which locks threads in another order, and leaves it nothing to do here.
+  delete from private.search_progress where workspace_id = ws;
   batch := array(select id from public.threads where workspace_id = ws order by version limit 500);
   if batch <> '{}' then
     delete from public.activity where thread_id = any (batch);

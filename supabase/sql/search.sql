@@ -124,15 +124,12 @@ begin
 end $$;
 
 -- Threads whose subject matches, then those with a matching message. It checks access itself,
--- because row-level security would keep PostgreSQL from using the word index.
-create function public.search_threads(
-  ws uuid,
-  q text,
-  statuses public.thread_status[] default null,
-  assignee uuid default null,
-  skip integer default 0
+-- because row-level security would keep PostgreSQL from using the word index. It is stable, so
+-- access and text come from one snapshot.
+create function app.search_page(
+  ws uuid, q text, statuses public.thread_status[], assignee uuid, skip integer
 ) returns jsonb
-language plpgsql security definer set search_path = '' as $$
+language plpgsql stable set search_path = '' as $$
 declare
   page_size constant integer := 30;
   wanted constant integer := least(greatest(skip, 0), 3000) + page_size;
@@ -148,11 +145,6 @@ begin
   terms := app.words(coalesce(q, ''), in_query => true);
   if terms = '{}' or length(btrim(q)) < 2 then
     return '[]';
-  end if;
-
-  -- The server's indexer is a second or so behind, and a search must not be.
-  if exists (select from app.unindexed_workspaces where workspace_id = ws) then
-    while app.index_messages(ws) loop end loop;
   end if;
 
   matches := app.newest_matches(ws, true, terms, statuses, assignee, '{}', wanted);
@@ -178,5 +170,23 @@ begin
     left join public.messages message on message.thread_id = hit.thread_id and message.seq = hit.seq
     where place > coalesce(skip, 0)
   );
+end $$;
+
+-- The server's indexer is a second or so behind, and a search must not be.
+create function public.search_threads(
+  ws uuid,
+  q text,
+  statuses public.thread_status[] default null,
+  assignee uuid default null,
+  skip integer default 0
+) returns jsonb
+language plpgsql security definer set search_path = '' as $$
+begin
+  if app.role_of(ws, auth.uid()) is not null
+    and exists (select from app.unindexed_workspaces where workspace_id = ws)
+  then
+    while app.index_messages(ws) loop end loop;
+  end if;
+  return app.search_page(ws, q, statuses, assignee, skip);
 end $$;
 call app.expose('public.search_threads');

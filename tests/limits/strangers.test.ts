@@ -184,6 +184,7 @@ describe('on a disk', () => {
     expect([await stranger.upload(1), await stranger.send()]).toEqual(['storage_full', 429]);
     expect((await sam.client.rpc('mail_setup', { ws: stranger.ws, renew: true })).status).toBe(429);
     expect(await sam.load(stranger.ws, 'threads')).toHaveLength(1);
+    expect(await sam.rpc('search_threads', { ws: stranger.ws, q: 'quote' })).toHaveLength(1);
     expect(await getCode(server, sam.email)).toHaveLength(6);
     expect([await known.upload(1), await known.send()]).toEqual(['stored', 200]);
 

@@ -4,26 +4,34 @@ import { repeat } from '../repeat.ts';
 
 const everyMs = 1000;
 
-/** Brings a workspace's search index up to date, in one transaction for each batch. */
-export async function indexMessages(pool: Pool, workspaceId: string, stopping?: AbortSignal) {
-  for (let more = true; more && !stopping?.aborted;) {
-    const { rows } = await pool.query<{ more: boolean }>('select app.index_messages($1) as more', [
-      workspaceId,
-    ]);
-    more = rows[0]?.more === true;
-  }
+/** Gives whether there is more. */
+async function indexBatch(pool: Pool, workspaceId: string) {
+  const { rows } = await pool.query<{ more: boolean }>('select app.index_messages($1) as more', [
+    workspaceId,
+  ]);
+  return rows[0]?.more === true;
 }
 
-/** Keeps close behind the senders, so that a search has little left to index first. */
+/** Brings a workspace's search index up to date, in one transaction for each batch. */
+export async function indexMessages(pool: Pool, workspaceId: string) {
+  for (let more = true; more;) more = await indexBatch(pool, workspaceId);
+}
+
+/**
+ * Keeps close behind the senders, so that a search has little left to index first. Workspaces take
+ * turns, so one that never catches up cannot keep the others waiting.
+ */
 export function startIndexer(pool: Pool, log: Log) {
   const warn = (err: unknown) => log.warn({ err }, 'Could not index messages');
   return repeat(async (stopping) => {
     const behind = await pool
       .query<{ workspace_id: string }>('select workspace_id from app.unindexed_workspaces')
       .catch(warn);
+    let waitMs = everyMs;
     for (const { workspace_id } of behind?.rows ?? []) {
-      await indexMessages(pool, workspace_id, stopping).catch(warn);
+      if (stopping.aborted) break;
+      if (await indexBatch(pool, workspace_id).catch(warn)) waitMs = 0;
     }
-    return everyMs;
+    return waitMs;
   });
 }

@@ -27,7 +27,7 @@ describe('names', () => {
     expect(names(defined)).toEqual(names(inSql));
     // The outbox needs these, whether it shows their effect or only sends them quietly.
     const queued = defined.filter(({ predict, quiet }) => predict || quiet);
-    expect(names(model.mutations)).toEqual(names(queued));
+    expect(names(model.mutations())).toEqual(names(queued));
   });
 
   test('of tables', async () => {

@@ -31,7 +31,7 @@ test(
   async () => {
     const { workspaceId, devices } = await startTeam(server, ['Ana', 'Ben', 'Ida']);
     const random = seededRandom('predictions');
-    const unchecked = new Set(model.mutations.map(({ name }) => name));
+    const unchecked = new Set(model.mutations().map(({ name }) => name));
 
     for (let round = 0; round < 4 || (unchecked.size > 0 && round < 60); round++) {
       for (const [name, action] of actions) {

@@ -3,7 +3,6 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { AccountGate } from './features/accounts/AccountGate';
 import { ProfileGate } from './features/profiles/ProfileGate';
 import { SyncProvider } from './features/sync/SyncProvider';
-import { CurrentWorkspaceProvider } from './features/workspaces/current-workspace';
 import { Navigation } from './navigation/Navigation';
 import { KeyboardProvider } from './platform/keyboard';
 import { forgetLink } from './platform/links';
@@ -21,9 +20,7 @@ export function App() {
             <AccountGate>
               <SyncProvider>
                 <ProfileGate>
-                  <CurrentWorkspaceProvider>
-                    <Navigation />
-                  </CurrentWorkspaceProvider>
+                  <Navigation />
                 </ProfileGate>
               </SyncProvider>
             </AccountGate>

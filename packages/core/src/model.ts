@@ -52,7 +52,7 @@ export const model: Model = {
     userWorkspaces,
     workspaces,
   ],
-  mutations: [
+  mutations: () => [
     addParticipant,
     assignThread,
     completeReminder,

@@ -62,7 +62,10 @@ export async function expectAllDelivered(
   const refusals = new Map(outcomes.rows.map((row) => [row.mutation_id, row.refusal]));
   const messages = await server.sql.query('select id, thread_id, seq from messages');
   const stored = new Map(messages.rows.map((row) => [row.id, row]));
-  const quiet = model.mutations.filter((mutation) => mutation.quiet).map(({ name }) => name);
+  const quiet = model
+    .mutations()
+    .filter((mutation) => mutation.quiet)
+    .map(({ name }) => name);
   const lastSeq = new Map<string, number>();
 
   for (const entry of accepted.filter(({ name }) => !quiet.includes(name))) {

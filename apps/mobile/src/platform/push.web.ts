@@ -1,6 +1,5 @@
 // The other half is public/push-worker.js, which gets each push and each click.
 import type { CredentialStorage } from '@ttt/core/accounts/saved-session';
-import { z } from 'zod';
 import { reportTap } from './notification-taps.web';
 import type { PushAddress } from './push';
 
@@ -46,12 +45,10 @@ async function closeNotifications(filter?: GetNotificationOptions) {
   for (const shown of (await (await worker())?.getNotifications(filter)) ?? []) shown.close();
 }
 
-const tap = z.object({ open: z.string() });
-
 if (canTakePush) {
   navigator.serviceWorker.addEventListener('message', ({ data, ports: [reply] }) => {
-    const path = tap.safeParse(data).data?.open;
-    if (path) reportTap(path);
+    const path = (data as { open?: unknown } | null)?.open;
+    if (path && typeof path === 'string') reportTap(path);
     else if (data === 'thread-on-screen') reply?.postMessage(threadOnScreen);
   });
 }

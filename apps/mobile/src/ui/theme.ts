@@ -91,9 +91,11 @@ export function useColors(): Colors {
 export function createStyles<const Styles extends Record<string, ViewStyle | TextStyle>>(
   build: (colors: Colors) => Styles,
 ) {
-  const lightStyles = StyleSheet.create(build(light));
-  const darkStyles = StyleSheet.create(build(dark));
+  const sheets = new Map<Colors, Styles>();
   return function useStyles() {
-    return useColors() === dark ? darkStyles : lightStyles;
+    const colors = useColors();
+    const sheet = sheets.get(colors) ?? StyleSheet.create(build(colors));
+    sheets.set(colors, sheet);
+    return sheet;
   };
 }

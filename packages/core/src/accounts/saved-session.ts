@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { parseJson } from './api.ts';
 
 /** One private value on the device. */
@@ -9,26 +8,42 @@ export interface CredentialStorage {
   watch?(onChange: () => void): () => void;
 }
 
-// In a browser the token is in a cookie that scripts cannot read, so it is absent here.
-const token = z.object({ refreshToken: z.string().optional() });
-const account = token.extend({ userId: z.string(), email: z.string() });
-const savedSession = z.object({
-  serverUrl: z.string(),
-  account: account.nullable(),
-  /** Sessions that were signed out on this device, which the server has yet to hear of. */
-  toEnd: z.array(token),
-});
+interface Token {
+  /** In a browser it is in a cookie that scripts cannot read, and so absent here. */
+  refreshToken?: string | undefined;
+}
 
-export type Account = z.output<typeof account>;
-export type SavedSession = z.output<typeof savedSession>;
+export interface Account extends Token {
+  userId: string;
+  email: string;
+}
+
+export interface SavedSession {
+  serverUrl: string;
+  account: Account | null;
+  /** Sessions that were signed out on this device, which the server has yet to hear of. */
+  toEnd: Token[];
+}
+
+/** By hand, since zod would take longer to set up than all the rest of restoring a session. */
+function isWhole(saved: Partial<SavedSession>): saved is SavedSession {
+  const { account, toEnd } = saved;
+  const isToken = (token: Token | null) =>
+    token !== null && ['string', 'undefined'].includes(typeof token.refreshToken);
+  const isAccount =
+    typeof account?.userId === 'string' && typeof account.email === 'string' && isToken(account);
+  return (account === null || isAccount) && Array.isArray(toEnd) && toEnd.every(isToken);
+}
 
 export function openSavedSession(storage: CredentialStorage, serverUrl: string) {
   let lastUpdate: Promise<unknown> = Promise.resolve();
 
   async function load(): Promise<SavedSession> {
-    const saved = savedSession.safeParse(parseJson((await storage.read()) ?? '')).data;
+    const saved = parseJson((await storage.read()) ?? '') as Partial<SavedSession> | undefined;
     // One server's tokens are never sent to another.
-    return saved?.serverUrl === serverUrl ? saved : { serverUrl, account: null, toEnd: [] };
+    return saved?.serverUrl === serverUrl && isWhole(saved)
+      ? saved
+      : { serverUrl, account: null, toEnd: [] };
   }
 
   return {

@@ -64,6 +64,7 @@ export function createFiles({ client, device, storage, held, uploads, clock }: F
     if (outbox.get() === seen) return;
     seen = outbox.get();
     uploads.keepOnly(outbox.get());
+    if (!held.all.some(({ draft }) => draft)) return;
     for (const { id, home } of filesOf(outbox.get())) {
       const file = held.all.find((other) => other.id === id);
       if (file?.draft) held.put({ ...file, draft: undefined, home }).catch(() => {});

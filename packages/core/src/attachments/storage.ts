@@ -7,8 +7,6 @@ import type { StoredFile } from './stored-file.ts';
 /** A URL is used at once, and on Supabase it outlives its reader's access. */
 const URL_SECONDS = 60;
 
-const refusalBody = z.object({ statusCode: z.coerce.string(), message: z.string() });
-
 export type Storage = ReturnType<typeof openStorage>;
 
 /** Supabase Storage, or the gateway. Uploads bypass supabase-js, which reports no progress. */
@@ -50,6 +48,7 @@ export function openStorage(
       // From a proxy, with a body of its own.
       if (status === 413) throw new Refusal('file_too_large');
 
+      const refusalBody = z.object({ statusCode: z.coerce.string(), message: z.string() });
       const { statusCode, message } = refusalBody.parse(JSON.parse(body));
       // It is there already; or access is lost, for which the push gets the reason.
       if (statusCode === '409' || message.includes('row-level security')) return;

@@ -1,12 +1,5 @@
 // A day is "2027-02-03" and a time "09:30", both on the device's clock.
 import { DateTime } from 'luxon';
-import { z } from 'zod';
-
-export const calendarDay = z.iso
-  .date('Choose a day.')
-  .refine((day) => day >= '1901' && day < '2999', 'Check the year.');
-
-export const timeOfDay = z.iso.time({ precision: -1, error: 'Choose a time.' });
 
 export function dayAndTime(at: number) {
   const [day = '', time = ''] = (DateTime.fromMillis(at).toISO() ?? '').split('T');

@@ -1,4 +1,4 @@
-import { calendarDay } from '../dates/days.ts';
+import { calendarDay } from '../dates/schemas.ts';
 import { fold } from '../threads/assignees.ts';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import type { ArchivePlace } from '../archive/pages.ts';
-import { calendarDay, dayAndTime, deviceZone, instantOf, timeOfDay } from '../dates/days.ts';
+import { dayAndTime, deviceZone, instantOf } from '../dates/days.ts';
+import { calendarDay, timeOfDay } from '../dates/schemas.ts';
 import { instant, millis } from '../instants.ts';
 import { change, type SyncClient } from '../sync/client.ts';
 import type { WireRow } from '../sync/protocol.ts';

@@ -1,7 +1,7 @@
 import type { Clock } from '../clock.ts';
 import { Health } from './health.ts';
 import { liveQuery, type LiveQuery } from './live-query.ts';
-import type { Model, Mutation } from './mutation.ts';
+import type { Model, Mutation, MutationNamed } from './mutation.ts';
 import { Outbox } from './outbox.ts';
 import { Refusal, type RpcArgs, type RpcName, type Transport, type WireRow } from './protocol.ts';
 import { push, Pusher, type Prepare } from './pusher.ts';
@@ -42,7 +42,7 @@ export class SyncClient {
   readonly store: LocalStore;
   private readonly health: Health;
   private readonly transport: Transport;
-  private readonly mutations: ReadonlyMap<string, Mutation>;
+  private readonly mutationNamed: MutationNamed;
   private readonly serverClock: ServerClock;
   private readonly keeper: ViewKeeper;
   private readonly replica: Replica;
@@ -72,7 +72,9 @@ export class SyncClient {
     }));
     const store = (this.store = health.watchStore(devices.store));
     const transport = (this.transport = health.watchTransport(devices.transport));
-    const mutations = (this.mutations = new Map(model.mutations.map((m) => [m.name, m])));
+    let mutations: ReadonlyMap<string, Mutation> | undefined;
+    const mutationNamed = (this.mutationNamed = (name) =>
+      (mutations ??= new Map(model.mutations().map((m) => [m.name, m]))).get(name));
     const serverClock = (this.serverClock = new ServerClock(store, clock));
 
     const replica = (this.replica = new Replica({
@@ -90,7 +92,7 @@ export class SyncClient {
     }));
     this.keeper = new ViewKeeper({
       userId,
-      mutations,
+      mutationNamed,
       confirmed: () => replica.rows,
       outbox: () => outbox.entries,
       isLoaded: (stream) => replica.cursor(stream)?.loaded ?? false,
@@ -101,7 +103,7 @@ export class SyncClient {
       outbox,
       transport,
       clock,
-      mutations,
+      mutationNamed,
       prepare,
       // An entry leaves the store only after its confirmed rows are in it.
       settle: async (heads) => {
@@ -120,7 +122,7 @@ export class SyncClient {
     this.streams.start();
     await this.outbox.load();
     const shelves = this.outbox.entries.flatMap(
-      ({ name, args }) => this.mutations.get(name)?.shelf?.(args) ?? [],
+      ({ name, args }) => this.mutationNamed(name)?.shelf?.(args) ?? [],
     );
     await Promise.all(shelves.map((shelf) => this.loadShelf(shelf)));
   }
@@ -169,7 +171,7 @@ export class SyncClient {
 
   /** What the user typed into an outbox entry, if anything. */
   textOf({ name, args }: Change): string | undefined {
-    return this.mutations.get(name)?.text?.(args);
+    return this.mutationNamed(name)?.text?.(args);
   }
 
   /** Asks the server. Fails with a `CallError`. */

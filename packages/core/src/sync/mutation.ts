@@ -38,10 +38,13 @@ export const defineMutation = <Args, Input>(
   mutation: { args: z.ZodType<Args, Input> } & NoInfer<Mutation<Args, Input>>,
 ): Mutation<Args, Input> => mutation;
 
+export type MutationNamed = (name: string) => Mutation | undefined;
+
 /** Everything that the features hand to the sync client. */
 export interface Model {
   tables: Table[];
-  mutations: Mutation[];
+  /** Asked for when first needed, so that a start with an empty outbox builds none of their schemas. */
+  mutations(): Mutation[];
   /** The workspaces to follow, going by the rows of the user's own stream. */
   workspaceIds(rows: Rows, userId: string): string[];
 }

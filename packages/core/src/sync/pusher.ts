@@ -1,6 +1,6 @@
 import type { Clock } from '../clock.ts';
 import { Backoff } from './backoff.ts';
-import type { Mutation } from './mutation.ts';
+import type { MutationNamed } from './mutation.ts';
 import type { Outbox, OutboxEntry } from './outbox.ts';
 import {
   PROTOCOL,
@@ -27,7 +27,7 @@ export interface PusherOptions {
   outbox: Outbox;
   transport: Transport;
   clock: Clock;
-  mutations: ReadonlyMap<string, Mutation>;
+  mutationNamed: MutationNamed;
   prepare?: Prepare;
   /** Waits until the device holds these versions. False if the server was restored meanwhile. */
   settle: (heads: Head[]) => Promise<boolean>;
@@ -99,7 +99,7 @@ export class Pusher {
   }
 
   private nextBatch(stream: string): OutboxEntry[] {
-    const { outbox, mutations, prepare } = this.options;
+    const { outbox, mutationNamed, prepare } = this.options;
     const batch: OutboxEntry[] = [];
     const busyLanes = new Set<string>();
     const heldLanes = new Set<string>();
@@ -108,7 +108,7 @@ export class Pusher {
     for (const entry of outbox.entries) {
       if (entry.stream !== stream || entry.state !== 'queued') continue;
       if (!outbox.isSaved(entry) || batch.length === BATCH_SIZE) break;
-      const lane = mutations.get(entry.name)?.lane?.(entry.args) ?? stream;
+      const lane = mutationNamed(entry.name)?.lane?.(entry.args) ?? stream;
       if (heldLanes.has(lane)) continue;
 
       const work = this.preparation.get(entry.id) === 'done' ? undefined : prepare?.(entry);
@@ -144,10 +144,10 @@ export class Pusher {
   }
 
   private async setAside(entries: OutboxEntry[]) {
-    const { outbox, mutations } = this.options;
+    const { outbox, mutationNamed } = this.options;
     for (const { id, name } of entries) {
       this.suspects.clear(id);
-      const saved = mutations.get(name)?.quiet
+      const saved = mutationNamed(name)?.quiet
         ? outbox.remove([id])
         : outbox.fail(id, SERVER_ERROR);
       // Unsaved, the entry is tried again at the next start.
@@ -156,7 +156,7 @@ export class Pusher {
   }
 
   private async send(stream: string, batch: OutboxEntry[]) {
-    const { outbox, transport, mutations, settle } = this.options;
+    const { outbox, transport, mutationNamed, settle } = this.options;
     outbox.signal(idsOf(batch), 'push');
     const { outcomes, heads } = await push(transport, stream, batch);
     if (this.stopped) return;
@@ -164,7 +164,7 @@ export class Pusher {
 
     const refusals = new Map(outcomes.map(({ id, refusal }) => [id, refusal]));
     const reportable = (entry: OutboxEntry) =>
-      !mutations.get(entry.name)?.quiet && refusals.get(entry.id);
+      !mutationNamed(entry.name)?.quiet && refusals.get(entry.id);
     const through = idsOf(batch.filter((entry) => !reportable(entry)));
     outbox.signal(through, 'accept');
     for (const entry of batch) {

@@ -1,5 +1,5 @@
 import { dequal } from 'dequal/lite';
-import type { Draft, Mutation } from './mutation.ts';
+import type { Draft, MutationNamed } from './mutation.ts';
 import type { OutboxEntry } from './outbox.ts';
 import { RowIndex, type Rows } from './row-index.ts';
 import { groupOf, type Table, type TableRow, type Versioned } from './table.ts';
@@ -29,7 +29,7 @@ export interface View extends Rows {
 
 export interface ViewSources {
   userId: string;
-  mutations: ReadonlyMap<string, Mutation>;
+  mutationNamed: MutationNamed;
   confirmed(): Rows;
   outbox(): readonly OutboxEntry[];
   isLoaded(stream: string): boolean;
@@ -91,7 +91,7 @@ export class ViewKeeper {
 
   /** Replays the outbox over the confirmed rows, and gives the predictions that changed. */
   private predictAgain(): TableRow[] {
-    const { userId, mutations } = this.sources;
+    const { userId, mutationNamed } = this.sources;
     const before = this.predicted;
     const after = new RowIndex();
     const draft: Draft = {
@@ -100,7 +100,7 @@ export class ViewKeeper {
     };
     for (const { id, stream, name, args, at, state } of this.sources.outbox()) {
       if (state !== 'failed')
-        mutations.get(name)?.predict?.(draft, args, { id, stream, userId, at });
+        mutationNamed(name)?.predict?.(draft, args, { id, stream, userId, at });
     }
     this.predicted = after;
 

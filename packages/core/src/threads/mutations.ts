@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { countFinished } from '../archive/predict.ts';
-import { calendarDay } from '../dates/days.ts';
+import { calendarDay } from '../dates/schemas.ts';
 import { repeatRules } from '../dates/repeats.ts';
 import { instant } from '../instants.ts';
 import { isLogged, logEvent } from '../messages/predict.ts';

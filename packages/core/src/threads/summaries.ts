@@ -64,7 +64,7 @@ function describeParties({ created_by, assignee_id }: Thread, { me, nameOf }: Na
 }
 
 /** What colleagues would see, unlike my read marks and following. */
-const sharedWork = new Set(
+const isSharedWork = (name: string) =>
   [
     createThread,
     renameThread,
@@ -76,13 +76,12 @@ const sharedWork = new Set(
     sendMessage,
     editMessage,
     deleteMessage,
-  ].map(({ name }) => name),
-);
+  ].some((mutation) => mutation.name === name);
 
 function unsentByThread(outbox: readonly OutboxEntry[]) {
   const unsent = new Map<string | undefined, ThreadSummary['unsent']>();
   for (const { name, args, state } of outbox) {
-    if (state === 'sent' || !sharedWork.has(name)) continue;
+    if (state === 'sent' || !isSharedWork(name)) continue;
     const { id, thread_id = id } = args as { id?: string; thread_id?: string };
     if (state === 'failed') unsent.set(thread_id, 'failed');
     else if (!unsent.has(thread_id)) unsent.set(thread_id, 'sending');

@@ -2,7 +2,7 @@ import { createSession, type Session } from '@ttt/core/accounts/session';
 import { useEffect, useMemo, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { credentialStorage, transport } from '../../platform/credentials';
 import { chosenServerUrl, fixedServerUrl } from '../../platform/server-address';
-import { Loading } from '../../ui/Loading';
+import { Starting } from '../../ui/Starting';
 import { followSignOuts } from '../notifications/follow-sign-outs';
 import { ServerScreen } from './ServerScreen';
 import { SignInFlow } from './SignInFlow';
@@ -42,7 +42,7 @@ export function AccountGate({ children }: { children: ReactNode }) {
     const onBack = session && (() => setChoosing(false));
     return <ServerScreen current={session?.serverUrl} onChoose={choose} onBack={onBack} />;
   }
-  if (!session) return <Loading />;
+  if (!session) return <Starting />;
   const onChangeServer = fixedServerUrl ? undefined : () => setChoosing(true);
   return (
     <SessionGate session={session} onChangeServer={onChangeServer}>
@@ -75,6 +75,6 @@ function SessionGate({ session, onChangeServer, children }: SessionGateProps) {
       </SignedInContext>
     );
   }
-  if (state.status !== 'signed-out') return <Loading />;
+  if (state.status !== 'signed-out') return <Starting />;
   return <SignInFlow session={session} rejected={state.rejected} onChangeServer={onChangeServer} />;
 }

@@ -1,4 +1,4 @@
-import { calendarDay } from '@ttt/core/dates/days';
+import { calendarDay } from '@ttt/core/dates/schemas';
 import type { Due } from '@ttt/core/due/actions';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -8,14 +8,19 @@ import { transport } from '../../platform/credentials';
 import { newId } from '../../platform/ids';
 import { deviceValue, dropPushAddress, pushAddress } from '../../platform/push';
 
-const registrations = z.array(
-  z.object({ id: z.string(), serverUrl: z.string(), userId: z.string() }),
-);
-type Registration = z.output<typeof registrations>[number];
+interface Registration {
+  id: string;
+  serverUrl: string;
+  userId: string;
+}
 
 const storage = deviceValue('push-registrations');
-const read = async () =>
-  registrations.safeParse(parseJson((await storage.read()) ?? '')).data ?? [];
+
+async function read() {
+  const saved = parseJson((await storage.read()) ?? '');
+  return Array.isArray(saved) ? (saved as Registration[]) : [];
+}
+
 const write = (all: Registration[]) => storage.write(JSON.stringify(all));
 
 let queue: Promise<unknown> = Promise.resolve();

@@ -42,7 +42,7 @@ export function SignOutButton({ asRow }: { asRow?: boolean }) {
 }
 
 /** Read marks and the like, which nobody thinks of as their work. */
-const bookkeeping = new Set(model.mutations.flatMap(({ name, quiet }) => (quiet ? name : [])));
+const bookkeeping = new Set(model.mutations().flatMap(({ name, quiet }) => (quiet ? name : [])));
 
 function unsentWork({ view, drafts, files }: Client): string {
   const changes = view

@@ -1,15 +1,17 @@
 import { NewerStoreError } from '@ttt/core/sync/store-format';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import { useEffect, useState, type ReactNode } from 'react';
+import { afterPaint } from '../../platform/after-paint';
 import { forgetLink } from '../../platform/links';
 import { AvatarPhoto } from '../../ui/Avatar';
 import { EmptyState } from '../../ui/EmptyState';
-import { Loading } from '../../ui/Loading';
 import { Screen } from '../../ui/Screen';
+import { Starting } from '../../ui/Starting';
 import { showToast } from '../../ui/toast';
 import { useSession } from '../accounts/useSession';
 import { isDeleted, watchForDeletion } from '../deletion/watch-for-deletion';
 import { PersonPhoto } from '../profiles/PersonPhoto';
+import { CurrentWorkspaceProvider } from '../workspaces/current-workspace';
 import { openDeviceClient, type DeviceClient } from './device-client';
 import { reportRefusals } from './report-refusals';
 import { SyncContext, type Sync } from './useClient';
@@ -29,7 +31,7 @@ export function SyncProvider({ children }: { children: ReactNode }) {
 
 function OpenData({ children, onRetry }: { children: ReactNode; onRetry: () => void }) {
   const { session, userId } = useSession();
-  const [sync, setSync] = useState<Sync | 'busy' | 'failed' | 'newer'>('busy');
+  const [sync, setSync] = useState<(Sync & DeviceClient) | 'busy' | 'failed' | 'newer'>('busy');
 
   useEffect(() => {
     async function signOut(device: DeviceClient) {
@@ -42,7 +44,7 @@ function OpenData({ children, onRetry }: { children: ReactNode; onRetry: () => v
       (device) => {
         device.client.onClose(reportRefusals(device.client));
         device.client.onClose(watchForDeletion(device.client, session));
-        setSync({ client: device.client, cabinet: device.cabinet, signOut: () => signOut(device) });
+        setSync({ ...device, signOut: () => signOut(device) });
         return device;
       },
       (error: unknown) => setSync(error instanceof NewerStoreError ? 'newer' : 'failed'),
@@ -51,7 +53,9 @@ function OpenData({ children, onRetry }: { children: ReactNode; onRetry: () => v
       void opening.then((device) => device && (isDeleted(session) ? wipe(device) : device.close()));
   }, [session, userId]);
 
-  if (sync === 'busy') return <Loading />;
+  useEffect(() => (typeof sync === 'object' ? afterPaint(sync.connect) : undefined), [sync]);
+
+  if (sync === 'busy') return <Starting />;
   if (sync === 'newer') {
     return (
       <Screen>
@@ -66,7 +70,9 @@ function OpenData({ children, onRetry }: { children: ReactNode; onRetry: () => v
   if (sync !== 'failed') {
     return (
       <SyncContext value={sync}>
-        <AvatarPhoto value={PersonPhoto}>{children}</AvatarPhoto>
+        <CurrentWorkspaceProvider initialId={sync.savedWorkspaceId}>
+          <AvatarPhoto value={PersonPhoto}>{children}</AvatarPhoto>
+        </CurrentWorkspaceProvider>
       </SyncContext>
     );
   }

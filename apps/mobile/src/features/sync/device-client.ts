@@ -1,5 +1,6 @@
 import type { Session } from '@ttt/core/accounts/session';
 import { openClient } from '@ttt/core/client';
+import type { Credentials } from '@ttt/core/sync/supabase-transport';
 import { wipeAlerts } from '../../platform/alerts';
 import { onNetworkChange } from '../../platform/connectivity';
 import { openFiles } from '../../platform/files';
@@ -8,26 +9,36 @@ import { newId } from '../../platform/ids';
 import { openStore } from '../../platform/store';
 import { keepPush } from '../notifications/keep-push';
 import { keepAlerts } from '../reminders/keep-alerts';
+import { readCurrentWorkspace } from '../workspaces/saved-workspace';
 
 export type DeviceClient = Awaited<ReturnType<typeof openDeviceClient>>;
 
-/** The sync client on this device's store, woken by this device's events. */
+/**
+ * The sync client on this device's store, woken by this device's events. So that nothing competes
+ * with the first screen, it leaves the network and the device's services alone until `connect`.
+ */
 export async function openDeviceClient(session: Session, userId: string) {
   const owner = { server: session.serverUrl, userId };
   const [store, files] = await Promise.all([openStore(owner), openFiles(owner)]);
-  const client = await openClient({ userId, store, files, credentials: session, newId }).catch(
-    async (error: unknown) => {
-      files.close();
-      await store.close();
-      throw error;
-    },
-  );
+  const { credentials, release } = heldCredentials(session);
+  const [client, savedWorkspaceId] = await Promise.all([
+    openClient({ userId, store, files, credentials, newId }),
+    readCurrentWorkspace(store),
+  ]).catch(async (error: unknown) => {
+    files.close();
+    await store.close();
+    throw error;
+  });
 
-  // Also on losing the network: the failed try is what raises the offline banner.
-  client.onClose(onNetworkChange(() => void client.wake()));
-  client.onClose(onForegroundChange((inForeground) => inForeground && void client.wake()));
-  client.onClose(keepAlerts(client));
-  keepPush(client, session);
+  function connect() {
+    if (closing) return;
+    release();
+    // Also on losing the network: the failed try is what raises the offline banner.
+    client.onClose(onNetworkChange(() => void client.wake()));
+    client.onClose(onForegroundChange((inForeground) => inForeground && void client.wake()));
+    client.onClose(keepAlerts(client));
+    keepPush(client, session);
+  }
 
   let closing: Promise<void> | undefined;
   const close = () =>
@@ -38,10 +49,24 @@ export async function openDeviceClient(session: Session, userId: string) {
   return {
     client,
     cabinet: files,
+    savedWorkspaceId,
+    connect,
     close,
     erase: () =>
       close()
         .then(() => Promise.all([store.destroy(), files.destroy()]))
         .finally(wipeAlerts),
   };
+}
+
+/** Every call to the server begins by asking for these, and so waits for `release`. */
+function heldCredentials({ config, accessToken, invalidate }: Credentials) {
+  let release = () => {};
+  const released = new Promise<void>((resolve) => (release = resolve));
+  const credentials: Credentials = {
+    config: () => released.then(config),
+    accessToken: () => released.then(accessToken),
+    invalidate,
+  };
+  return { credentials, release };
 }

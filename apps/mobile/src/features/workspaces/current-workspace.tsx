@@ -1,14 +1,6 @@
-import {
-  createContext,
-  use,
-  useCallback,
-  useEffect,
-  useMemo,
-  useState,
-  type ReactNode,
-} from 'react';
-import { Loading } from '../../ui/Loading';
+import { createContext, use, useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useClient } from '../sync/useClient';
+import { saveCurrentWorkspace } from './saved-workspace';
 
 interface CurrentWorkspace {
   /** Null until one is chosen. */
@@ -17,34 +9,28 @@ interface CurrentWorkspace {
 }
 
 const Context = createContext<CurrentWorkspace | null>(null);
-const SHELF = 'current-workspace';
+
+interface ProviderProps {
+  /** As saved when the store was opened. */
+  initialId: string | null;
+  children: ReactNode;
+}
 
 /** Remembers, on this device, which workspace the tabs show. */
-export function CurrentWorkspaceProvider({ children }: { children: ReactNode }) {
+export function CurrentWorkspaceProvider({ initialId, children }: ProviderProps) {
   const { store } = useClient();
-  const [currentId, setCurrentId] = useState<string | null>();
-
-  useEffect(() => {
-    store.readShelf(SHELF).then(
-      ([saved]) => setCurrentId(typeof saved?.value === 'string' ? saved.value : null),
-      () => setCurrentId(null),
-    );
-  }, [store]);
+  const [currentId, setCurrentId] = useState(initialId);
 
   const choose = useCallback(
     (id: string | null) => {
       setCurrentId(id);
-      // A failing store has its own banner.
-      store.update([], () => ({ put: [{ key: SHELF, shelf: SHELF, value: id }] })).catch(() => {});
+      saveCurrentWorkspace(store, id);
     },
     [store],
   );
 
-  const current = useMemo(
-    () => currentId !== undefined && { currentId, choose },
-    [currentId, choose],
-  );
-  return current ? <Context value={current}>{children}</Context> : <Loading />;
+  const current = useMemo(() => ({ currentId, choose }), [currentId, choose]);
+  return <Context value={current}>{children}</Context>;
 }
 
 export function useCurrentWorkspace(): CurrentWorkspace {

@@ -1,0 +1,7 @@
+import { z } from 'zod';
+
+export const calendarDay = z.iso
+  .date('Choose a day.')
+  .refine((day) => day >= '1901' && day < '2999', 'Check the year.');
+
+export const timeOfDay = z.iso.time({ precision: -1, error: 'Choose a time.' });

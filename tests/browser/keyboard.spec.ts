@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { desktop, press, sidebar, test } from './support/desktop.ts';
 import { expect } from './support/fixtures.ts';
 import { button, field, heading, sheet, text } from './support/locators.ts';
-import { createWorkspace } from '../support/scene.ts';
+import { createWorkspace, join } from '../support/scene.ts';
 import { message, row } from './support/threads.ts';
 
 test.use(desktop);
@@ -89,6 +89,47 @@ test('Next goes on from a thread that has left the list', async ({ ops, backlog,
   await expect(text(ben, 'No thread open')).toBeVisible();
   await press(ben, 'g', 'a');
   await expect(ben).toHaveURL('/activity');
+});
+
+test('arrows lead from the search field to a result, and through a list', async ({
+  ops,
+  backlog,
+  signIn,
+}) => {
+  const ben = await signIn(ops.ben, '/search');
+  await expect(sidebar(ben)).toBeVisible();
+  await ben.getByRole('searchbox').fill('stock');
+  await expect(text(ben, 'Stock count')).toBeVisible();
+  await press(ben, 'ArrowDown');
+  await expect(ben).toHaveURL(new RegExp(backlog.paths[1]));
+
+  await expect(ben.getByRole('searchbox')).not.toBeFocused();
+  await press(ben, 'g', 'i');
+  await expect(row(ben, 'Quote for client')).toBeVisible();
+  await press(ben, 'j');
+  await expect(row(ben, 'Quote for client')).toBeFocused();
+  await press(ben, 'ArrowDown');
+  await expect(row(ben, 'Stock count')).toBeFocused();
+  await press(ben, 'ArrowUp');
+  await expect(heading(ben, 'Quote for client')).toBeVisible();
+});
+
+test.describe('typing in a sheet finds a choice', () => {
+  for (const [how, others] of Object.entries({ directly: 0, 'through its filter': 6 })) {
+    test(how, async ({ server, ops, backlog, signIn }) => {
+      const names = ['Zack', 'Zoë', ...Array.from({ length: others }, (_, at) => `Other ${at}`)];
+      const people = await Promise.all(names.map((name) => server.createUser(name)));
+      for (const person of people) await join(server, ops.id, ops.ana, person);
+      const ben = await signIn(ops.ben, backlog.paths[0]);
+      await expect(button(ben, /^Assignee: /)).toBeVisible();
+      await expect(sidebar(ben)).toBeVisible();
+      await press(ben, 'a');
+      await expect(sheet(ben).locator(':focus')).toBeVisible();
+      await press(ben, 'z', 'o', 'Enter');
+      await expect.poll(async () => (await backlog.stored('assignee_id'))[0]).toBe(people[1].id);
+      await expect(sheet(ben)).toBeHidden();
+    });
+  }
 });
 
 test('the palette finds commands, threads and workspaces', async ({

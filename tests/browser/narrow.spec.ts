@@ -69,3 +69,24 @@ test('long names, long subjects, emoji and Arabic hold on a 320-point screen', a
   await check('Reminders', heading(page, 'Reminders'));
   await checkSheet('New reminder');
 });
+
+test('a thread stands beside its list only where it has a phone’s width', async ({
+  server,
+  ops,
+  signIn,
+}) => {
+  const id = await createThread(server, ops.id, { subject: 'Oak', from: ops.ana, to: ops.ben });
+  await mutate(server, ops.ana, ops.id, 'send_message', {
+    id: randomUUID(),
+    thread_id: id,
+    body: 'Hi',
+  });
+  const page = await signIn(ops.ben, `/w/${ops.id}/t/${id}`);
+  await page.setViewportSize({ width: 744, height: 900 });
+  await expect(heading(page, 'Inbox')).toBeVisible();
+  await expect
+    .poll(async () => (await page.getByTestId('messages').boundingBox())?.width)
+    .toBeGreaterThan(330);
+  await page.setViewportSize({ width: 700, height: 900 });
+  await expect(heading(page, 'Inbox')).toBeHidden();
+});

@@ -11,7 +11,11 @@ export function listenForShortcuts() {
   function onKeyDown(event: KeyboardEvent) {
     const key = nameOf(event);
     if (!key || !(event.target instanceof HTMLElement)) return;
-    if (document.querySelector('[aria-modal="true"]')) return;
+    if (document.querySelector('[aria-modal="true"]')) {
+      // The browser would take the focus to its address bar.
+      if (key === 'mod+k') event.preventDefault();
+      return;
+    }
     const typing = event.target.matches(FIELDS);
     if (typing && key === 'escape') return leaveField(event, event.target);
 

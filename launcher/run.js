@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { constants } from 'node:os';
+import { ROOT } from './folders.js';
 import { SetupError } from './setup-error.js';
 
 /** @typedef {[program: string, ...args: string[]]} Command */
@@ -42,6 +43,13 @@ export async function run([program, ...args], { onOutput, ...options } = {}) {
   if (stopped) process.exit(code);
   return code;
 }
+
+/**
+ * Runs a test tool in the project's root, so that a stop signal reaches its workers too.
+ * @param {Command} command
+ */
+export const runTool = (command) =>
+  run(command, { cwd: ROOT, detached: true, stdio: ['ignore', 'inherit', 'inherit'] });
 
 /**
  * Runs one step of set-up behind a line of progress. Its output is shown only if it fails.

@@ -9,7 +9,7 @@ export const typesFile = new URL('../packages/core/src/database.generated.ts', i
 
 export async function databaseTypes(): Promise<string> {
   const database = await createTestDatabase();
-  // Dropping the database may cut a connection that is still closing.
+  // Outside a test run the cluster is stopped, which may cut a connection that is still closing.
   const pool = new Pool({ connectionString: database.adminUrl }).on('error', () => {});
   try {
     const metadata = await introspect(pool, { includedSchemas: ['public'] });

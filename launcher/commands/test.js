@@ -1,9 +1,8 @@
 import { ensureBuilt, SERVER, WEB_APP } from '../builds.js';
-import { ROOT } from '../folders.js';
 import { launch } from '../launch.js';
 import { ensureChromium } from '../programs/chromium.js';
 import { ensurePostgres } from '../programs/postgres.js';
-import { run } from '../run.js';
+import { runTool } from '../run.js';
 import { SetupError } from '../setup-error.js';
 
 const ensureBuilds = () => ensureBuilt(SERVER, WEB_APP);
@@ -29,11 +28,7 @@ await launch(async () => {
     console.error(`\n== ${name}`);
     for (const ensure of needs) await ensure();
     const started = Date.now();
-    const code = await run([...command, ...toolArgs], {
-      cwd: ROOT,
-      detached: true,
-      stdio: ['ignore', 'inherit', 'inherit'],
-    });
+    const code = await runTool([...command, ...toolArgs]);
     results.push({ name, passed: code === 0, seconds: Math.round((Date.now() - started) / 1000) });
   }
 

@@ -23,7 +23,7 @@ export function cached(name) {
  * @param {string} name
  * @param {(folder: string) => import('../run.js').Command} command
  */
-export async function download(title, name, command) {
+async function download(title, name, command) {
   const folder = join(cacheFolder(), name);
   // PostgreSQL's user must be able to read what root fetches.
   const umask = process.umask(0o022);
@@ -56,6 +56,21 @@ export async function fromConda(title, name, spec) {
     spec,
   ]);
 }
+
+/**
+ * @param {string} title
+ * @param {string} name The folder in the cache.
+ * @param {string} spec An npm package with its version.
+ */
+export const fromNpm = (title, name, spec) =>
+  download(`Getting ${title} from npm`, name, (folder) => [
+    'npm',
+    'install',
+    '--global',
+    '--prefix',
+    folder,
+    spec,
+  ]);
 
 /**
  * @param {string} title

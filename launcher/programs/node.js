@@ -2,28 +2,20 @@ import { spawnSync } from 'node:child_process';
 import { homedir } from 'node:os';
 import { join } from 'node:path';
 import { SetupError } from '../setup-error.js';
-import { cached, download, findOrGet, fromConda } from './install.js';
+import { cached, findOrGet, fromConda, fromNpm } from './install.js';
 import { onPath, versionsIn } from './search.js';
 
 /** The path of a Node that runs the server and the build tools, fetched if need be. */
 export async function ensureNode() {
   const node = await findOrGet(
     () => (suits(process.version) ? process.execPath : candidates().find(runs)),
-    [() => fromConda('Node 24', 'node-24', 'nodejs>=24.11,<25'), fromNpm],
+    [
+      () => fromConda('Node 24', 'node-24', 'nodejs>=24.11,<25'),
+      () => fromNpm('Node 24', 'node-24', 'node@24'),
+    ],
   );
   if (node) return node;
   throw new SetupError('Node 24 is needed: install it from https://nodejs.org and start again.');
-}
-
-function fromNpm() {
-  return download('Getting Node 24 from npm', 'node-24', (folder) => [
-    'npm',
-    'install',
-    '--global',
-    '--prefix',
-    folder,
-    'node@24',
-  ]);
 }
 
 function candidates() {

@@ -7,7 +7,7 @@ import { ROOT } from '@ttt/launcher/folders';
 import { expect, onTestFinished } from 'vitest';
 
 // Run these tests through `npm test`, which builds first: a launch would otherwise build too.
-export const BIN = [join(ROOT, 'launcher/commands/start.js')];
+const BIN = [join(ROOT, 'launcher/commands/start.js')];
 export const NPM_START = ['npm', 'start', '--silent', '--prefix', ROOT, '--'];
 
 const SETTINGS = /^(DATABASE_URL|SMTP_URL|MAIL_FROM|PUBLIC_URL|PORT|WEB_DIR|LOG_LEVEL)$/;

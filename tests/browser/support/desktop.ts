@@ -3,7 +3,7 @@ import { test as base } from './fixtures.ts';
 import { createThread } from '../../support/scene.ts';
 
 export const desktop = { viewport: { width: 1360, height: 800 }, isMobile: false, hasTouch: false };
-export const subjects = ['Quote for client', 'Stock count', 'Fire drill', 'New laptop'];
+const subjects = ['Quote for client', 'Stock count', 'Fire drill', 'New laptop'];
 
 interface Backlog {
   /** In the order of `subjects`, which is also that of Ben's Inbox. */

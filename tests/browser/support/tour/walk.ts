@@ -42,7 +42,7 @@ export async function walk(scene: Scene, places: Place[], look: (stop: string) =
   }
 }
 
-export function addressOf({ route, thread = '' }: Omit<Place, 'stops'>, demo: Demo) {
+function addressOf({ route, thread = '' }: Omit<Place, 'stops'>, demo: Demo) {
   return `/${route}`
     .replace(':workspaceId', demo.workspaceId)
     .replace(':memberId', demo.people.ben.id)

@@ -19,7 +19,7 @@ const isName = (line: string, author: string) =>
   /^\p{L}[\p{L}\p{M}'-]*( \p{Lu}[\p{L}\p{M}'.-]*){0,3}$/u.test(line) &&
   fold(author)
     .split(' ')
-    .includes(fold(line.split(' ')[0] ?? ''));
+    .includes(fold(line).split(' ')[0] ?? '');
 
 /** Whether a line is certain to say nothing. A job title is not: it looks like any short remark. */
 export const isFormula = (line: string, author: string) =>

@@ -29,7 +29,8 @@ begin
       > app.most('changes_a_day')
     then
       raise sqlstate 'PT429' using
-        message = 'Too many changes today.', hint = 'Send the same batch after midnight UTC.';
+        message = 'Too many changes today.', detail = 'day_spent',
+        hint = 'Send the same batch after midnight UTC.';
     end if;
   end loop;
 end $$;
@@ -55,21 +56,28 @@ language plpgsql set search_path = '' as $$
 declare
   hash constant bytea := sha256(convert_to(address, 'UTF8'));
   stranger constant boolean := app.is_stranger(sender);
+  sent record;
 begin
   perform pg_advisory_xact_lock(hashtext('private.invite_mails'));
   delete from private.invite_mails where sent_at < now() - interval '1 day';
-  perform app.require(
-    (
-      select count(*) < app.most(case when stranger then 'invites_of_strangers' else 'invites_per_server' end)
-        and count(*) filter (where sender_id = sender)
-          < app.most(case when stranger then 'invites_per_stranger' else 'invites_per_sender' end)
-        and count(*) filter (where sender_id = sender and address_hash = hash)
-          < app.most('invites_per_address')
-      from private.invite_mails left join private.strangers on user_id = sender_id
-      where (user_id is not null) = stranger
-    ),
-    'too_many_invites'
-  );
+  select
+    count(*) as in_all,
+    count(*) filter (where sender_id = sender) as own,
+    count(*) filter (where sender_id = sender and address_hash = hash) as to_address
+  into sent from private.invite_mails left join private.strangers on user_id = sender_id
+  where (user_id is not null) = stranger;
+  perform app.require(sent.to_address < app.most('invites_per_address'), 'too_many_invites');
+  if stranger then
+    perform app.require(
+      sent.in_all < app.most('invites_of_strangers') and sent.own < app.most('invites_per_stranger'),
+      'unvouched_invites'
+    );
+  else
+    perform app.require(
+      sent.in_all < app.most('invites_per_server') and sent.own < app.most('invites_per_sender'),
+      'too_many_invites'
+    );
+  end if;
   insert into private.invite_mails (invite_id, sender_id, address_hash) values (invite, sender, hash);
 end $$;
 
@@ -119,7 +127,8 @@ declare
   bytes bigint := coalesce(metadata ->> 'size', metadata ->> 'contentLength');
 begin
   if not app.has_room(auth.uid(), ws, bytes) then
-    raise insufficient_privilege using message = 'storage_full';
+    raise insufficient_privilege using
+      message = case when app.is_stranger(auth.uid()) then 'unvouched_storage' else 'storage_full' end;
   end if;
   return true;
 end $$;

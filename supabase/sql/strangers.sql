@@ -107,6 +107,7 @@ begin
   ) > app.most('changes_of_strangers') then
     raise sqlstate 'PT429' using
       message = 'Too many changes today from accounts that nobody has vouched for.',
+      detail = 'unvouched_day',
       hint = 'Send the same batch after midnight UTC.';
   end if;
   return null;

@@ -126,6 +126,19 @@ test('a refused change is taken back and explained', async ({ server, ops, signI
   await expect(text(ana, 'Operations')).toBeHidden();
 });
 
+test('a change that is held back says why', async ({ server, ops, signIn }) => {
+  const ana = await signIn(ops.ana, `/w/${ops.id}/settings`);
+  await renameOffline(ana, 'Operations');
+  await server.sql.query(
+    `update private.change_counts set changes = app.most('changes_a_day') + 99 where user_id = $1`,
+    [ops.ana.id],
+  );
+  await ana.context().setOffline(false);
+  await expect(
+    text(ana, 'limit on changes until midnight UTC. Your changes are kept'),
+  ).toBeVisible();
+});
+
 test('an app that is too old says so', async ({ ops, signIn }) => {
   const ana = await signIn(ops.ana);
   await expect(heading(ana, 'Inbox')).toBeVisible();

@@ -44,7 +44,7 @@ describe('names', () => {
       const given = proname === 'attempt' ? /'(\w+)'\)?;/g : /app\.require\([^;]*'(\w+)'\s*\);/g;
       return [...prosrc.matchAll(given)].map(([, code]) => code);
     });
-    const fromStorage = ['storage_full'];
+    const fromStorage = ['storage_full', 'unvouched_storage'];
     expect(new Set([...codes, ...fromStorage])).toEqual(new Set(Object.keys(refusalWording)));
   });
 

@@ -121,9 +121,12 @@ describe('changes', () => {
     await expect.poll(pushes).toBeGreaterThan(2);
     expect(device.view.outbox().map(({ state }) => state)).not.toContain('failed');
     await say(ws, admin, thread, 'Unhindered');
+    await device.client.refresh();
+    expect(device.view.status()).toMatchObject({ connection: 'busy', hold: 'day_spent' });
 
     await nextDay();
     await device.settle();
+    expect(device.view.status()).toMatchObject({ connection: 'online', hold: undefined });
     expect((await messagesAs(admin, thread)).map(({ body }) => body)).toEqual([
       'Unhindered',
       'Patient',

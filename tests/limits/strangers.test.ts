@@ -26,8 +26,13 @@ const isStranger = async ({ id }) => (await sql('select app.is_stranger($1)', id
 const whoIsStranger = (...people) => Promise.all(people.map(isStranger));
 const inviting = (count) =>
   mutation('invite_members', { emails: times(count, () => newAddress()) });
-const pushStatus = async (person, stream, mutations) =>
-  (await person.client.rpc('push', { stream, mutations })).status;
+
+/** The status, or for a 429 its cause. */
+async function pushStatus(person, stream, mutations) {
+  const { status, error } = await person.client.rpc('push', { stream, mutations });
+  return status === 429 ? error.details : status;
+}
+
 const signUp = async (email) =>
   post(server, 'sign-in-with-code', { email, code: await getCode(server, email) });
 
@@ -99,10 +104,10 @@ describe('invites', () => {
     await setLimit('invites_per_server', 50);
     const crowd = await Promise.all(times(6, () => newStranger('Sam')));
     const outcomes = await Promise.all(crowd.map((person) => send(person, 50, 50)));
-    expect(tally(outcomes.flat())).toEqual({ null: 4, too_many_invites: 8 });
+    expect(tally(outcomes.flat())).toEqual({ null: 4, unvouched_invites: 8 });
 
     for (const person of crowd) await deleteAccount(person);
-    expect(await send(await newStranger('Sam'), 1)).toEqual(['too_many_invites']);
+    expect(await send(await newStranger('Sam'), 1)).toEqual(['unvouched_invites']);
     expect(await send(founder, 50)).toEqual([null]);
   });
 
@@ -110,7 +115,7 @@ describe('invites', () => {
     expect(await send(await newStranger('Sam'), 50, 50, 1)).toEqual([
       null,
       null,
-      'too_many_invites',
+      'unvouched_invites',
     ]);
     expect(await send(await newStranger('Otto'), 50)).toEqual([null]);
   });
@@ -123,7 +128,7 @@ test('strangers’ files share a quota, which deleting an account does not free'
   const thread = await newThread(ws, sam);
   expect(await upload(otto, ws, thread, MIB)).toBe('stored');
   await deleteAccount(otto);
-  expect(await upload(sam, ws, thread, 1)).toBe('storage_full');
+  expect(await upload(sam, ws, thread, 1)).toBe('unvouched_storage');
   expect(await (await desk(founder)).upload(MIB)).toBe('stored');
 });
 
@@ -135,7 +140,11 @@ test('hosted, strangers’ changes share a limit', async () => {
   const [sam, otto] = [await desk(await newStranger('Sam')), await desk(await newStranger('Otto'))];
   await sql('delete from private.change_counts');
   await setLimit('changes_of_strangers', 300);
-  expect([await sam.send(100), await otto.send(50), await otto.send(50)]).toEqual([200, 200, 429]);
+  expect([await sam.send(100), await otto.send(50), await otto.send(50)]).toEqual([
+    200,
+    200,
+    'unvouched_day',
+  ]);
 
   expect(await (await desk(founder)).send(100)).toBe(200);
   await join(await newWorkspace(founder), founder, await newStranger('Max'));
@@ -181,7 +190,10 @@ describe('on a disk', () => {
     const sam = await newStranger('Sam');
     const [stranger, known] = [await desk(sam), await desk(founder)];
     await withFloorsFree(server, 1.5);
-    expect([await stranger.upload(1), await stranger.send()]).toEqual(['storage_full', 429]);
+    expect([await stranger.upload(1), await stranger.send()]).toEqual([
+      'storage_full',
+      'unvouched_disk',
+    ]);
     expect((await sam.client.rpc('mail_setup', { ws: stranger.ws, renew: true })).status).toBe(429);
     expect(await sam.load(stranger.ws, 'threads')).toHaveLength(1);
     expect(await sam.rpc('search_threads', { ws: stranger.ws, q: 'quote' })).toHaveLength(1);
@@ -190,6 +202,13 @@ describe('on a disk', () => {
 
     await sql('select app.vouch_for($1)', sam.email);
     expect([await stranger.upload(1), await stranger.send()]).toEqual(['stored', 200]);
+  });
+
+  test('that is nearly full, everyone is told so, and can still search', async () => {
+    const { ws, send } = await desk(founder);
+    await withFloorsFree(server, 0.4);
+    expect(await send()).toBe('disk_full');
+    expect(await founder.rpc('search_threads', { ws, q: 'quote' })).toHaveLength(1);
   });
 
   test('in its reserve, only someone whom a known person has invited gets an account', async () => {

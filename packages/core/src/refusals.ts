@@ -13,6 +13,8 @@ export const refusalWording: Record<string, string> = {
   invite_expired: 'That invite has expired. Ask for a new one.',
   too_many_invites:
     'Too many invites went out in the last day. Send the rest tomorrow, or ask whoever runs the server.',
+  unvouched_invites:
+    'Accounts that nobody has vouched for can send no more invites today. Ask whoever runs the server to vouch for you.',
   too_many_workspaces:
     'You have created as many workspaces as this server allows. Delete one first.',
   no_such_thread: 'You no longer have access to this thread.',
@@ -34,6 +36,18 @@ export const explainRefusal = (code: string | undefined) =>
     ? 'The server had a problem with this. Try again later.'
     : (refusalWording[code ?? ''] ?? 'The server refused this.');
 
+/** The `details` of a 429, in the user's words. */
+const holdWording: Record<string, string> = {
+  disk_full: 'The server’s disk is nearly full. Ask whoever runs it to make room.',
+  day_spent: 'You have reached this server’s limit on changes until midnight UTC.',
+  unvouched_disk:
+    'The server is short of space, and keeps it for accounts that it knows. Ask whoever runs it to vouch for you.',
+  unvouched_day:
+    'Accounts that nobody has vouched for can change no more until midnight UTC. Ask whoever runs the server to vouch for you.',
+};
+
+export const explainHold = (hold: string | undefined) => holdWording[hold ?? ''];
+
 /** One sentence for whatever `mutate`, `request` or `call` failed with. */
 export function explainError(error: unknown): string {
   if (error instanceof Refusal) return explainRefusal(error.code);
@@ -43,7 +57,10 @@ export function explainError(error: unknown): string {
     case 'unreachable':
       return 'This needs a connection. Try again when you are back online.';
     case 'busy':
-      return 'The server is taking no more from you for now. Try again later, or ask whoever runs it.';
+      return (
+        explainHold(error.hold) ??
+        'The server is taking no more from you for now. Try again later, or ask whoever runs it.'
+      );
     case 'failed':
       return 'The server had a problem. Try again in a moment.';
     case 'outdated':

@@ -36,7 +36,9 @@ const statuses = new Map(
 
 export function toRestError(error: unknown, role: Identity['role']): RestError {
   if (error instanceof RestError) return error;
-  if (error instanceof TooBusy) return new RestError(429, 'PT429', error.message);
+  if (error instanceof TooBusy) {
+    return Object.assign(new RestError(429, 'PT429', error.message), { details: error.hold });
+  }
   if (error instanceof TokenError) {
     return new RestError(401, error.expired ? 'PGRST303' : 'PGRST301', error.message);
   }

@@ -53,13 +53,13 @@ export async function watchDisk(pool: Pool, { dataDir, freeDiskMib }: Settings, 
   return {
     /** Refuses a change that there is no room for. With room, it asks the database nothing. */
     requireRoom: async (userId: string | undefined) => {
-      if (isLow) throw new TooBusy(NO_CHANGES, 60);
+      if (isLow) throw new TooBusy(NO_CHANGES, 60, 'disk_full');
       if (!inReserve()) return;
       const heldBack = await pool.query(
         'select from public.users where id = $1 and app.is_held_back(email)',
         [userId],
       );
-      if (heldBack.rowCount) throw new TooBusy(NO_STRANGERS, 60);
+      if (heldBack.rowCount) throw new TooBusy(NO_STRANGERS, 60, 'unvouched_disk');
     },
 
     /** How many MiB this person's files must leave free. */

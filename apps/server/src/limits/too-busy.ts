@@ -1,9 +1,12 @@
 /** The same request will be taken later. */
 export class TooBusy extends Error {
   readonly retrySeconds: number;
+  /** The cause, for one that lasts long enough for the app to name it. */
+  readonly hold: 'disk_full' | 'unvouched_disk' | null;
 
-  constructor(message: string, retrySeconds = 1) {
+  constructor(message: string, retrySeconds = 1, hold: TooBusy['hold'] = null) {
     super(message);
     this.retrySeconds = retrySeconds;
+    this.hold = hold;
   }
 }

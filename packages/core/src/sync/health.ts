@@ -28,14 +28,17 @@ export class Health {
         try {
           const reply = await transport.call(name, args);
           this.putOff.delete(name);
-          if (vital) this.set({ connection: this.putOff.size > 0 ? 'busy' : 'online' });
+          if (vital && this.putOff.size === 0) this.set({ connection: 'online', hold: undefined });
           return reply;
         } catch (error) {
-          const kind = error instanceof CallError ? error.kind : 'failed';
+          const { kind, hold } = error instanceof CallError ? error : new CallError('failed');
           if (vital && kind !== 'not_member') {
             if (kind === 'busy') this.putOff.add(name);
             else this.putOff.clear();
-            this.set({ connection: kind === 'outdated' || kind === 'busy' ? kind : 'offline' });
+            this.set({
+              connection: kind === 'outdated' || kind === 'busy' ? kind : 'offline',
+              hold,
+            });
             for (const resolve of this.awaitingFailure.splice(0)) resolve();
           }
           throw error;

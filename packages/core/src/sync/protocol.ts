@@ -65,10 +65,13 @@ export interface Transport {
 /** A call got no usable answer. Only `not_member` says anything about the user's data. */
 export class CallError extends Error {
   readonly kind: 'unreachable' | 'busy' | 'failed' | 'not_member' | 'outdated';
+  /** Why a busy server asks us to wait, if it says. `explainHold` words it. */
+  readonly hold: string | undefined;
 
-  constructor(kind: CallError['kind'], options?: ErrorOptions) {
+  constructor(kind: CallError['kind'], options?: ErrorOptions & { hold?: string }) {
     super(`The call to the server ended as ${kind}.`, options);
     this.kind = kind;
+    this.hold = options?.hold;
   }
 }
 

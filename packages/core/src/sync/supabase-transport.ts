@@ -46,7 +46,8 @@ export function supabaseTransport(credentials: Credentials): SupabaseTransport {
         reply = await attempt(name, args);
       }
       if (!reply.error) return reply.data as unknown;
-      throw new CallError(kindOf(reply.status, reply.error), { cause: reply.error });
+      const hold = (reply.status === 429 && reply.error.details) || undefined;
+      throw new CallError(kindOf(reply.status, reply.error), { cause: reply.error, hold });
     },
 
     listen(topic, listener) {

@@ -10,6 +10,8 @@ export interface SyncStatus {
    * `outdated` means that the app is too old.
    */
   connection: 'connecting' | 'online' | 'busy' | 'offline' | 'outdated';
+  /** Why the server is `busy`, if it has said. */
+  hold?: string;
   /** The device's store refused the last write. */
   storageFailing: boolean;
   /** The store has been closed, and perhaps emptied: only what is in memory is sure to be left. */

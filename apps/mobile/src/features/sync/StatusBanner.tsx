@@ -1,3 +1,4 @@
+import { explainHold } from '@ttt/core/refusals';
 import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
@@ -10,7 +11,7 @@ import { useSyncStatus } from './useQuery';
 /** The worst thing that is wrong with the device or the connection, if anything is. */
 export function StatusBanner() {
   const client = useClient();
-  const { connection, storageFailing, storageLost } = useSyncStatus();
+  const { connection, hold, storageFailing, storageLost } = useSyncStatus();
 
   async function retry() {
     if (!(await client.refresh())) showToast('The server still can’t be reached.');
@@ -31,7 +32,7 @@ export function StatusBanner() {
     return <Banner flush tone="warning" icon={CircleArrowUp} message={message} />;
   }
   if (connection === 'busy') {
-    const message = 'The server is busy. Your changes are kept, and will be sent later.';
+    const message = `${explainHold(hold) ?? 'The server is busy.'} Your changes are kept, and will be sent later.`;
     return <Banner flush tone="warning" icon={Hourglass} message={message} />;
   }
   if (connection === 'offline') {

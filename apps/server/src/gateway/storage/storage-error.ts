@@ -38,9 +38,12 @@ export function toStorageError(error: unknown): StorageError {
   if (error instanceof StorageError) return error;
   if (error instanceof TokenError) return new StorageError('AccessDenied', error.message);
   if (error instanceof TooBusy) return new StorageError('SlowDown', error.message);
-  const overQuota = error instanceof DatabaseError && error.message === 'storage_full';
-  if (overQuota || error instanceof DiskNearlyFull)
-    return new StorageError('AccessDenied', 'storage_full');
+  if (error instanceof DiskNearlyFull) return new StorageError('AccessDenied', 'storage_full');
+  if (
+    error instanceof DatabaseError &&
+    ['storage_full', 'unvouched_storage'].includes(error.message)
+  )
+    return new StorageError('AccessDenied', error.message);
   switch (error instanceof DatabaseError && error.code) {
     case '42501':
       return new StorageError('AccessDenied', 'new row violates row-level security policy');

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useColors, type ColorName } from './theme';
 
 /** The default export of `lucide-react-native/icons/NAME`. */
@@ -14,11 +14,14 @@ interface IconProps {
 
 /** Decoration: whatever holds an icon carries the label. */
 export const Icon = memo(function Icon({ icon: Shape, color = 'muted', size = 20 }: IconProps) {
+  const look = { color: useColors()[color], size };
+  // There an `svg` is already hidden from screen readers, so it can do without a view.
+  if (Platform.OS === 'web') return <Shape {...look} style={styles.icon} />;
   return (
     <View aria-hidden style={styles.icon}>
-      <Shape color={useColors()[color]} size={size} />
+      <Shape {...look} />
     </View>
   );
 });
 
-const styles = StyleSheet.create({ icon: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({ icon: { flexShrink: 0, pointerEvents: 'none' } });

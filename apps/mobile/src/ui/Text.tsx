@@ -1,7 +1,7 @@
 import { use } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeProps } from 'react-native';
 import { InLabelledControl } from './spoken';
-import { typography, useColors, type ColorName } from './theme';
+import { createStyles, typography, type ColorName } from './theme';
 
 export interface TextProps extends NativeProps {
   variant?: keyof typeof typography;
@@ -22,7 +22,7 @@ export function Text({
   children,
   ...rest
 }: TextProps) {
-  const colors = useColors();
+  const inks = useInks();
   const apart = use(InLabelledControl) && Boolean(children);
   return (
     <NativeText
@@ -32,7 +32,7 @@ export function Text({
       style={[
         styles.text,
         variants[variant],
-        { color: colors[color] },
+        inks[color],
         weight && weights[weight],
         centered && styles.centered,
         style,
@@ -50,6 +50,10 @@ export function Text({
   );
 }
 
+/** In a style sheet, since a browser gets any other style compiled anew at each render. */
+const useInks = createStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
 const variants = StyleSheet.create(typography);
 const weights = StyleSheet.create({
   regular: { fontWeight: '400' },

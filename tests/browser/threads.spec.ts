@@ -245,6 +245,37 @@ test('a thread opens at its very end, and stays there as the composer grows', as
   await expect.poll(belowScreen).toBeLessThan(2);
 });
 
+test('a thread is whole in its first frame, and nothing moves after it', async ({
+  ops,
+  quote,
+  signIn,
+}) => {
+  await quote.post(ops.ana, ...numbered(40), numbered(4, 'Line').join('\n'), 'Last');
+  const page = await signIn(ops.ben);
+  await row(page, 'Quote for client').click();
+  await expect(message(page, 'Last')).toBeInViewport();
+  await button(page, 'Back').click();
+
+  const frames = await page.evaluateHandle(() => {
+    const seen: string[] = [];
+    const look = () => {
+      const list = document.querySelector('[data-testid=messages]');
+      const inSight = [...(list?.querySelectorAll('[data-testid=message-body]') ?? [])]
+        .filter(
+          (body) => body.getBoundingClientRect().bottom > (list?.getBoundingClientRect().top ?? 0),
+        )
+        .map((body) => `${Math.round(body.getBoundingClientRect().top)} ${body.textContent}`);
+      if (list) seen.push(inSight.toSorted().join());
+      requestAnimationFrame(look);
+    };
+    look();
+    return seen;
+  });
+  await row(page, 'Quote for client').click();
+  await expect.poll(() => frames.evaluate((seen) => seen.length)).toBeGreaterThan(20);
+  expect([...new Set(await frames.jsonValue())]).toEqual([expect.stringContaining('Message 30')]);
+});
+
 test('a burst is followed, and scrolling up past a very tall message never jumps', async ({
   ops,
   quote,

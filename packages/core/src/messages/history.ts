@@ -1,6 +1,7 @@
 import { loadThreads } from '../archive/pages.ts';
 import type { SyncClient } from '../sync/client.ts';
 import type { WireRow } from '../sync/protocol.ts';
+import type { View } from '../sync/view.ts';
 import { id as anId } from '../text.ts';
 import { threads } from '../threads/tables.ts';
 import { conversation, unbrokenRun } from './queries.ts';
@@ -8,6 +9,12 @@ import { messageShelf } from './tables.ts';
 
 /** About a screenful. With fewer at hand, opening a thread fetches the page before them. */
 const ENOUGH_TO_OPEN = 20;
+
+/** Whether the view holds a screenful of the thread's latest messages, or else all of them. */
+export function hasEnoughToOpen(view: View, threadId: string) {
+  const { items, hasEarlier, hasLatest } = conversation(view, threadId);
+  return hasLatest && (!hasEarlier || items.length >= ENOUGH_TO_OPEN);
+}
 
 /**
  * Brings a thread and its latest messages into the view: from the device, and from the server only

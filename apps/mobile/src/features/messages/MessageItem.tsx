@@ -24,44 +24,53 @@ export function MessageItem({ row, highlighted, onMenu, onRetry }: MessageItemPr
   const { id, message, author, continues, delivery, failure } = row;
   const sending = delivery === 'queued' || delivery === 'sending';
   const openMenu = () => onMenu(id);
+  const content = (
+    <>
+      {(message.body !== '' || message.deleted) && (
+        <MessageBody message={message} unsent={delivery !== 'sent'} />
+      )}
+      {message.attachments && (
+        <MessageFiles message={message} sending={sending} onLongPress={openMenu} />
+      )}
+    </>
+  );
   return (
     <MenuTarget
       label="Message actions"
       onMenu={message.deleted ? undefined : openMenu}
       highlighted={highlighted}
       alwaysOffered={failure !== undefined}
-      style={[styles.row, !continues && styles.first, failure && styles.besideButton]}
+      style={[
+        styles.row,
+        continues ? styles.following : styles.first,
+        failure && styles.besideButton,
+      ]}
     >
-      <View style={styles.avatar}>
-        {!continues && <Avatar id={message.author_id} name={author} size={AVATAR_SIZE} />}
-      </View>
+      {!continues && <Avatar id={message.author_id} name={author} size={AVATAR_SIZE} />}
       <View style={styles.words}>
-        {!continues && (
-          <View style={styles.byline}>
-            <Text variant="secondary" weight="semibold" numberOfLines={1} style={styles.author}>
-              {author}
-            </Text>
-            {sending ? (
-              <UnsentMark state="sending" />
-            ) : (
-              <Text variant="caption" color="muted">
-                {clockTime(millis(message.created_at))}
+        {continues ? (
+          // Beside the text, so that the row keeps its height when the message arrives.
+          <View style={styles.line}>
+            <View style={styles.words}>{content}</View>
+            {sending && !message.attachments && <UnsentMark state="sending" />}
+          </View>
+        ) : (
+          <>
+            <View style={styles.byline}>
+              <Text variant="secondary" weight="semibold" numberOfLines={1} style={styles.author}>
+                {author}
               </Text>
-            )}
-          </View>
+              {sending ? (
+                <UnsentMark state="sending" />
+              ) : (
+                <Text variant="caption" color="muted">
+                  {clockTime(millis(message.created_at))}
+                </Text>
+              )}
+            </View>
+            {content}
+          </>
         )}
-        {/* Beside the text, so that the row keeps its height when the message arrives. */}
-        <View style={styles.line}>
-          <View style={styles.words}>
-            {(message.body !== '' || message.deleted) && (
-              <MessageBody message={message} unsent={delivery !== 'sent'} />
-            )}
-            {message.attachments && (
-              <MessageFiles message={message} sending={sending} onLongPress={openMenu} />
-            )}
-          </View>
-          {continues && sending && !message.attachments && <UnsentMark state="sending" />}
-        </View>
         {message.reactions && <ReactionBar message={message} onLongPress={openMenu} />}
         {failure && (
           <FailedNotice
@@ -78,8 +87,8 @@ export function MessageItem({ row, highlighted, onMenu, onRetry }: MessageItemPr
 const styles = StyleSheet.create({
   row: { ...rowFrame, paddingVertical: 2 },
   first: { marginTop: space.sm, paddingTop: space.xs },
+  following: { paddingLeft: rowFrame.paddingHorizontal + AVATAR_SIZE + rowFrame.gap },
   besideButton: { paddingRight: size.touch + space.sm },
-  avatar: { width: AVATAR_SIZE },
   words: { flex: 1 },
   byline: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   author: { flexShrink: 1 },

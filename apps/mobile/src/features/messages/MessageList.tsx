@@ -10,25 +10,18 @@ import {
 } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { PausedWhileCovered } from '../../ui/PausedWhileCovered';
+import { quickList } from '../../ui/quick-list';
 import { size, space } from '../../ui/theme';
 import { useToday } from '../../ui/useToday';
+import { typeOf } from './row-sizes';
 import { TimelineItem } from './TimelineItem';
+import { useOpenAtEnd } from './useOpenAtEnd';
 import { useScrollPlace } from './useScrollPlace';
 
 /** Leaves some of what came before in view above a linked message. */
 const ABOVE_TARGET = { viewOffset: -120 };
-/** Without it, a last message that is taller than the screen would open at its top. */
-const VERY_END = { viewOffset: 100_000 };
 
 const FROM_BOTTOM = { startRenderingFromBottom: true };
-
-/** FlashList guesses a row's height from others of its type, so rows are typed by their size too. */
-function typeOf(row: TimelineRow) {
-  if (row.kind !== 'message') return row.kind;
-  const { body } = row.message;
-  const lines = body.length / 40 + body.split('\n').length;
-  return `${row.continues}/${Math.floor(Math.log2(lines))}`;
-}
 
 export interface MessageListHandle {
   showLatest: () => void;
@@ -53,6 +46,7 @@ export function MessageList(props: MessageListProps) {
   const today = useToday();
   const list = useRef<FlashListRef<TimelineRow>>(null);
   const [targetIndex] = useState(() => rows.findIndex(({ id }) => id === targetId));
+  const atEnd = useOpenAtEnd(rows);
 
   const { handlers, showLatest } = useScrollPlace(list, targetIndex < 0, onAtEndChange);
   useImperativeHandle(ref, () => ({ showLatest }));
@@ -75,8 +69,10 @@ export function MessageList(props: MessageListProps) {
         getItemType={typeOf}
         renderItem={renderItem}
         maintainVisibleContentPosition={FROM_BOTTOM}
-        initialScrollIndex={targetIndex >= 0 ? targetIndex : undefined}
-        initialScrollIndexParams={targetIndex >= 0 ? ABOVE_TARGET : VERY_END}
+        {...(targetIndex < 0
+          ? atEnd
+          : { initialScrollIndex: targetIndex, initialScrollIndexParams: ABOVE_TARGET })}
+        {...quickList}
         {...handlers}
         drawDistance={1000}
         onViewableItemsChanged={({ viewableItems }) =>

@@ -1,5 +1,5 @@
 import { threadById } from '@ttt/core/threads/queries';
-import { useEffect } from 'react';
+import { startTransition, useEffect } from 'react';
 import type { ScreenProps } from '../../navigation/routes';
 import { Screen } from '../../ui/Screen';
 import { useThreadOnScreen } from '../notifications/useThreadOnScreen';
@@ -9,7 +9,7 @@ import { ThreadView } from './ThreadView';
 export function ThreadScreen({ navigation, route: { params } }: ScreenProps<'Thread'>) {
   const { threadId, messageId } = params;
   const title = useQuery(threadById, threadId)?.subject;
-  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  useEffect(() => startTransition(() => navigation.setOptions({ title })), [navigation, title]);
   useThreadOnScreen(threadId);
   return (
     <Screen>

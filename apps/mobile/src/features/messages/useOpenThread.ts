@@ -1,4 +1,4 @@
-import { openThread } from '@ttt/core/messages/history';
+import { hasEnoughToOpen, openThread } from '@ttt/core/messages/history';
 import { conversation } from '@ttt/core/messages/queries';
 import { messageShelf } from '@ttt/core/messages/tables';
 import type { View } from '@ttt/core/sync/view';
@@ -20,10 +20,11 @@ const shows = (view: View, threadId: string, messageId?: string) =>
 export function useOpenThread({ threadId, messageId }: ThreadAddress) {
   const client = useClient();
   const thread = useQuery(threadById, threadId);
-  const [shelfRead, setShelfRead] = useState(false);
+  // Reading the device takes a frame or more, so what is already at hand does not wait for it.
+  const [atHand, setAtHand] = useState(() => hasEnoughToOpen(client.view, threadId));
   const opening = useFetch(async () => {
     await client.loadShelf(messageShelf(threadId));
-    setShelfRead(true);
+    setAtHand(true);
     await openThread(client, threadId, messageId);
   });
 
@@ -41,7 +42,7 @@ export function useOpenThread({ threadId, messageId }: ThreadAddress) {
     thread,
     opening,
     /** The list can be drawn where it should open. */
-    ready: shelfRead && (!messageId || hasTarget || searched),
+    ready: atHand && (!messageId || hasTarget || searched),
     targetId: hasTarget ? messageId : undefined,
   };
 }

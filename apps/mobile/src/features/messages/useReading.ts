@@ -4,7 +4,7 @@ import { clearUnreadFlag, markThreadRead } from '@ttt/core/reads/actions';
 import { flaggedFrom, isUnread, readUpTo } from '@ttt/core/reads/queries';
 import type { View } from '@ttt/core/sync/view';
 import type { Thread } from '@ttt/core/threads/tables';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useDeferredValue, useEffect, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { onForegroundChange } from '../../platform/foreground';
 import { useClient } from '../sync/useClient';
@@ -20,7 +20,9 @@ const newestUnread = (view: View, thread: Thread) =>
 /** Whether this screen is before the user's eyes. */
 export function useWatched() {
   const focused = useIsFocused();
-  return useSyncExternalStore(onForegroundChange, isInForeground) && focused;
+  // So that the screen is painted before its reading is recorded.
+  const drawn = useDeferredValue(true, false);
+  return useSyncExternalStore(onForegroundChange, isInForeground) && focused && drawn;
 }
 
 /** Marks the thread read while its end is before the user's eyes, and remembers where unread began. */

@@ -1,6 +1,6 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import type { TimelineRow } from '@ttt/core/messages/timeline';
-import { useRef, type RefObject } from 'react';
+import { startTransition, useRef, type RefObject } from 'react';
 import { Platform, type ScrollViewInstance } from 'react-native';
 
 /** Closer to the end than this, in points, the list follows what arrives. */
@@ -54,7 +54,8 @@ export function useScrollPlace(
       const end = endOffset(list.current);
       if (end === lastEnd.current) return;
       lastEnd.current = end;
-      setFollowing(following.current || end <= AT_END);
+      // Nothing that this changes is worth another render before the list is painted.
+      startTransition(() => setFollowing(following.current || end <= AT_END));
       if (following.current) follow();
       // On a phone, setting the offset would stop a fling.
       else if (Platform.OS === 'web') anchor.current &&= returnTo(list.current, anchor.current);

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { startTransition, useCallback, useEffect, useRef, useState } from 'react';
 import { useSyncStatus } from '../sync/useQuery';
 
 export interface Fetch {
@@ -18,7 +18,11 @@ export function useFetch(task: () => Promise<unknown>): Fetch {
 
   const run = useCallback(() => {
     if (latest.current.state === 'running') return;
-    const enter = (next: Fetch['state']) => setState((latest.current.state = next));
+    const enter = (next: Fetch['state']) => {
+      latest.current.state = next;
+      // A screen that fetches as it opens is painted first.
+      startTransition(() => setState(next));
+    };
     enter('running');
     latest.current.task().then(
       () => enter('done'),

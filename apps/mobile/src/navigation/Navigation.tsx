@@ -1,5 +1,5 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ImportScreen } from '../features/imports/ImportScreen';
 import { ThreadScreen } from '../features/messages/ThreadScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
@@ -30,56 +30,63 @@ export function Navigation() {
       fallback={<Loading />}
       documentTitle={useDocumentTitle()}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen
-          name="Tabs"
-          component={Tabs}
-          layout={inCurrentWorkspace}
-          options={{ title: 'Workspaces' }}
-        />
-        <Stack.Screen
-          name="Thread"
-          component={ThreadScreen}
-          layout={inLinkedWorkspace}
-          getId={({ params }) => params.threadId}
-        />
-        <Stack.Screen
-          name="NewThread"
-          component={NewThreadScreen}
-          layout={inLinkedWorkspace}
-          options={{ title: 'New thread' }}
-        />
-        <Stack.Screen
-          name="MemberThreads"
-          component={MemberThreadsScreen}
-          layout={inLinkedWorkspace}
-          options={{ title: 'Member threads' }}
-        />
-        <Stack.Screen
-          name="WorkspaceSettings"
-          component={WorkspaceSettingsScreen}
-          layout={inLinkedWorkspace}
-          options={{ title: 'Workspace settings' }}
-        />
-        <Stack.Screen
-          name="Import"
-          component={ImportScreen}
-          layout={inLinkedWorkspace}
-          options={{ title: 'Import tasks' }}
-        />
-        <Stack.Screen
-          name="WorkspaceInbox"
-          component={WorkspaceInboxLink}
-          layout={inLinkedWorkspace}
-          options={{ title: 'Inbox', animation: 'none' }}
-        />
-        <Stack.Screen name="Workspaces" component={WorkspacesScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="Unsent" component={UnsentScreen} />
-      </Stack.Navigator>
+      <Screens />
     </NavigationContainer>
   );
 }
+
+/** Left alone when the document's title changes, as it does with each unread thread. */
+const Screens = memo(function Screens() {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen
+        name="Tabs"
+        component={Tabs}
+        layout={inCurrentWorkspace}
+        options={{ title: 'Workspaces' }}
+      />
+      <Stack.Screen
+        name="Thread"
+        component={ThreadScreen}
+        layout={inLinkedWorkspace}
+        getId={({ params }) => params.threadId}
+      />
+      <Stack.Screen
+        name="NewThread"
+        component={NewThreadScreen}
+        layout={inLinkedWorkspace}
+        options={{ title: 'New thread' }}
+      />
+      <Stack.Screen
+        name="MemberThreads"
+        component={MemberThreadsScreen}
+        layout={inLinkedWorkspace}
+        options={{ title: 'Member threads' }}
+      />
+      <Stack.Screen
+        name="WorkspaceSettings"
+        component={WorkspaceSettingsScreen}
+        layout={inLinkedWorkspace}
+        options={{ title: 'Workspace settings' }}
+      />
+      <Stack.Screen
+        name="Import"
+        component={ImportScreen}
+        layout={inLinkedWorkspace}
+        options={{ title: 'Import tasks' }}
+      />
+      <Stack.Screen
+        name="WorkspaceInbox"
+        component={WorkspaceInboxLink}
+        layout={inLinkedWorkspace}
+        options={{ title: 'Inbox', animation: 'none' }}
+      />
+      <Stack.Screen name="Workspaces" component={WorkspacesScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Unsent" component={UnsentScreen} />
+    </Stack.Navigator>
+  );
+});
 
 function inCurrentWorkspace({ children }: { children: ReactNode }) {
   return <CurrentWorkspaceGate>{children}</CurrentWorkspaceGate>;

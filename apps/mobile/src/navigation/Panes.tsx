@@ -8,10 +8,11 @@ import { useQuery } from '../features/sync/useQuery';
 import { openWorkspace } from '../features/workspaces/access';
 import { useCurrentWorkspace } from '../features/workspaces/current-workspace';
 import { WorkspaceContext } from '../features/workspaces/useWorkspace';
-import { PaneContext, type Pane } from '../ui/pane';
+import { PaneContext, ShownContext, type Pane } from '../ui/pane';
 import { createStyles } from '../ui/theme';
 import { isDetail, isList, isWide, paneWidths } from './layout';
 import { OpenThreadContext, openThreadOf } from './open-thread';
+import { sceneStyles } from './scene-styles';
 
 interface PanesProps {
   state: StackNavigationState<ParamListBase>;
@@ -63,13 +64,15 @@ export function Panes({ state: { routes }, descriptors }: PanesProps) {
   );
 }
 
-type SceneProps = Pane & { style: StyleProp<ViewStyle>; children: ReactNode };
+type SceneProps = Pane & { shown: boolean; style: StyleProp<ViewStyle>; children: ReactNode };
 
 function Scene({ shown, wide, beside, style, children }: SceneProps) {
-  const pane = useMemo(() => ({ shown, wide, beside }), [shown, wide, beside]);
+  const pane = useMemo(() => ({ wide, beside }), [wide, beside]);
   return (
-    <View aria-hidden={!shown} style={[style, !shown && { display: 'none' }]}>
-      <PaneContext value={pane}>{children}</PaneContext>
+    <View aria-hidden={!shown} style={[sceneStyles.scene, style, !shown && sceneStyles.covered]}>
+      <PaneContext value={pane}>
+        <ShownContext value={shown}>{children}</ShownContext>
+      </PaneContext>
     </View>
   );
 }

@@ -4,8 +4,8 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { useNavigation, useNavigationState } from '@react-navigation/native';
-import { useMemo, type ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActivityScreen } from '../features/activity/ActivityScreen';
 import { useActivityBadge } from '../features/activity/useActivityBadge';
@@ -15,9 +15,10 @@ import { SearchScreen } from '../features/search/SearchScreen';
 import { TeamScreen } from '../features/team/TeamScreen';
 import { InboxScreen } from '../features/threads/InboxScreen';
 import { Icon } from '../ui/Icon';
-import { PaneContext, usePane } from '../ui/pane';
+import { ShownContext, usePane, useShown } from '../ui/pane';
 import { useColors } from '../ui/theme';
 import type { TabRoutes } from './routes';
+import { sceneStyles } from './scene-styles';
 import { showTab } from './show-tab';
 import { tabIcons } from './tab-icons';
 
@@ -79,14 +80,15 @@ function inTabPane({ route, children }: { route: { key: string }; children: Reac
 }
 
 function TabPane({ routeKey, children }: { routeKey: string; children: ReactNode }) {
-  const outer = usePane();
   const current = useNavigationState(({ routes, index }) => routes[index]?.key === routeKey);
-  const pane = useMemo(() => ({ ...outer, shown: outer.shown && current }), [outer, current]);
+  const shown = useShown() && current;
   // The library only stacks the other tabs behind this one, where the Tab key would find them.
   const hidden = inBrowser && !current;
   return (
-    <View style={{ flex: 1, display: hidden ? 'none' : 'flex' }}>
-      <PaneContext value={pane}>{children}</PaneContext>
+    <View style={[styles.fill, sceneStyles.scene, hidden && sceneStyles.covered]}>
+      <ShownContext value={shown}>{children}</ShownContext>
     </View>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -19,6 +19,10 @@ export function useReturnFocus(): void {
   });
 }
 
+/** A covered screen keeps its layout, so only its `aria-hidden` tells. */
+export const isInSight = (element: Element) =>
+  element.isConnected && !element.closest('[aria-hidden="true"]');
+
 let steppedTo: HTMLElement | undefined;
 export const isSteppedTo = (element: Element) => element === steppedTo;
 
@@ -26,7 +30,7 @@ export const isSteppedTo = (element: Element) => element === steppedTo;
 export function focusCurrentRow(): void {
   requestAnimationFrame(() => {
     const rows = document.querySelectorAll<HTMLElement>('main [aria-current="true"]');
-    steppedTo = [...rows].find((row) => row.offsetParent);
+    steppedTo = [...rows].find(isInSight);
     steppedTo?.focus();
   });
 }

@@ -1,5 +1,5 @@
-import { useEffect, useState } from 'react';
-import { isSteppedTo } from './focus.web';
+import { useEffect, useRef } from 'react';
+import { isInSight, isSteppedTo } from './focus.web';
 
 /** How to enter each screen that is in sight, the newest last. */
 const inSight = new Set<() => void>();
@@ -10,8 +10,9 @@ const lastFocused = new WeakMap<HTMLElement, HTMLElement>();
  * last was in it, or else to its heading.
  */
 export function useScreenFocus(shown: boolean) {
-  const [frame, setFrame] = useState<HTMLElement | null>(null);
+  const ref = useRef<HTMLElement>(null);
   useEffect(() => {
+    const frame = ref.current;
     if (!frame || !shown) return;
     const remember = ({ target }: FocusEvent) => {
       if (target instanceof HTMLElement) lastFocused.set(frame, target);
@@ -26,20 +27,20 @@ export function useScreenFocus(shown: boolean) {
       // Such as the list, when the thread beside it closes.
       queueMicrotask(() => document.activeElement === document.body && [...inSight].at(-1)?.());
     };
-  }, [frame, shown]);
-  return setFrame;
+  }, [shown]);
+  return ref;
 }
 
 /** Someone who types, answers a sheet or steps through a list keeps their place. */
 const isInUse = (focused: Element | null) =>
-  focused instanceof HTMLElement &&
-  focused.offsetParent &&
+  focused &&
+  isInSight(focused) &&
   (isSteppedTo(focused) || focused.closest('input, textarea, [aria-modal]'));
 
 function focusIn(frame: HTMLElement) {
   const last = lastFocused.get(frame);
   // A field would bring up the keyboard of a touch screen unasked.
-  const returning = last?.offsetParent && !last.matches('input, textarea');
+  const returning = last && isInSight(last) && !last.matches('input, textarea');
   const target = returning ? last : frame.querySelector('h1');
   if (!returning) target?.setAttribute('tabindex', '-1');
   target?.focus({ preventScroll: true });

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useScreenFocus } from '../platform/screen-focus';
 import { createStyles, size } from './theme';
-import { usePane } from './pane';
+import { usePane, useShown } from './pane';
 
 interface ScreenProps {
   children: ReactNode;
@@ -15,8 +15,8 @@ interface ScreenProps {
 export function Screen({ children, inTabs }: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { shown, beside } = usePane();
-  const frame = useScreenFocus(shown);
+  const { beside } = usePane();
+  const frame = useScreenFocus(useShown());
   const padding = {
     paddingTop: insets.top,
     paddingLeft: insets.left,

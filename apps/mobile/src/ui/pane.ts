@@ -1,15 +1,19 @@
 import { createContext, use } from 'react';
 
 export interface Pane {
-  /** In sight, though it may not have the focus: a list stays so beside an open thread. */
-  shown: boolean;
   /** The sidebar is there. */
   wide: boolean;
   /** A list is beside this screen, which so has Close for Back, and leaves banners to the list. */
   beside: boolean;
 }
 
-export const PaneContext = createContext<Pane>({ shown: true, wide: false, beside: false });
+export const PaneContext = createContext<Pane>({ wide: false, beside: false });
 
 /** Where the navigator has put this screen. */
 export const usePane = () => use(PaneContext);
+
+/** Apart from the pane, so that covering a screen renders little of it again. */
+export const ShownContext = createContext(true);
+
+/** Whether this screen is in sight. It need not have the focus: a list stays so beside a thread. */
+export const useShown = () => use(ShownContext);

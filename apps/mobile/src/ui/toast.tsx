@@ -6,7 +6,7 @@ import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { Icon } from './Icon';
 import { InlineAction, type Action } from './InlineAction';
 import { glide } from './motion';
-import { usePane } from './pane';
+import { useShown } from './pane';
 import { Text } from './Text';
 import { createStyles, floating, radius, size, space } from './theme';
 
@@ -51,7 +51,7 @@ function hangFrom(offset: number | undefined) {
 /** Goes around a header. While it shows, toasts hang under it, clear of what is newest below. */
 export function ToastsBelow({ children }: { children: ReactNode }) {
   const { top } = useSafeAreaInsets();
-  const { shown } = usePane();
+  const shown = useShown();
   const [height, setHeight] = useState(0);
   useEffect(() => {
     if (!shown || height === 0) return;

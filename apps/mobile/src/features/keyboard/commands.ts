@@ -1,5 +1,5 @@
 import { useLayoutEffect, useRef } from 'react';
-import { usePane } from '../../ui/pane';
+import { useShown } from '../../ui/pane';
 import type { CommandId } from './shortcut-table';
 
 type Handler = () => unknown;
@@ -23,7 +23,7 @@ export function useCommand(
   handler: Handler | false | undefined,
   { fallback = false } = {},
 ) {
-  const active = usePane().shown && Boolean(handler);
+  const active = useShown() && Boolean(handler);
   const latest = useRef(handler);
   useLayoutEffect(() => {
     latest.current = handler;

@@ -5,7 +5,7 @@ import { Platform, TextInput, View } from 'react-native';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { createStyles, radius, size, space, typography, useColors } from '../../ui/theme';
-import { usePane } from '../../ui/pane';
+import { usePane, useShown } from '../../ui/pane';
 import { useCommand } from '../keyboard/commands';
 
 interface SearchFieldProps {
@@ -18,7 +18,8 @@ export function SearchField({ value, onChange }: SearchFieldProps) {
   const colors = useColors();
   const input = useRef<ComponentRef<typeof TextInput>>(null);
   const [focused, setFocused] = useState(false);
-  const { shown, wide } = usePane();
+  const shown = useShown();
+  const { wide } = usePane();
   useCommand('search', () => input.current?.focus());
   // On a phone, coming back from a result must not raise the keyboard.
   useEffect(() => {

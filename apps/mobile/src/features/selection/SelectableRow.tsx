@@ -4,6 +4,7 @@ import { memo, useState } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import { CurrentRow, currentProps } from '../../ui/CurrentRow';
 import { Icon } from '../../ui/Icon';
+import { usePane } from '../../ui/pane';
 import { SwipeRow } from '../../ui/SwipeRow';
 import { createStyles, radius, size, space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
@@ -19,8 +20,6 @@ interface SelectableRowProps {
   ticked: boolean;
   /** Some row of the list is ticked. */
   selecting: boolean;
-  /** From the list, since the pane also changes whenever a thread covers it. */
-  wide: boolean;
   onOpen: (threadId: string) => void;
   onTick: (threadId: string, range?: boolean) => void;
   actionsOf: (summary: ThreadSummary) => RowActions;
@@ -30,8 +29,9 @@ const heldKeys = ({ nativeEvent }: GestureResponderEvent) => nativeEvent as Part
 
 /** A thread's row, which can be swiped or held, and whose avatar turns into a checkbox. */
 export const SelectableRow = memo(function SelectableRow(props: SelectableRowProps) {
-  const { summary, today, current, ticked, selecting, wide, onOpen, onTick, actionsOf } = props;
+  const { summary, today, current, ticked, selecting, onOpen, onTick, actionsOf } = props;
   const styles = useStyles();
+  const { wide } = usePane();
   const [pointedAt, setPointedAt] = useState(false);
   const [focused, setFocused] = useState(false);
 

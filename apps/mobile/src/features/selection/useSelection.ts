@@ -2,7 +2,7 @@ import type { ThreadSummary } from '@ttt/core/threads/summaries';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useThreadBeside } from '../../navigation/open-thread';
 import { useBackButton } from '../../platform/back-button';
-import { usePane } from '../../ui/pane';
+import { useShown } from '../../ui/pane';
 import { useCommand } from '../keyboard/commands';
 import { useListKeys } from '../keyboard/useListKeys';
 
@@ -54,7 +54,7 @@ export function useSelection(summaries: ThreadSummary[], onOpen: (threadId: stri
   useCommand('selectNext', any && extend(1));
   useCommand('selectPrevious', any && extend(-1));
   useCommand('selectAll', any && tickAll);
-  useBackButton(usePane().shown && ids.length > 0 ? clear : undefined);
+  useBackButton(useShown() && ids.length > 0 ? clear : undefined);
 
   return { list: ref, ids, ticked, openId, tick, tickAll, clear };
 }

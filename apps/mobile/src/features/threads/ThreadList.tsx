@@ -1,15 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
 import type { View } from '@ttt/core/sync/view';
 import type { ThreadFilter } from '@ttt/core/threads/queries';
-import { threadSummaries } from '@ttt/core/threads/summaries';
+import { threadSummaries, type ThreadSummary } from '@ttt/core/threads/summaries';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../ui/EmptyState';
 import { FAB_CLEARANCE } from '../../ui/Fab';
 import { Loading } from '../../ui/Loading';
-import { usePane } from '../../ui/pane';
 import { PausedWhileCovered } from '../../ui/PausedWhileCovered';
+import { quickList } from '../../ui/quick-list';
 import { useToday } from '../../ui/useToday';
 import { useSnoozeClock } from '../snooze/useSnoozeClock';
 import { useQuery } from '../sync/useQuery';
@@ -54,8 +54,21 @@ function FilteredList({ filter, empty, footer, hideSnoozed, onOpen }: ThreadList
   const summaries = useQuery(summariesFrom, { ...filter, awakeAt }, completeFrom);
   const { list, ids, ticked, openId, tick, tickAll, clear } = useSelection(summaries, onOpen);
   const selecting = ids.length > 0;
-  const { wide } = usePane();
   const { actionsOf, sheet } = useRowActions(tick);
+
+  // Given a new function, FlashList renders the frame of every row again.
+  const renderItem = useCallback(
+    ({ item }: { item: ThreadSummary }) => (
+      <SelectableRow
+        summary={item}
+        current={item.id === openId}
+        ticked={ticked.has(item.id)}
+        onTick={tick}
+        {...{ today, selecting, onOpen, actionsOf }}
+      />
+    ),
+    [openId, ticked, tick, today, selecting, onOpen, actionsOf],
+  );
 
   function whenEmpty() {
     if (!loadMore) return footer ? null : empty;
@@ -71,40 +84,35 @@ function FilteredList({ filter, empty, footer, hideSnoozed, onOpen }: ThreadList
   }
 
   return (
-    <PausedWhileCovered>
-      <FlashList
-        ref={list}
-        data={summaries}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
-          <SelectableRow
-            summary={item}
-            current={item.id === openId}
-            ticked={ticked.has(item.id)}
-            onTick={tick}
-            {...{ today, selecting, wide, onOpen, actionsOf }}
-          />
-        )}
-        // Otherwise a thread that moves to the top would land out of sight.
-        maintainVisibleContentPosition={{ disabled: true }}
-        refreshing={refreshing}
-        onRefresh={refresh}
-        onEndReached={failed ? undefined : loadMore}
-        onEndReachedThreshold={1}
-        ListEmptyComponent={whenEmpty()}
-        ListFooterComponent={
-          <>
-            {loadMore && summaries.length > 0 && (
-              <FetchNotice what="more finished threads" failed={failed} onRetry={loadMore} />
-            )}
-            {footer}
-          </>
-        }
-        contentContainerStyle={styles.content}
-      />
+    <>
+      <PausedWhileCovered>
+        <FlashList
+          ref={list}
+          {...quickList}
+          data={summaries}
+          keyExtractor={({ id }) => id}
+          renderItem={renderItem}
+          // Otherwise a thread that moves to the top would land out of sight.
+          maintainVisibleContentPosition={{ disabled: true }}
+          refreshing={refreshing}
+          onRefresh={refresh}
+          onEndReached={failed ? undefined : loadMore}
+          onEndReachedThreshold={1}
+          ListEmptyComponent={whenEmpty()}
+          ListFooterComponent={
+            <>
+              {loadMore && summaries.length > 0 && (
+                <FetchNotice what="more finished threads" failed={failed} onRetry={loadMore} />
+              )}
+              {footer}
+            </>
+          }
+          contentContainerStyle={styles.content}
+        />
+      </PausedWhileCovered>
       {selecting && <SelectionBar ids={ids} onSelectAll={tickAll} onClear={clear} />}
       {sheet}
-    </PausedWhileCovered>
+    </>
   );
 }
 

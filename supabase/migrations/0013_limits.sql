@@ -6,6 +6,7 @@ create table private.limits (
 insert into private.limits (name, most) values
   ('changes_a_day', 1000000),
   ('changes_of_strangers', 100000),
+  ('codes_to_strangers', 200),
   ('workspaces_per_user', 100),
   ('invites_per_address', 10),
   ('invites_per_sender', 500),
@@ -39,6 +40,14 @@ create table private.invite_mails (
   sent_at timestamptz not null default now()
 );
 
+-- A day's requests for sign-in codes, for addresses that nobody has vouched for.
+create table private.code_counts (
+  -- Whether they have an account or an invite.
+  expected boolean primary key,
+  day date not null,
+  requests integer not null
+);
+
 -- Accounts that nobody has vouched for. A row outlives its account, whose files and mails still count.
 create table private.strangers (user_id uuid primary key);
 
@@ -56,5 +65,6 @@ create index invites_of_address on public.invites (email) where status = 'pendin
 alter table private.limits enable row level security;
 alter table private.change_counts enable row level security;
 alter table private.invite_mails enable row level security;
+alter table private.code_counts enable row level security;
 alter table private.strangers enable row level security;
 alter table private.disk enable row level security;

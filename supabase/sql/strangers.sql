@@ -92,6 +92,25 @@ begin
   return (select in_reserve from private.disk) and app.is_unvouched(address);
 end $$;
 
+-- Gives how far past the day's share a code for this address is, and whether any share is spent.
+-- Strangers with an account or an invite have their own, which made-up addresses cannot use up.
+create function app.count_code_mail(address text, out excess integer, out rationed boolean)
+language plpgsql set search_path = '' as $$
+declare
+  today constant date := now() at time zone 'UTC';
+  share constant bigint := app.most('codes_to_strangers');
+begin
+  excess := 0;
+  rationed := share = 0 or exists (select from private.code_counts where day = today and requests >= share);
+  if app.is_unvouched(address) then
+    insert into private.code_counts as counted values (app.is_expected(address), today, 1)
+    on conflict (expected) do update
+    set requests = 1 + case when counted.day = today then counted.requests else 0 end, day = today
+    returning greatest(requests - share, 0) into excess;
+    rationed := rationed or excess > 0;
+  end if;
+end $$;
+
 -- Looks at the first change of a day in a stream and at each hundredth, so each hundred that has
 -- been begun counts in full.
 create function app.limit_strangers_changes() returns trigger

@@ -31,6 +31,15 @@ test('sign-up keeps what was typed, and takes a pasted code', async ({ page, ser
   expect(rows).toEqual([{ email, display_name: 'Zoë Lind' }]);
 });
 
+test('a server that rations codes says why none may come', async ({ page }) => {
+  await page.route('**/auth/code', (route) => route.fulfill({ json: { delivery: 'rationed' } }));
+  await page.goto('/');
+  await field(page, 'E-mail').fill(newAddress());
+  await button(page, 'E-mail me a code instead').click();
+  await expect(page.getByText('If none comes, ask your team for an invite')).toBeVisible();
+  await expect(page.getByText('We sent')).toBeHidden();
+});
+
 test('a code signs in, after a wrong one and a resend', async ({ page, server, ops }) => {
   const { email } = ops.ana;
   await page.goto('/');

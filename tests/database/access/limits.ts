@@ -3,6 +3,7 @@ import { signedIn } from '../access-world.ts';
 export const tables = {
   'app.file_weights': [],
   'private.change_counts': [],
+  'private.code_counts': [],
   'private.disk': [],
   'private.invite_mails': [],
   'private.limits': [],

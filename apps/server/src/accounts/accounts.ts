@@ -8,6 +8,7 @@ import type { Platform } from '../platform.ts';
 import type { Settings } from '../settings.ts';
 import type { OpenSession } from './backend.ts';
 import { barrierTo } from './barriers.ts';
+import { createCodeSender } from './code-sender.ts';
 import { createRoutes } from './routes.ts';
 import { createThrottle } from './throttle.ts';
 import { createTokenCarrier } from './token-carrier.ts';
@@ -38,6 +39,7 @@ export async function createAccounts({ platform, settings, mailer, log }: Accoun
       throttle: createThrottle(database.pool),
       carrier: createTokenCarrier(accountsSecret),
       mailer,
+      sendCode: createCodeSender(database.pool, mailer, log),
       settings,
       log,
       ensureUser,

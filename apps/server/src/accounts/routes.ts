@@ -12,6 +12,7 @@ import type { AccountBackend, OpenSession } from './backend.ts';
 import { barrierMail, NO_CODE, type Barrier } from './barriers.ts';
 import { clientAddress } from './client-address.ts';
 import { codeMail } from './code-mail.ts';
+import type { CodeSender } from './code-sender.ts';
 import { answerFailure } from './refusals.ts';
 import { sameOriginOnly } from './same-origin.ts';
 import type { Throttle } from './throttle.ts';
@@ -26,6 +27,7 @@ interface Parts {
   throttle: Throttle;
   carrier: TokenCarrier;
   mailer: Mailer;
+  sendCode: CodeSender;
   settings: Settings;
   log: Log;
   ensureUser: (session: OpenSession, displayName?: string) => Promise<void>;
@@ -47,7 +49,7 @@ export function createRoutes(parts: Parts) {
     }),
   );
 
-  // Every address gets a mail and the same reply, with or without an account.
+  // Every address gets the same reply, with or without an account.
   routes.post('/code', async (c) => {
     const { email, purpose } = await read(c, schemas.codeRequest);
     await deletion.eraseCredentials(email);
@@ -57,10 +59,7 @@ export function createRoutes(parts: Parts) {
     // Without a mail server, the mail itself would go onto the disk.
     if (barrier === 'no_room' && delivery === 'operator') return c.json({ delivery });
     const mail = barrier ? barrierMail(email, barrier) : codeMail(email, code, purpose);
-    await mailer.send(mail).catch((cause: unknown) => {
-      throw new AccountError('mail_failed', undefined, { cause });
-    });
-    return c.json({ delivery });
+    return c.json({ delivery: await parts.sendCode(mail) });
   });
 
   routes.post('/sign-in', async (c) => {

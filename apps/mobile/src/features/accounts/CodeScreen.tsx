@@ -19,6 +19,27 @@ import { useAttempt } from './useAttempt';
 
 const form = codeSignIn.pick({ code: true });
 
+const WORDING = {
+  mail: {
+    title: 'Check your e-mail',
+    lead: `We sent a ${CODE_LENGTH}-digit code to`,
+    resent: 'We sent a new code.',
+    note: undefined,
+  },
+  operator: {
+    title: 'Enter your code',
+    lead: `There is a ${CODE_LENGTH}-digit code for`,
+    resent: 'A new code is waiting on the server.',
+    note: 'This server doesn’t send e-mail yet. The code is in the terminal where it runs, and in “mail” in its data folder. If that isn’t you, ask whoever runs it.',
+  },
+  rationed: {
+    title: 'Check your e-mail',
+    lead: `Look for a ${CODE_LENGTH}-digit code at`,
+    resent: 'We asked for a new code.',
+    note: 'This server has had too many requests for codes today. Until midnight UTC, it may send them only to people whom it knows. If none comes, ask your team for an invite, or ask whoever runs it.',
+  },
+} satisfies Record<CodeDelivery, object>;
+
 interface CodeScreenProps {
   serverUrl: string;
   email: string;
@@ -35,7 +56,7 @@ export function CodeScreen(props: CodeScreenProps) {
     resolver: zodResolver(form),
     defaultValues: { code: '' },
   });
-  const mailed = delivery === 'mail';
+  const { title, lead, resent, note } = WORDING[delivery];
 
   function startOver() {
     setValue('code', '');
@@ -57,7 +78,7 @@ export function CodeScreen(props: CodeScreenProps) {
     attempt.run('resend', async () => {
       await onResend();
       startOver();
-      showToast(mailed ? 'We sent a new code.' : 'A new code is waiting on the server.');
+      showToast(resent);
     });
 
   function submitWhenComplete(code: string) {
@@ -68,18 +89,12 @@ export function CodeScreen(props: CodeScreenProps) {
 
   return (
     <AccountScreen
-      title={mailed ? 'Check your e-mail' : 'Enter your code'}
-      description={`${mailed ? `We sent a ${CODE_LENGTH}-digit code to` : `There is a ${CODE_LENGTH}-digit code for`} ${email}. It works for ${CODE_MINUTES} minutes.`}
+      title={title}
+      description={`${lead} ${email}. It works for ${CODE_MINUTES} minutes.`}
       attempt={attempt}
       onBack={onBack}
     >
-      {!mailed && (
-        <Banner
-          tone="accent"
-          icon={Info}
-          message="This server doesn’t send e-mail yet. The code is in the terminal where it runs, and in “mail” in its data folder. If that isn’t you, ask whoever runs it."
-        />
-      )}
+      {note && <Banner tone="accent" icon={Info} message={note} />}
       <FormField
         control={control}
         name="code"

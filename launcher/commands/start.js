@@ -6,7 +6,7 @@ import { run } from '../run.js';
 
 const args = process.argv.slice(2);
 const serves = !args.some((arg) =>
-  /^(migrate|backup|restore|help|-h|--help|-V|--version)$/.test(arg),
+  /^(migrate|backup|restore|vouch|help|-h|--help|-V|--version)$/.test(arg),
 );
 const throughNpm = process.env.npm_lifecycle_event === 'start';
 

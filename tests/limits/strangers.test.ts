@@ -1,7 +1,9 @@
 // Accounts that nobody has vouched for, on a server with the default settings.
+import { warnOfUnvouchedTeams } from '@ttt/server/limits/strangers';
 import { runSchedule } from '@ttt/server/schedule/timer';
-import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
+import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { getCode, post } from '../accounts/helpers.ts';
+import { expectRefusal, launch } from '../cli/command.ts';
 import {
   invite,
   join,
@@ -50,6 +52,23 @@ async function desk(person) {
 async function deleteAccount({ id }) {
   await server.database.asOwner((db) => db.query('select app.delete_account($1)', [id]));
 }
+
+test('a firm that came after a test account is warned of, listed, and put right with one command', async () => {
+  const log = { warn: vi.fn<() => void>() };
+  const vouch = (...args) =>
+    launch(['vouch', ...args], { env: { DATABASE_URL: server.databaseUrl } });
+  const said = async (...args) => (await vouch(...args).ended).stdout;
+  const [boss, ...staff] = await Promise.all(times(3, () => newStranger('Sam')));
+  await newWorkspace(boss, staff);
+  await warnOfUnvouchedTeams(server.sql, log as never);
+  expect(await said()).toContain(`:\n  ${boss.email} (admin of a team of 3)\n`);
+
+  await expectRefusal(vouch(newAddress()), /^No account has that address\.$/);
+  expect(await said(boss.email)).toMatch(/now known.*: 2\./);
+  expect(await said()).toBe('Every account is known.\n');
+  await warnOfUnvouchedTeams(server.sql, log as never);
+  expect(log.warn.mock.calls).toEqual([[{ admins: 1 }, expect.stringContaining('vouch')]]);
+}, 60_000);
 
 describe('known', () => {
   test('are the first account, and whoever accepts an invite from someone known', async () => {

@@ -1,23 +1,14 @@
-import { existsSync, statSync } from 'node:fs';
-import { join, resolve } from 'node:path';
+import { resolve } from 'node:path';
 import { backupFolder } from '../backup/automatic.ts';
 import { createBackup } from '../backup/create.ts';
-import { SECRETS } from '../backup/manifest.ts';
-import { refuseHalfRestored, restoreBackup } from '../backup/restore.ts';
-import { DATABASE_NAME, runningCluster, startCluster } from '../database/cluster.ts';
-import { ownerRole, urlFor } from '../database/provision.ts';
-import { readSettings, type Settings } from '../settings.ts';
+import { restoreBackup } from '../backup/restore.ts';
 import { StartupError } from '../startup-error.ts';
-import { dataDirOf, type DataOptions } from './data-options.ts';
+import type { DataOptions } from './data-options.ts';
+import { localSettings, reachPrivateDatabase, usedSettings } from './local-data.ts';
 
 export async function backupCommand(folder: string | undefined, options: DataOptions) {
-  const settings = localSettings(options);
+  const settings = usedSettings(options);
   const { dataDir } = settings;
-  if (!existsSync(join(dataDir, settings.databaseUrl ? SECRETS : 'postgres'))) {
-    throw new StartupError(`${dataDir} holds no data: name the server's folder with --data.`);
-  }
-  refuseHalfRestored(dataDir);
-
   await using running = new AsyncDisposableStack();
   const { path, missingFiles } = await createBackup({
     databaseUrl: settings.databaseUrl ?? (await reachPrivateDatabase(dataDir, running)),
@@ -49,24 +40,4 @@ export async function restoreCommand(backup: string, options: RestoreOptions) {
   console.log(`${dataDir} now holds the data of ${new Date(takenAt).toUTCString()}.`);
   if (setAside)
     console.log(`What it held before is in ${setAside}: delete that when you are sure.`);
-}
-
-function localSettings(options: DataOptions): Settings {
-  const settings = readSettings({ dataDir: dataDirOf(options) });
-  if (settings.supabase) {
-    throw new StartupError('Supabase holds this data, so use its backups: see docs/backups.md.');
-  }
-  // What another user, such as root, wrote here would be closed to the server.
-  const keys = statSync(join(settings.dataDir, SECRETS), { throwIfNoEntry: false });
-  if (keys && keys.uid !== process.getuid?.()) {
-    throw new StartupError(`Run this as the user who owns ${join(settings.dataDir, SECRETS)}.`);
-  }
-  return settings;
-}
-
-async function reachPrivateDatabase(dataDir: string, running: AsyncDisposableStack) {
-  const adminUrl =
-    (await runningCluster(dataDir)) ??
-    running.adopt(await startCluster(dataDir), (cluster) => cluster.stop()).adminUrl;
-  return urlFor(adminUrl, DATABASE_NAME, ownerRole);
 }

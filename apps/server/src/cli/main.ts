@@ -5,6 +5,7 @@ import { backupCommand, restoreCommand } from './backup.ts';
 import { explain } from './explain.ts';
 import { migrateCommand } from './migrate.ts';
 import { serve } from './serve.ts';
+import { vouchCommand } from './vouch.ts';
 
 // Whatever this process creates is for its own user alone.
 process.umask(0o077);
@@ -44,6 +45,12 @@ program
   .action((backup: string, _options, command: Command) =>
     restoreCommand(backup, command.optsWithGlobals()),
   );
+
+program
+  .command('vouch')
+  .description("lift the strangers' limits from an account and its team, or list the strangers")
+  .argument('[address]', "the account's e-mail address")
+  .action((address?: string) => vouchCommand(address, program.opts()));
 
 // Not a top-level await: the bundle's lazily loaded parts import this module, and would wait for ever.
 program.parseAsync().then(

@@ -117,7 +117,11 @@ test('arrows lead from the search field to a result, and through a list', async 
 test.describe('typing in a sheet finds a choice', () => {
   for (const [how, others] of Object.entries({ directly: 0, 'through its filter': 6 })) {
     test(how, async ({ server, ops, backlog, signIn }) => {
-      const names = ['Zack', 'Zoë', ...Array.from({ length: others }, (_, at) => `Other ${at}`)];
+      const names = [
+        'Zoë Berg',
+        'Zoë Lind',
+        ...Array.from({ length: others }, (_, at) => `Other ${at}`),
+      ];
       const people = await Promise.all(names.map((name) => server.createUser(name)));
       for (const person of people) await join(server, ops.id, ops.ana, person);
       const ben = await signIn(ops.ben, backlog.paths[0]);
@@ -125,7 +129,8 @@ test.describe('typing in a sheet finds a choice', () => {
       await expect(sidebar(ben)).toBeVisible();
       await press(ben, 'a');
       await expect(sheet(ben).locator(':focus')).toBeVisible();
-      await press(ben, 'z', 'o', 'Enter');
+      await ben.keyboard.type('zoe li');
+      await press(ben, 'Enter');
       await expect.poll(async () => (await backlog.stored('assignee_id'))[0]).toBe(people[1].id);
       await expect(sheet(ben)).toBeHidden();
     });

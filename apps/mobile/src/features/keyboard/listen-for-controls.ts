@@ -1,12 +1,10 @@
-import { fold } from '@ttt/core/search/words';
 import { runCommand } from './commands';
+import { isLetter, typeAhead } from './type-ahead';
 
 const TOGGLES = '[role=checkbox], [role=radio], [role=switch], [role=tab]';
 const FILTER = 'input[inputmode=search]';
 const OPEN_ROW = 'main [aria-current="true"]';
 const STEPS: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 };
-/** After a longer pause, a letter starts a new word. */
-const WORD_MS = 1000;
 
 /** The keys that people expect of controls, and that react-native-web leaves out. */
 export function listenForControls() {
@@ -51,24 +49,9 @@ function moveInSheet(event: KeyboardEvent, target: HTMLElement, sheet: Element) 
     event.preventDefault();
     event.stopPropagation();
     stops[stops.indexOf(filter) + 1]?.click();
-  } else if (/^\p{L}$/u.test(event.key) && !event.ctrlKey && !event.metaKey) {
+  } else if (!event.ctrlKey && !event.metaKey) {
     // The letter lands in the filter, which has the focus by then.
-    (filter ?? startingWith(wordAfter(event, sheet), stops))?.focus();
+    if (filter && isLetter(event.key)) filter.focus();
+    else if (!filter) typeAhead(event, sheet);
   }
 }
-
-let typed: { word: string; at: number; sheet?: WeakRef<Element> } = { word: '', at: 0 };
-
-function wordAfter({ key, timeStamp }: KeyboardEvent, sheet: Element) {
-  const goesOn = typed.sheet?.deref() === sheet && timeStamp - typed.at < WORD_MS;
-  typed = {
-    word: (goesOn ? typed.word : '') + fold(key),
-    at: timeStamp,
-    sheet: new WeakRef(sheet),
-  };
-  return typed.word;
-}
-
-/** By any of a choice's lines, since its name may follow an avatar's initials. */
-const startingWith = (word: string, stops: HTMLElement[]) =>
-  stops.find(({ innerText }) => innerText.split('\n').some((line) => fold(line).startsWith(word)));

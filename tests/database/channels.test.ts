@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { buildWorld, members, PRIVATE_TEXT, roles } from './access-world.ts';
-import { joinTopic, listen, mutation, newId, newTeam, newThread, say, server } from './support.ts';
+import { mutation, newId, newTeam, newThread, say, server } from './support.ts';
+import { joinTopic, listen } from './topics.ts';
 
 const world = await buildWorld();
 

@@ -2,7 +2,6 @@ import { describe, expect, test } from 'vitest';
 import {
   invite,
   join,
-  listen,
   messagesAs,
   mutation,
   newAddress,
@@ -11,12 +10,13 @@ import {
   newTeam,
   newThread,
   newWorkspace,
-  openTransaction,
   refusals,
   sql,
   threadAs,
   times,
 } from './support.ts';
+import { listen } from './topics.ts';
+import { openTransaction } from './transactions.ts';
 
 const send = (thread_id) => mutation('send_message', { id: newId(), thread_id, body: 'Hello' });
 const removal = ({ id }) => mutation('remove_member', { user_id: id });

@@ -1,7 +1,6 @@
 import { expect, test } from 'vitest';
 import {
   invite,
-  listen,
   mutation,
   newAddress,
   newPerson,
@@ -11,6 +10,7 @@ import {
   server,
   sql,
 } from './support.ts';
+import { listen } from './topics.ts';
 
 const accept = (person, id) => person.attempt(person.id, 'accept_invite', { id });
 const mailsTo = (address) => server.mails().filter(({ to }) => to === address);

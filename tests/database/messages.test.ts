@@ -1,6 +1,5 @@
 import { describe, expect, test } from 'vitest';
 import {
-  listen,
   messagesAs,
   mutation,
   newId,
@@ -12,6 +11,7 @@ import {
   threadAs,
   times,
 } from './support.ts';
+import { listen } from './topics.ts';
 
 const { ws, admin, member } = await newTeam();
 const send = (thread_id, body) => mutation('send_message', { id: newId(), thread_id, body });

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { listen, mutation, newId, newTeam, newThread, rowsOf, say, times } from './support.ts';
+import { mutation, newId, newTeam, newThread, rowsOf, say, times } from './support.ts';
+import { listen } from './topics.ts';
 
 const send = (thread_id, body = 'Hello') =>
   mutation('send_message', { id: newId(), thread_id, body });

@@ -3,7 +3,6 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import {
   invite,
   join,
-  listen,
   messagesAs,
   mutation,
   newId,
@@ -17,6 +16,7 @@ import {
   threadAs,
   times,
 } from './support.ts';
+import { listen } from './topics.ts';
 
 const { ws, admin, member } = await newTeam();
 const send = (thread_id, body = 'Hello') =>

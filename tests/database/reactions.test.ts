@@ -1,6 +1,7 @@
 import { reactionEmoji } from '@ttt/core/reactions/emoji';
 import { beforeEach, expect, test } from 'vitest';
-import { listen, messagesAs, newTeam, newThread, say, sql, threadAs } from './support.ts';
+import { messagesAs, newTeam, newThread, say, sql, threadAs } from './support.ts';
+import { listen } from './topics.ts';
 
 let ws, admin, member, colleague, thread_id, id;
 const react = (person, emoji, chosen = true, on = {}) =>

@@ -3,13 +3,11 @@ import { logFailedTasks, runSchedule } from '@ttt/server/schedule/timer';
 import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import {
   join,
-  listen,
   messagesAs,
   mutation,
   newId,
   newTeam,
   newThread,
-  openTransaction,
   readMarkOf,
   rowsOf,
   say,
@@ -17,6 +15,8 @@ import {
   sql,
   times,
 } from './support.ts';
+import { listen } from './topics.ts';
+import { openTransaction } from './transactions.ts';
 
 beforeEach(() => sql('delete from private.schedule'));
 

@@ -1,6 +1,6 @@
 // Importing this starts a server for the test file. Each test makes its own people and workspaces.
 import { randomUUID } from 'node:crypto';
-import { afterAll, expect, onTestFinished } from 'vitest';
+import { afterAll, expect } from 'vitest';
 import * as scene from '../support/scene.ts';
 import { startTestServer } from '../support/server.ts';
 
@@ -103,56 +103,3 @@ export const messagesAs = async (person, thread, more = {}) =>
   rowsOf(await person.rpc('thread_messages', { thread, ...more }), 'messages').toSorted(
     (a, b) => a.seq - b.seq,
   );
-
-/** Asks to join a topic, and collects what arrives until the test ends. */
-export async function joinTopic(client, topic) {
-  const channel = { joined: false, ranges: [], notices: [] };
-  await client.realtime.setAuth();
-  const subscription = client
-    .channel(topic, { config: { private: true } })
-    .on('broadcast', { event: 'changes' }, ({ payload }) => channel.ranges.push(asSent(payload)))
-    .on('broadcast', { event: 'rejoin' }, ({ payload }) => channel.notices.push(asSent(payload)));
-  onTestFinished(() => client.removeChannel(subscription));
-  channel.joined =
-    (await new Promise((resolve) => subscription.subscribe(resolve))) === 'SUBSCRIBED';
-  return channel;
-}
-
-/** Supabase adds an id to each payload. */
-const asSent = ({ id: _id, ...payload }) => payload;
-
-/** Listens to a stream from its `head`. `caughtUp` waits for all that has been written since. */
-export async function listen(person, stream) {
-  const { topic, head } = await person.pull(stream);
-  const channel = await joinTopic(person.client, topic);
-  expect(channel.joined).toBe(true);
-
-  async function caughtUp() {
-    const now = await person.pull(stream, head);
-    const heard = () => channel.ranges.reduce((sum, { from, to }) => sum + to - from, 0);
-    await expect.poll(heard).toBe(now.head - head);
-    return channel.ranges.toSorted((a, b) => a.from - b.from);
-  }
-  return { ...channel, topic, head, caughtUp };
-}
-
-/** A transaction that stays open, with its locks, until `commit`. Its broadcasts reach nobody. */
-export async function openTransaction() {
-  const db = await server.sql.connect();
-  onTestFinished(() => db.release(true));
-  await db.query('begin');
-  const [{ pid }] = (await db.query('select pg_backend_pid() as pid')).rows;
-  return {
-    async push(person, stream, mutations) {
-      const values = [person.id, stream, JSON.stringify(mutations)];
-      return (await db.query('select app.push($1, $2, $3)', values)).rows[0].push;
-    },
-    query: (text, ...values) => db.query(text, values),
-    commit: () => db.query('commit'),
-    /** Until it holds up one call of this SQL function. The server's workers may wait for it too. */
-    async untilBlocking(name) {
-      const blocked = `select from pg_stat_activity where $1 = any (pg_blocking_pids(pid)) and query ~ $2`;
-      await expect.poll(() => sql(blocked, pid, name)).toHaveLength(1);
-    },
-  };
-}

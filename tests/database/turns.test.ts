@@ -2,7 +2,8 @@ import { threads } from '@ttt/core/threads/tables';
 import { turnOf } from '@ttt/core/turns/queries';
 import { expect, onTestFinished, test } from 'vitest';
 import { Device } from '../sync/support/device.ts';
-import { listen, messagesAs, newTeam, newThread, server, sql, threadAs } from './support.ts';
+import { messagesAs, newTeam, newThread, server, sql, threadAs } from './support.ts';
+import { listen } from './topics.ts';
 
 async function open(ws, person, thread_id, at = Date.now()) {
   const { reassigned_at, created_at } = await threadAs(person, thread_id);

@@ -2,7 +2,6 @@ import { describe, expect, test } from 'vitest';
 import {
   invite,
   join,
-  listen,
   messagesAs,
   mutation,
   newId,
@@ -16,6 +15,7 @@ import {
   sql,
   threadAs,
 } from './support.ts';
+import { listen } from './topics.ts';
 
 const membership = async (viewer, ws, { id }) =>
   (await viewer.load(ws, 'memberships')).find(({ user_id }) => user_id === id);

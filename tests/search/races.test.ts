@@ -1,7 +1,8 @@
 // Indexing runs apart from the stream's lock, so it can meet anything else half done.
 import { startIndexer } from '@ttt/server/search/indexer';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { newTeam, newThread, openTransaction, say, server, sql } from '../database/support.ts';
+import { newTeam, newThread, say, server, sql } from '../database/support.ts';
+import { openTransaction } from '../database/transactions.ts';
 
 /** Stands for an indexer that is at work on the workspace. */
 async function indexerIn(ws) {

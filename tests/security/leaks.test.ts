@@ -3,16 +3,8 @@
 import { readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { buildWorld, PRIVATE_TEXT, TEAM_TEXT } from '../database/access-world.ts';
-import {
-  joinTopic,
-  listen,
-  messagesAs,
-  newId,
-  newTeam,
-  newThread,
-  say,
-  server,
-} from '../database/support.ts';
+import { messagesAs, newId, newTeam, newThread, say, server } from '../database/support.ts';
+import { joinTopic, listen } from '../database/topics.ts';
 
 /** Names a case that needs another file's set-up, and fails if it goes missing there. */
 const elsewhere = (file, title) =>

@@ -56,6 +56,9 @@ export async function ageHistory(server: TestServer, workspaceId: string, user: 
   await mutateAll(server, user, workspaceId, 'send_message', sends);
 }
 
+export const numbered = (count: number, word = 'Message') =>
+  Array.from({ length: count }, (_, index) => `${word} ${index + 1}`);
+
 export const row = (page: Page, subject: string) => button(page, new RegExp(`^${subject},`));
 export const tab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true });
 export const chip = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });

@@ -15,7 +15,7 @@ const byKey = (rows) =>
   );
 
 /** The device holds all of a fresh load, and nothing that is stale or that its user may not see. */
-export async function expectCurrentReplica(device: Device) {
+async function expectCurrentReplica(device: Device) {
   const { server, user } = device;
   const query = async (view: string) => {
     const { rows } = await server.database.asUser(user.id, (sql) =>

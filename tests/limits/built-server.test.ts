@@ -118,7 +118,8 @@ test('large bodies that stall take only their sender’s share of memory', async
 
   const large = () => times(20, () => message('x'.repeat(5000)));
   expect(await push(ada, large())).toMatchObject({ status: 429, headers: { 'retry-after': '1' } });
-  expect((await push(ada, [message()])).status).toBe(200);
+  const outboxBatch = times(3, () => message('請'.repeat(5000)));
+  expect((await push(ada, outboxBatch)).status).toBe(200);
   expect((await push(max, large())).status).toBe(200);
 
   for (const out of stalled) out.destroy();

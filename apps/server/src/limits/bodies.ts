@@ -2,8 +2,8 @@ import { shareOut } from './shares.ts';
 import { TooBusy } from './too-busy.ts';
 
 const MIB = 1024 * 1024;
-/** Everyday calls are smaller, and get through however many large ones are waiting. */
-const LARGE_BYTES = 32 * 1024;
+/** An outbox's batch is smaller in any script, and gets through however many large ones wait. */
+const LARGE_BYTES = 64 * 1024;
 
 /** A body stays in memory until its call is answered, so only so many large ones are let in. */
 export function limitBodiesHeld() {

@@ -215,10 +215,10 @@ test('a frame, and a socket that stalls', async () => {
 
   await Promise.all([stalled.join(topic, ada), healthy.join(topic, max)]);
   stalled.socket.pause();
-  // JSON spells each of these in six bytes, so few pushes make many bytes.
+  // JSON spells each of these in six bytes, so three messages nearly fill a broadcast.
   const wide = () => message(`a${'\u0001'.repeat(4999)}`);
-  for (let sent = 0; sent < 40; sent++) await push(ada, times(15, wide));
-  await expect.poll(() => healthy.broadcasts.length).toBe(40);
+  for (let sent = 0; sent < 200; sent++) await push(ada, times(3, wide));
+  await expect.poll(() => healthy.broadcasts.length).toBe(200);
   stalled.socket.resume();
   expect(await stalled.closed).toBe(1006);
   await expectOthersServed();

@@ -172,7 +172,8 @@ begin
   );
 end $$;
 
--- The server's indexer is a second or so behind, and a search must not be.
+-- The server's indexer is a second or so behind, and a search must not be. A long backlog is left
+-- to the indexer, since a search that ran out of time on it would undo its own work.
 create function public.search_threads(
   ws uuid,
   q text,
@@ -181,11 +182,18 @@ create function public.search_threads(
   skip integer default 0
 ) returns jsonb
 language plpgsql security definer set search_path = '' as $$
+declare
+  batches_left integer := 10;
 begin
   if app.role_of(ws, auth.uid()) is not null
     and exists (select from app.unindexed_workspaces where workspace_id = ws)
   then
-    while app.index_messages(ws) loop end loop;
+    while app.index_messages(ws) loop
+      batches_left := batches_left - 1;
+      if batches_left = 0 then
+        raise sqlstate 'PT429' using message = 'The search index is catching up.', hint = 'Try again shortly.';
+      end if;
+    end loop;
   end if;
   return app.search_page(ws, q, statuses, assignee, skip);
 end $$;

@@ -22,6 +22,7 @@ const pictures = [
   { path: 'assets/icon.png', side: 1024, svg: drawing({}) },
   { path: 'assets/icon-foreground.png', side: 1024, svg: drawing({ scale: 0.68, ground: 'none' }) },
   { path: 'assets/splash.png', side: 512, svg: rounded },
+  { path: 'public/favicon.png', side: 64, svg: rounded },
   { path: 'public/icon-192.png', side: 192, svg: drawing({}) },
   { path: 'public/icon-512.png', side: 512, svg: drawing({}) },
 ];

@@ -4,18 +4,19 @@ import {
   StackActions,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { onNotificationTap } from '../platform/notification-taps';
 import { linking, type StackRoutes } from './routes';
 
 /** Props for the navigation container. A tap waits for it, and so for the session and the data. */
 export function useNotificationTaps() {
   const ref = useNavigationContainerRef<StackRoutes>();
-  const [ready, setReady] = useState(false);
+  // Not state, which would render every screen a second time at start-up.
+  const stopListening = useRef<() => void>(undefined);
+  useEffect(() => () => stopListening.current?.(), []);
 
-  useEffect(() => {
-    if (!ready) return;
-    return onNotificationTap((path) => {
+  function onReady() {
+    stopListening.current = onNotificationTap((path) => {
       const state = getStateFromPath(path, linking.config);
       const action = state && getActionFromState(state, linking.config);
       if (!action) return;
@@ -23,7 +24,7 @@ export function useNotificationTaps() {
       ref.dispatch(StackActions.popTo('Tabs', { screen: 'Inbox' }));
       ref.dispatch(action);
     });
-  }, [ready, ref]);
+  }
 
-  return { ref, onReady: () => setReady(true) };
+  return { ref, onReady };
 }

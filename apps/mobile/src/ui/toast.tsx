@@ -17,6 +17,9 @@ interface ToastOptions {
 
 let showing: { message: string; options: ToastOptions; until: number } | undefined;
 let topOffset: number | undefined;
+let openModals = 0;
+/** Set until the app's own host has had something to show. */
+let wakeHost: (() => void) | undefined;
 
 export function showToast(message: string, options: ToastOptions = {}) {
   showing = {
@@ -31,6 +34,8 @@ export function showToast(message: string, options: ToastOptions = {}) {
 function present() {
   const toast = showing;
   if (!toast || toast.until <= Date.now()) return;
+  // The library shows toasts in the host that came last, which must be an open modal's.
+  if (wakeHost && openModals === 0) return wakeHost();
   const { message, options, until } = toast;
   Toast.show({
     type: 'app',
@@ -69,6 +74,13 @@ const config = { app: (params: ToastConfigParams<ToastOptions>) => <ToastCard {.
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   const clearance = useWindowDimensions().width >= size.wide ? 80 : 140;
+  // The library's view animates as it mounts, which would slow every start of the app.
+  const [awake, setAwake] = useState(false);
+  useEffect(() => {
+    wakeHost = awake ? undefined : () => setAwake(true);
+    present();
+  }, [awake]);
+  if (!awake) return null;
   return (
     <Toast config={config} type="app" position="bottom" bottomOffset={insets.bottom + clearance} />
   );
@@ -79,7 +91,9 @@ export function ModalToasts() {
   const insets = useSafeAreaInsets();
   useEffect(() => {
     const earlier = showing;
+    openModals++;
     return () => {
+      openModals--;
       if (showing !== earlier) present();
     };
   }, []);

@@ -1,5 +1,6 @@
 import type { Block, blocksOf } from '@ttt/core/formatting/blocks';
 import { useEffect, useMemo, useState } from 'react';
+import { afterPaint } from '../../platform/after-paint';
 
 let loaded: { blocksOf: typeof blocksOf } | undefined;
 
@@ -12,7 +13,7 @@ const load = () =>
 
 /** For the first screen to call, so that no message changes its height after a thread has opened. */
 export function useFormattingAhead() {
-  useEffect(() => void load(), []);
+  useEffect(() => afterPaint(() => void load()), []);
 }
 
 export function useBlocks(body: string): Block[] {

@@ -49,6 +49,10 @@ create function app.record_activity(
 language plpgsql set search_path = '' as $$
 begin
   if person <> actor or scheduled then
+    -- Once a transaction, as a hand-over may make thousands of entries. Its own have no version yet.
+    if not exists (select from public.activity where user_id = person and version = 0) then
+      perform app.retire_old_activity(thread.workspace_id, person, kept => 500);
+    end if;
     insert into public.activity (user_id, workspace_id, thread_id, message_id, kind, actor_id, created_at)
     values (person, thread.workspace_id, thread.id, message, kind, actor, app.now())
     on conflict (message_id, user_id) do update
@@ -85,7 +89,8 @@ begin
         and app.takes_part(thread, user_id) and app.role_of(thread.workspace_id, user_id) is not null
     loop
       perform app.record_activity(thread, follower, 'status', new.author_id, new.id);
-      perform app.retire_old_statuses(thread.workspace_id, follower);
+      -- Few people open each thread that was finished.
+      perform app.retire_old_activity(thread.workspace_id, follower, kept => 100, only_kind => 'status');
     end loop;
   end if;
   return null;
@@ -94,16 +99,18 @@ end $$;
 create trigger record_event after insert on public.messages
   for each row when (new.event is not null) execute function app.record_event();
 
--- Devices load every unread entry at start, and few people open each thread that was finished.
-create function app.retire_old_statuses(ws uuid, person uuid) returns void
+-- Devices load every unread entry at start, so all but the newest count as read.
+create function app.retire_old_activity(ws uuid, person uuid, kept integer, only_kind text default null)
+returns void
 language plpgsql set search_path = '' as $$
 begin
   update public.activity set read_at = app.now()
-  where id in (
+  where id = any (array(
     select id from public.activity
-    where user_id = person and read_at is null and not removed and workspace_id = ws and kind = 'status'
-    order by created_at desc offset 100
-  );
+    where user_id = person and read_at is null and not removed and workspace_id = ws
+      and (only_kind is null or kind = only_kind)
+    order by created_at desc offset kept
+  ));
 end $$;
 
 create function workspace_mutations.read_activity(m app.mutation) returns void

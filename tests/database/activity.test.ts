@@ -154,6 +154,20 @@ test('old read entries are left out of a first load, and come in pages', async (
   expect(new Set(paged)).toEqual(new Set([unread, ...read]));
 });
 
+test('an entry leaves only the 500 before it unread, and none is lost', async () => {
+  const { ws, admin, member, thread_id, send } = await scene();
+  const oldest = await send(naming([member]));
+  const mention = () => mutation('send_message', { id: newId(), thread_id, ...naming([member]) });
+  for (let batch = 0; batch < 10; batch++) await admin.mutateAll(ws, times(50, mention));
+  const read = () =>
+    sql('select message_id from activity where user_id = $1 and read_at is not null', member.id);
+  expect(await read()).toEqual([]);
+
+  await send(naming([member]));
+  expect(await read()).toEqual([{ message_id: oldest }]);
+  expect(await sql('select from activity where user_id = $1', member.id)).toHaveLength(502);
+});
+
 test('only the newest 100 status changes stay unread', async () => {
   const { ws, admin, member, thread_id } = await scene();
   await member.mutate(ws, 'set_follow', { thread_id, follow: 'following' });

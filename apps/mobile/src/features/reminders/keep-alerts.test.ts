@@ -24,6 +24,7 @@ let device, userId;
 beforeEach(async () => {
   resetPhone();
   device = await openDeviceClient(session, (userId = randomUUID()));
+  device.connect();
 });
 afterEach(() => device.close());
 
@@ -59,6 +60,7 @@ test('a repeat fills the 64 places, and a restart doubles none', async () => {
   await expectAlerts(Array(64).fill('Daily'));
   await device.close();
   device = await openDeviceClient(session, userId);
+  device.connect();
   await add('Sooner', 1);
   await expectAlerts(['Sooner', ...Array(63).fill('Daily')]);
 });

@@ -41,7 +41,7 @@ export const SelectableRow = memo(function SelectableRow(props: SelectableRowPro
     else onOpen(summary.id);
   }
 
-  const { advance, snooze, openMenu } = actionsOf(summary);
+  const { advance, snooze, openMenu, readAhead } = actionsOf(summary);
   const select = { label: 'Select', onPress: () => onTick(summary.id) };
   const { onLongPress, around } = useLongPress(selecting ? select.onPress : openMenu);
   const spoken = snooze ? [advance, snooze, select] : [advance, select];
@@ -60,6 +60,7 @@ export const SelectableRow = memo(function SelectableRow(props: SelectableRowPro
           touch={{
             ...currentProps(current),
             onPress,
+            onPressIn: readAhead,
             onLongPress,
             accessibilityActions: spoken.map(({ label }) => ({ name: label, label })),
             onAccessibilityAction: ({ nativeEvent }) =>

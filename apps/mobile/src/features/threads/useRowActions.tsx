@@ -1,3 +1,4 @@
+import { messageShelf } from '@ttt/core/messages/tables';
 import { flagUnread } from '@ttt/core/reads/actions';
 import { changeThreads, threadsById } from '@ttt/core/selection/actions';
 import { statusLabel } from '@ttt/core/threads/statuses';
@@ -20,6 +21,8 @@ export interface RowActions {
   advance: SwipeAction;
   snooze: SwipeAction | undefined;
   openMenu: () => void;
+  /** Reads the thread's messages from the device, while the finger is still on its row. */
+  readAhead: () => void;
 }
 
 const verb: Record<Status, string> = {
@@ -58,6 +61,7 @@ export function useRowActions(onSelect: (threadId: string) => void) {
             ? undefined
             : { label: 'Snooze', icon: Moon, tone: 'accent', onPress: snooze },
         openMenu: () => setOpen({ sheet: 'menu', summary }),
+        readAhead: () => void client.loadShelf(messageShelf(summary.id)),
       };
     },
     [client],

@@ -1,4 +1,5 @@
 import { useEffect, useRef } from 'react';
+import { afterPaint } from './after-paint';
 import { isInSight, isSteppedTo } from './focus.web';
 
 /** How to enter each screen that is in sight, the newest last. */
@@ -20,12 +21,16 @@ export function useScreenFocus(shown: boolean) {
     const enter = () => focusIn(frame);
     frame.addEventListener('focusin', remember);
     inSight.add(enter);
-    if (!frame.contains(document.activeElement) && !isInUse(document.activeElement)) enter();
+    // Moving the focus takes a browser some milliseconds.
+    const cancel = afterPaint(() => {
+      if (!frame.contains(document.activeElement) && !isInUse(document.activeElement)) enter();
+    });
     return () => {
+      cancel();
       frame.removeEventListener('focusin', remember);
       inSight.delete(enter);
       // Such as the list, when the thread beside it closes.
-      queueMicrotask(() => document.activeElement === document.body && [...inSight].at(-1)?.());
+      afterPaint(() => document.activeElement === document.body && [...inSight].at(-1)?.());
     };
   }, [shown]);
   return ref;

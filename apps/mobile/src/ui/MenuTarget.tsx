@@ -4,6 +4,7 @@ import { Platform, Pressable, View, type StyleProp, type ViewStyle } from 'react
 import { Icon } from './Icon';
 import { createStyles, radius, size, space } from './theme';
 import { Touchable } from './Touchable';
+import { useDrawn } from './useDrawn';
 import { useLongPress } from './useLongPress';
 
 interface MenuTargetProps {
@@ -22,8 +23,6 @@ export function MenuTarget(props: MenuTargetProps) {
   const { label, onMenu, highlighted, alwaysOffered, style, children } = props;
   const styles = useStyles();
   const [hovered, setHovered] = useState(false);
-  const [focused, setFocused] = useState(false);
-  const offered = hovered || focused || alwaysOffered;
   const { onLongPress, around } = useLongPress(onMenu);
 
   return (
@@ -50,22 +49,34 @@ export function MenuTarget(props: MenuTargetProps) {
         {children}
       </Pressable>
       {onMenu && (Platform.OS === 'web' || alwaysOffered) && (
-        <Touchable
-          aria-label={label}
-          feedback="fade"
-          onPress={onMenu}
-          onFocus={() => setFocused(true)}
-          onBlur={() => setFocused(false)}
-          style={[styles.button, !offered && styles.unseen]}
-        >
-          {offered && (
-            <View style={styles.face}>
-              <Icon icon={Ellipsis} size={16} />
-            </View>
-          )}
-        </Touchable>
+        <MenuButton label={label} onMenu={onMenu} offered={hovered || alwaysOffered} />
       )}
     </View>
+  );
+}
+
+type MenuButtonProps = Pick<MenuTargetProps, 'label' | 'onMenu'> & { offered: boolean | undefined };
+
+function MenuButton({ label, onMenu, offered }: MenuButtonProps) {
+  const styles = useStyles();
+  const [focused, setFocused] = useState(false);
+  const seen = offered || focused;
+  if (!useDrawn() && !seen) return null;
+  return (
+    <Touchable
+      aria-label={label}
+      feedback="fade"
+      onPress={onMenu}
+      onFocus={() => setFocused(true)}
+      onBlur={() => setFocused(false)}
+      style={[styles.button, !seen && styles.unseen]}
+    >
+      {seen && (
+        <View style={styles.face}>
+          <Icon icon={Ellipsis} size={16} />
+        </View>
+      )}
+    </Touchable>
   );
 }
 

@@ -4,9 +4,10 @@ import { clearUnreadFlag, markThreadRead } from '@ttt/core/reads/actions';
 import { flaggedFrom, isUnread, readUpTo } from '@ttt/core/reads/queries';
 import type { View } from '@ttt/core/sync/view';
 import type { Thread } from '@ttt/core/threads/tables';
-import { useDeferredValue, useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { onForegroundChange } from '../../platform/foreground';
+import { useDrawn } from '../../ui/useDrawn';
 import { useClient } from '../sync/useClient';
 import { useQuery } from '../sync/useQuery';
 
@@ -21,7 +22,7 @@ const newestUnread = (view: View, thread: Thread) =>
 export function useWatched() {
   const focused = useIsFocused();
   // So that the screen is painted before its reading is recorded.
-  const drawn = useDeferredValue(true, false);
+  const drawn = useDrawn();
   return useSyncExternalStore(onForegroundChange, isInForeground) && focused && drawn;
 }
 

@@ -265,6 +265,17 @@ describe('history', () => {
     expect(stored(ben)).not.toContain('regretted');
   });
 
+  test('a status stays when a page brings its system message before the thread', async () => {
+    ben.network.dropsBroadcasts = true;
+    const pull = holdReplies(ben, 'pull');
+    await changeStatus(ben.client, threadOn(ben), 'resolved');
+    await expect.poll(() => ben.view.outbox()[0]?.state).toBe('sent');
+    await loadEarlier(ben.client, threadId);
+    expect(itemsOn(ben).map(({ message }) => message.version > 0)).toEqual([true]);
+    expect(threadOn(ben).status).toBe('resolved');
+    pull.release();
+  });
+
   test('an incoming message leaves the other rows of a list untouched', async () => {
     await newThread({ subject: 'Other' });
     const query = ben.client.query((view) =>

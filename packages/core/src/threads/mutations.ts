@@ -3,8 +3,8 @@ import { countFinished } from '../archive/predict.ts';
 import { calendarDay } from '../dates/schemas.ts';
 import { repeatRules } from '../dates/repeats.ts';
 import { instant } from '../instants.ts';
-import { isLogged, logEvent } from '../messages/predict.ts';
-import { messageShelf, type ThreadEvent } from '../messages/tables.ts';
+import { logEvent } from '../messages/predict.ts';
+import { messages, messageShelf, type ThreadEvent } from '../messages/tables.ts';
 import { follow } from '../reads/predict.ts';
 import { defineMutation, type Draft, type MutationContext } from '../sync/mutation.ts';
 import { id, oneLineText } from '../text.ts';
@@ -112,10 +112,13 @@ export function decide<Field extends keyof Thread>(
   context: MutationContext,
 ): Thread | undefined {
   const before = draft.get(threads, thread_id);
-  if (!before || at < (before.decided_at[field] ?? 0) || isLogged(draft, context)) return undefined;
+  if (!before || at < (before.decided_at[field] ?? 0)) return undefined;
+  // A page of history may bring the system message ahead of the thread's own row.
+  const logged = draft.get(messages, context.id);
+  if (logged && logged.seq <= before.message_count) return undefined;
   const after = { ...before, [field]: value, decided_at: { ...before.decided_at, [field]: at } };
   draft.put(threads, after);
-  if (before[field] === value) return undefined;
+  if (logged || before[field] === value) return undefined;
 
   countFinished(draft, before, -1, context.userId);
   countFinished(draft, after, 1, context.userId);

@@ -10,7 +10,6 @@
     <meta name="theme-color" content="#FFFFFF" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#111318" media="(prefers-color-scheme: dark)" />
     <title>%WEB_TITLE%</title>
-    <!-- Not the SVG, which the browser would draw on the app's own thread while it starts. -->
     <link rel="icon" href="/favicon.png" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
     <link rel="manifest" href="/manifest.json" />

@@ -1,5 +1,4 @@
 // Redraws the committed icons: a speech bubble with a tick.
-import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { chromium } from '@playwright/test';
 import { chromiumOptions } from '../../../tests/browser/support/chromium.ts';
@@ -18,6 +17,7 @@ function drawing({ corner = 0, scale = 1, ground = '#3D4EDB' }) {
 }
 
 const rounded = drawing({ corner: 23 });
+// No SVG for the web: a browser would draw it on the app's own thread, at each start.
 const pictures = [
   { path: 'assets/icon.png', side: 1024, svg: drawing({}) },
   { path: 'assets/icon-foreground.png', side: 1024, svg: drawing({ scale: 0.68, ground: 'none' }) },
@@ -27,7 +27,6 @@ const pictures = [
   { path: 'public/icon-512.png', side: 512, svg: drawing({}) },
 ];
 
-writeFileSync(join(appFolder, 'public/icon.svg'), rounded);
 const browser = await chromium.launch(chromiumOptions());
 for (const { path, side, svg } of pictures) {
   const page = await browser.newPage({ viewport: { width: side, height: side } });

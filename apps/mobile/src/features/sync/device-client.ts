@@ -1,6 +1,8 @@
 import type { Session } from '@ttt/core/accounts/session';
 import { openClient } from '@ttt/core/client';
+import { model } from '@ttt/core/model';
 import type { Credentials } from '@ttt/core/sync/supabase-transport';
+import { afterPaint } from '../../platform/after-paint';
 import { wipeAlerts } from '../../platform/alerts';
 import { onNetworkChange } from '../../platform/connectivity';
 import { openFiles } from '../../platform/files';
@@ -38,6 +40,8 @@ export async function openDeviceClient(session: Session, userId: string) {
     client.onClose(onForegroundChange((inForeground) => inForeground && void client.wake()));
     client.onClose(keepAlerts(client));
     keepPush(client, session);
+    // Builds their schemas, so that the first action need not.
+    client.onClose(afterPaint(() => model.mutations()));
   }
 
   let closing: Promise<void> | undefined;

@@ -216,3 +216,17 @@ test('the config is fetched until it arrives, and then kept', async () => {
   device.online = false;
   expect((await session.config()).supabaseUrl).toBe(server.url);
 });
+
+test.each([
+  { account: { userId: 7, email: 'ana@example.com' } },
+  { account: { userId: 'ana', email: 'ana@example.com', refreshToken: {} } },
+  { toEnd: [null] },
+  { toEnd: undefined },
+])('a damaged saved session reads as signed out, and is replaced: %j', async (damage) => {
+  const { user, device } = await signedIn('body');
+  device.stored = JSON.stringify({ ...JSON.parse(device.stored), ...damage });
+  const session = await device.open();
+  expect(session.getState()).toEqual({ status: 'signed-out', rejected: false });
+  await session.signInWithPassword(user);
+  expect((await device.open()).getState()).toMatchObject({ userId: user.id });
+});

@@ -8,26 +8,29 @@ import { KeyboardProvider } from './platform/keyboard';
 import { forgetLink } from './platform/links';
 import { GestureRoot } from './platform/sideways-drag';
 import { ErrorBoundary } from './ui/ErrorBoundary';
+import { ThemeProvider } from './ui/ThemeProvider';
 import { ToastHost } from './ui/toast';
 
 export function App() {
   return (
-    <GestureRoot>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <KeyboardProvider>
-          <StatusBar style="auto" />
-          <ErrorBoundary onReset={forgetLink}>
-            <AccountGate>
-              <SyncProvider>
-                <ProfileGate>
-                  <Navigation />
-                </ProfileGate>
-              </SyncProvider>
-            </AccountGate>
-          </ErrorBoundary>
-          <ToastHost />
-        </KeyboardProvider>
-      </SafeAreaProvider>
-    </GestureRoot>
+    <ThemeProvider>
+      <GestureRoot>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <KeyboardProvider>
+            <StatusBar style="auto" />
+            <ErrorBoundary onReset={forgetLink}>
+              <AccountGate>
+                <SyncProvider>
+                  <ProfileGate>
+                    <Navigation />
+                  </ProfileGate>
+                </SyncProvider>
+              </AccountGate>
+            </ErrorBoundary>
+            <ToastHost />
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureRoot>
+    </ThemeProvider>
   );
 }

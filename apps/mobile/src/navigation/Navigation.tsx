@@ -1,5 +1,5 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
-import { memo, type ReactNode } from 'react';
+import { memo, use, type ReactNode } from 'react';
 import { ImportScreen } from '../features/imports/ImportScreen';
 import { ThreadScreen } from '../features/messages/ThreadScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
@@ -11,11 +11,10 @@ import { WorkspaceInboxLink } from '../features/workspaces/WorkspaceInboxLink';
 import { WorkspaceSettingsScreen } from '../features/workspaces/WorkspaceSettingsScreen';
 import { WorkspacesScreen } from '../features/workspaces/WorkspacesScreen';
 import { Loading } from '../ui/Loading';
-import { useColors } from '../ui/theme';
+import { DarkContext, useColors } from '../ui/theme';
 import { linking, type StackRoutes } from './routes';
 import { Tabs } from './Tabs';
 import { useNotificationTaps } from './useNotificationTaps';
-import { useColorScheme } from '../platform/color-scheme';
 import { createPaneNavigator } from './createPaneNavigator';
 import { useDocumentTitle } from './useDocumentTitle';
 
@@ -103,7 +102,7 @@ function inLinkedWorkspace(screen: {
 function useNavigationTheme(): Theme {
   const { accent, background, text, line, danger } = useColors();
   return {
-    dark: useColorScheme() === 'dark',
+    dark: use(DarkContext),
     fonts: DefaultTheme.fonts,
     colors: {
       primary: accent,

@@ -1,4 +1,4 @@
-import { useColorScheme } from './color-scheme';
+import { useColorScheme } from 'react-native';
 import { radius, size, space, typography, useColors } from '../ui/theme';
 import type { DateTimeInputProps } from './DateTimeInput';
 

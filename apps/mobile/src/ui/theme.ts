@@ -1,5 +1,5 @@
+import { createContext, use } from 'react';
 import { Platform, StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
-import { useColorScheme } from '../platform/color-scheme';
 
 const light = {
   background: '#FFFFFF',
@@ -83,8 +83,11 @@ export const radius = { sm: 8, md: 12, lg: 20, full: 999 };
 export const size = { touch: 44, form: 440, broad: 640, content: 760, wide: 744 };
 export const floating = { boxShadow: '0 6px 16px rgba(17, 19, 24, 0.24)' } satisfies ViewStyle;
 
+/** Set once for the whole app, which is cheaper than every text listening to the system. */
+export const DarkContext = createContext(false);
+
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? dark : light;
+  return use(DarkContext) ? dark : light;
 }
 
 /** Builds a style sheet once for each theme, and gives a hook that picks the current one. */

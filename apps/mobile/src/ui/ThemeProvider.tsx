@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { DarkContext } from './theme';
+
+export function ThemeProvider({ children }: { children: ReactNode }) {
+  return <DarkContext value={useColorScheme() === 'dark'}>{children}</DarkContext>;
+}

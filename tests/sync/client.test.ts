@@ -4,6 +4,7 @@ import { erase, reply } from '@ttt/core/messages/actions';
 import { loadEarlier, openThread } from '@ttt/core/messages/history';
 import { conversation } from '@ttt/core/messages/queries';
 import { fetchedThreads } from '@ttt/core/messages/tables';
+import { addParticipant } from '@ttt/core/participants/mutations';
 import { markThreadRead } from '@ttt/core/reads/actions';
 import { isUnread } from '@ttt/core/reads/queries';
 import { change } from '@ttt/core/sync/client';
@@ -273,6 +274,21 @@ describe('history', () => {
     await loadEarlier(ben.client, threadId);
     expect(itemsOn(ben).map(({ message }) => message.version > 0)).toEqual([true]);
     expect(threadOn(ben).status).toBe('resolved');
+    pull.release();
+  });
+
+  test('so does a new participant', async () => {
+    const thread_id = await newThread({ private: true });
+    ana.network.dropsBroadcasts = true;
+    const pull = holdReplies(ana, 'pull');
+    await ana.client.mutate(
+      workspaceId,
+      change(addParticipant, { thread_id, user_id: ida.user.id }),
+    );
+    await expect.poll(() => ana.view.outbox()[0]?.state).toBe('sent');
+    await loadEarlier(ana.client, thread_id);
+    expect(itemsOn(ana, thread_id).map(({ message }) => message.version > 0)).toEqual([true]);
+    expect(threadOn(ana, thread_id).participant_ids).toContain(ida.user.id);
     pull.release();
   });
 

@@ -52,7 +52,7 @@ export const sentMessage = (
     context,
   );
 
-/** Predicts `app.append_message`, and gives the thread after it. */
+/** Predicts `app.append_messages`, and gives the thread after it. */
 export function appendMessage(draft: Draft, thread: Thread, message: Message): Thread {
   const sameActor = thread.last_actor_id === message.author_id;
   const after = {
@@ -68,16 +68,29 @@ export function appendMessage(draft: Draft, thread: Thread, message: Message): T
   return after;
 }
 
-export const logEvent = (
+/** A page of history may bring the system message ahead of its thread's row, which still needs predicting. */
+export function logEvent(
   draft: Draft,
   thread: Thread,
   event: ThreadEvent,
   context: MutationContext,
-) => appendMessage(draft, thread, newMessage(thread, { id: context.id, body: '', event }, context));
+) {
+  if (draft.get(messages, context.id)) {
+    draft.put(threads, thread);
+    return thread;
+  }
+  return appendMessage(
+    draft,
+    thread,
+    newMessage(thread, { id: context.id, body: '', event }, context),
+  );
+}
 
-/** A system message has its mutation's id, so finding it means that the effect is confirmed. */
-export const isLogged = (draft: Draft, context: MutationContext) =>
-  draft.get(messages, context.id) !== undefined;
+/** A system message has its mutation's id, so a thread that counts it holds the confirmed effect. */
+export function isLogged(draft: Draft, thread: Thread, context: MutationContext) {
+  const logged = draft.get(messages, context.id);
+  return logged !== undefined && logged.seq <= thread.message_count;
+}
 
 export function replaceMessage(draft: Draft, message: Message) {
   draft.put(messages, message);

@@ -14,7 +14,7 @@ const participation = (name: string, type: 'added' | 'removed') =>
       const thread = draft.get(threads, thread_id);
       const joins = type === 'added';
       if (!thread || thread.participant_ids.includes(user_id) === joins) return;
-      if (isLogged(draft, context)) return;
+      if (isLogged(draft, thread, context)) return;
       const others = thread.participant_ids.filter((person) => person !== user_id);
       const participant_ids = joins ? [...others, user_id] : others;
       logEvent(draft, { ...thread, participant_ids }, { type, user_id }, context);

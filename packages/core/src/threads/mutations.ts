@@ -3,7 +3,7 @@ import { countFinished } from '../archive/predict.ts';
 import { calendarDay } from '../dates/schemas.ts';
 import { repeatRules } from '../dates/repeats.ts';
 import { instant } from '../instants.ts';
-import { logEvent } from '../messages/predict.ts';
+import { isLogged, logEvent } from '../messages/predict.ts';
 import { messages, messageShelf, type ThreadEvent } from '../messages/tables.ts';
 import { follow } from '../reads/predict.ts';
 import { defineMutation, type Draft, type MutationContext } from '../sync/mutation.ts';
@@ -113,12 +113,11 @@ export function decide<Field extends keyof Thread>(
 ): Thread | undefined {
   const before = draft.get(threads, thread_id);
   if (!before || at < (before.decided_at[field] ?? 0)) return undefined;
-  // A page of history may bring the system message ahead of the thread's own row.
-  const logged = draft.get(messages, context.id);
-  if (logged && logged.seq <= before.message_count) return undefined;
+  if (isLogged(draft, before, context)) return undefined;
   const after = { ...before, [field]: value, decided_at: { ...before.decided_at, [field]: at } };
   draft.put(threads, after);
-  if (logged || before[field] === value) return undefined;
+  // With its system message here already, the counts that follow from it may be here too.
+  if (before[field] === value || draft.get(messages, context.id)) return undefined;
 
   countFinished(draft, before, -1, context.userId);
   countFinished(draft, after, 1, context.userId);

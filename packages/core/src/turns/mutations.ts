@@ -20,7 +20,7 @@ export const nudge = defineMutation({
   ...inThread,
   predict(draft, { thread_id, user_id }, context) {
     const thread = draft.get(threads, thread_id);
-    if (!thread || isLogged(draft, context)) return;
+    if (!thread || isLogged(draft, thread, context)) return;
     const nudged = { ...thread, nudged_at: instant(context.at) };
     logEvent(draft, nudged, { type: 'nudge', user_id }, context);
   },

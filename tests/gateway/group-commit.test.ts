@@ -144,3 +144,13 @@ test('a body cannot speak for another caller, and an old app is turned away alon
   expect(replies.map(({ status }) => status)).toEqual([400, 426, 200]);
   expect(await stored('not sent')).toEqual([]);
 });
+
+test('a crowd is served in several groups, each push once and with its own reply', async () => {
+  const ids = Array.from({ length: 60 }, () => randomUUID());
+  const replies = await Promise.all(ids.map((id, n) => send(n % 2 ? ana : ben, `crowd ${n}`, id)));
+  expect(replies.map(({ data }) => data.outcomes)).toEqual(
+    ids.map((id) => [{ id, refusal: null }]),
+  );
+  expect(await stored('crowd%')).toHaveLength(ids.length);
+  expect((await send(ana, 'after the crowd')).status).toBe(200);
+});

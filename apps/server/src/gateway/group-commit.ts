@@ -2,6 +2,8 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Database } from '../database/database.ts';
 
 const MOST_PUSHES = 32;
+/** So many go ahead and wait at the lock itself, which spares PostgreSQL a pause between groups. */
+const ENOUGH_PUSHES = 8;
 
 interface Push {
   userId: string;
@@ -13,26 +15,43 @@ interface Push {
 
 type Waiting = Push & PromiseWithResolvers<string | null>;
 
+interface Line {
+  waiting: Waiting[];
+  running: number;
+}
+
 /**
  * Pushes to one stream would only queue for its lock, each paying for its own commit and its own
  * broadcast. So those that arrive while one is running share the next transaction. A push that
  * finds nobody ahead of it waits for nothing.
  */
 export function groupCommit(database: Database) {
-  const lines = new Map<string, Waiting[]>();
+  const lines = new Map<string, Line>();
 
-  async function serve(stream: string, line: Waiting[]) {
-    const group = line.splice(0, MOST_PUSHES);
-    const people = `{${group.map(({ userId }) => JSON.stringify(userId)).join()}}`;
-    const bodies = `[${group.map(({ body }) => body).join()}]`;
-    const statement = {
-      text: 'select app.push_waiting($1, $2, $3)',
-      values: [stream, people, bodies],
-    };
-    let next: Promise<void> | undefined;
-    const handOn = () => (next ??= serveNext(stream, line));
+  /** Gives whether a group has started. */
+  function advance(stream: string, line: Line) {
+    const { waiting, running } = line;
+    if (running === 0 && waiting.length === 0) lines.delete(stream);
+    const isDue =
+      running === 0 ? waiting.length > 0 : running === 1 && waiting.length >= ENOUGH_PUSHES;
+    if (isDue) void serve(stream, line);
+    return isDue;
+  }
+
+  async function serve(stream: string, line: Line) {
+    const group = line.waiting.splice(0, MOST_PUSHES);
+    line.running++;
+    let handedOn = false;
+    async function handOn() {
+      if (handedOn) return;
+      handedOn = true;
+      line.running--;
+      // The next group gets on its way first, so that PostgreSQL works while we deliver.
+      if (advance(stream, line)) await nextTurn();
+    }
+
     try {
-      const replies = await database.callAsOwner(statement, handOn);
+      const replies = await database.callAsOwner(statementFor(stream, group), handOn);
       replies?.split('\n').forEach((reply, index) => group[index]?.resolve(reply));
     } catch (error) {
       if (group.length === 1) group[0]?.reject(error);
@@ -43,23 +62,21 @@ export function groupCommit(database: Database) {
     }
   }
 
-  /** Resolves once the next group is on its way, so that PostgreSQL works while we deliver. */
-  async function serveNext(stream: string, line: Waiting[]) {
-    if (line.length === 0) return void lines.delete(stream);
-    void serve(stream, line);
-    await nextTurn();
-  }
-
   return (stream: string, push: Push): Promise<string | null> => {
     const waiting = { ...push, ...Promise.withResolvers<string | null>() };
-    const line = lines.get(stream);
-    if (line) {
-      line.push(waiting);
-    } else {
-      const first = [waiting];
-      lines.set(stream, first);
-      void serve(stream, first);
-    }
+    const line = lines.get(stream) ?? { waiting: [], running: 0 };
+    lines.set(stream, line);
+    line.waiting.push(waiting);
+    advance(stream, line);
     return waiting.promise;
   };
 }
+
+const statementFor = (stream: string, group: Push[]) => ({
+  text: 'select app.push_waiting($1, $2, $3)',
+  values: [
+    stream,
+    `{${group.map(({ userId }) => JSON.stringify(userId)).join()}}`,
+    `[${group.map(({ body }) => body).join()}]`,
+  ],
+});

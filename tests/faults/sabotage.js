@@ -13,8 +13,13 @@ const SABOTAGES = [
     file: 'supabase/sql/foundation/6_outcomes.sql',
     edits: [
       [
-        'select m.user_id, m.id from unnest(run) m',
-        'select m.user_id, gen_random_uuid() from unnest(run) m',
+        '));\n  get diagnostics',
+        ')) on conflict (user_id, mutation_id) do update set refusal = null;\n  get diagnostics',
+      ],
+      ['and mutation_id = m.id;', 'and false;'],
+      [
+        'values (m.user_id, m.id, refused);',
+        'values (m.user_id, m.id, refused) on conflict do nothing;',
       ],
     ],
     test: 'tests/sync/simulation.test.ts',

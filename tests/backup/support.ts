@@ -7,6 +7,7 @@ import { DATABASE_NAME, startCluster } from '@ttt/server/database/cluster';
 import { withConnection } from '@ttt/server/database/connection';
 import { provision } from '@ttt/server/database/provision';
 import { anonKey } from '@ttt/server/gateway/tokens';
+import { indexMessages } from '@ttt/server/search/indexer';
 import { startServer } from '@ttt/server/server';
 import { readSettings } from '@ttt/server/settings';
 import { onTestFinished } from 'vitest';
@@ -28,6 +29,8 @@ export async function startFirm() {
   const id = await startThread(ana.client, workspaceId, form, [file]);
   await ana.settle();
   await ben.settle();
+  // Or the indexer would change rows after a backup.
+  await indexMessages(server.sql, workspaceId);
   const filePath = `ws/${workspaceId}/${id}/${file.id}`;
   return { server, workspaceId, ana, ben, thread: ana.view.get(threads, id), filePath };
 }

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { Locator } from '@playwright/test';
-import { expect, test } from './support/fixtures.ts';
+import { expect } from './support/fixtures.ts';
 import { expectToFit } from './support/layout.ts';
 import { button, field, heading, sheet, text } from './support/locators.ts';
+import { row, test } from './support/threads.ts';
 import { createThread, createWorkspace, mutate } from '../support/scene.ts';
 
 const UNBROKEN = 'Donaudampfschifffahrt'.repeat(6).slice(0, 120);
@@ -89,4 +90,21 @@ test('a thread stands beside its list only where it has a phone’s width', asyn
     .toBeGreaterThan(330);
   await page.setViewportSize({ width: 700, height: 900 });
   await expect(heading(page, 'Inbox')).toBeHidden();
+});
+
+test('the narrowest list beside a thread cuts off neither who has it nor its note', async ({
+  ops,
+  quote,
+  signIn,
+}) => {
+  await quote.change(ops.ana, 'set_due', { due_on: '2021-11-24', at: Date.now() });
+  const page = await signIn(ops.ben, quote.path);
+  await page.setViewportSize({ width: 744, height: 900 });
+  const overdue = row(page, 'Quote for client');
+  for (const words of ['From Ana', 'overdue']) {
+    await expect(text(overdue, words)).toBeVisible();
+    const isCut = (node: Element) =>
+      node.scrollWidth > node.clientWidth || node.scrollHeight > node.clientHeight;
+    expect(await text(overdue, words).evaluate(isCut), words).toBe(false);
+  }
 });

@@ -83,7 +83,7 @@ test('an unsent message and a new thread survive a restart with no network', asy
   const restarted = await ben.context().newPage();
   await ben.close();
   await restarted.goto('/');
-  await expect(row(restarted, 'Order oak')).toHaveAccessibleName(/Sending$/);
+  await expect(row(restarted, 'Order oak')).toHaveAccessibleName(/^Order oak, Sending, /);
   await row(restarted, 'Quote for client').click();
   await expect(message(restarted, 'Sending')).toBeVisible();
   expect(await bodies(restarted)).toEqual(['Question', 'Answer']);

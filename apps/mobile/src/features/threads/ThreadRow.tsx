@@ -41,12 +41,11 @@ export const ThreadRow = memo(function ThreadRow({
   const label = spoken(
     subject,
     aside(summary.private && 'private', unread && 'unread'),
-    time,
+    unsent ? unsentLabel[unsent] : time,
     snippet,
     statusLabel[status],
     !awaited && parties,
     note?.text,
-    unsent && unsentLabel[unsent],
   );
   return (
     <Touchable aria-label={label} onPress={() => onOpen(id)} style={styles.row} {...touch}>
@@ -62,9 +61,13 @@ export const ThreadRow = memo(function ThreadRow({
           >
             {subject}
           </Text>
-          <Text variant="caption" color="muted">
-            {time}
-          </Text>
+          {unsent ? (
+            <UnsentMark state={unsent} />
+          ) : (
+            <Text variant="caption" color="muted">
+              {time}
+            </Text>
+          )}
         </View>
         <Text variant="secondary" color="muted" numberOfLines={1}>
           {snippet}
@@ -72,23 +75,23 @@ export const ThreadRow = memo(function ThreadRow({
         <View style={[styles.line, styles.facts, cramped && styles.wrapped]}>
           <Badge label={statusLabel[status]} {...statusLook[status]} />
           <View style={[styles.standing, cramped && styles.whole]}>
-            <Text variant="caption" color="muted" numberOfLines={1} style={styles.parties}>
-              {awaited ? note?.text : parties}
-            </Text>
-            {note && !awaited && (
-              <Text variant="caption" color="muted" numberOfLines={1} style={styles.note}>
-                {'· '}
-                <Text
-                  variant="caption"
-                  color={note.tone ?? 'muted'}
-                  weight={note.tone ? 'semibold' : 'regular'}
-                >
-                  {note.text}
-                </Text>
+            {!awaited && (
+              <Text variant="caption" color="muted" numberOfLines={1} style={styles.part}>
+                {note ? `${parties} ·` : parties}
+              </Text>
+            )}
+            {note && (
+              <Text
+                variant="caption"
+                color={note.tone ?? 'muted'}
+                weight={note.tone ? 'semibold' : 'regular'}
+                numberOfLines={2}
+                style={styles.part}
+              >
+                {note.text}
               </Text>
             )}
           </View>
-          {unsent && <UnsentMark state={unsent} />}
         </View>
       </View>
     </Touchable>
@@ -101,11 +104,10 @@ const useStyles = createStyles((colors) => ({
   words: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   facts: { marginTop: space.xs },
-  standing: { flex: 1, flexDirection: 'row', gap: space.xs },
+  // A note that does not fit beside the names goes under them.
+  standing: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
+  part: { maxWidth: '100%' },
   wrapped: { flexWrap: 'wrap', rowGap: space.xs },
   whole: { flex: 0, flexBasis: 'auto', maxWidth: '100%' },
-  // Long names give way before the note does, but never wholly.
-  parties: { flexShrink: 1 },
-  note: { maxWidth: '78%', flexShrink: 0 },
   fill: { flex: 1 },
 }));

@@ -137,6 +137,20 @@ test('a file that the device has lost fails its message, and keeps the text', as
   ]);
 });
 
+test('a message that the device cannot store leaves its files in the draft', async () => {
+  const file = await pick();
+  // Room for a smaller record, but not for a new one.
+  let writes = 0;
+  ana.disk.isFull = () => writes++ === 0;
+  const sending = reply(ana.client, thread, 'See the quote', [file]);
+  expect(ana.client.files.inDraft('draft')).toEqual([]);
+  await expect(sending).rejects.toThrow('full');
+  expect(ana.client.files.inDraft('draft')).toEqual([file]);
+  await ana.settle();
+  await ana.restart();
+  expect(ana.client.files.inDraft('draft')).toEqual([file]);
+});
+
 test('devices erase their copies of a deleted message’s files', async () => {
   await erase(ana.client, await fetchedByBen());
   await expect.poll(() => ana.disk.files.size + ben.disk.files.size, patiently).toBe(0);

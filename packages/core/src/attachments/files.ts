@@ -3,7 +3,7 @@ import type { SyncClient } from '../sync/client.ts';
 import { CallError, Refusal } from '../sync/protocol.ts';
 import type { DraftFile } from './attachment.ts';
 import type { DeviceFiles } from './device-files.ts';
-import type { HeldFiles } from './held-files.ts';
+import type { HeldFile, HeldFiles } from './held-files.ts';
 import type { Storage } from './storage.ts';
 import { filesOf, type StoredFile } from './stored-file.ts';
 import { unwantedFiles } from './tidy.ts';
@@ -55,20 +55,23 @@ export function createFiles({ client, device, storage, held, uploads, clock }: F
     await held.put({ id: file.id, home: file.home, bytes, at: clock.now() });
   }
 
-  // A file leaves its draft by being in the outbox, so no crash leaves it in both or in neither.
+  // A file leaves its draft once the store has its outbox entry, so neither a crash nor a full
+  // store leaves it in both or in neither.
   const outbox = client.query((view) => view.outbox());
-  let seen: unknown;
   function follow() {
     if (closed) return;
     if (held.all.length > 0) cancelTidy ??= clock.after(TIDY_AFTER_MS, tidy);
-    if (outbox.get() === seen) return;
-    seen = outbox.get();
     uploads.keepOnly(outbox.get());
     if (!held.all.some(({ draft }) => draft)) return;
-    for (const { id, home } of filesOf(outbox.get())) {
+    for (const { id, home } of filesOf(outbox.get().filter((entry) => client.isSaved(entry)))) {
       const file = held.all.find((other) => other.id === id);
       if (file?.draft) held.put({ ...file, draft: undefined, home }).catch(() => {});
     }
+  }
+
+  function notBeingSent() {
+    const sending = new Set(filesOf(outbox.get()).map(({ id }) => id));
+    return held.all.filter(({ id }) => !sending.has(id));
   }
 
   function tidy() {
@@ -91,7 +94,7 @@ export function createFiles({ client, device, storage, held, uploads, clock }: F
     keep: (id: string, content: Blob) => keep(id, content),
     addToDraft: (key: string, file: DraftFile, content: Blob) =>
       keep(file.id, content, { key, file }),
-    inDraft: (key: string, among = held.all) =>
+    inDraft: (key: string, among: readonly HeldFile[] = notBeingSent()) =>
       among.flatMap(({ draft }) => (draft?.key === key ? [draft.file] : [])),
     forget,
     /** Resolves once the device holds the file. Fails with a `CallError` or a `Refusal`. */

@@ -2,7 +2,7 @@ import type { Clock } from '../clock.ts';
 import { Health } from './health.ts';
 import { liveQuery, type LiveQuery } from './live-query.ts';
 import type { Model, Mutation, MutationNamed } from './mutation.ts';
-import { Outbox } from './outbox.ts';
+import { Outbox, type OutboxEntry } from './outbox.ts';
 import { Refusal, type RpcArgs, type RpcName, type Transport, type WireRow } from './protocol.ts';
 import { push, Pusher, type Prepare } from './pusher.ts';
 import { Replica } from './replica.ts';
@@ -159,6 +159,11 @@ export class SyncClient {
     if (this.unanswered?.id === id) this.unanswered = undefined;
     if (outcomes[0]?.refusal) throw new Refusal(outcomes[0].refusal);
     await Promise.race([this.streams.reach(heads), this.health.nextFailure()]);
+  }
+
+  /** False while the store may yet refuse the entry, which would take it back. */
+  isSaved(entry: OutboxEntry) {
+    return this.outbox.isSaved(entry);
   }
 
   retry(entryId: string): Promise<void> {

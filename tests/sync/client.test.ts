@@ -121,6 +121,16 @@ describe('sending', () => {
     expect(bodiesOn(ben, id)).toEqual(['first', '']);
   });
 
+  test('a finished thread that was reopened offline is still open after a restart', async () => {
+    await changeStatus(ben.client, threadOn(ben), 'finished');
+    await ben.settle();
+    ben.goOffline();
+    await changeStatus(ben.client, threadOn(ben), 'in_progress');
+    await ben.restart();
+    const inbox = listThreads(ben.view, { workspaceId, view: 'mine', status: 'open' });
+    expect(inbox.map(({ id }) => id)).toEqual([threadId]);
+  });
+
   test('a change that the device cannot store is taken back and never sent', async () => {
     ben.disk.isFull = () => true;
     await expect(say(ben, 'lost?')).rejects.toThrow('full');

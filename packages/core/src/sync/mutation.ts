@@ -26,8 +26,8 @@ export interface Mutation<Args = unknown, Input = unknown> {
   predict?(draft: Draft, args: Args, context: MutationContext): void;
   /** An entry that is still being prepared holds back the later ones of its lane, and no others. */
   lane?(args: Args): string;
-  /** The shelf with the rows that `predict` reads, when they are not there from the start. */
-  shelf?(args: Args): string;
+  /** The shelves with the rows that `predict` reads, when they are not there from the start. */
+  shelf?(args: Args): string | string[];
   /** What the user typed, to be kept for them if the mutation is refused. */
   text?(args: Args): string;
   /** Nobody needs to hear that this was refused. */

@@ -9,7 +9,7 @@ import { follow } from '../reads/predict.ts';
 import { defineMutation, type Draft, type MutationContext } from '../sync/mutation.ts';
 import { id, oneLineText } from '../text.ts';
 import { statuses } from './statuses.ts';
-import { threads, type Thread } from './tables.ts';
+import { ARCHIVE_SHELF, threads, type Thread } from './tables.ts';
 
 export const subject = oneLineText({ min: 1, max: 120, missing: 'Give the thread a subject.' });
 
@@ -66,6 +66,8 @@ export const setStatus = defineMutation({
   name: 'set_status',
   args: decision.extend({ status: z.enum(statuses) }),
   ...inThread,
+  // A thread that is being reopened still lies among the finished ones.
+  shelf: (args) => [inThread.shelf(args), ...(args.status === 'finished' ? [] : [ARCHIVE_SHELF])],
   predict(draft, { status, ...args }, context) {
     const thread = decide(draft, args, 'status', status, { type: 'status', status }, context);
     if (thread) draft.put(threads, { ...thread, status_changed_at: instant(context.at) });

@@ -82,7 +82,8 @@ language sql stable set search_path = '' as $$
   join public.threads on threads.workspace_id = member.workspace_id and status <> 'finished'
   where member.user_id = person and not member.removed and app.takes_part(threads, person)
     and case status
-      when 'resolved' then threads.created_by = person and assignee_id <> person
+      when 'resolved' then assignee_id <> threads.created_by and person in (threads.created_by, assignee_id)
+        and person = app.overseer(threads)
       else assignee_id = person and due_on <= day
     end
   order by due_on, status_changed_at, threads.id

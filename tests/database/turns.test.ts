@@ -13,6 +13,7 @@ async function open(ws, person, thread_id, at = Date.now()) {
     at,
   });
 }
+const digestOf = ({ id }) => sql('select section, thread_id from app.digest($1, current_date)', id);
 const openings = (person) => person.load(person.id, 'thread_openings');
 
 test('a due day is logged, can be removed, and must be a plain date', async () => {
@@ -111,4 +112,6 @@ test.each([
   else await member.mutate(ws, 'leave_workspace');
   await expect.poll(turn).toMatchObject({ name: 'Cleo', mine: true });
   expect(await admin.attempt(ws, 'nudge', { thread_id, user_id: colleague.id })).toBeNull();
+  expect(await digestOf(colleague)).toEqual([{ section: 'sign_off', thread_id }]);
+  expect(await digestOf(member)).toEqual([]);
 });

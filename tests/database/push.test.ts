@@ -47,6 +47,17 @@ describe('a repeat', () => {
     expect(await bodies(thread)).toEqual(['one', 'two']);
   });
 
+  test('does not undo a later change, though it has no row of its own to collide with', async () => {
+    const thread_id = await newThread(ws, admin);
+    const id = await say(ws, member, thread_id);
+    const [early, late] = ['early', 'late'].map((body) =>
+      mutation('edit_message', { id, thread_id, body }),
+    );
+    await member.mutateAll(ws, [early, late]);
+    expect(refusals(await member.push(ws, [early]))).toEqual([null]);
+    expect(await bodies(thread_id)).toEqual(['late']);
+  });
+
   test('gives the first refusal, though it would now succeed', async () => {
     const id = newId();
     const early = send(id);

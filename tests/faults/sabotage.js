@@ -7,15 +7,23 @@ import { ROOT } from '../../launcher/folders.js';
 import { launch } from '../../launcher/launch.js';
 import { ensurePostgres } from '../../launcher/programs/postgres.js';
 
+const ACCEPT_REPEATS = [
+  '));\n  get diagnostics',
+  ')) on conflict (user_id, mutation_id) do update set refusal = null;\n  get diagnostics',
+];
+
 const SABOTAGES = [
+  {
+    name: 'the check for a repeated id',
+    file: 'supabase/sql/foundation/6_outcomes.sql',
+    edits: [ACCEPT_REPEATS],
+    test: 'tests/database/push.test.ts',
+  },
   {
     name: 'deduplication',
     file: 'supabase/sql/foundation/6_outcomes.sql',
     edits: [
-      [
-        '));\n  get diagnostics',
-        ')) on conflict (user_id, mutation_id) do update set refusal = null;\n  get diagnostics',
-      ],
+      ACCEPT_REPEATS,
       ['and mutation_id = m.id;', 'and false;'],
       [
         'values (m.user_id, m.id, refused);',

@@ -1,9 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { desktop, press, sidebar, test } from './support/desktop.ts';
 import { expect } from './support/fixtures.ts';
 import { button, field, heading, sheet, text } from './support/locators.ts';
-import { createWorkspace, join } from '../support/scene.ts';
-import { message, row } from './support/threads.ts';
+import { createWorkspace, join, mutateAll } from '../support/scene.ts';
+import { message, numbered, row } from './support/threads.ts';
 
 test.use(desktop);
 
@@ -89,6 +90,30 @@ test('Next goes on from a thread that has left the list', async ({ ops, backlog,
   await expect(text(ben, 'No thread open')).toBeVisible();
   await press(ben, 'g', 'a');
   await expect(ben).toHaveURL('/activity');
+});
+
+test('PageUp and PageDown scroll a thread that J has opened', async ({
+  server,
+  ops,
+  backlog,
+  signIn,
+}) => {
+  const thread_id = backlog.paths[0].split('/').at(-1);
+  const sends = numbered(48).map((body) => ({ id: randomUUID(), thread_id, body }));
+  await mutateAll(server, ops.ben, ops.id, 'send_message', sends);
+  const ben = await signIn(ops.ben);
+  await expect(sidebar(ben)).toBeVisible();
+  await expect(row(ben, 'Quote for client')).toBeVisible();
+  await press(ben, 'j');
+  await expect(message(ben, 'Message 48')).toBeInViewport();
+  await expect(row(ben, 'Quote for client')).toBeFocused();
+
+  await press(ben, 'PageUp');
+  await expect(message(ben, 'Message 15')).toBeInViewport();
+  await expect(message(ben, 'Message 48')).not.toBeInViewport();
+  await press(ben, 'PageDown');
+  await expect(message(ben, 'Message 48')).toBeInViewport();
+  await expect(row(ben, 'Quote for client')).toBeFocused();
 });
 
 test('arrows lead from the search field to a result, and through a list', async ({

@@ -3,7 +3,7 @@ import type { Locator } from '@playwright/test';
 import { expect } from './support/fixtures.ts';
 import { expectToFit } from './support/layout.ts';
 import { button, field, heading, sheet, text } from './support/locators.ts';
-import { row, test } from './support/threads.ts';
+import { message, numbered, row, test } from './support/threads.ts';
 import { createThread, createWorkspace, mutate } from '../support/scene.ts';
 
 const UNBROKEN = 'Donaudampfschifffahrt'.repeat(6).slice(0, 120);
@@ -107,4 +107,27 @@ test('the narrowest list beside a thread cuts off neither who has it nor its not
       node.scrollWidth > node.clientWidth || node.scrollHeight > node.clientHeight;
     expect(await text(overdue, words).evaluate(isCut), words).toBe(false);
   }
+});
+
+test('at 400% zoom the sign-off bar scrolls away, and leaves room for messages', async ({
+  ops,
+  quote,
+  signIn,
+}) => {
+  await quote.post(ops.ben, ...numbered(12));
+  await quote.change(ops.ben, 'set_status', { status: 'resolved', at: Date.now() });
+  const page = await signIn(ops.ana, quote.path);
+  await button(page, 'Send back').click();
+  await field(page, 'Reason').fill('The total is missing');
+  await page.setViewportSize({ width: 320, height: 256 });
+  await expect(page.getByTestId('messages').getByText('Your sign-off')).toBeAttached();
+  await expect(field(page, 'Reason')).toHaveValue('The total is missing');
+  await button(sheet(page), 'Close').click();
+  await button(sheet(page), 'Discard').click();
+
+  await expect(button(page, 'Finish')).toBeInViewport({ ratio: 1 });
+  await expect(button(page, 'Send')).toBeInViewport({ ratio: 1 });
+  await message(page, 'Message 10').evaluate((node) => node.scrollIntoView());
+  for (const body of ['Message 10', 'Message 11', 'Message 12'])
+    await expect(message(page, body)).toBeInViewport({ ratio: 0.9 });
 });

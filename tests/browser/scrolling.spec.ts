@@ -1,7 +1,15 @@
 import type { Page } from '@playwright/test';
 import { expect } from './support/fixtures.ts';
 import { button, field } from './support/locators.ts';
-import { ageHistory, message, numbered, row, send, test } from './support/threads.ts';
+import {
+  ageHistory,
+  message,
+  numbered,
+  row,
+  send,
+  setVisibility,
+  test,
+} from './support/threads.ts';
 
 const topOf = async (page: Page, body: string) => (await message(page, body).boundingBox())?.y;
 
@@ -132,4 +140,52 @@ test('a link opens at its message, far back in history', async ({ server, ops, q
   await expect(highlighted).toHaveText('Message 120');
   await expect(highlighted).toBeInViewport();
   await send(page, 'Caught up');
+});
+
+const toFirstUnread = (page: Page) => button(page, 'Jump to first unread');
+const newLine = (page: Page) => page.getByRole('separator', { name: 'New messages' });
+
+for (const [where, count] of Object.entries({ 'on the device': 45, 'pages back': 170 })) {
+  test(`one tap leads to a first unread message that is ${where}`, async ({
+    server,
+    ops,
+    quote,
+    signIn,
+  }) => {
+    await quote.post(ops.ben, ...numbered(3, 'Old'));
+    await quote.post(ops.ana, ...numbered(count));
+    await ageHistory(server, ops.id, ops.ana);
+    const page = await signIn(ops.ben, quote.path);
+    await expect(message(page, `Message ${count}`)).toBeInViewport();
+
+    await toFirstUnread(page).click();
+    await expect(newLine(page)).toBeInViewport();
+    await expect(message(page, 'Message 1')).toBeInViewport({ ratio: 1 });
+    await expect(toFirstUnread(page)).toBeHidden();
+    await button(page, 'Jump to latest').click();
+    await expect(message(page, `Message ${count}`)).toBeInViewport();
+    await send(page, 'Caught up');
+    await expect(toFirstUnread(page)).toBeHidden();
+  });
+}
+
+test('what comes while the app is in the background moves the New line on', async ({
+  ops,
+  quote,
+  signIn,
+}) => {
+  await quote.post(ops.ana, 'Hello');
+  const page = await signIn(ops.ben, quote.path);
+  await expect(newLine(page)).toBeInViewport();
+  await expect(page).toHaveTitle(/^Quote/);
+  await expect(toFirstUnread(page)).toBeHidden();
+
+  await setVisibility(page, 'hidden');
+  await quote.post(ops.ana, ...numbered(45));
+  await expect(message(page, 'Message 45')).toBeInViewport();
+  await setVisibility(page, 'visible');
+  await toFirstUnread(page).click();
+  await expect(newLine(page)).toBeInViewport();
+  expect((await newLine(page).boundingBox())?.y).toBeGreaterThan(await topOf(page, 'Hello'));
+  await expect(message(page, 'Message 1')).toBeInViewport();
 });

@@ -13,6 +13,7 @@ import {
   onDevice,
   row,
   send,
+  setVisibility,
   tab,
   test,
 } from './support/threads.ts';
@@ -222,11 +223,6 @@ test('a thread is not read while the app is in the background', async ({
 }) => {
   await quote.post(ops.ben, 'On it');
   const page = await signIn(ops.ben, quote.path);
-  const setVisibility = (value: string) =>
-    page.evaluate((state) => {
-      Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
-      document.dispatchEvent(new Event('visibilitychange'));
-    }, value);
   const hasReadAll = async () => {
     const { rows } = await server.sql.query(
       `select from public.thread_reads join public.threads on id = thread_id
@@ -237,7 +233,7 @@ test('a thread is not read while the app is in the background', async ({
   };
   await expect.poll(hasReadAll).toBe(true);
 
-  await setVisibility('hidden');
+  await setVisibility(page, 'hidden');
   await quote.post(ops.ana, 'Any news?');
   await expect(message(page, 'Any news?')).toBeVisible();
   // A read mark would be pushed ahead of this.
@@ -245,7 +241,7 @@ test('a thread is not read while the app is in the background', async ({
   await expect.poll(quote.stored).toContain('Unrelated');
   expect(await hasReadAll()).toBe(false);
 
-  await setVisibility('visible');
+  await setVisibility(page, 'visible');
   await expect.poll(hasReadAll).toBe(true);
   await expect(page.getByRole('separator', { name: 'New messages' })).toBeVisible();
 });

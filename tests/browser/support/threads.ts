@@ -119,3 +119,10 @@ export const storedOn = (page: Page) =>
 /** Waits until the device's store holds this text, as a user's slower hand would. */
 export const onDevice = (page: Page, text: string) =>
   expect.poll(() => storedOn(page)).toContain(text);
+
+/** Puts the app in the background, or brings it back. */
+export const setVisibility = (page: Page, value: DocumentVisibilityState) =>
+  page.evaluate((state) => {
+    Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, value);

@@ -5,3 +5,6 @@ export function useCramped(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < 340 || fontScale >= 1.5;
 }
+
+/** The window is so low, as at 400% zoom or on a phone's side, that fixed bars would fill it. */
+export const useShort = () => useWindowDimensions().height < 400;

@@ -1,4 +1,5 @@
 import { loadThreads } from '../archive/pages.ts';
+import { millis } from '../instants.ts';
 import type { SyncClient } from '../sync/client.ts';
 import type { WireRow } from '../sync/protocol.ts';
 import type { View } from '../sync/view.ts';
@@ -42,6 +43,13 @@ export async function loadEarlier(client: SyncClient, threadId: string, backTo?:
   const before = oldest();
   await fetchPage(client, { thread: threadId, before_seq: before, back_to: backTo });
   return oldest() !== before;
+}
+
+/** Fetches earlier pages until the view holds all of the thread's messages after this time. */
+export async function loadBackTo(client: SyncClient, threadId: string, time: number) {
+  const isShort = ({ items, hasEarlier } = conversation(client.view, threadId)) =>
+    hasEarlier && millis(items[0]?.message.created_at) > time;
+  while (isShort() && (await loadEarlier(client, threadId)));
 }
 
 const fetchPage = (

@@ -28,6 +28,8 @@ export type TimelineRow =
 
 export interface Timeline extends Omit<Conversation, 'items'> {
   rows: TimelineRow[];
+  /** The "New" line belongs before the first of these rows, where `loadBackTo` finds its place. */
+  newIsEarlier: boolean;
 }
 
 export interface TimelineMarks {
@@ -43,9 +45,12 @@ export function timeline(view: View, threadId: string, marks: TimelineMarks = {}
   const thread = view.get(threads, threadId);
   const names = namesIn(view, thread?.workspace_id ?? '');
   const { newAfter = Infinity, seamId } = marks;
-  const firstNew = items.find(
-    ({ message }) => message.author_id !== view.userId && millis(message.created_at) > newAfter,
-  );
+  const newIsEarlier = extent.hasEarlier && millis(items[0]?.message.created_at) > newAfter;
+  const firstNew =
+    !newIsEarlier &&
+    items.find(
+      ({ message }) => message.author_id !== view.userId && millis(message.created_at) > newAfter,
+    );
 
   const rows: TimelineRow[] = [];
   let above: Message | undefined;
@@ -71,7 +76,7 @@ export function timeline(view: View, threadId: string, marks: TimelineMarks = {}
     // What divides the first message from those not yet loaded is unknown.
     if (above || !extent.hasEarlier) {
       if (!above || !isSameDay(above, message)) rows.push({ kind: 'day', id: `day/${id}`, at });
-      if (item === firstNew) rows.push({ kind: 'new', id: 'new' });
+      if (item === firstNew) rows.push({ kind: 'new', id: `new/${id}` });
     }
     if (message.event) {
       const text = describeEvent(message.event, message.author_id, names);
@@ -88,7 +93,7 @@ export function timeline(view: View, threadId: string, marks: TimelineMarks = {}
     above = message;
   }
   if (above) placeOpening(Infinity);
-  return { ...extent, rows };
+  return { ...extent, rows, newIsEarlier };
 }
 
 const dayOf = ({ created_at }: Message) => new Date(created_at).toDateString();

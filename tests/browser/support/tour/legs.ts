@@ -104,7 +104,7 @@ const threads: Place[] = [
       StatusSelector: [/^Status: /, opens('Status')],
       AssigneeSheet: [/^Assignee: /, opens('Assign to')],
       DueSheet: [/^Due date: /, opens('Due date')],
-      'TurnBar, sending back': ['Send back', opens('Send back')],
+      SendBackSheet: ['Send back', opens('Send back')],
       ThreadMenu: quoteMenu,
       'ThreadMenu, subject': [...quoteMenu, 'Edit subject', opens('Edit subject')],
       SnoozeSheet: [...quoteMenu, 'Snooze', opens('Snooze until')],

@@ -24,6 +24,14 @@ const table = {
   status: { label: 'Change status', group: 'Threads', keys: 's' },
   assign: { label: 'Assign', group: 'Threads', keys: 'a' },
   reply: { label: 'Reply', group: 'Threads', keys: 'r' },
+  pageUp: { label: 'Scroll up', group: 'Threads', keys: 'pageup', repeats: true, keyOnly: true },
+  pageDown: {
+    label: 'Scroll down',
+    group: 'Threads',
+    keys: 'pagedown',
+    repeats: true,
+    keyOnly: true,
+  },
   save: { label: 'Save a new thread', group: 'Threads', keys: 'mod+enter', inFields: true },
 
   next: { label: 'Next thread', group: 'Lists', keys: 'j', repeats: true },
@@ -68,6 +76,8 @@ const printed: Record<string, string> = {
   shift: 'Shift',
   enter: 'Enter',
   escape: 'Esc',
+  pageup: 'PgUp',
+  pagedown: 'PgDn',
 };
 
 /** What is printed on each key of a shortcut. */
@@ -75,4 +85,4 @@ export const keyCaps = (keys: string) =>
   keys.split(/[+ ]/).map((key) => printed[key] ?? key.toUpperCase());
 
 /** The kind that speech input sets off by accident, and that WCAG 2.1.4 lets people turn off. */
-export const isSingleKey = (keys: string) => !keys.startsWith('mod+') && keys !== 'escape';
+export const isSingleKey = (keys: string) => !/^(mod\+|escape|page)/.test(keys);

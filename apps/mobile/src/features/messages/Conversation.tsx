@@ -1,7 +1,7 @@
 import { loadEarlier } from '@ttt/core/messages/history';
 import { timeline } from '@ttt/core/messages/timeline';
 import type { Thread } from '@ttt/core/threads/tables';
-import { useCallback, useState, type RefObject } from 'react';
+import { useCallback, useState, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSeenActivity } from '../activity/useSeenActivity';
 import { AudienceNote } from '../participants/AudienceNote';
@@ -10,11 +10,12 @@ import { useClient } from '../sync/useClient';
 import { useQuery } from '../sync/useQuery';
 import { FetchNotice } from '../threads/FetchNotice';
 import { useFetch, type Fetch } from '../threads/useFetch';
-import { JumpToLatest } from './JumpToLatest';
+import { JumpButton } from './JumpButton';
 import { MessageList, type MessageListHandle } from './MessageList';
 import { MessageMenu, type MenuStep } from './MessageMenu';
 import { NoMessages } from './NoMessages';
 import { useAnnounceNews } from './useAnnounceNews';
+import { useFirstUnread } from './useFirstUnread';
 import { useReading } from './useReading';
 
 interface ConversationProps {
@@ -23,16 +24,21 @@ interface ConversationProps {
   /** The fetch of the thread's latest messages. */
   opening: Fetch;
   list: RefObject<MessageListHandle | null>;
+  /** Goes after the last message, and scrolls with it. */
+  footer?: ReactNode;
 }
 
-export function Conversation({ thread, targetId, opening, list }: ConversationProps) {
+export function Conversation({ thread, targetId, opening, list, footer }: ConversationProps) {
   const client = useClient();
   const [atEnd, setAtEnd] = useState<boolean>();
   const { newAfter, unread } = useReading(thread, atEnd ?? thread.message_count === 0);
-  const onInSight = useSeenActivity(thread);
+  const [inSight, setInSight] = useState<string[]>([]);
+  useSeenActivity(thread, inSight);
   useAnnounceNews(thread);
   const [seamId, setSeamId] = useState<string>();
-  const { rows, hasEarlier, hasLatest } = useQuery(timeline, thread.id, { newAfter, seamId });
+  const shown = useQuery(timeline, thread.id, { newAfter, seamId });
+  const { rows, hasEarlier, hasLatest } = shown;
+  const firstUnread = useFirstUnread(thread.id, newAfter, shown, inSight);
   const earlier = useFetch(() => {
     setSeamId(rows[0]?.id);
     return loadEarlier(client, thread.id);
@@ -48,12 +54,15 @@ export function Conversation({ thread, targetId, opening, list }: ConversationPr
       <>
         <AudienceNote thread={thread} centered />
         <NoMessages complete={hasLatest} opening={opening} />
+        {footer}
       </>
     );
   const earlierFailed = earlier.state === 'failed';
   return (
     <View style={styles.fill}>
       <MessageList
+        key={firstUnread.jumps}
+        opensAtNew={firstUnread.jumps > 0}
         ref={list}
         rows={rows}
         targetId={targetId}
@@ -64,17 +73,32 @@ export function Conversation({ thread, targetId, opening, list }: ConversationPr
             <AudienceNote thread={thread} centered />
           )
         }
+        footer={footer}
         onNearStart={hasEarlier ? earlier.run : undefined}
         onAtEndChange={setAtEnd}
-        onInSight={onInSight}
+        onInSight={setInSight}
         onMenu={openMenu}
         onRetry={retry}
       />
       {!hasLatest && opening.state === 'failed' && (
         <FetchNotice what="the latest messages" failed onRetry={opening.run} />
       )}
+      {firstUnread.offered && (
+        <JumpButton
+          label="Jump to first unread"
+          edge="top"
+          toNews
+          busy={firstUnread.loading}
+          onPress={firstUnread.jump}
+        />
+      )}
       {atEnd === false && (
-        <JumpToLatest hasNew={unread} onPress={() => list.current?.showLatest()} />
+        <JumpButton
+          label={unread ? 'New messages' : 'Jump to latest'}
+          edge="bottom"
+          toNews={unread}
+          onPress={() => list.current?.showLatest()}
+        />
       )}
       {menu && menuRow?.kind === 'message' && (
         <MessageMenu

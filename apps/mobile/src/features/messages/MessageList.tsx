@@ -6,6 +6,7 @@ import {
   useRef,
   useState,
   type ReactElement,
+  type ReactNode,
   type Ref,
 } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
@@ -13,13 +14,14 @@ import { PausedWhileCovered } from '../../ui/PausedWhileCovered';
 import { quickList } from '../../ui/quick-list';
 import { size, space } from '../../ui/theme';
 import { useToday } from '../../ui/useToday';
+import { useCommand } from '../keyboard/commands';
 import { typeOf } from './row-sizes';
 import { TimelineItem } from './TimelineItem';
 import { useOpenAtEnd } from './useOpenAtEnd';
 import { useScrollPlace } from './useScrollPlace';
 
-/** Leaves some of what came before in view above a linked message. */
-const ABOVE_TARGET = { viewOffset: -120 };
+/** Some of what came before stays in view above the row at which the list opens. */
+const CONTEXT = { ofLink: { viewOffset: -120 }, ofNew: { viewOffset: -24 } };
 
 const FROM_BOTTOM = { startRenderingFromBottom: true };
 
@@ -32,8 +34,11 @@ interface MessageListProps {
   rows: TimelineRow[];
   /** The list opens here, instead of at its end. */
   targetId: string | undefined;
+  /** It opens at the "New" line instead, or with none at its start. */
+  opensAtNew: boolean;
   /** Stands in for earlier messages. */
   header: ReactElement | null;
+  footer: ReactNode;
   onNearStart: (() => void) | undefined;
   onAtEndChange: (atEnd: boolean) => void;
   onInSight: (rowIds: string[]) => void;
@@ -42,14 +47,27 @@ interface MessageListProps {
 }
 
 export function MessageList(props: MessageListProps) {
-  const { ref, rows, targetId, header, onNearStart, onAtEndChange, onMenu, onRetry } = props;
+  const { ref, rows, targetId, opensAtNew, header, footer, onNearStart, onMenu, onRetry } = props;
   const today = useToday();
   const list = useRef<FlashListRef<TimelineRow>>(null);
-  const [targetIndex] = useState(() => rows.findIndex(({ id }) => id === targetId));
+  const [startIndex] = useState(() =>
+    opensAtNew
+      ? Math.max(
+          rows.findIndex(({ kind }) => kind === 'new'),
+          0,
+        )
+      : rows.findIndex(({ id }) => id === targetId),
+  );
   const atEnd = useOpenAtEnd(rows);
 
-  const { handlers, showLatest } = useScrollPlace(list, targetIndex < 0, onAtEndChange);
+  const { handlers, showLatest, turnPage } = useScrollPlace(
+    list,
+    startIndex < 0,
+    props.onAtEndChange,
+  );
   useImperativeHandle(ref, () => ({ showLatest }));
+  useCommand('pageUp', () => turnPage(-1));
+  useCommand('pageDown', () => turnPage(1));
 
   // Given a new function, FlashList renders the frame of every row again.
   const renderItem = useCallback(
@@ -69,9 +87,12 @@ export function MessageList(props: MessageListProps) {
         getItemType={typeOf}
         renderItem={renderItem}
         maintainVisibleContentPosition={FROM_BOTTOM}
-        {...(targetIndex < 0
+        {...(startIndex < 0
           ? atEnd
-          : { initialScrollIndex: targetIndex, initialScrollIndexParams: ABOVE_TARGET })}
+          : {
+              initialScrollIndex: startIndex,
+              initialScrollIndexParams: opensAtNew ? CONTEXT.ofNew : CONTEXT.ofLink,
+            })}
         {...quickList}
         {...handlers}
         drawDistance={1000}
@@ -82,7 +103,7 @@ export function MessageList(props: MessageListProps) {
         onStartReachedThreshold={0.5}
         // Keeps its height when the last page has come, so that nothing moves.
         ListHeaderComponent={<View style={styles.header}>{header}</View>}
-        ListFooterComponent={<View style={styles.footer} />}
+        ListFooterComponent={<View style={styles.footer}>{footer}</View>}
         keyboardDismissMode={Platform.select({ ios: 'interactive', android: 'on-drag' })}
         keyboardShouldPersistTaps="handled"
       />
@@ -92,5 +113,5 @@ export function MessageList(props: MessageListProps) {
 
 const styles = StyleSheet.create({
   header: { minHeight: size.touch },
-  footer: { height: space.md },
+  footer: { paddingTop: space.md },
 });

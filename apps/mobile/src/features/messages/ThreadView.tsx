@@ -2,16 +2,18 @@ import type { DraftFile } from '@ttt/core/attachments/attachment';
 import type { Written } from '@ttt/core/mentions/predict';
 import { reply } from '@ttt/core/messages/actions';
 import { conversation } from '@ttt/core/messages/queries';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardAvoider } from '../../platform/keyboard';
 import { Header } from '../../ui/Header';
 import { Loading } from '../../ui/Loading';
 import { showToast, ToastsBelow } from '../../ui/toast';
+import { useShort } from '../../ui/useCramped';
 import { attempt } from '../sync/attempt';
 import { useClient } from '../sync/useClient';
 import { SyncBanner } from '../sync/SyncBanner';
 import { ThreadHeader } from '../threads/ThreadHeader';
+import { SendBackSheet } from '../turns/SendBackSheet';
 import { TurnBar } from '../turns/TurnBar';
 import { Composer } from './Composer';
 import { Conversation } from './Conversation';
@@ -25,6 +27,9 @@ export function ThreadView({ onBack, ...address }: ThreadAddress & { onBack: () 
   const insets = useSafeAreaInsets();
   const list = useRef<MessageListHandle>(null);
   const { thread, opening, ready, targetId } = useOpenThread(address);
+  const short = useShort();
+  // Held here, so that neither a colleague's change nor a resize takes a half-typed reason away.
+  const [sendingBack, setSendingBack] = useState(false);
 
   if (!thread) {
     return (
@@ -47,6 +52,7 @@ export function ThreadView({ onBack, ...address }: ThreadAddress & { onBack: () 
       showToast('Saved. It will be sent when you are back online.');
     return true;
   };
+  const turnBar = <TurnBar thread={thread} onSendBack={() => setSendingBack(true)} />;
 
   return (
     <KeyboardAvoider bottomInset={insets.bottom}>
@@ -56,12 +62,17 @@ export function ThreadView({ onBack, ...address }: ThreadAddress & { onBack: () 
       </ToastsBelow>
       {ready ? (
         // A linked message that comes late, after a reconnection, still gets shown.
-        <Conversation key={targetId} {...{ thread, targetId, opening, list }} />
+        <Conversation
+          key={targetId}
+          {...{ thread, targetId, opening, list }}
+          footer={short && turnBar}
+        />
       ) : (
         <Loading label="Loading messages" />
       )}
-      <TurnBar thread={thread} />
+      {!short && turnBar}
       <Composer threadId={thread.id} onSend={send} />
+      {sendingBack && <SendBackSheet thread={thread} onClose={() => setSendingBack(false)} />}
     </KeyboardAvoider>
   );
 }

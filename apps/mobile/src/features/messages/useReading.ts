@@ -33,12 +33,12 @@ export function useReading(thread: Thread, atEnd: boolean) {
   const watching = watched && atEnd;
   const unreadAfter = useQuery(unreadSince, thread);
 
-  // What arrives while the user watches gets no line, and a line once drawn stays where it is.
-  const [newAfter, setNewAfter] = useState(() => {
-    const flagged = flaggedFrom(client.view, thread);
-    return flagged ? Math.min(flagged - 1, unreadAfter ?? Infinity) : unreadAfter;
-  });
-  if (newAfter === undefined && unreadAfter !== undefined && !watching) setNewAfter(unreadAfter);
+  const [flagged] = useState(() => flaggedFrom(client.view, thread));
+  // What arrives while the user watches gets no line. A line moves on only while they are away.
+  const [since, setSince] = useState(unreadAfter);
+  const unseen = since === undefined ? !watching : !watched;
+  if (unseen && unreadAfter !== undefined && unreadAfter !== since) setSince(unreadAfter);
+  const newAfter = flagged ? Math.min(flagged - 1, since ?? Infinity) : since;
 
   const newest = useQuery(newestUnread, thread);
   useEffect(() => {

@@ -5,6 +5,8 @@ import { Platform, type ScrollViewInstance } from 'react-native';
 
 /** Closer to the end than this, in points, the list follows what arrives. */
 const AT_END = 24;
+/** A page is a little less than the list's height, so that the eye finds its place again. */
+const PAGE = 0.875;
 
 type List = FlashListRef<TimelineRow>;
 
@@ -70,7 +72,13 @@ export function useScrollPlace(
     follow();
   }
 
-  return { handlers, showLatest };
+  /** For the keyboard, and so for browsers, where the scroll view is the element itself. */
+  function turnPage(direction: 1 | -1) {
+    const scroller = list.current?.getNativeScrollRef() as unknown as HTMLElement | null;
+    scroller?.scrollBy(0, direction * PAGE * scroller.clientHeight);
+  }
+
+  return { handlers, showLatest, turnPage };
 }
 
 const endOffset = (list: List) =>

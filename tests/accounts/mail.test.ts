@@ -10,13 +10,18 @@ import { startTestServer, type TestServer } from '../support/server.ts';
 import { startSmtp } from '../support/smtp.ts';
 import { newAddress, post } from './helpers.ts';
 
+const MISTYPED = 'nobody@firm.example';
+const noSuchUser = Object.assign(new Error('5.1.1 No such user'), { responseCode: 550 });
 let refusalsLeft = 0;
 const smtp = await startSmtp({
   disabledCommands: ['STARTTLS'],
   allowInsecureAuth: true,
   onAuth: ({ username, password }, _session, done) =>
     password === 'p@ss' ? done(null, { user: username }) : done(new Error('Wrong password')),
-  onRcptTo: (_address, _session, done) => done(refusalsLeft-- > 0 ? new Error('Busy') : null),
+  onRcptTo({ address }, _session, done) {
+    if (address === MISTYPED) done(noSuchUser);
+    else done(refusalsLeft-- > 0 ? new Error('Busy') : null);
+  },
 });
 
 describe('with SMTP_URL', () => {
@@ -77,6 +82,12 @@ describe('with SMTP_URL', () => {
     expect([mail?.html, mail?.bcc]).toEqual([undefined, undefined]);
   });
 
+  test('an invite to an address that does not exist is not tried again', async () => {
+    await invite(MISTYPED);
+    const jobs = async () => (await server.sql.query('select from private.jobs')).rowCount;
+    await expect.poll(jobs).toBe(0);
+  });
+
   test.each([`status = 'revoked'`, `status = 'accepted'`, 'expires_at = now()'])(
     'an invite with %s is not mailed',
     async (change) => {
@@ -89,9 +100,9 @@ describe('with SMTP_URL', () => {
       );
 
       const { database, settings } = server;
-      const mailer = createMailer(settings, createLog(settings));
-      const handle = createInviteMailHandler({ database, mailer, settings });
-      await handle({ invite_id: rows[0].id }, { id: '1', attempts: 1 });
+      const log = createLog(settings);
+      const mailer = createMailer(settings, log);
+      await createInviteMailHandler({ database, mailer, settings, log })({ invite_id: rows[0].id });
       expect(received).toHaveLength(1);
     },
   );

@@ -36,10 +36,18 @@ export async function startServer(settings: Settings, options: GatewayOptions): 
     ? openSupabase(settings.supabase, log)
     : await openGateway(settings, options, log);
   const { database, files } = platform;
+  const running: { stop(): unknown }[] = [];
+  let stopped: Promise<void> | undefined;
+  const stop = () =>
+    (stopped ??= Promise.all(running.map(async (part) => part.stop())).then(() =>
+      database.close(),
+    ));
+
   try {
     const { routes, accounts, mailer } = await createApi(settings, platform, log);
     const http = await listen(routes, settings);
     const realtime = platform.gateway?.serveRealtime(http.server);
+    running.push({ stop: () => realtime?.close() }, { stop: () => http.close() });
     const handlers = {
       erase_credentials: accounts.eraseCredentials,
       erase_workspace: createWorkspaceErasureHandler(database),
@@ -47,27 +55,20 @@ export async function startServer(settings: Settings, options: GatewayOptions): 
         erase_knock_user: createKnockErasureHandler(settings.push),
       }),
       remove_files: createFileRemovalHandler(database, files),
-      invite_mail: createInviteMailHandler({ database, settings, mailer }),
+      invite_mail: createInviteMailHandler({ database, settings, mailer, log }),
     };
-    const worker = startWorker(database.pool, handlers, log);
-    const stopSweep = startFileSweep(database, log);
-    const alerts = await startAlertWorker({ pool: database.pool, settings: settings.push, log });
-    const schedule = startSchedule(database, log);
-    const indexer = startIndexer(database.pool, log);
+    running.push(
+      startWorker(database.pool, handlers, log),
+      startFileSweep(database, log),
+      startSchedule(database, log),
+      startIndexer(database.pool, log),
+    );
+    running.push(await startAlertWorker({ pool: database.pool, settings: settings.push, log }));
     const origin = settings.publicUrl ?? http.url;
-    const mail = await startMail({ database, files, mailer, settings, log, origin });
-
-    let stopped: Promise<void> | undefined;
-    const stop = async () => {
-      realtime?.close();
-      stopSweep();
-      const workers = [worker, alerts, schedule, indexer, mail];
-      await Promise.all([http.close(), ...workers.map((running) => running.stop())]);
-      await database.close();
-    };
-    return { url: http.url, database, accounts, files, stop: () => (stopped ??= stop()) };
+    running.push(await startMail({ database, files, mailer, settings, log, origin }));
+    return { url: http.url, database, accounts, files, stop };
   } catch (error) {
-    await database.close();
+    await stop();
     throw error;
   }
 }

@@ -59,7 +59,7 @@ export async function runJobs() {
     'delete from private.jobs where kind = any ($1) returning *',
     Object.keys(handlers),
   );
-  for (const job of jobs) await handlers[job.kind](job.payload, job);
+  for (const job of jobs) await handlers[job.kind](job.payload);
 }
 
 export const incoming = (raw: Buffer) => ({

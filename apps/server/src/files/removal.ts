@@ -1,6 +1,7 @@
 import type { Database } from '../database/database.ts';
 import type { JobHandler } from '../jobs/worker.ts';
 import type { Log } from '../log.ts';
+import { repeat } from '../repeat.ts';
 import type { FileStore } from './file-store.ts';
 
 const batchSize = 100;
@@ -33,13 +34,12 @@ export function createFileRemovalHandler(database: Database, files: FileStore): 
   return () => (turn = turn.then(removeAll, removeAll));
 }
 
-/** Looks for uploads that nothing has claimed, now and every hour. Gives a way to stop. */
-export function startFileSweep(database: Database, log: Log): () => void {
-  const sweep = () =>
-    void database.pool.query('select app.release_unclaimed_files()').catch((err: unknown) => {
+/** Looks for uploads that nothing has claimed, now and every hour. */
+export function startFileSweep(database: Database, log: Log) {
+  return repeat(async () => {
+    await database.pool.query('select app.release_unclaimed_files()').catch((err: unknown) => {
       log.warn({ err }, 'Could not sweep unclaimed files');
     });
-  sweep();
-  const timer = setInterval(sweep, sweepEveryMs).unref();
-  return () => clearInterval(timer);
+    return sweepEveryMs;
+  });
 }

@@ -5,3 +5,7 @@ export function idFrom(...parts: (string | number | undefined)[]): string {
   const hex = createHash('sha256').update(JSON.stringify(parts)).digest('hex');
   return hex.replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
 }
+
+/** The same if a crash makes us send a mail again, so that mail programs show one. */
+export const messageIdFrom = (origin: string, ...parts: string[]) =>
+  `<${idFrom(...parts)}@${new URL(origin).hostname}>`;

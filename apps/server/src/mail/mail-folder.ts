@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Mail } from './mailer.ts';
+import { oneLine } from './one-line.ts';
 
 export const mailFolder = (dataDir: string) => join(dataDir, 'mail');
 
@@ -23,9 +24,4 @@ export async function keepForOperator(dataDir: string, mail: Mail): Promise<stri
   // Output that is not a terminal ends up in a log.
   if (process.stdout.isTTY) process.stdout.write(`\n${content}\n`);
   return name;
-}
-
-/** Drops line breaks, terminal escapes and direction overrides. */
-export function oneLine(text: string): string {
-  return text.replace(/[\p{Cc}\p{Zl}\p{Zp}\p{Bidi_Control}]+/gu, ' ');
 }

@@ -1,6 +1,6 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { Database } from '../database/database.ts';
 import type { Log } from '../log.ts';
+import { repeat } from '../repeat.ts';
 
 const everyMs = 60_000;
 
@@ -26,23 +26,13 @@ export async function logFailedTasks({ pool }: Database, log: Pick<Log, 'warn'>)
 
 /** Runs the schedule at once, to catch up after downtime, and then every minute. */
 export function startSchedule(database: Database, log: Log) {
-  const stopping = new AbortController();
-  const { signal } = stopping;
-  async function loop() {
-    while (!signal.aborted) {
-      await runSchedule(database, undefined, signal)
-        .then(() => logFailedTasks(database, log))
-        .catch((err: unknown) => {
-          log.warn({ err }, 'Scheduled work failed, and will be tried again');
-        });
-      await sleep(everyMs, undefined, { signal }).catch(() => {});
+  return repeat(async (stopping) => {
+    try {
+      await runSchedule(database, undefined, stopping);
+      if (!stopping.aborted) await logFailedTasks(database, log);
+    } catch (err) {
+      log.warn({ err }, 'Scheduled work failed, and will be tried again');
     }
-  }
-  const running = loop();
-  return {
-    stop() {
-      stopping.abort();
-      return running;
-    },
-  };
+    return everyMs;
+  });
 }

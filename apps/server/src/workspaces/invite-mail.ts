@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import type { Database } from '../database/database.ts';
 import type { JobHandler } from '../jobs/worker.ts';
-import { oneLine } from '../mail/mail-folder.ts';
-import type { Mail, Mailer } from '../mail/mailer.ts';
-import type { Settings } from '../settings.ts';
+import type { Mail } from '../mail/mailer.ts';
+import { oneLine } from '../mail/one-line.ts';
+import { deliver } from '../mail/out/smtp.ts';
+import type { MailParts } from '../mail/parts.ts';
 
 const payloadSchema = z.object({ invite_id: z.string() });
 
@@ -14,25 +14,18 @@ interface Invite {
   expires_at: Date;
 }
 
-interface InviteMailOptions {
-  database: Database;
-  mailer: Mailer;
-  settings: Settings;
-}
+type Parts = Pick<MailParts, 'database' | 'mailer' | 'settings' | 'log'>;
 
 /** Handles `invite_mail` jobs. An invite that has been answered, revoked or outlived gets no mail. */
-export function createInviteMailHandler({
-  database,
-  mailer,
-  settings,
-}: InviteMailOptions): JobHandler {
+export function createInviteMailHandler(parts: Parts): JobHandler {
+  const { database, settings } = parts;
   return async (payload) => {
     const { rows } = await database.pool.query<Invite>(
       `select email, workspace_name, invited_by_name, expires_at from public.invites
        where id = $1 and status = 'pending' and expires_at > now()`,
       [payloadSchema.parse(payload).invite_id],
     );
-    if (rows[0]) await mailer.send(inviteMail(rows[0], settings.publicUrl));
+    if (rows[0]) await deliver(parts, inviteMail(rows[0], settings.publicUrl));
   };
 }
 

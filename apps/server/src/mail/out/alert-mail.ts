@@ -2,10 +2,10 @@ import { secretAddress } from '@ttt/core/mail/secrets';
 import { plainText } from '@ttt/core/mentions/body';
 import type { Alert } from '../../notifications/queue.ts';
 import { actorOf, wordAlert } from '../../notifications/wording.ts';
-import { idFrom } from '../ids.ts';
+import { messageIdFrom } from '../ids.ts';
 import { LAST_LINE, lineSums } from '../line-sums.ts';
-import { oneLine } from '../mail-folder.ts';
 import type { Mail } from '../mailer.ts';
+import { oneLine } from '../one-line.ts';
 import type { MailParts } from '../parts.ts';
 import { layOut, linkTo, type Block } from './layout.ts';
 import type { Recipient } from './recipient.ts';
@@ -113,6 +113,5 @@ const unsubscribe = ({ unsubscribeUrl }: Recipient): Block => ({
   href: unsubscribeUrl,
 });
 
-/** The same if a crash makes us send the same alerts again, so that mail programs show one. */
 const messageIdOf = (origin: string, alerts: Alert[]) =>
-  `<${idFrom(...alerts.map(({ id }) => id))}@${new URL(origin).hostname}>`;
+  messageIdFrom(origin, ...alerts.map(({ id }) => id));

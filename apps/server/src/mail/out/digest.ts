@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { JobHandler } from '../../jobs/worker.ts';
-import { idFrom } from '../ids.ts';
+import { messageIdFrom } from '../ids.ts';
 import type { MailParts } from '../parts.ts';
 import { layOut, linkTo, type Block } from './layout.ts';
 import { recipientOf } from './recipient.ts';
@@ -54,7 +54,7 @@ export function createDigestHandler(parts: MailParts): JobHandler {
       ...recipient,
       ...content,
       subject: `Your day: ${counts.join(', ')}`,
-      messageId: `<${idFrom('digest', user_id, day)}@${new URL(origin).hostname}>`,
+      messageId: messageIdFrom(origin, 'digest', user_id, day),
     });
   };
 }

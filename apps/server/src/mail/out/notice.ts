@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { JobHandler } from '../../jobs/worker.ts';
-import { idFrom } from '../ids.ts';
+import { messageIdFrom } from '../ids.ts';
 import type { MailParts } from '../parts.ts';
 import { layOut } from './layout.ts';
 import { deliver } from './smtp.ts';
@@ -37,7 +37,7 @@ export function createNoticeHandler(parts: MailParts): JobHandler {
       ...content,
       to: rows[0].email,
       subject: `${posted ? 'Posted, with a note' : 'Not posted'}: ${subject}`,
-      messageId: `<${idFrom('notice', mail_id)}@${new URL(parts.origin).hostname}>`,
+      messageId: messageIdFrom(parts.origin, 'notice', mail_id),
     });
   };
 }

@@ -9,7 +9,10 @@ const noSuchAddress = z.object({
 });
 
 /** Rejects to be tried again. An address that does not exist is not. */
-export async function deliver({ mailer, log }: MailParts, mail: Mail): Promise<void> {
+export async function deliver(
+  { mailer, log }: Pick<MailParts, 'mailer' | 'log'>,
+  mail: Mail,
+): Promise<void> {
   await mailer.send(mail).catch((err: unknown) => {
     if (!noSuchAddress.safeParse(err).success) throw err;
     log.warn({ err }, 'The mail server knows no such recipient');

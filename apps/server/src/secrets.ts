@@ -4,13 +4,15 @@ import { join } from 'node:path';
 import { z } from 'zod';
 import { StartupError } from './startup-error.ts';
 
+export const SECRETS = 'secrets.json';
+
 const schema = z.object({ jwt: z.string().min(32), accounts: z.string().min(32) });
 
 export type Secrets = z.output<typeof schema>;
 
 /** The data folder's signing keys, made on first use. */
 export function loadSecrets(dataDir: string): Secrets {
-  const path = join(dataDir, 'secrets.json');
+  const path = join(dataDir, SECRETS);
   if (!existsSync(path)) {
     mkdirSync(dataDir, { recursive: true, mode: 0o700 });
     writeWhole(path, { jwt: newSecret(), accounts: newSecret() });

@@ -2,11 +2,11 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { hasPendingChanges } from '../database/migrate.ts';
 import type { Log } from '../log.ts';
+import { SECRETS } from '../secrets.ts';
 import type { Settings } from '../settings.ts';
 import { StartupError } from '../startup-error.ts';
 import { openCatalogue } from './catalogue.ts';
 import { createBackup } from './create.ts';
-import { SECRETS } from './manifest.ts';
 
 const KEPT_BEFORE_MIGRATIONS = 3;
 

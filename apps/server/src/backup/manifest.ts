@@ -2,16 +2,18 @@ import { createHash } from 'node:crypto';
 import { createReadStream, existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
+import { parseJson } from '@ttt/core/accounts/api';
 import { z } from 'zod';
+import { DEMO_MARK } from '../demo/folder.ts';
 import { isNewerRelease, release } from '../release.ts';
+import { SECRETS } from '../secrets.ts';
 import { StartupError } from '../startup-error.ts';
 
 export const FORMAT = 1;
 export const MANIFEST = 'manifest.json';
 export const DUMP = 'database.dump';
-export const SECRETS = 'secrets.json';
 /** What a backup takes from the data folder beside the database and the files, where it exists. */
-export const SMALL_FILES = [SECRETS, 'demo'];
+export const SMALL_FILES = [SECRETS, DEMO_MARK];
 
 /** Every format starts with these, so that any release can tell a newer backup from a broken one. */
 const header = z.object({ format: z.int(), release: z.string() });
@@ -51,12 +53,4 @@ export async function sha256(file: string): Promise<string> {
   const hash = createHash('sha256');
   await pipeline(createReadStream(file), hash);
   return hash.digest('hex');
-}
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
 }

@@ -3,11 +3,11 @@ import { mkdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { lockDataFolder } from '../database/cluster-lock.ts';
 import { stopOrphan } from '../database/cluster-orphan.ts';
-import { loadSecrets } from '../secrets.ts';
+import { loadSecrets, SECRETS } from '../secrets.ts';
 import { StartupError } from '../startup-error.ts';
 import { copyDurably, flush } from './disk.ts';
 import { checkFiles, restoreFiles } from './files.ts';
-import { DUMP, readManifest, refuseDamaged, SECRETS, sha256, SMALL_FILES } from './manifest.ts';
+import { DUMP, readManifest, refuseDamaged, sha256, SMALL_FILES } from './manifest.ts';
 import type { Manifest } from './manifest.ts';
 import { checkTarget, restoreDatabase, type DatabaseTarget } from './restore-database.ts';
 

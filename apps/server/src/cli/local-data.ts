@@ -1,9 +1,9 @@
 import { existsSync, statSync } from 'node:fs';
 import { join } from 'node:path';
-import { SECRETS } from '../backup/manifest.ts';
 import { refuseHalfRestored } from '../backup/restore.ts';
 import { DATABASE_NAME, runningCluster, startCluster } from '../database/cluster.ts';
 import { ownerRole, urlFor } from '../database/provision.ts';
+import { SECRETS } from '../secrets.ts';
 import { readSettings, type Settings } from '../settings.ts';
 import { StartupError } from '../startup-error.ts';
 import { dataDirOf, type DataOptions } from './data-options.ts';

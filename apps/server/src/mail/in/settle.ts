@@ -1,9 +1,9 @@
 import { crc32 } from 'node:zlib';
 import { explainRefusal } from '@ttt/core/refusals';
 import type { PoolClient } from 'pg';
+import { pushAs, type Mutation } from '../../push-as.ts';
 import type { Notice } from '../out/notice.ts';
 import type { MailParts } from '../parts.ts';
-import { pushAs, type Mutation } from '../push.ts';
 import type { Owner } from './owner.ts';
 import type { Post } from './post.ts';
 

@@ -1,4 +1,4 @@
-import type { PoolClient } from 'pg';
+import type { ClientBase } from 'pg';
 
 export interface Mutation {
   id: string;
@@ -8,7 +8,7 @@ export interface Mutation {
 
 /** Applies mutations under the rules that the person's own app meets. Gives the first refusal. */
 export async function pushAs(
-  db: PoolClient,
+  db: ClientBase,
   userId: string,
   stream: string,
   mutations: Mutation[],

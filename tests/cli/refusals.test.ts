@@ -37,6 +37,7 @@ test.for([
   [['--prot', '80'], {}, /unknown option '--prot'/],
   [[], { SMTP_URL: 'mail.example.com' }, /^SMTP_URL must/],
   [['--demo'], { DATABASE_URL: 'postgres:///real?host=/nowhere' }, /unset DATABASE_URL/],
+  [[], { WEB_PUSH_CONTACT: 'https://<our-site>' }, /^WEB_PUSH_CONTACT must/],
   [['migrate'], {}, /^Set DATABASE_URL/],
 ])('a bad setting, before anything is created: %j %j', async ([args, env, sentence]) => {
   const cwd = scratchFolder();

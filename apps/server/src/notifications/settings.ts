@@ -13,7 +13,10 @@ const schema = z.object({
   expoAccessToken: z.string().optional(),
   webPushContact: z
     .string()
-    .regex(/^(mailto:|https:\/\/)\S+$/, 'WEB_PUSH_CONTACT must be a mailto: or https:// address.')
+    .refine(
+      (text) => /^(mailto:|https:\/\/)\S+$/.test(text) && URL.canParse(text),
+      'WEB_PUSH_CONTACT must be a mailto: or https:// address.',
+    )
     .default('mailto:notifications@example.com'),
   trustedPushOrigin: url('WEB_PUSH_TRUSTED_ORIGIN')
     .transform((text) => new URL(text).origin)

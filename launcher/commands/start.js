@@ -5,8 +5,10 @@ import { launch } from '../launch.js';
 import { run } from '../run.js';
 
 const args = process.argv.slice(2);
-const serves = !args.some((arg) =>
-  /^(migrate|backup|restore|vouch|help|-h|--help|-V|--version)$/.test(arg),
+const serves = !args.some(
+  (arg, at) =>
+    args[at - 1] !== '--data' &&
+    /^(migrate|backup|restore|vouch|help|-h|--help|-V|--version)$/.test(arg),
 );
 const throughNpm = process.env.npm_lifecycle_event === 'start';
 

@@ -4,13 +4,16 @@ import { existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { ROOT } from '@ttt/launcher/folders';
+import { readSettings } from '@ttt/server/settings';
 import { expect, onTestFinished } from 'vitest';
 
 // Run these tests through `npm test`, which builds first: a launch would otherwise build too.
 const BIN = [join(ROOT, 'launcher/commands/start.js')];
 export const NPM_START = ['npm', 'start', '--silent', '--prefix', ROOT, '--'];
 
-const SETTINGS = /^(DATABASE_URL|SMTP_URL|MAIL_FROM|PUBLIC_URL|PORT|WEB_DIR|LOG_LEVEL)$/;
+/** The developer's own would lead a test to their mailbox, their backups or a hosted service. */
+const settings = new Set<string | symbol>();
+readSettings({}, new Proxy({}, { get: (_, name) => void settings.add(name) }));
 
 /** An owner-only folder, which PostgreSQL's user cannot enter when the tests run as root. */
 export function scratchFolder() {
@@ -21,7 +24,7 @@ export function scratchFolder() {
 
 /** Runs the real command as a shell would: in a process group of its own. */
 export function launch(args: string[], { via = BIN, env = {}, cwd = scratchFolder() } = {}) {
-  const inherited = Object.entries(process.env).filter(([name]) => !SETTINGS.test(name));
+  const inherited = Object.entries(process.env).filter(([name]) => !settings.has(name));
   const child = spawn(via[0], [...via.slice(1), ...args], {
     cwd,
     detached: true,

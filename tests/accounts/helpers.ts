@@ -5,7 +5,7 @@ export const asPhone = { 'Session-Transport': 'body' };
 
 export const newAddress = () => `${randomUUID().slice(0, 8)}@firm.example`;
 
-export async function post(server: TestServer, path: string, body = {}, headers = {}) {
+export async function post(server: { url: string }, path: string, body = {}, headers = {}) {
   const response = await fetch(`${server.url}/auth/${path}`, {
     method: 'POST',
     headers: { 'Content-Type': 'application/json', ...headers },

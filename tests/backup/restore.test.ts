@@ -7,6 +7,7 @@ import { findPostgres } from '@ttt/launcher/programs/postgres';
 import { refuseHalfRestored, restoreBackup } from '@ttt/server/backup/restore';
 import { urlFor } from '@ttt/server/database/provision';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { post } from '../accounts/helpers.ts';
 import { scratchFolder } from '../cli/command.ts';
 import { expectCurrentEverywhere } from '../sync/support/checks.ts';
 import {
@@ -49,16 +50,9 @@ async function contentOf(url: string) {
   return content;
 }
 
-const signIn = (url: string, { email, password }) =>
-  fetch(`${url}/auth/sign-in`, {
-    method: 'POST',
-    headers: { 'content-type': 'application/json' },
-    body: JSON.stringify({ email, password }),
-  });
-
 async function expectEverythingRestored(postgresFor: (current: number) => number | undefined) {
   const { server, ana, filePath } = await startFirm();
-  await signIn(server.url, ana.user);
+  await post(server, 'sign-in', ana.user);
   const backup = await backUp(server);
   const dataDir = join(scratchFolder(), 'new');
   const postgres = postgresFor(
@@ -72,7 +66,7 @@ async function expectEverythingRestored(postgresFor: (current: number) => number
   expect(await contentOf(databaseUrl)).toEqual(original);
   const restored = await serveFolder(dataDir, { databaseUrl });
   expect(await readStored(restored, filePath)).toBe('bytes');
-  expect((await signIn(restored.url, ana.user)).status).toBe(200);
+  expect((await post(restored, 'sign-in', ana.user)).status).toBe(200);
   return dataDir;
 }
 

@@ -1,4 +1,5 @@
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
+import { getCode, post } from '../accounts/helpers.ts';
 import {
   mutation,
   newId,
@@ -242,15 +243,9 @@ describe('devices', () => {
     const user = await server.createUser('Bea');
     const phone = { id: newId(), platform: 'ios', token: `ExpoPushToken[${newId()}]` };
     await server.supabase(user).rpc('register_device', phone).throwOnError();
-    const post = (path, body) =>
-      fetch(`${server.url}/auth/${path}`, {
-        method: 'POST',
-        headers: { 'Content-Type': 'application/json' },
-        body: JSON.stringify({ email: user.email, ...body }),
-      });
-    await post('code', { purpose: 'reset' });
-    const [code] = /\b\d{6}\b/.exec(server.mails().findLast(({ to }) => to === user.email).text);
-    expect((await post('reset-password', { code, password: 'another long one' })).status).toBe(200);
+    const code = await getCode(server, user.email);
+    const reset = { email: user.email, code, password: 'another long one' };
+    expect((await post(server, 'reset-password', reset)).status).toBe(200);
     expect(await devicesOf(user)).toEqual([]);
   });
 

@@ -8,7 +8,6 @@ import type { Platform } from '../platform.ts';
 import { archiveEntries, mayExport } from './archive.ts';
 
 const exporterSchema = z.object({ userId: id, workspaceId: id });
-const claims = z.object({ sub: id });
 const notAdmin = { message: 'Only an admin can export a workspace.' };
 
 /** A download can carry no token, so an admin first trades theirs for a link that lasts briefly. */
@@ -19,8 +18,7 @@ export function exportRoutes(platform: Platform) {
 
   routes.post('/:workspaceId', async (c) => {
     const token = c.req.header('Authorization')?.replace(/^Bearer /, '');
-    const caller = await verifyToken(token).catch(() => undefined);
-    const userId = caller && claims.safeParse(JSON.parse(caller.claims)).data?.sub;
+    const userId = (await verifyToken(token).catch(() => undefined))?.userId;
     if (!userId) return c.json({ message: 'Sign in first.' }, 401);
     const exporter = exporterSchema.safeParse({ userId, ...c.req.param() }).data;
     if (!exporter || !(await mayExport(database, exporter))) return c.json(notAdmin, 403);

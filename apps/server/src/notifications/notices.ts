@@ -32,15 +32,8 @@ export function toNotices(alerts: Alert[]): Notice[] {
 
 type Group = [Alert, ...Alert[]];
 
-function groups(alerts: Alert[], keyOf: (alert: Alert) => string): Group[] {
-  const byKey = new Map<string, Group>();
-  for (const alert of alerts) {
-    const group = byKey.get(keyOf(alert));
-    if (group) group.push(alert);
-    else byKey.set(keyOf(alert), [alert]);
-  }
-  return [...byKey.values()];
-}
+const groups = (alerts: Alert[], keyOf: (alert: Alert) => string) =>
+  [...Map.groupBy(alerts, keyOf).values()] as Group[];
 
 const weights: Record<string, number> = { assignment: 4, mention: 3, status: 1, reply: 0 };
 const weight = ({ kind }: Alert) => weights[kind] ?? 2;

@@ -68,28 +68,24 @@ export function appendMessage(draft: Draft, thread: Thread, message: Message): T
   return after;
 }
 
-/** A page of history may bring the system message ahead of its thread's row, which still needs predicting. */
+/**
+ * Predicts a change to a thread with its system message, and gives the thread after it. That message
+ * has its mutation's id; once the device holds it, this gives undefined.
+ */
 export function logEvent(
   draft: Draft,
-  thread: Thread,
+  changed: Thread,
   event: ThreadEvent,
   context: MutationContext,
-) {
-  if (draft.get(messages, context.id)) {
-    draft.put(threads, thread);
-    return thread;
-  }
-  return appendMessage(
-    draft,
-    thread,
-    newMessage(thread, { id: context.id, body: '', event }, context),
-  );
-}
-
-/** A system message has its mutation's id, so a thread that counts it holds the confirmed effect. */
-export function isLogged(draft: Draft, thread: Thread, context: MutationContext) {
+): Thread | undefined {
   const logged = draft.get(messages, context.id);
-  return logged !== undefined && logged.seq <= thread.message_count;
+  if (!logged) {
+    const message = newMessage(changed, { id: context.id, body: '', event }, context);
+    return appendMessage(draft, changed, message);
+  }
+  // A page of history may bring the message ahead of its thread's row.
+  if (logged.seq > changed.message_count) draft.put(threads, changed);
+  return undefined;
 }
 
 export function replaceMessage(draft: Draft, message: Message) {

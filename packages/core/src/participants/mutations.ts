@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { isLogged, logEvent } from '../messages/predict.ts';
+import { logEvent } from '../messages/predict.ts';
 import { defineMutation } from '../sync/mutation.ts';
 import { id } from '../text.ts';
 import { inThread } from '../threads/mutations.ts';
@@ -14,7 +14,6 @@ const participation = (name: string, type: 'added' | 'removed') =>
       const thread = draft.get(threads, thread_id);
       const joins = type === 'added';
       if (!thread || thread.participant_ids.includes(user_id) === joins) return;
-      if (isLogged(draft, thread, context)) return;
       const others = thread.participant_ids.filter((person) => person !== user_id);
       const participant_ids = joins ? [...others, user_id] : others;
       logEvent(draft, { ...thread, participant_ids }, { type, user_id }, context);

@@ -3,15 +3,20 @@ import { countFinished } from '../archive/predict.ts';
 import { calendarDay } from '../dates/schemas.ts';
 import { repeatRules } from '../dates/repeats.ts';
 import { instant } from '../instants.ts';
-import { isLogged, logEvent } from '../messages/predict.ts';
-import { messages, messageShelf, type ThreadEvent } from '../messages/tables.ts';
+import { logEvent } from '../messages/predict.ts';
+import { messageShelf, type ThreadEvent } from '../messages/tables.ts';
 import { follow } from '../reads/predict.ts';
 import { defineMutation, type Draft, type MutationContext } from '../sync/mutation.ts';
 import { id, oneLineText } from '../text.ts';
+import { MOST_SUBJECT_CHARACTERS } from './limits.ts';
 import { statuses } from './statuses.ts';
 import { ARCHIVE_SHELF, threads, type Thread } from './tables.ts';
 
-export const subject = oneLineText({ min: 1, max: 120, missing: 'Give the thread a subject.' });
+export const subject = oneLineText({
+  min: 1,
+  max: MOST_SUBJECT_CHARACTERS,
+  missing: 'Give the thread a subject.',
+});
 
 /** Shared by every mutation on an existing thread. */
 export const inThread = {
@@ -104,7 +109,7 @@ export const renameThread = defineMutation({
   },
 });
 
-/** Predicts `app.claim_field` and the system message. Gives the thread if its field changed. */
+/** Predicts `app.claim_field` and the system message. Gives the thread if both were new. */
 export function decide<Field extends keyof Thread>(
   draft: Draft,
   { thread_id, at }: z.output<typeof decision>,
@@ -115,13 +120,16 @@ export function decide<Field extends keyof Thread>(
 ): Thread | undefined {
   const before = draft.get(threads, thread_id);
   if (!before || at < (before.decided_at[field] ?? 0)) return undefined;
-  if (isLogged(draft, before, context)) return undefined;
   const after = { ...before, [field]: value, decided_at: { ...before.decided_at, [field]: at } };
-  draft.put(threads, after);
-  // With its system message here already, the counts that follow from it may be here too.
-  if (before[field] === value || draft.get(messages, context.id)) return undefined;
+  if (before[field] === value) {
+    draft.put(threads, after);
+    return undefined;
+  }
 
+  const logged = logEvent(draft, after, event, context);
+  // With its system message here already, the counts that follow from it may be here too.
+  if (!logged) return undefined;
   countFinished(draft, before, -1, context.userId);
   countFinished(draft, after, 1, context.userId);
-  return logEvent(draft, after, event, context);
+  return logged;
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { instant } from '../instants.ts';
-import { isLogged, logEvent } from '../messages/predict.ts';
+import { logEvent } from '../messages/predict.ts';
 import { defineMutation } from '../sync/mutation.ts';
 import { id } from '../text.ts';
 import { inThread } from '../threads/mutations.ts';
@@ -20,7 +20,7 @@ export const nudge = defineMutation({
   ...inThread,
   predict(draft, { thread_id, user_id }, context) {
     const thread = draft.get(threads, thread_id);
-    if (!thread || isLogged(draft, thread, context)) return;
+    if (!thread) return;
     const nudged = { ...thread, nudged_at: instant(context.at) };
     logEvent(draft, nudged, { type: 'nudge', user_id }, context);
   },

@@ -1,0 +1,1 @@
+export const MOST_SUBJECT_CHARACTERS = 120;

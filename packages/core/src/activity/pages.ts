@@ -1,7 +1,7 @@
-import { loadThreads, type ArchivePlace } from '../archive/pages.ts';
+import { loadThreads } from '../archive/pages.ts';
 import { messages, messageShelf } from '../messages/tables.ts';
+import { loadPage, loadRows, type PagePlace } from '../pages.ts';
 import type { SyncClient } from '../sync/client.ts';
-import type { WireRow } from '../sync/protocol.ts';
 import type { ActivityFilter } from './queries.ts';
 import { ACTIVITY_SHELF, type ActivityEntry } from './tables.ts';
 
@@ -17,20 +17,10 @@ const MESSAGES_A_CALL = 200;
 export async function loadActivity(
   client: SyncClient,
   { workspaceId, kind }: ActivityFilter,
-  place?: ArchivePlace,
-): Promise<ArchivePlace | null> {
+  place?: PagePlace,
+): Promise<PagePlace | null> {
   await client.loadShelf(ACTIVITY_SHELF);
-  let next: ArchivePlace | null = null;
-  await client.addPage(async () => {
-    const args = { ws: workspaceId, only_kind: kind, ...place };
-    const page = (await client.call('activity_page', args)) as {
-      rows: WireRow[];
-      next: typeof next;
-    };
-    next = page.next;
-    return page.rows;
-  });
-  return next;
+  return loadPage(client, 'activity_page', { ws: workspaceId, only_kind: kind, ...place });
 }
 
 /** Brings the entries' threads and messages into the view, asking the server only for what it lacks. */
@@ -43,6 +33,6 @@ export async function loadActivityTexts(client: SyncClient, entries: ActivityEnt
   await loadThreads(client, [...new Set(entries.map(({ thread_id }) => thread_id))]);
   for (const wanted = lacking(); wanted.length > 0;) {
     const ids = wanted.splice(0, MESSAGES_A_CALL).map(({ id }) => id);
-    await client.addPage(async () => (await client.call('messages_by_id', { ids })) as WireRow[]);
+    await loadRows(client, 'messages_by_id', { ids });
   }
 }

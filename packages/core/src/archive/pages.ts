@@ -1,16 +1,10 @@
+import { loadPage, loadRows, type PagePlace } from '../pages.ts';
 import type { SyncClient } from '../sync/client.ts';
-import type { WireRow } from '../sync/protocol.ts';
 import type { ThreadFilter } from '../threads/queries.ts';
 import { ARCHIVE_SHELF, threads } from '../threads/tables.ts';
 
 /** `threads_by_id` takes no more. */
 const THREADS_A_CALL = 200;
-
-/** Where the next page of finished threads starts. */
-export interface ArchivePlace {
-  before_at: string;
-  before_id: string;
-}
 
 /**
  * Brings a page of finished threads into the view, after those that the device holds. Gives where
@@ -19,20 +13,15 @@ export interface ArchivePlace {
 export async function loadFinishedThreads(
   client: SyncClient,
   { workspaceId, view, assigneeId }: Omit<ThreadFilter, 'status'>,
-  place?: ArchivePlace,
-): Promise<ArchivePlace | null> {
+  place?: PagePlace,
+): Promise<PagePlace | null> {
   await client.loadShelf(ARCHIVE_SHELF);
-  let next: ArchivePlace | null = null;
-  await client.addPage(async () => {
-    const args = { ws: workspaceId, view, assignee: assigneeId, ...place };
-    const page = (await client.call('finished_threads', args)) as {
-      rows: WireRow[];
-      next: typeof next;
-    };
-    next = page.next;
-    return page.rows;
+  return loadPage(client, 'finished_threads', {
+    ws: workspaceId,
+    view,
+    assignee: assigneeId,
+    ...place,
   });
-  return next;
 }
 
 /** Brings these threads into the view if I can see them, asking the server only for those it lacks. */
@@ -41,6 +30,6 @@ export async function loadThreads(client: SyncClient, threadIds: string[]) {
   if (missing().length > 0) await client.loadShelf(ARCHIVE_SHELF);
   for (const wanted = missing(); wanted.length > 0;) {
     const ids = wanted.splice(0, THREADS_A_CALL);
-    await client.addPage(async () => (await client.call('threads_by_id', { ids })) as WireRow[]);
+    await loadRows(client, 'threads_by_id', { ids });
   }
 }

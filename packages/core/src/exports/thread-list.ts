@@ -1,11 +1,10 @@
 // Brings the CSV library: load this module with `import()`.
 import Papa from 'papaparse';
-import type { ArchivePlace } from '../archive/pages.ts';
 import { dayAndTime } from '../dates/days.ts';
 import { millis } from '../instants.ts';
 import { plainText, type StoredText } from '../mentions/body.ts';
+import type { Page, PagePlace } from '../pages.ts';
 import type { SyncClient } from '../sync/client.ts';
-import type { WireRow } from '../sync/protocol.ts';
 import { listThreads, passes, type ThreadFilter } from '../threads/queries.ts';
 import { statusLabel } from '../threads/statuses.ts';
 import { threads, type Thread } from '../threads/tables.ts';
@@ -87,11 +86,8 @@ async function eachFinishedPage(
   take: (page: Thread[]) => Promise<void>,
 ) {
   const list = { ws: workspaceId, view, assignee: assigneeId, most: THREADS_A_CALL };
-  for (let place: Partial<ArchivePlace> | null = {}; place;) {
-    const { rows, next } = (await client.call('finished_threads', { ...list, ...place })) as {
-      rows: WireRow[];
-      next: ArchivePlace | null;
-    };
+  for (let place: Partial<PagePlace> | null = {}; place;) {
+    const { rows, next } = (await client.call('finished_threads', { ...list, ...place })) as Page;
     const page = rows.flatMap(({ table, row }) => (table === threads.name ? (row as Thread) : []));
     await take(page.sort((a, b) => millis(b.last_activity_at) - millis(a.last_activity_at)));
     place = next;

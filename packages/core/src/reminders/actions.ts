@@ -1,10 +1,9 @@
 import type { z } from 'zod';
-import type { ArchivePlace } from '../archive/pages.ts';
 import { dayAndTime, deviceZone, instantOf } from '../dates/days.ts';
 import { calendarDay, timeOfDay } from '../dates/schemas.ts';
 import { instant, millis } from '../instants.ts';
+import { loadPage, type PagePlace } from '../pages.ts';
 import { change, type SyncClient } from '../sync/client.ts';
-import type { WireRow } from '../sync/protocol.ts';
 import type { Thread } from '../threads/tables.ts';
 import {
   completeReminder,
@@ -80,16 +79,7 @@ export const restoreReminder = (client: SyncClient, removed: Reminder) =>
   client.mutate(client.userId, change(createReminder, { ...removed, id: client.newId() }));
 
 /** Brings a page of done reminders into the view. Gives where the next starts, or null at the end. */
-export async function loadDoneReminders(client: SyncClient, place?: ArchivePlace) {
+export async function loadDoneReminders(client: SyncClient, place?: PagePlace) {
   await client.loadShelf(DONE_SHELF);
-  let next: ArchivePlace | null = null;
-  await client.addPage(async () => {
-    const page = (await client.call('done_reminders', { ...place })) as {
-      rows: WireRow[];
-      next: ArchivePlace | null;
-    };
-    next = page.next;
-    return page.rows;
-  });
-  return next as ArchivePlace | null;
+  return loadPage(client, 'done_reminders', { ...place });
 }

@@ -1,7 +1,7 @@
 import { loadActivity, loadActivityTexts, PAGE_SIZE } from '@ttt/core/activity/pages';
 import type { ActivityFilter } from '@ttt/core/activity/queries';
 import { activitySummaries } from '@ttt/core/activity/summaries';
-import type { ArchivePlace } from '@ttt/core/archive/pages';
+import type { PagePlace } from '@ttt/core/pages';
 import { millis } from '@ttt/core/instants';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useClient } from '../sync/useClient';
@@ -13,7 +13,7 @@ export function useActivity(filter: ActivityFilter) {
   const client = useClient();
   const [most, setMost] = useState(PAGE_SIZE);
   /** Undefined before the first page, and null after the last. */
-  const [next, setNext] = useState<ArchivePlace | null>();
+  const [next, setNext] = useState<PagePlace | null>();
   const { state, run } = useFetch(async () => {
     if (next !== null) setNext(await loadActivity(client, filter, next));
   });

@@ -1,4 +1,5 @@
-import { loadThreads, type ArchivePlace } from '@ttt/core/archive/pages';
+import { loadThreads } from '@ttt/core/archive/pages';
+import type { PagePlace } from '@ttt/core/pages';
 import { millis } from '@ttt/core/instants';
 import { loadDoneReminders } from '@ttt/core/reminders/actions';
 import { reminderSections } from '@ttt/core/reminders/queries';
@@ -12,7 +13,7 @@ export function useReminders(now: number) {
   const client = useClient();
   const sections = useQuery(reminderSections, now);
   /** Undefined before the first page, and null after the last. */
-  const [next, setNext] = useState<ArchivePlace | null>();
+  const [next, setNext] = useState<PagePlace | null>();
   const { state, run } = useFetch(async () => {
     if (next !== null) setNext(await loadDoneReminders(client, next));
   });

@@ -1,4 +1,5 @@
-import { loadFinishedThreads, type ArchivePlace } from '@ttt/core/archive/pages';
+import { loadFinishedThreads } from '@ttt/core/archive/pages';
+import type { PagePlace } from '@ttt/core/pages';
 import { millis } from '@ttt/core/instants';
 import { passes, type ThreadFilter } from '@ttt/core/threads/queries';
 import { useEffect, useState } from 'react';
@@ -10,7 +11,7 @@ export function useFinishedPages(filter: ThreadFilter) {
   const client = useClient();
   const wanted = passes('finished', filter.status);
   /** Undefined before the first page, and null after the last. */
-  const [next, setNext] = useState<ArchivePlace | null>();
+  const [next, setNext] = useState<PagePlace | null>();
   const { state, run } = useFetch(async () => {
     if (next !== null) setNext(await loadFinishedThreads(client, filter, next));
   });

@@ -9,6 +9,10 @@ export const firstCharacters = (text: string, count: number) =>
     .slice(0, count)
     .join('');
 
+/** At most `most` characters, of which the last is an ellipsis if any were cut. */
+export const shortened = (text: string, most: number) =>
+  characterCount(text) <= most ? text : `${firstCharacters(text, most - 1)}…`;
+
 /** PostgreSQL cannot store a NUL or half a surrogate pair, and both turn up in pasted text. */
 const storable = (typed: string) => typed.replaceAll('\0', '').replace(/\p{Cs}/gu, '\uFFFD');
 

@@ -71,8 +71,10 @@ export const accountDeletion = z.object({ email });
 
 export type CodePurpose = z.output<typeof codeRequest>['purpose'];
 
-/** `operator` means that the server has no mail service, so the code stayed on its machine. */
-/** `rationed`: by mail, but perhaps only to people whom the server knows. */
+/**
+ * `operator`: the server has no mail service, so the code stayed on its machine.
+ * `rationed`: by mail, but perhaps only to people whom the server knows.
+ */
 export const codeSent = z.object({ delivery: z.enum(['mail', 'operator', 'rationed']) });
 export type CodeDelivery = z.output<typeof codeSent>['delivery'];
 

@@ -1,5 +1,5 @@
 import { calendarDay } from '../dates/schemas.ts';
-import { fold } from '../threads/assignees.ts';
+import { foldLetters } from '../search/words.ts';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
@@ -28,7 +28,7 @@ const LONGEST_DATE = 60;
 /** Undefined if the cell is no date. A date needs its year, which is never guessed. */
 export function readDay(cell: string): Readings | undefined {
   if (cell.length > LONGEST_DATE) return undefined;
-  const text = fold(cell).replace(TIME_OF_DAY, '');
+  const text = foldLetters(cell).replace(TIME_OF_DAY, '');
   const numbers = text.replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3').match(/\d+/g) ?? [];
   const [first = '', second = '', third = ''] = numbers;
   const month = MONTHS.findIndex((name) => name.test(text)) + 1;

@@ -1,4 +1,5 @@
-import { fold, type Assignee } from '../threads/assignees.ts';
+import { foldLetters } from '../search/words.ts';
+import type { Assignee } from '../threads/assignees.ts';
 import type { Status } from '../threads/tables.ts';
 import { dayIn, isAmbiguous, provenOrder, type DateOrder } from './days.ts';
 import type { Task } from './mutations.ts';
@@ -44,8 +45,8 @@ export function questionsAbout(rows: TaskRow[], members: Assignee[]) {
         key: row.key,
         source_id: row.sourceId,
         subject: row.subject,
-        assignee_id: member ?? answers.people.get(fold(row.assignee)),
-        status: status ?? answers.statuses.get(fold(row.status)),
+        assignee_id: member ?? answers.people.get(foldLetters(row.assignee)),
+        status: status ?? answers.statuses.get(foldLetters(row.status)),
         due_on: readings ? (order ? dayIn(order, readings) : undefined) : null,
         note: row.note,
         private: row.private,
@@ -63,7 +64,7 @@ export const unanswered = ({ date, people, statuses }: Questions, answers: Answe
 function memberFinder(members: Assignee[]) {
   // "Lind, Zoë" is Zoë Lind.
   const words = (name: string) =>
-    fold(name)
+    foldLetters(name)
       .split(/[\s,@]+/)
       .filter(Boolean)
       .sort()
@@ -84,7 +85,7 @@ function memberFinder(members: Assignee[]) {
 function tally(texts: string[]): Unknown[] {
   const found = new Map<string, Unknown>();
   for (const text of texts) {
-    const key = fold(text);
+    const key = foldLetters(text);
     const entry = found.get(key) ?? { key, text, rows: 0 };
     entry.rows++;
     found.set(key, entry);

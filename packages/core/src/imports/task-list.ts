@@ -1,13 +1,20 @@
 // Brings the CSV library: load this module with `import()`.
 import { unguardText } from '../exports/spreadsheet-text.ts';
-import { characterCount, firstCharacters, id, multilineText, oneLineText } from '../text.ts';
-import { fold } from '../threads/assignees.ts';
+import { MOST_BODY_CHARACTERS } from '../messages/limits.ts';
+import { foldLetters } from '../search/words.ts';
+import {
+  characterCount,
+  firstCharacters,
+  id,
+  multilineText,
+  oneLineText,
+  shortened,
+} from '../text.ts';
+import { MOST_SUBJECT_CHARACTERS } from '../threads/limits.ts';
 import { readDay, type Readings } from './days.ts';
 import { readTable, type Encoding } from './table.ts';
 import { isBlank, saysYes, type Column } from './words.ts';
 
-const SUBJECT_CHARACTERS = 120;
-const NOTE_CHARACTERS = 5000;
 const ROWS_BETWEEN_FRAMES = 200;
 
 const oneLine = oneLineText({ min: 0, max: Infinity });
@@ -67,10 +74,9 @@ function readRow(cell: (column: Column) => string): Omit<TaskRow, 'line'> | stri
   if (!whole) return 'It has no subject.';
 
   // A subject that is too long goes on in the note.
-  const fits = characterCount(whole) <= SUBJECT_CHARACTERS;
-  const subject = fits ? whole : `${firstCharacters(whole, SUBJECT_CHARACTERS - 1)}…`;
-  const note = multiline.parse(fits ? cell('note') : `${whole}\n\n${cell('note')}`);
-  if (characterCount(note) > NOTE_CHARACTERS) return 'Its note is over 5,000 characters.';
+  const subject = shortened(whole, MOST_SUBJECT_CHARACTERS);
+  const note = multiline.parse(subject === whole ? cell('note') : `${whole}\n\n${cell('note')}`);
+  if (characterCount(note) > MOST_BODY_CHARACTERS) return 'Its note is over 5,000 characters.';
 
   const text = value('due');
   const readings = readDay(text);
@@ -81,7 +87,7 @@ function readRow(cell: (column: Column) => string): Omit<TaskRow, 'line'> | stri
   // In no order, so that 1/2 and 2/1 are one task.
   const dayParts = (readings?.dayFirst ?? readings?.monthFirst)?.split('-').sort();
   return {
-    key: [fold(subject), fold(assignee), dayParts?.join()].join('\n'),
+    key: [foldLetters(subject), foldLetters(assignee), dayParts?.join()].join('\n'),
     sourceId: id.safeParse(cell('threadId')).data,
     subject,
     assignee,

@@ -1,8 +1,8 @@
-import { fold } from '../threads/assignees.ts';
+import { foldLetters } from '../search/words.ts';
 import type { Status } from '../threads/tables.ts';
 
 /** Without case, accents, spaces or punctuation. */
-const bare = (text: string) => fold(text).replace(/[^\p{L}\p{N}]/gu, '');
+const bare = (text: string) => foldLetters(text).replace(/[^\p{L}\p{N}]/gu, '');
 
 const spellings = (list: string) => list.split(',').map(bare);
 

@@ -1,9 +1,9 @@
-import { characterCount, firstCharacters } from '../text.ts';
+import { MOST_BODY_CHARACTERS } from '../messages/limits.ts';
+import { characterCount, firstCharacters, shortened } from '../text.ts';
+import { MOST_SUBJECT_CHARACTERS } from '../threads/limits.ts';
 import { SIGNATURE_MARK } from './html.ts';
 import { allFiles, tidy, type Letter, type MailFile } from './letter.ts';
 
-const MOST_SUBJECT = 120;
-const MOST_BODY = 5000;
 const FULL_TEXT = 'Full text.txt';
 const CONTINUED = `…\n\nThe whole text is attached as “${FULL_TEXT}”.`;
 
@@ -30,16 +30,13 @@ export function threadFrom(
 ): MailMessage & { subject: string } {
   const titles = [options.subject ?? letter.subject, letter.enclosed[0]?.subject ?? ''];
   const title = titles.map((text) => text.replace(PREFIXES, '')).find(Boolean) ?? '(no subject)';
-  const fits = characterCount(title) <= MOST_SUBJECT;
+  const subject = shortened(title, MOST_SUBJECT_CHARACTERS);
   const text = [
-    fits ? '' : title,
+    subject === title ? '' : title,
     options.forwarded ? '' : heading({ ...letter, subject: '' }),
     unquoteForward(letter.text),
   ].join('\n\n');
-  return {
-    subject: fits ? title : `${firstCharacters(title, MOST_SUBJECT - 1)}…`,
-    ...messageFrom(letter, text),
-  };
+  return { subject, ...messageFrom(letter, text) };
 }
 
 /** `text`, then the mails that the letter encloses. What is too long for a message is attached. */
@@ -47,9 +44,9 @@ export function messageFrom(letter: Letter, text: string): MailMessage {
   const parts = [text, ...letter.enclosed.map(inFull)];
   const body = tidy(parts.join('\n\n').replaceAll(SIGNATURE_MARK, ''));
   const files = allFiles(letter);
-  if (characterCount(body) <= MOST_BODY) return { body, files };
+  if (characterCount(body) <= MOST_BODY_CHARACTERS) return { body, files };
   return {
-    body: firstCharacters(body, MOST_BODY - CONTINUED.length) + CONTINUED,
+    body: firstCharacters(body, MOST_BODY_CHARACTERS - CONTINUED.length) + CONTINUED,
     // The byte order mark tells editors and browsers that it is UTF-8.
     files: [{ name: FULL_TEXT, bytes: new TextEncoder().encode(`\uFEFF${body}`) }, ...files],
   };

@@ -1,4 +1,5 @@
-import { fold, type Assignee } from '../threads/assignees.ts';
+import { foldLetters } from '../search/words.ts';
+import type { Assignee } from '../threads/assignees.ts';
 import type { Range } from './editing.ts';
 import { standingSpans, WORD_END, type Typed } from './typed.ts';
 
@@ -24,9 +25,9 @@ export function mentionSearch(
 
 /** Those whose name starts with the words, then whose later name does, then whose address does. */
 export function suggestions(people: Assignee[], words: string): Assignee[] {
-  const wanted = fold(words);
+  const wanted = foldLetters(words);
   function rank({ name, email }: Assignee) {
-    const known = fold(name);
+    const known = foldLetters(name);
     if (known.startsWith(wanted)) return 0;
     // A match may start anywhere but inside a word of a spaced script.
     const at = known.indexOf(wanted);

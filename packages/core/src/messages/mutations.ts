@@ -9,10 +9,9 @@ import { defineMutation } from '../sync/mutation.ts';
 import { id, multilineText } from '../text.ts';
 import { inThread } from '../threads/mutations.ts';
 import { threads } from '../threads/tables.ts';
+import { MOST_BODY_CHARACTERS } from './limits.ts';
 import { appendMessage, replaceMessage, sentMessage } from './predict.ts';
 import { messages } from './tables.ts';
-
-export const MOST_BODY_CHARACTERS = 5000;
 
 export const body = multilineText({
   min: 1,

@@ -1,7 +1,7 @@
 // In the device's locale and zone. `today` is any instant of the current day.
 import { DateTime } from 'luxon';
 
-export const startOfDay = (at: number) => DateTime.fromMillis(at).startOf('day').toMillis();
+const startOfDay = (at: number) => DateTime.fromMillis(at).startOf('day').toMillis();
 
 export const clockTime = (at: number) =>
   DateTime.fromMillis(at).toLocaleString(DateTime.TIME_SIMPLE);

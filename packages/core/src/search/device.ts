@@ -7,7 +7,7 @@ import type { SyncClient } from '../sync/client.ts';
 import type { View } from '../sync/view.ts';
 import { listThreads } from '../threads/queries.ts';
 import { ARCHIVE_SHELF, type Thread } from '../threads/tables.ts';
-import { snippetOf } from './highlight.ts';
+import { snippetAround } from './highlight.ts';
 import type { Hit, SearchRequest } from './request.ts';
 import { hasAll, termsOf, wordList } from './words.ts';
 
@@ -64,7 +64,7 @@ function newestMatch(view: View, thread: Thread, terms: string[]): Match[] {
     message_id: message.id,
     author_id: message.author_id,
     written_at: message.created_at,
-    snippet: snippetOf(messageText(message, namesIn(view, thread.workspace_id).nameOf), terms),
+    snippet: snippetAround(messageText(message, namesIn(view, thread.workspace_id).nameOf), terms),
   });
   return [{ at: millis(message.created_at), hit }];
 }

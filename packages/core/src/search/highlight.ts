@@ -49,7 +49,7 @@ function joined(spans: Span[]): Span[] {
 }
 
 /** One line of a text, from a little before its longest term, like `app.snippet` in SQL. */
-export function snippetOf(text: string, terms: string[]): string {
+export function snippetAround(text: string, terms: string[]): string {
   const line = text
     .replace(/^>( |$)/gm, '')
     .replace(/\s+/g, ' ')

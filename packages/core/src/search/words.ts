@@ -30,8 +30,12 @@ const PLAIN: Record<string, string> = {
 const UNUSUAL = new RegExp(`[${Object.keys(PLAIN).join('')}]`, 'g');
 const LONGEST_WORD = 40;
 
-export const plainLetters = (lowerCase: string) =>
+const plainLetters = (lowerCase: string) =>
   lowerCase.replace(UNUSUAL, (letter) => PLAIN[letter] ?? letter);
+
+/** For names and headings: lower case with no marks, and the punctuation kept. */
+export const foldLetters = (text: string) =>
+  plainLetters(text.normalize('NFKD').toLowerCase().replace(/\p{M}/gu, ''));
 
 /** Lower case with no accents, and spaces in place of punctuation. */
 export function fold(text: string): string {

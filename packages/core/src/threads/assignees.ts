@@ -1,4 +1,4 @@
-import { plainLetters } from '../search/words.ts';
+import { foldLetters } from '../search/words.ts';
 import type { View } from '../sync/view.ts';
 import { currentMembers, nameOf } from '../workspaces/queries.ts';
 import type { Thread } from './tables.ts';
@@ -16,7 +16,7 @@ export interface Assignee {
 export function assignees(view: View, workspaceId: string, thread?: Thread): Assignee[] {
   const members = currentMembers(view, workspaceId);
   const bearers = new Map<string, number>();
-  for (const name of members.map((member) => fold(nameOf(member))))
+  for (const name of members.map((member) => foldLetters(nameOf(member))))
     bearers.set(name, (bearers.get(name) ?? 0) + 1);
 
   return members
@@ -26,7 +26,7 @@ export function assignees(view: View, workspaceId: string, thread?: Thread): Ass
       name: nameOf(member),
       email: member.email,
       isMe: member.user_id === view.userId,
-      hasNamesake: bearers.get(fold(nameOf(member))) !== 1,
+      hasNamesake: bearers.get(foldLetters(nameOf(member))) !== 1,
     }))
     .sort((a, b) => Number(b.isMe) - Number(a.isMe));
 }
@@ -36,12 +36,9 @@ export function matchingPeople<Person extends { name: string; email: string }>(
   people: Person[],
   typed: string,
 ): Person[] {
-  const words = fold(typed).split(/\s+/);
+  const words = foldLetters(typed).split(/\s+/);
   return people.filter(({ name, email }) => {
-    const known = fold(`${name} ${email}`);
+    const known = foldLetters(`${name} ${email}`);
     return words.every((word) => known.includes(word));
   });
 }
-
-export const fold = (text: string) =>
-  plainLetters(text.normalize('NFKD').toLowerCase().replace(/\p{M}/gu, ''));

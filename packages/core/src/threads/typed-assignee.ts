@@ -1,5 +1,6 @@
 import { suggestions } from '../mentions/suggestions.ts';
-import { fold, type Assignee } from './assignees.ts';
+import { foldLetters } from '../search/words.ts';
+import type { Assignee } from './assignees.ts';
 
 export interface TypedAssignee {
   /** The @ and the name, as typed. */
@@ -23,7 +24,9 @@ export function readAssignee(text: string, people: Assignee[]): TypedAssignee | 
     // The longest run of whole words of a name wins; failing that, the start of one word.
     for (const end of ends.reverse()) {
       const typed = tail.slice(0, end).replace(/\s+/g, ' ');
-      const whole = people.filter(({ name }) => ` ${fold(name)} `.includes(` ${fold(typed)} `));
+      const whole = people.filter(({ name }) =>
+        ` ${foldLetters(name)} `.includes(` ${foldLetters(typed)} `),
+      );
       const found = whole.length > 0 || typed.includes(' ') ? whole : suggestions(people, typed);
       if (found.length === 0) continue;
       const rest = text.slice(0, index) + tail.slice(end).replace(/^[\s,:;]+/, '');

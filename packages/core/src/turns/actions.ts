@@ -1,3 +1,4 @@
+import { MOST_BODY_CHARACTERS } from '../messages/limits.ts';
 import { sendMessage } from '../messages/mutations.ts';
 import { change, type SyncClient } from '../sync/client.ts';
 import { multilineText } from '../text.ts';
@@ -9,7 +10,7 @@ import { turnOf, wasJustNudged } from './queries.ts';
 
 export const sendBackReason = multilineText({
   min: 1,
-  max: 5000,
+  max: MOST_BODY_CHARACTERS,
   missing: 'Say what is still to do.',
 });
 

@@ -1,0 +1,2 @@
+/** As the user sees them, with a name for each mention. */
+export const MOST_BODY_CHARACTERS = 5000;

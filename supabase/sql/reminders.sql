@@ -110,7 +110,7 @@ declare
 begin
   update public.reminders set deleted = true, title = '', workspace_id = null, thread_id = null
   where id = reminder.id;
-  perform app.forget_broadcasts(m.user_id, reminder.id);
+  perform app.forget_broadcasts(m.user_id, mentioning => reminder.id, since => reminder.created_at);
 end $$;
 
 -- One page of the caller's done reminders, newest first, in the shape of `finished_threads`.

@@ -64,7 +64,7 @@ test('a deleted account leaves its messages to "Former member", and its name now
   for (const stream of [ws, former, leaver.id]) {
     await sql(
       `insert into realtime.messages (topic, extension, private, payload) values ($1, 'broadcast', true, $2)`,
-      `stream:${stream}:old`,
+      `stream:${stream}:${newId()}`,
       { user_id: leaver.id, display_name: 'Quillon' },
     );
   }

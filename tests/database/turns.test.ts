@@ -1,8 +1,8 @@
 import { threads } from '@ttt/core/threads/tables';
 import { turnOf } from '@ttt/core/turns/queries';
-import { expect, onTestFinished, test } from 'vitest';
-import { Device } from '../sync/support/device.ts';
-import { messagesAs, newTeam, newThread, server, sql, threadAs } from './support.ts';
+import { expect, test } from 'vitest';
+import { deviceOf } from './devices.ts';
+import { messagesAs, newTeam, newThread, sql, threadAs } from './support.ts';
 import { listen } from './topics.ts';
 
 async function open(ws, person, thread_id, at = Date.now()) {
@@ -101,10 +101,7 @@ test.each([
   const thread_id = await newThread(ws, member, colleague, { private: isPrivate });
   if (isPrivate) await member.mutate(ws, 'add_participant', { thread_id, user_id: admin.id });
   await colleague.mutate(ws, 'set_status', { thread_id, status: 'resolved' });
-  const token = await server.tokenFor(colleague.id);
-  const device = await new Device(server, { ...colleague, token }).start();
-  onTestFinished(() => device.crash());
-  await device.settle();
+  const device = await deviceOf(colleague);
   const turn = () => turnOf(device.view, device.view.get(threads, thread_id));
   expect(turn()).toMatchObject({ name: 'Max', mine: false });
 

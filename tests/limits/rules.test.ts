@@ -3,6 +3,7 @@ import { draftFile } from '@ttt/core/attachments/attachment';
 import { reply } from '@ttt/core/messages/actions';
 import { threads } from '@ttt/core/threads/tables';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { deviceOf } from '../database/devices.ts';
 import {
   join,
   messagesAs,
@@ -15,25 +16,15 @@ import {
   newWorkspace,
   refusals,
   say,
-  server,
   sql,
   times,
 } from '../database/support.ts';
-import { Device } from '../sync/support/device.ts';
 import { MIB, setLimit, tally, upload } from './support.ts';
 
 const inviting = (emails) => mutation('invite_members', { emails });
 const addresses = (count) => times(count, () => newAddress());
 const message = (thread_id, body = 'Hi') =>
   mutation('send_message', { id: newId(), thread_id, body });
-
-async function openDevice(person) {
-  const token = await server.tokenFor(person.id);
-  const device = await new Device(server, { ...person, token }).start();
-  onTestFinished(() => device.crash());
-  await device.settle();
-  return device;
-}
 
 describe('invites', () => {
   const forgetMails = () => sql(`update private.invite_mails set sent_at = now() - interval '25h'`);
@@ -113,7 +104,7 @@ describe('changes', () => {
   test('past the limit a message waits in the outbox, and others carry on', async () => {
     const { ws, admin, member } = await newTeam();
     const thread = await newThread(ws, member);
-    const device = await openDevice(member);
+    const device = await deviceOf(member);
     await spendTheDay(member, ws);
 
     await reply(device.client, device.view.get(threads, thread), 'Patient');
@@ -178,7 +169,7 @@ describe('storage', () => {
     await setLimit('storage_mib_per_user', 0);
     const { ws, member } = await newTeam();
     const thread = await newThread(ws, member);
-    const { client, view } = await openDevice(member);
+    const { client, view } = await deviceOf(member);
     const file = draftFile({ id: newId(), file_name: 'quote.pdf', size_bytes: 5 });
     await client.files.addToDraft('draft', file, new Blob(['bytes']));
     await reply(client, view.get(threads, thread), 'See the quote', [file]);

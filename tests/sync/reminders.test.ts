@@ -12,23 +12,13 @@ import { alertingReminders, planAlerts } from '@ttt/core/reminders/alerts';
 import { myReminders, reminderSections } from '@ttt/core/reminders/queries';
 import { DateTime, Settings } from 'luxon';
 import { expect, onTestFinished, test } from 'vitest';
-import { mutation, newId, newPerson, server, sql, times } from '../database/support.ts';
-import { Device } from './support/device.ts';
+import { deviceOf } from '../database/devices.ts';
+import { mutation, newId, newPerson, sql, times } from '../database/support.ts';
 
 Settings.defaultZone = 'Europe/Berlin';
 const at = (time) => DateTime.fromISO(time).toMillis();
 const form = { title: 'Call', day: '2090-01-31', time: '09:00', alert: true, repeat: null };
 const only = (device) => myReminders(device.view)[0];
-
-async function deviceOf(person) {
-  const device = await new Device(server, {
-    ...person,
-    token: await server.tokenFor(person.id),
-  }).start();
-  onTestFinished(() => device.crash());
-  await device.settle();
-  return device;
-}
 
 /** Two devices that hold one reminder and are offline until `meet`. */
 async function apart(fields = {}) {
@@ -93,8 +83,14 @@ test('one tick catches up with every missed repeat', async () => {
 });
 
 test('deleting erases the title, and undoing brings the reminder back', async () => {
-  const { phone, meet } = await apart({ repeat: 'weekly' });
+  const { person, phone, meet } = await apart({ repeat: 'weekly' });
   const reminder = only(phone);
+  // Supabase keeps each broadcast like this; our gateway keeps none.
+  await sql(
+    `insert into realtime.messages (topic, extension, private, payload) values ($1, 'broadcast', true, $2)`,
+    (await person.pull(person.id)).topic,
+    reminder,
+  );
   await removeReminder(phone.client, reminder);
   expect(only(phone)).toBeUndefined();
   await restoreReminder(phone.client, reminder);
@@ -102,6 +98,8 @@ test('deleting erases the title, and undoing brings the reminder back', async ()
   expect(await sql('select title from reminders where id = $1', reminder.id)).toEqual([
     { title: '' },
   ]);
+  const copies = `select from realtime.messages where payload ->> 'id' = $1`;
+  expect(await sql(copies, reminder.id)).toEqual([]);
 });
 
 test('sections follow the clock and the zone', async () => {

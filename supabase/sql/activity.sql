@@ -86,7 +86,7 @@ begin
     for follower in
       select user_id from public.thread_reads
       where thread_id = thread.id and follow = 'following' and user_id <> new.author_id
-        and app.takes_part(thread, user_id) and app.role_of(thread.workspace_id, user_id) is not null
+        and app.can_read(thread, user_id)
     loop
       perform app.record_activity(thread, follower, 'status', new.author_id, new.id);
       -- Few people open each thread that was finished.

@@ -74,8 +74,7 @@ create function app.count_finished(thread public.threads, step integer) returns 
 language plpgsql set search_path = '' as $$
 begin
   if thread.status = 'finished' and thread.assignee_id <> thread.created_by
-    and app.takes_part(thread, thread.created_by)
-    and app.role_of(thread.workspace_id, thread.created_by) is not null
+    and app.can_read(thread, thread.created_by)
   then
     insert into public.finished_counts as counts (workspace_id, user_id, assignee_id, count)
     values (thread.workspace_id, thread.created_by, thread.assignee_id, step)

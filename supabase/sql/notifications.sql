@@ -111,7 +111,7 @@ begin
   return taken;
 end $$;
 
--- Null once the thread is finished.
+-- Null once the thread is finished. It is here since a view needs its functions made before it.
 create function app.waits_on(thread public.threads) returns uuid
 language sql stable set search_path = '' as $$
   select case thread.status

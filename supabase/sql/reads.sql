@@ -62,8 +62,7 @@ create function app.archive_reads() returns trigger
 language plpgsql set search_path = '' as $$
 begin
   update public.thread_reads set archived = new.status = 'finished'
-  where thread_id = new.id and archived <> (new.status = 'finished')
-    and app.takes_part(new, user_id) and app.role_of(new.workspace_id, user_id) is not null;
+  where thread_id = new.id and archived <> (new.status = 'finished') and app.can_read(new, user_id);
   return null;
 end $$;
 

@@ -83,7 +83,8 @@ begin
     )::app.mutation], array[thread.created_by]);
   end if;
 
-  -- On record without counting as activity, so that the thread's row still shows the brief.
+  -- Not through app.append_messages, which would put it in the brief's place in the thread's row.
+  -- Nor before the brief: where there is none, it keeps a later remark from being taken for one.
   update public.threads set message_count = message_count + 1 where id = next_id returning * into next;
   insert into public.messages (id, workspace_id, thread_id, seq, author_id, body, event, private, created_at)
   values (

@@ -3,6 +3,12 @@ call app.sync_table('threads', 'workspace',
   first_load => $$status <> 'finished'$$,
   delivery => $$case when private then 'hidden' else 'broadcast' end$$);
 
+create function app.can_read(thread public.threads, person uuid) returns boolean
+language plpgsql stable set search_path = '' as $$
+begin
+  return app.takes_part(thread, person) and app.role_of(thread.workspace_id, person) is not null;
+end $$;
+
 -- A thread that a mutation's user cannot see is refused like one that does not exist.
 create function app.visible_thread(m app.mutation, thread public.threads) returns public.threads
 language plpgsql set search_path = '' as $$

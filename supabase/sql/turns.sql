@@ -1,11 +1,5 @@
 call app.sync_table('thread_openings', 'user', first_load => 'not archived');
 
-create function app.can_read(thread public.threads, person uuid) returns boolean
-language plpgsql stable set search_path = '' as $$
-begin
-  return app.takes_part(thread, person) and app.role_of(thread.workspace_id, person) is not null;
-end $$;
-
 -- Who signs a thread off and hears that it is overdue. Once its creator has gone, it is the
 -- assignee's own.
 create function app.overseer(thread public.threads) returns uuid

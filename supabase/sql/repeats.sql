@@ -38,6 +38,16 @@ create trigger arm_first_repeat after insert on public.threads
 create trigger arm_repeat after update of due_on, repeat, assignee_id on public.threads
   for each row when (coalesce(new.repeat, old.repeat) is not null) execute function app.arm_repeat();
 
+-- In Activity too, since the thread is likely to be finished and out of sight.
+create function app.announce_series_end(thread public.threads) returns void
+language plpgsql set search_path = '' as $$
+declare
+  m constant app.mutation := (gen_random_uuid(), thread.workspace_id, thread.created_by, '{}'::jsonb);
+begin
+  perform app.log_event(m, thread, '{"type": "repeat", "repeat": null, "creator_left": true}');
+  perform app.record_activity(thread, thread.assignee_id, 'status', m.user_id, m.id);
+end $$;
+
 -- Starts one thread, however many days were missed. The series ends if its creator has gone.
 create function app.repeat_thread(thread public.threads, series_anchor date, today date) returns void
 language plpgsql set search_path = '' as $$
@@ -52,7 +62,10 @@ begin
   set repeat = null,
     decided_at = decided_at || jsonb_build_object('repeat', (extract(epoch from app.now()) * 1000)::bigint)
   where id = thread.id;
-  if not app.can_read(thread, thread.created_by) or not app.can_read(thread, thread.assignee_id) then
+  if not app.can_read(thread, thread.assignee_id) then
+    return;
+  elsif not app.can_read(thread, thread.created_by) then
+    perform app.announce_series_end(thread);
     return;
   end if;
 

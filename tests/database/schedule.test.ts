@@ -1,4 +1,5 @@
 // Every committed day is far ahead, so the server's own timer finds nothing to do.
+import { describeEvent } from '@ttt/core/messages/wording';
 import { logFailedTasks, runSchedule } from '@ttt/server/schedule/timer';
 import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import {
@@ -123,6 +124,22 @@ test('a creator who has left a private thread hears nothing, and its series ends
     ['due', 'overdue'],
   ]);
   expect(await series(member, ws)).toMatchObject([{ repeat: null }]);
+});
+
+test('a series that ends with its creator’s leaving says so to its assignee', async () => {
+  const { ws, admin, member } = await newTeam();
+  const thread_id = await newThread(ws, member, admin, { due_on: '2127-01-10', repeat: 'weekly' });
+  await admin.mutate(ws, 'set_status', { thread_id, status: 'finished' });
+  await member.mutate(ws, 'leave_workspace');
+  await runAt('2127-02-01');
+
+  const { id, event, author_id } = (await messagesAs(admin, thread_id)).at(-1);
+  expect(describeEvent(event, author_id, { me: admin.id, nameOf: () => 'Max' })).toBe(
+    'This no longer repeats, as Max has left',
+  );
+  expect(await admin.load(admin.id, 'activity')).toContainEqual(
+    expect.objectContaining({ message_id: id, read_at: null }),
+  );
 });
 
 test.each(['left', 'deleted their account'])(

@@ -11,7 +11,7 @@ export type ThreadEvent =
   | { type: 'assignee'; assignee_id: string }
   | { type: 'subject'; subject: string }
   | { type: 'due'; due_on: string | null }
-  | { type: 'repeat'; repeat: RepeatRule | null }
+  | { type: 'repeat'; repeat: RepeatRule | null; creator_left?: true }
   /** The schedule started this thread as the next of a series. */
   | { type: 'repeated' }
   | { type: 'nudge'; user_id: string }

@@ -27,7 +27,9 @@ export function describeEvent(event: ThreadEvent, actorId: string, { me, nameOf 
     case 'due':
       return `${actor} ${describeDueChange(event.due_on)}`;
     case 'repeat':
-      return `${actor} ${describeRepeatChange(event.repeat)}`;
+      return event.creator_left
+        ? `This no longer repeats, as ${nameOf(actorId)} has left`
+        : `${actor} ${describeRepeatChange(event.repeat)}`;
     case 'repeated':
       return 'Started automatically, as a repeat';
     case 'nudge':

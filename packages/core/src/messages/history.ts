@@ -1,7 +1,7 @@
 import { loadThreads } from '../archive/pages.ts';
 import { millis } from '../instants.ts';
+import { loadRows } from '../pages.ts';
 import type { SyncClient } from '../sync/client.ts';
-import type { WireRow } from '../sync/protocol.ts';
 import type { View } from '../sync/view.ts';
 import { id as anId } from '../text.ts';
 import { threads } from '../threads/tables.ts';
@@ -30,7 +30,8 @@ export async function openThread(client: SyncClient, threadId: string, linkedId?
   if (!client.view.get(threads, threadId)) return false;
 
   const current = () => conversation(client.view, threadId);
-  if (!current().hasLatest) await fetchPage(client, { thread: threadId, back_to: messageId });
+  if (!current().hasLatest)
+    await loadRows(client, 'thread_messages', { thread: threadId, back_to: messageId });
   const isShort = ({ items } = current()) =>
     messageId ? !items.some(({ id }) => id === messageId) : items.length < ENOUGH_TO_OPEN;
   while (current().hasEarlier && isShort() && (await loadEarlier(client, threadId, messageId)));
@@ -41,7 +42,11 @@ export async function openThread(client: SyncClient, threadId: string, linkedId?
 export async function loadEarlier(client: SyncClient, threadId: string, backTo?: string) {
   const oldest = () => unbrokenRun(client.view.confirmed, threadId)[0]?.seq;
   const before = oldest();
-  await fetchPage(client, { thread: threadId, before_seq: before, back_to: backTo });
+  await loadRows(client, 'thread_messages', {
+    thread: threadId,
+    before_seq: before,
+    back_to: backTo,
+  });
   return oldest() !== before;
 }
 
@@ -51,8 +56,3 @@ export async function loadBackTo(client: SyncClient, threadId: string, time: num
     hasEarlier && millis(items[0]?.message.created_at) > time;
   while (isShort() && (await loadEarlier(client, threadId)));
 }
-
-const fetchPage = (
-  client: SyncClient,
-  args: { thread: string; before_seq?: number; back_to?: string },
-) => client.addPage(async () => (await client.call('thread_messages', args)) as WireRow[]);

@@ -5,7 +5,7 @@ export default defineConfig({
   entry: {
     main: 'src/cli/main.ts',
     serverless: 'src/serverless.ts',
-    'letter-worker': 'src/mail/in/letter-worker.ts',
+    'letter-process': 'src/mail/in/letter-process.ts',
   },
   platform: 'node',
   target: 'node24',

@@ -117,6 +117,36 @@ test('a mail of millions of lines is refused unparsed, even if they are a file',
   await expect(readLetterAside(raw)).rejects.toThrow(TooMuchText);
 });
 
+const multipart = (boundary, parts) =>
+  rawMail(
+    [`Content-Type: multipart/mixed; boundary=${boundary}`],
+    parts.map((part) => `--${boundary}\r\n${part}\r\n`).join(''),
+  );
+const typed = (type, body) => `Content-Type: ${type}\r\n\r\n${body}`;
+const many = (count, part) => Array.from({ length: count }, () => part);
+const enclosing = (count, mail) => multipart('outer', many(count, typed('message/rfc822', mail)));
+
+test.for(
+  Object.entries({
+    parts: () => multipart('b', many(11_000, typed('application/pdf', 'a'))),
+    'parts in what it encloses': () =>
+      enclosing(3, multipart('b', many(400, typed('application/pdf', 'a')))),
+    header: () => rawMail([`Subject: ${'a '.repeat(200_000)}`], 'Hi'),
+    'headers in what it encloses': () =>
+      enclosing(30, rawMail([`Subject: ${'a '.repeat(100_000)}`], 'Hi')),
+    // The parser would make HTML of it, at seventy bytes of memory a character.
+    'text beside its HTML': () =>
+      multipart('b', [typed('text/html', 'Hi'), typed('text/plain', '"'.repeat(20_000_000))]),
+  }),
+)('so is one that is past the limit on %s', async ([, write]) => {
+  await expect(readLetterAside(write()).then(() => 'read')).rejects.toThrow(TooMuchText);
+});
+
+test('a header that would hold up the server is not read', async () => {
+  const header = rawMail([`To: ${'a,'.repeat(200_000)}`], '');
+  await expect(readEnvelope(header).then(() => 'read')).rejects.toThrow('header size');
+});
+
 test.for([
   ['<blockquote>', '> '.repeat(6)],
   ['<ul><li>', '- '.repeat(6)],

@@ -49,7 +49,7 @@ test('a forward becomes a thread, its assignee gets mail, and their reply gets b
   await useBuiltServer();
   const about = (person) => smtp.to(person).find(({ subject }) => subject === '[Ops] Roof repair');
   const outlook = await forwards.Outlook();
-  // Large enough to be read in a thread of its own.
+  // Large enough to be read in a process of its own.
   outlook.attachments.push({ filename: 'plan.pdf', content: Buffer.alloc(200_000) });
   await dovecot.deliver(await forward({ ...outlook, subject: 'WG: Roof repair @max' }));
   await expect.poll(() => about(max)?.text).toMatch(/Ada assigned this to you/);

@@ -1,7 +1,7 @@
 import PostalMime, { type Attachment } from 'postal-mime';
 import { extensionOf, fileTypes } from '../attachments/limits.ts';
 import { readHtml } from './html.ts';
-import { checkLineCount, textAllowance } from './limits.ts';
+import { checkLineCount, createAllowance, PARSER_LIMITS, refuseIfPastLimit } from './limits.ts';
 import { withoutSecrets } from './secrets.ts';
 
 export interface MailFile {
@@ -29,11 +29,14 @@ const DIGITAL_SIGNATURE = /^application\/(x-)?(pkcs7|pgp)-signature$/;
 export async function readLetter(
   raw: Uint8Array,
   depth = 0,
-  allow = textAllowance(),
+  allow = createAllowance(),
 ): Promise<Letter> {
   checkLineCount(raw);
-  const mail = await PostalMime.parse(raw, { forceRfc822Attachments: true });
-  const html = mail.html ? readHtml(allow(mail.html)) : undefined;
+  const options = { ...PARSER_LIMITS, forceRfc822Attachments: true };
+  const mail = await PostalMime.parse(raw, options).catch(refuseIfPastLimit);
+  allow.parts(mail.attachments.length);
+  for (const { line } of mail.headerLines) allow.text(line);
+  const html = mail.html ? readHtml(allow.text(mail.html)) : undefined;
   const files: MailFile[] = [];
   const enclosed: Letter[] = [];
   for (const part of mail.attachments) {
@@ -50,7 +53,7 @@ export async function readLetter(
     sender: oneLine(name && address ? `${name} <${address}>` : name || address),
     date: oneLine(mail.headers.find(({ key }) => key === 'date')?.value),
     // The HTML says where signatures start, and its lines are not wrapped.
-    text: tidy(html?.text ?? '') || tidy(allow(mail.text ?? '')),
+    text: tidy(html?.text ?? '') || tidy(allow.text(mail.text ?? '')),
     files,
     enclosed,
   };

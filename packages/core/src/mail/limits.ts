@@ -9,9 +9,15 @@ const MOST_LINES_AND_TAGS = 100_000;
 /** Of the mail as it is sent, files included. At 76 characters a line, 50 MB make 690,000. */
 const MOST_RAW_LINES = 1_500_000;
 
+const MOST_PARTS = 1000;
+/** A header full of addresses takes over a second a megabyte. */
+export const PARSER_LIMITS = { maxHeadersSize: 256 * 1024, maxPartCount: MOST_PARTS };
+
 export class TooMuchText extends Error {
   constructor() {
-    super('It has too much text. Forward only the part that matters, or attach it as a document.');
+    super(
+      'It has too much text or too many files. Forward only what matters, or attach it as a document.',
+    );
   }
 }
 
@@ -21,15 +27,29 @@ export function checkLineCount(raw: Uint8Array) {
     if (++lines > MOST_RAW_LINES) throw new TooMuchText();
 }
 
-/** Counts the text of a mail and of those that it encloses, and throws past the limits. */
-export function textAllowance() {
+/** The parser's own limits fail with codes such as EMAXPARTCOUNT. */
+export function refuseIfPastLimit(error: unknown): never {
+  const pastLimit =
+    error instanceof Error && 'code' in error && String(error.code).startsWith('EMAX');
+  throw pastLimit ? new TooMuchText() : error;
+}
+
+/** Counts what is in a mail and in those that it encloses, and throws past the limits. */
+export function createAllowance() {
   let characters = 0;
   let pieces = 0;
-  return (text: string) => {
-    characters += text.length;
-    if (characters > MOST_CHARACTERS) throw new TooMuchText();
-    for (const starts = /<|\r\n?|\n/g; starts.test(text);)
-      if (++pieces > MOST_LINES_AND_TAGS) throw new TooMuchText();
-    return text;
+  let parts = 0;
+  return {
+    text(text: string) {
+      characters += text.length;
+      if (characters > MOST_CHARACTERS) throw new TooMuchText();
+      for (const starts = /<|\r\n?|\n/g; starts.test(text);)
+        if (++pieces > MOST_LINES_AND_TAGS) throw new TooMuchText();
+      return text;
+    },
+    parts(count: number) {
+      parts += count;
+      if (parts > MOST_PARTS) throw new TooMuchText();
+    },
   };
 }

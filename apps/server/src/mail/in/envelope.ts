@@ -1,4 +1,5 @@
 import { oneLine } from '@ttt/core/mail/letter';
+import { PARSER_LIMITS } from '@ttt/core/mail/limits';
 import { keyIn } from '@ttt/core/mail/secrets';
 import { firstCharacters } from '@ttt/core/text';
 import PostalMime, { addressParser, type Address } from 'postal-mime';
@@ -11,7 +12,7 @@ const DELIVERY_HEADERS = ['delivered-to', 'x-original-to', 'envelope-to', 'x-del
 const MOST_KEYS = 10;
 
 export async function readEnvelope(header: Buffer) {
-  const mail = await PostalMime.parse(header);
+  const mail = await PostalMime.parse(header, PARSER_LIMITS);
   const values = (...names: string[]) =>
     mail.headers.filter(({ key }) => names.includes(key)).map(({ value }) => value);
   const addresses = (...names: string[]) =>

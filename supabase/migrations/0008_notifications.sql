@@ -50,6 +50,8 @@ create table private.alerts (
   queued_at timestamptz not null,
   run_at timestamptz not null,
   attempts integer not null default 0,
+  -- Set while it is being sent. A repeat after a crash is then the same push, which Knock drops.
+  badge integer,
   -- Quiet hours have held it back.
   held boolean not null default false
 );

@@ -192,28 +192,22 @@ begin
     select unnest(ids) except select id from app.standing_alerts where id = any (ids)
   );
 
-  with quiet as materialized (
-    select id, app.quiet_until(users, now()) as until from public.users
+  with people as materialized (
+    select id, app.quiet_until(users, now()) as until,
+      (select count(*) from public.activity where user_id = users.id and read_at is null and not removed) as unread
+    from public.users
     where id in (select user_id from private.alerts where id = any (ids))
   )
   update private.alerts
   set run_at = coalesce(until, now() + interval '2 minutes'),
     held = held or until is not null,
-    attempts = case when until is null then attempts + 1 else 0 end
-  from quiet where alerts.id = any (ids) and quiet.id = user_id;
+    attempts = case when until is null then attempts + 1 else 0 end,
+    badge = case when until is null then coalesce(badge, unread) end
+  from people where alerts.id = any (ids) and people.id = user_id;
 
   return (
-    with leased as (select * from app.standing_alerts where id = any (ids) and attempts > 0),
-    badges as materialized (
-      select user_id, (
-        select count(*) from public.activity
-        where activity.user_id = people.user_id and read_at is null and not removed
-      ) as badge
-      from (select distinct user_id from leased) people
-    )
     select coalesce(jsonb_agg(
       to_jsonb(leased) || jsonb_build_object(
-        'badge', badge,
         'names', (
           select coalesce(jsonb_object_agg(member.user_id, coalesce(nullif(display_name, ''), email)), '{}')
           from public.memberships member
@@ -222,7 +216,7 @@ begin
       )
       order by happened_at, id
     ), '[]')
-    from leased join badges using (user_id)
+    from app.standing_alerts leased where id = any (ids) and attempts > 0
   );
 end $$;
 
@@ -240,7 +234,7 @@ declare
 begin
   delete from private.alerts where id = any (ids) and attempts >= 350;
   update private.alerts
-  set run_at = now() + make_interval(secs => jitter * least(
+  set badge = null, run_at = now() + make_interval(secs => jitter * least(
     greatest(2 ^ (select max(attempts) from private.alerts where id = any (ids)), at_least_seconds), 900
   ))
   where id = any (ids);

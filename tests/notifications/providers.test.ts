@@ -36,6 +36,13 @@ async function expectRetry(dispatcher) {
   expect(await waitingFor(max)).toEqual([]);
 }
 
+/** Puts back a row, as if its sender had crashed before finishing it. */
+const restoreAlert = (row) =>
+  sql(
+    'insert into private.alerts select * from jsonb_populate_record(null::private.alerts, $1)',
+    row,
+  );
+
 describe('Knock', () => {
   test('Acceptance 2: assignment reaches Knock with the spec’s data', async () => {
     const { token } = await addPhone(max);
@@ -114,13 +121,37 @@ describe('Knock', () => {
       ['Offer', 2],
     ]) {
       await ada.mutate(ws, 'rename_thread', { thread_id, subject });
-      await sql(
-        'insert into private.alerts select * from jsonb_populate_record(null::private.alerts, $1)',
-        alert,
-      );
+      await restoreAlert(alert);
       await dispatcher.drain();
       expect([knock.runsFor(max).length, await waitingFor(max)]).toEqual([runs, []]);
     }
+  });
+
+  test('nor does it when the badge has changed meanwhile', async () => {
+    const dispatcher = await openDispatcher(knock.settings);
+    await newThread(ws, ada, max);
+    await sql('select app.route_alerts(10)');
+    await sql(`select app.lease_alerts('knock', 10)`);
+    const [leased] = await waitingFor(max);
+    await skipWaits();
+    await dispatcher.drain();
+
+    await newThread(ws, ada, max);
+    await restoreAlert(leased);
+    await skipWaits();
+    await dispatcher.drain();
+    expect(knock.runsFor(max).map(({ data }) => data.badge)).toEqual([1, 2]);
+  });
+
+  test('a push that failed gets the badge of its next attempt', async () => {
+    const dispatcher = await openDispatcher({ ...knock.settings, knockChannelId: undefined });
+    await newThread(ws, ada, max);
+    knock.faults.push(422);
+    await dispatcher.drain();
+    await newThread(ws, ada, max);
+    await skipWaits();
+    await dispatcher.drain();
+    expect(knock.runsFor(max).map(({ data }) => data.badge)).toEqual([2, 2]);
   });
 
   test('a token that has changed hands is taken from its old user first', async () => {

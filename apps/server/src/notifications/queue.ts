@@ -17,7 +17,7 @@ export interface Alert {
   mention_ids: string[] | null;
   /** The actor's and the mentioned people's, by id. */
   names: Record<string, string>;
-  /** The person's unread Activity. */
+  /** The person's unread Activity. It stays the same until a failure is recorded. */
   badge: number;
   /** Equal for alerts that one transaction caused. */
   queued_at: string;

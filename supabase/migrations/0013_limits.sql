@@ -7,6 +7,7 @@ insert into private.limits (name, most) values
   ('changes_a_day', 1000000),
   ('changes_of_strangers', 100000),
   ('codes_to_strangers', 200),
+  ('mails_to_strangers', 500),
   ('workspaces_per_user', 100),
   ('invites_per_address', 10),
   ('invites_per_sender', 500),
@@ -48,6 +49,13 @@ create table private.code_counts (
   requests integer not null
 );
 
+-- A day's alert mails and digests to accounts that nobody has vouched for.
+create table private.mail_counts (
+  only_row boolean primary key default true check (only_row),
+  day date not null,
+  sent integer not null
+);
+
 -- Accounts that nobody has vouched for. A row outlives its account, whose files and mails still count.
 create table private.strangers (user_id uuid primary key);
 
@@ -66,5 +74,6 @@ alter table private.limits enable row level security;
 alter table private.change_counts enable row level security;
 alter table private.invite_mails enable row level security;
 alter table private.code_counts enable row level security;
+alter table private.mail_counts enable row level security;
 alter table private.strangers enable row level security;
 alter table private.disk enable row level security;

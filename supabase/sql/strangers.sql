@@ -111,6 +111,24 @@ begin
   end if;
 end $$;
 
+-- Whether the day has room for an alert mail or a digest to this person.
+create function app.may_mail(person uuid) returns boolean
+language sql stable set search_path = '' as $$
+  select not app.is_stranger(person) or app.most('mails_to_strangers') > coalesce(
+    (select sent from private.mail_counts where day = (now() at time zone 'UTC')::date), 0
+  )
+$$;
+
+-- Counts one that has gone, so an outage uses nothing up. Gives whether it was the day's last.
+create function app.count_mail(person uuid) returns boolean
+language sql set search_path = '' as $$
+  insert into private.mail_counts as counted (day, sent)
+  select now() at time zone 'UTC', 1 where app.is_stranger(person)
+  on conflict (only_row) do update
+  set sent = 1 + case when counted.day = excluded.day then counted.sent else 0 end, day = excluded.day
+  returning sent = app.most('mails_to_strangers')
+$$;
+
 -- Looks at the first change of a day in a stream and at each hundredth, so each hundred that has
 -- been begun counts in full.
 create function app.limit_strangers_changes() returns trigger

@@ -7,6 +7,7 @@ export const tables = {
   'private.disk': [],
   'private.invite_mails': [],
   'private.limits': [],
+  'private.mail_counts': [],
   'private.strangers': [],
 };
 

@@ -12,7 +12,7 @@ import {
 } from './support/files.ts';
 import { button, field, sheet, text } from './support/locators.ts';
 import { networkOf } from './support/network.ts';
-import { onDevice, row, test } from './support/threads.ts';
+import { message, numbered, onDevice, row, test } from './support/threads.ts';
 
 const MB = 1024 * 1024;
 
@@ -214,4 +214,37 @@ test('a refused message of files alone is kept, and goes on retry', async ({
 
   const ben = await signIn(ops.ben);
   await expect(row(ben, 'Quote for client')).toContainText('Ana attached quote.pdf');
+});
+
+test('a photo stays open while a burst of messages carries its own out of sight', async ({
+  ops,
+  quote,
+  signIn,
+}) => {
+  const ana = await signIn(ops.ana, quote.path);
+  await attachPhotos(ana, await jpeg(ana, 'site.jpg', 400, 300));
+  await button(ana, 'Send').click();
+  await expect.poll(quote.stored).toEqual(['']);
+  await button(ana, 'View site.jpg').click();
+
+  for (const [index, body] of numbered(50).entries())
+    await quote.post(index % 2 ? ops.ana : ops.ben, body);
+  await expect(message(ana, 'Message 50')).toBeAttached();
+  await expect(ana.getByLabel('View site.jpg')).toHaveCount(0);
+  await expect(button(ana, 'Enlarge site.jpg')).toBeVisible();
+});
+
+test('editing a message of files alone does not start with an error', async ({
+  ops,
+  quote,
+  signIn,
+}) => {
+  const ana = await signIn(ops.ana, quote.path);
+  await attachDocuments(ana, pdf('quote.pdf'));
+  await button(ana, 'Send').click();
+  await button(ana, 'Message actions').press('Enter');
+  await button(sheet(ana), 'Edit').click();
+  await expect(field(ana, 'Message')).toHaveAttribute('aria-invalid', 'false');
+  await button(ana, 'Save').click();
+  await expect(sheet(ana)).toBeHidden();
 });

@@ -19,16 +19,17 @@ import { useImage } from './useImage';
 
 interface ImageViewerProps {
   message: Message;
-  images: Attachment[];
-  index: number;
+  image: Attachment;
   /** Shows another image, or with none closes the viewer. */
   onView: (id: string | undefined) => void;
 }
 
-export function ImageViewer({ message, images, index, onView }: ImageViewerProps) {
+/** It lives outside the list of messages, whose rows are recycled. */
+export function ImageViewer({ message, image, onView }: ImageViewerProps) {
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
-  const image = images[index] as Attachment;
+  const images = (message.attachments ?? []).filter(({ kind }) => kind === 'image');
+  const index = images.indexOf(image);
   const file = attachmentFile(message, image);
   const { uri, failed } = useImage(file.id, file);
   const { share } = useFileActions(file, image.file_name);

@@ -1,12 +1,10 @@
 import type { Attachment } from '@ttt/core/attachments/attachment';
 import { attachmentFile } from '@ttt/core/attachments/stored-file';
 import type { Message } from '@ttt/core/messages/tables';
-import { useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { createStyles, radius, space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { FileLabel, typeAndSize } from './FileLabel';
-import { ImageViewer } from './ImageViewer';
 import { ShareButton } from './ShareButton';
 import { Thumbnail } from './Thumbnail';
 import { UploadStatus } from './UploadStatus';
@@ -15,16 +13,15 @@ import { useFileActions } from './useFileActions';
 interface MessageFilesProps {
   message: Message;
   sending: boolean;
+  onView: (imageId: string) => void;
   onLongPress: () => void;
 }
 
-export function MessageFiles({ message, sending, onLongPress }: MessageFilesProps) {
+export function MessageFiles({ message, sending, onView, onLongPress }: MessageFilesProps) {
   const styles = useStyles();
-  const [viewed, setViewed] = useState<string>();
   const files = message.attachments ?? [];
   const images = files.filter(({ kind }) => kind === 'image');
   const documents = files.filter(({ kind }) => kind !== 'image');
-  const index = images.findIndex(({ id }) => id === viewed);
 
   return (
     <View style={styles.files}>
@@ -35,7 +32,7 @@ export function MessageFiles({ message, sending, onLongPress }: MessageFilesProp
               key={image.id}
               {...{ message, image, onLongPress }}
               alone={images.length === 1}
-              onPress={() => setViewed(image.id)}
+              onPress={() => onView(image.id)}
             />
           ))}
         </View>
@@ -44,7 +41,6 @@ export function MessageFiles({ message, sending, onLongPress }: MessageFilesProp
         <Document key={file.id} {...{ message, file, onLongPress }} />
       ))}
       {sending && <UploadStatus message={message} />}
-      {index >= 0 && <ImageViewer {...{ message, images, index }} onView={setViewed} />}
     </View>
   );
 }

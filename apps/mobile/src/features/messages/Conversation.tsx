@@ -1,9 +1,10 @@
 import { loadEarlier } from '@ttt/core/messages/history';
-import { timeline } from '@ttt/core/messages/timeline';
+import { timeline, type TimelineRow } from '@ttt/core/messages/timeline';
 import type { Thread } from '@ttt/core/threads/tables';
 import { useCallback, useState, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSeenActivity } from '../activity/useSeenActivity';
+import { ImageViewer } from '../attachments/ImageViewer';
 import { AudienceNote } from '../participants/AudienceNote';
 import { attempt } from '../sync/attempt';
 import { useClient } from '../sync/useClient';
@@ -47,6 +48,8 @@ export function Conversation({ thread, targetId, opening, list, footer }: Conver
   const [menu, setMenu] = useState<{ id: string; step: MenuStep }>();
   const menuRow = menu && rows.find(({ id }) => id === menu.id);
   const openMenu = useCallback((id: string) => setMenu({ id, step: 'menu' }), []);
+  const [viewedId, setViewedId] = useState<string>();
+  const viewed = viewedId && findImage(rows, viewedId);
   const retry = useCallback((entryId: string) => attempt(client.retry(entryId)), [client]);
 
   if (rows.length === 0)
@@ -78,6 +81,7 @@ export function Conversation({ thread, targetId, opening, list, footer }: Conver
         onAtEndChange={setAtEnd}
         onInSight={setInSight}
         onMenu={openMenu}
+        onView={setViewedId}
         onRetry={retry}
       />
       {!hasLatest && opening.state === 'failed' && (
@@ -100,6 +104,7 @@ export function Conversation({ thread, targetId, opening, list, footer }: Conver
           onPress={() => list.current?.showLatest()}
         />
       )}
+      {viewed && <ImageViewer {...viewed} onView={setViewedId} />}
       {menu && menuRow?.kind === 'message' && (
         <MessageMenu
           thread={thread}
@@ -111,6 +116,14 @@ export function Conversation({ thread, targetId, opening, list, footer }: Conver
       )}
     </View>
   );
+}
+
+function findImage(rows: TimelineRow[], imageId: string) {
+  for (const row of rows) {
+    if (row.kind !== 'message') continue;
+    const image = row.message.attachments?.find(({ id }) => id === imageId);
+    if (image) return { message: row.message, image };
+  }
 }
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -29,7 +29,9 @@ export function EditSheet({ message, onSave, onClose }: EditSheetProps) {
   const input = useRef<TextInputInstance>(null);
   const mentions = useMentions({ input, ...draft });
   const { admit, question } = useAskToAdd('save');
-  const { error } = body.safeParse(draft.typed.text);
+  const changed = !isSame(draft.typed, original);
+  // A message of files alone starts with no text.
+  const error = changed ? body.safeParse(draft.typed.text).error : undefined;
 
   function finish() {
     draft.write(original);
@@ -38,7 +40,7 @@ export function EditSheet({ message, onSave, onClose }: EditSheetProps) {
 
   async function save() {
     if (error) return;
-    if (isSame(draft.typed, original)) return finish();
+    if (!changed) return finish();
     const text = written(draft.typed);
     if ((await admit(message.thread_id, text.mentions)) && (await onSave(text))) finish();
   }

@@ -13,14 +13,19 @@ import { FailedNotice } from './FailedNotice';
 import { AVATAR_SIZE, rowFrame } from './layout';
 import { MessageBody } from './MessageBody';
 
-interface MessageItemProps {
-  row: MessageRow;
-  highlighted: boolean;
+/** These must keep their identity, or every row renders again. */
+export interface MessageActions {
   onMenu: (messageId: string) => void;
+  onView: (imageId: string) => void;
   onRetry: (entryId: string) => void;
 }
 
-export function MessageItem({ row, highlighted, onMenu, onRetry }: MessageItemProps) {
+interface MessageItemProps extends MessageActions {
+  row: MessageRow;
+  highlighted: boolean;
+}
+
+export function MessageItem({ row, highlighted, onMenu, onView, onRetry }: MessageItemProps) {
   const { id, message, author, continues, delivery, failure } = row;
   const sending = delivery === 'queued' || delivery === 'sending';
   const openMenu = () => onMenu(id);
@@ -30,7 +35,7 @@ export function MessageItem({ row, highlighted, onMenu, onRetry }: MessageItemPr
         <MessageBody message={message} unsent={delivery !== 'sent'} />
       )}
       {message.attachments && (
-        <MessageFiles message={message} sending={sending} onLongPress={openMenu} />
+        <MessageFiles {...{ message, sending, onView }} onLongPress={openMenu} />
       )}
     </>
   );

@@ -15,6 +15,7 @@ import { quickList } from '../../ui/quick-list';
 import { size, space } from '../../ui/theme';
 import { useToday } from '../../ui/useToday';
 import { useCommand } from '../keyboard/commands';
+import type { MessageActions } from './MessageItem';
 import { typeOf } from './row-sizes';
 import { TimelineItem } from './TimelineItem';
 import { useOpenAtEnd } from './useOpenAtEnd';
@@ -29,7 +30,7 @@ export interface MessageListHandle {
   showLatest: () => void;
 }
 
-interface MessageListProps {
+interface MessageListProps extends MessageActions {
   ref: Ref<MessageListHandle>;
   rows: TimelineRow[];
   /** The list opens here, instead of at its end. */
@@ -42,12 +43,10 @@ interface MessageListProps {
   onNearStart: (() => void) | undefined;
   onAtEndChange: (atEnd: boolean) => void;
   onInSight: (rowIds: string[]) => void;
-  onMenu: (messageId: string) => void;
-  onRetry: (entryId: string) => void;
 }
 
 export function MessageList(props: MessageListProps) {
-  const { ref, rows, targetId, opensAtNew, header, footer, onNearStart, onMenu, onRetry } = props;
+  const { ref, rows, targetId, opensAtNew, header, footer, onMenu, onView, onRetry } = props;
   const today = useToday();
   const list = useRef<FlashListRef<TimelineRow>>(null);
   const [startIndex] = useState(() =>
@@ -72,9 +71,13 @@ export function MessageList(props: MessageListProps) {
   // Given a new function, FlashList renders the frame of every row again.
   const renderItem = useCallback(
     ({ item }: { item: TimelineRow }) => (
-      <TimelineItem row={item} highlighted={item.id === targetId} {...{ today, onMenu, onRetry }} />
+      <TimelineItem
+        row={item}
+        highlighted={item.id === targetId}
+        {...{ today, onMenu, onView, onRetry }}
+      />
     ),
-    [targetId, today, onMenu, onRetry],
+    [targetId, today, onMenu, onView, onRetry],
   );
 
   return (
@@ -99,7 +102,7 @@ export function MessageList(props: MessageListProps) {
         onViewableItemsChanged={({ viewableItems }) =>
           props.onInSight(viewableItems.map(({ item }) => item.id))
         }
-        onStartReached={onNearStart}
+        onStartReached={props.onNearStart}
         onStartReachedThreshold={0.5}
         // Keeps its height when the last page has come, so that nothing moves.
         ListHeaderComponent={<View style={styles.header}>{header}</View>}

@@ -3,14 +3,12 @@ import { dayLabel } from '@ttt/core/messages/times';
 import { memo } from 'react';
 import { DayDivider, NewDivider } from './Dividers';
 import { EventItem } from './EventItem';
-import { MessageItem } from './MessageItem';
+import { MessageItem, type MessageActions } from './MessageItem';
 
-interface TimelineItemProps {
+interface TimelineItemProps extends MessageActions {
   row: TimelineRow;
   today: number;
   highlighted: boolean;
-  onMenu: (messageId: string) => void;
-  onRetry: (entryId: string) => void;
 }
 
 export const TimelineItem = memo(function TimelineItem(props: TimelineItemProps) {

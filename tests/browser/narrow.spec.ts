@@ -131,3 +131,22 @@ test('at 400% zoom the sign-off bar scrolls away, and leaves room for messages',
   for (const body of ['Message 10', 'Message 11', 'Message 12'])
     await expect(message(page, body)).toBeInViewport({ ratio: 0.9 });
 });
+
+test('at 400% zoom the Inbox has room for a row, and a reply for its field', async ({
+  ops,
+  quote,
+  signIn,
+}) => {
+  const page = await signIn(ops.ben);
+  await page.setViewportSize({ width: 320, height: 256 });
+  await row(page, 'Quote for client').scrollIntoViewIfNeeded();
+  await expect(row(page, 'Quote for client')).toBeInViewport({ ratio: 0.95 });
+
+  await row(page, 'Quote for client').click();
+  await expect(page).toHaveURL(quote.path);
+  await field(page, 'Reply').pressSequentially('@');
+  await expect(page.getByRole('option').first()).toBeInViewport();
+  await expect(button(page, 'Send')).toBeInViewport({ ratio: 1 });
+  await field(page, 'Reply').fill(numbered(9).join('\n'));
+  await expect(button(page, 'Send')).toBeInViewport({ ratio: 1 });
+});

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect } from './support/fixtures.ts';
-import { button, field } from './support/locators.ts';
+import { button, field, text } from './support/locators.ts';
 import {
   ageHistory,
   message,
@@ -188,4 +188,24 @@ test('what comes while the app is in the background moves the New line on', asyn
   await expect(newLine(page)).toBeInViewport();
   expect((await newLine(page).boundingBox())?.y).toBeGreaterThan(await topOf(page, 'Hello'));
   await expect(message(page, 'Message 1')).toBeInViewport();
+});
+
+test('with no connection, the way to the first unread ends at what the device has', async ({
+  server,
+  ops,
+  quote,
+  signIn,
+}) => {
+  await quote.post(ops.ana, ...numbered(130));
+  await ageHistory(server, ops.id, ops.ana);
+  const page = await signIn(ops.ben, quote.path);
+  await expect(toFirstUnread(page)).toBeVisible();
+  await page.context().setOffline(true);
+  await toFirstUnread(page).click();
+  await expect(text(page, 'This needs a connection.')).toBeVisible();
+  await expect(message(page, 'Message 81')).toBeInViewport();
+
+  await page.context().setOffline(false);
+  await toFirstUnread(page).click();
+  await expect(newLine(page)).toBeInViewport();
 });

@@ -2,6 +2,7 @@ import type { Ref } from 'react';
 import { TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
 import { useGrowingInputStyles } from './growing-input-styles';
 import { useColors } from './theme';
+import { useShort } from './useCramped';
 
 export interface GrowingInputProps extends Pick<
   TextInputProps,
@@ -19,13 +20,14 @@ export interface GrowingInputProps extends Pick<
 /** A one-line field that grows with its text, then scrolls. */
 export function GrowingInput({ label, onSubmit: _onSubmit, ...input }: GrowingInputProps) {
   const styles = useGrowingInputStyles();
+  const short = useShort();
   return (
     <TextInput
       {...input}
       multiline
       aria-label={label}
       placeholderTextColor={useColors().muted}
-      style={[styles.box, styles.text]}
+      style={[styles.box, short && styles.short, styles.text]}
     />
   );
 }

@@ -4,12 +4,14 @@ import { plainKey } from '../platform/keys';
 import { useGrowingInputStyles } from './growing-input-styles';
 import type { GrowingInputProps } from './GrowingInput';
 import { useColors } from './theme';
+import { useShort } from './useCramped';
 
 export function GrowingInput({ label, onSubmit, ...input }: GrowingInputProps) {
   const styles = useGrowingInputStyles();
+  const short = useShort();
   const [focused, setFocused] = useState(false);
   return (
-    <View style={[styles.box, focused && styles.focused]}>
+    <View style={[styles.box, short && styles.short, focused && styles.focused]}>
       {/* A textarea does not grow, so an unseen copy of its text sets the height. */}
       <Text aria-hidden style={[styles.text, unseen]}>
         {input.value}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useScreenFocus } from '../platform/screen-focus';
 import { createStyles, size } from './theme';
@@ -17,6 +17,7 @@ export function Screen({ children, inTabs }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const { beside } = usePane();
   const frame = useScreenFocus(useShown());
+  const scrolls = inTabs && Platform.OS === 'web';
   const padding = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
@@ -24,8 +25,10 @@ export function Screen({ children, inTabs }: ScreenProps) {
     paddingBottom: inTabs ? 0 : insets.bottom,
   };
   return (
-    <View ref={frame} style={[styles.screen, padding]}>
-      <View style={[styles.column, !beside && styles.readable]}>{children}</View>
+    <View ref={frame} style={[styles.screen, scrolls && styles.scroller, padding]}>
+      <View style={[styles.column, scrolls && styles.roomy, !beside && styles.readable]}>
+        {children}
+      </View>
     </View>
   );
 }
@@ -33,5 +36,8 @@ export function Screen({ children, inTabs }: ScreenProps) {
 const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   column: { flex: 1, width: '100%' },
+  // At 400% zoom a tab's title and filters fill the window, so they scroll away from its list.
+  scroller: { overflowY: 'auto' } as ViewStyle,
+  roomy: { minHeight: size.low },
   readable: { maxWidth: size.content, alignSelf: 'center' },
 }));

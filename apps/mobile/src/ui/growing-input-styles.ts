@@ -11,6 +11,7 @@ export const useGrowingInputStyles = createStyles((colors) => ({
     borderRadius: size.touch / 2,
     backgroundColor: colors.surface,
   },
+  short: { maxHeight: 88 },
   focused: { borderColor: colors.accent },
   text: {
     ...typography.body,

@@ -80,7 +80,7 @@ export const monospace = {
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radius = { sm: 8, md: 12, lg: 20, full: 999 };
-export const size = { touch: 44, form: 440, broad: 640, content: 760, wide: 744 };
+export const size = { touch: 44, form: 440, broad: 640, content: 760, wide: 744, low: 400 };
 export const floating = { boxShadow: '0 6px 16px rgba(17, 19, 24, 0.24)' } satisfies ViewStyle;
 
 /** Set once for the whole app, which is cheaper than every text listening to the system. */

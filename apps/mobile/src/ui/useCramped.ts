@@ -1,4 +1,5 @@
 import { useWindowDimensions } from 'react-native';
+import { size } from './theme';
 
 /** The screen is so narrow, or the system's text so large, that a line must wrap to be read. */
 export function useCramped(): boolean {
@@ -7,4 +8,4 @@ export function useCramped(): boolean {
 }
 
 /** The window is so low, as at 400% zoom or on a phone's side, that fixed bars would fill it. */
-export const useShort = () => useWindowDimensions().height < 400;
+export const useShort = () => useWindowDimensions().height < size.low;

@@ -4,6 +4,7 @@ import { Avatar } from '../../ui/Avatar';
 import { Text } from '../../ui/Text';
 import { createStyles, radius, size, space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { listOfNames } from '../threads/person-labels';
 import type { Mentions } from './useMentions';
 
 /** Half a row shows that there are more. */
@@ -15,12 +16,9 @@ const LISTBOX = Platform.OS === 'web' ? ('listbox' as Role) : 'list';
 export function MentionList({ mentions }: { mentions: Mentions }) {
   if (mentions.active) return <Suggestions {...mentions} />;
   if (mentions.mentioned.length === 0) return null;
-  const names = mentions.mentioned.map(({ name, email, hasNamesake }) =>
-    hasNamesake ? `${name} (${email})` : name,
-  );
   return (
     <Text variant="caption" color="muted" numberOfLines={2} aria-live="polite">
-      Mentions {names.join(', ')}
+      Mentions {listOfNames(mentions.mentioned)}
     </Text>
   );
 }
@@ -30,7 +28,7 @@ function Suggestions({ listId, offered, active, pick }: Mentions) {
   const list = useRef<ScrollViewInstance>(null);
   const place = offered.findIndex((person) => person === active);
   useEffect(
-    () => list.current?.scrollTo({ y: (place - 2) * size.touch, animated: false }),
+    () => list.current?.scrollTo({ y: (place - 1) * size.touch, animated: false }),
     [place],
   );
 

@@ -81,6 +81,8 @@ export function Composer({ threadId, onSend }: ComposerProps) {
 
 const useStyles = createStyles((colors) => ({
   composer: {
+    // In a low window the list of names gives way, and the field stays.
+    flexShrink: 1,
     gap: space.sm,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,

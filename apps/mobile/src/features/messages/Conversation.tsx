@@ -54,11 +54,11 @@ export function Conversation({ thread, targetId, opening, list, footer }: Conver
 
   if (rows.length === 0)
     return (
-      <>
+      <View style={styles.fill}>
         <AudienceNote thread={thread} centered />
         <NoMessages complete={hasLatest} opening={opening} />
         {footer}
-      </>
+      </View>
     );
   const earlierFailed = earlier.state === 'failed';
   return (
@@ -126,4 +126,4 @@ function findImage(rows: TimelineRow[], imageId: string) {
   }
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1, overflow: 'hidden' } });

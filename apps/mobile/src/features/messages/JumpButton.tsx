@@ -5,6 +5,7 @@ import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { createStyles, floating, radius, size, space, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useShort } from '../../ui/useCramped';
 
 interface JumpButtonProps {
   label: string;
@@ -19,22 +20,27 @@ interface JumpButtonProps {
 export function JumpButton({ label, edge, toNews, busy = false, onPress }: JumpButtonProps) {
   const styles = useStyles();
   const colors = useColors();
+  // In a low window, words would cover all that the list shows.
+  const bare = useShort();
   const color = toNews ? 'accent' : 'text';
   return (
     <Touchable
       feedback="fade"
+      aria-label={bare ? label : undefined}
       aria-busy={busy}
       onPress={() => busy || onPress()}
-      style={[styles.button, styles[edge]]}
+      style={[styles.button, styles[edge], bare && [styles.bare, { [edge]: 0 }]]}
     >
       {busy ? (
         <ActivityIndicator aria-hidden size={16} color={colors[color]} />
       ) : (
         <Icon icon={edge === 'top' ? ArrowUp : ArrowDown} color={color} size={16} />
       )}
-      <Text variant="caption" weight="semibold" color={color}>
-        {label}
-      </Text>
+      {!bare && (
+        <Text variant="caption" weight="semibold" color={color}>
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -54,6 +60,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.raised,
     ...floating,
   },
+  bare: { alignSelf: 'flex-start', marginLeft: space.md, paddingHorizontal: space.md + 1 },
   top: { top: space.md },
   bottom: { bottom: space.md },
 }));

@@ -106,7 +106,7 @@ export function MessageList(props: MessageListProps) {
         onStartReachedThreshold={0.5}
         // Keeps its height when the last page has come, so that nothing moves.
         ListHeaderComponent={<View style={styles.header}>{header}</View>}
-        ListFooterComponent={<View style={styles.footer}>{footer}</View>}
+        ListFooterComponent={<View style={footer ? styles.footer : styles.margin}>{footer}</View>}
         keyboardDismissMode={Platform.select({ ios: 'interactive', android: 'on-drag' })}
         keyboardShouldPersistTaps="handled"
       />
@@ -116,5 +116,6 @@ export function MessageList(props: MessageListProps) {
 
 const styles = StyleSheet.create({
   header: { minHeight: size.touch },
-  footer: { paddingTop: space.md },
+  margin: { height: space.md },
+  footer: { paddingTop: space.xs },
 });

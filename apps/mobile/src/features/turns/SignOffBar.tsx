@@ -6,6 +6,7 @@ import { hapticTick } from '../../platform/haptics';
 import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
 import { createStyles, radius, space } from '../../ui/theme';
+import { useShort } from '../../ui/useCramped';
 import { useMinute } from '../../ui/useMinute';
 import { attempt } from '../sync/attempt';
 import { useClient } from '../sync/useClient';
@@ -20,18 +21,21 @@ export function SignOffBar({ thread, since, onSendBack }: SignOffBarProps) {
   const styles = useStyles();
   const client = useClient();
   const now = useMinute();
+  const short = useShort();
   const finish = async () => {
     if (await attempt(changeStatus(client, thread, 'finished'))) hapticTick();
   };
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, short && styles.slim]}>
       <View style={styles.words}>
         <Text variant="secondary" weight="semibold">
           Your sign-off
         </Text>
-        <Text variant="caption" color="muted">
-          Waiting{forHowLong(since, now)}
-        </Text>
+        {!short && (
+          <Text variant="caption" color="muted">
+            Waiting{forHowLong(since, now)}
+          </Text>
+        )}
       </View>
       <View style={styles.buttons}>
         <Button label="Send back" variant="secondary" compact onPress={onSendBack} />
@@ -54,6 +58,7 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radius.md,
     backgroundColor: colors.surface,
   },
+  slim: { marginBottom: space.xs, paddingVertical: 0, paddingRight: 0 },
   words: { flexGrow: 1, flexBasis: 92 },
   buttons: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: space.xs + 2 },
 }));

@@ -1,28 +1,20 @@
 import { loadActivity, loadActivityTexts, PAGE_SIZE } from '@ttt/core/activity/pages';
 import type { ActivityFilter } from '@ttt/core/activity/queries';
 import { activitySummaries } from '@ttt/core/activity/summaries';
-import type { PagePlace } from '@ttt/core/pages';
-import { millis } from '@ttt/core/instants';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useClient } from '../sync/useClient';
 import { useQuery, useSyncStatus } from '../sync/useQuery';
-import { useFetch } from '../threads/useFetch';
+import { usePages } from '../threads/usePages';
 
 /** Entries and their texts, a page at a time. For one filter, which must not change. */
 export function useActivity(filter: ActivityFilter) {
   const client = useClient();
   const [most, setMost] = useState(PAGE_SIZE);
-  /** Undefined before the first page, and null after the last. */
-  const [next, setNext] = useState<PagePlace | null>();
-  const { state, run } = useFetch(async () => {
-    if (next !== null) setNext(await loadActivity(client, filter, next));
-  });
-  useEffect(run, [run]);
-
-  const failed = state === 'failed';
+  const { failed, loadMore, completeFrom } = usePages((place) =>
+    loadActivity(client, filter, place),
+  );
   const held = useQuery(activitySummaries, filter, most);
-  // Older rows wait for their page, so that no page lands above what is on screen.
-  const summaries = next && !failed ? held.filter(({ at }) => at >= millis(next.before_at)) : held;
+  const summaries = held.filter(({ at }) => at >= completeFrom);
 
   const lacking = summaries.filter(({ lacksText }) => lacksText).map(({ entry }) => entry);
   const wanted = [useSyncStatus().connection, ...lacking.map(({ id }) => id)].join();
@@ -33,10 +25,10 @@ export function useActivity(filter: ActivityFilter) {
   return {
     summaries,
     failed,
-    complete: next === null,
+    complete: !loadMore,
     loadMore: () => {
       if (held.length === most) setMost(most + PAGE_SIZE);
-      if (next !== null) run();
+      loadMore?.();
     },
   };
 }

@@ -1,26 +1,17 @@
 import { loadThreads } from '@ttt/core/archive/pages';
-import type { PagePlace } from '@ttt/core/pages';
 import { millis } from '@ttt/core/instants';
 import { loadDoneReminders } from '@ttt/core/reminders/actions';
 import { reminderSections } from '@ttt/core/reminders/queries';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useClient } from '../sync/useClient';
 import { useQuery } from '../sync/useQuery';
-import { useFetch } from '../threads/useFetch';
+import { usePages } from '../threads/usePages';
 
 /** The four sections. Done ones come from the server a page at a time. */
 export function useReminders(now: number) {
   const client = useClient();
   const sections = useQuery(reminderSections, now);
-  /** Undefined before the first page, and null after the last. */
-  const [next, setNext] = useState<PagePlace | null>();
-  const { state, run } = useFetch(async () => {
-    if (next !== null) setNext(await loadDoneReminders(client, next));
-  });
-  useEffect(run, [run]);
-
-  const failed = state === 'failed';
-  const completeFrom = next && !failed ? millis(next.before_at) : 0;
+  const { completeFrom, ...pages } = usePages((place) => loadDoneReminders(client, place));
   const done = sections.done.filter(({ done_at }) => millis(done_at) >= completeFrom);
   const shown = { ...sections, done };
 
@@ -33,10 +24,5 @@ export function useReminders(now: number) {
     if (linked) loadThreads(client, linked.split(',')).catch(() => {});
   }, [client, linked]);
 
-  return {
-    sections: shown,
-    failed,
-    loadMore: next === null ? undefined : run,
-    hasMore: Boolean(next),
-  };
+  return { sections: shown, ...pages };
 }

@@ -1,9 +1,8 @@
 import type { Page } from '@playwright/test';
 import { lastCode, newAddress, otherThan } from '../accounts/helpers.ts';
 import { expect, submitSignIn, test } from './support/fixtures.ts';
+import { button, field } from './support/locators.ts';
 
-const field = (page: Page, label: string) => page.getByLabel(label, { exact: true });
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const signInScreen = (page: Page) => page.getByRole('heading', { name: 'Sign in' });
 const inbox = (page: Page) => page.getByText('Nothing assigned to you');
 

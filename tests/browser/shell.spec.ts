@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { lastCode, newAddress } from '../accounts/helpers.ts';
+import { fillDevice } from './support/device.ts';
 import { expect, shellCached, submitSignIn, test } from './support/fixtures.ts';
 import { button, field, heading, sheet, text } from './support/locators.ts';
 import { createThread, createWorkspace, mutate } from '../support/scene.ts';
@@ -230,11 +231,7 @@ test('refused text is kept through a reload, to copy, retry or discard', async (
 test('a full device says so, and the typed text stays', async ({ ops, signIn }) => {
   const ana = await signIn(ops.ana, `/w/${ops.id}/settings`);
   await button(ana, 'Rename workspace').click();
-  await ana.evaluate(() => {
-    IDBObjectStore.prototype.put = () => {
-      throw new DOMException('Full', 'QuotaExceededError');
-    };
-  });
+  await fillDevice(ana);
   await field(ana, 'Workspace name').fill('Operations');
   await button(ana, 'Save').click();
 

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { fillDevice } from './support/device.ts';
 import { attachDocuments, pdf } from './support/files.ts';
 import { expect, submitSignIn } from './support/fixtures.ts';
 import { button, field, sheet, text } from './support/locators.ts';
@@ -7,18 +7,6 @@ import { onDevice, send, test } from './support/threads.ts';
 
 const NOT_SAVED = 'This could not be saved on this device.';
 const FAILING = 'This device can’t save changes.';
-
-/** Gives the function that frees the space again. */
-async function fillDevice(page: Page) {
-  const free = await page.evaluateHandle(() => {
-    const working = Object.getOwnPropertyDescriptor(IDBObjectStore.prototype, 'put')!;
-    IDBObjectStore.prototype.put = () => {
-      throw new DOMException('Full', 'QuotaExceededError');
-    };
-    return () => Object.defineProperty(IDBObjectStore.prototype, 'put', working);
-  });
-  return () => free.evaluate((restore) => void restore());
-}
 
 test('a draft on a full device is warned of, and stored once there is room', async ({
   ops,

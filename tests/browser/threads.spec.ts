@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { fillDevice } from './support/device.ts';
 import { expect, submitSignIn } from './support/fixtures.ts';
 import { button, field, heading, sheet, text } from './support/locators.ts';
 import { createThread, createWorkspace, mutate, mutateAll } from '../support/scene.ts';
@@ -137,19 +138,13 @@ test('a reply survives a restart, being too long, and a failing store', async ({
   await page.reload();
   await expect(field(page, 'Reply')).toHaveValue(tooLong);
 
-  const mendStore = await page.evaluateHandle(() => {
-    const working = Object.getOwnPropertyDescriptor(IDBObjectStore.prototype, 'put')!;
-    IDBObjectStore.prototype.put = () => {
-      throw new DOMException('Full', 'QuotaExceededError');
-    };
-    return () => Object.defineProperty(IDBObjectStore.prototype, 'put', working);
-  });
+  const free = await fillDevice(page);
   await field(page, 'Reply').fill('Oak is 8,400');
   await button(page, 'Send').click();
   await expect(text(page, 'This could not be saved on this device.')).toBeVisible();
   await expect(field(page, 'Reply')).toHaveValue('Oak is 8,400');
 
-  await mendStore.evaluate((mend) => void mend());
+  await free();
   await button(page, 'Send').click();
   await expect.poll(quote.stored).toEqual(['Oak is 8,400']);
   await page.reload();

@@ -10,7 +10,7 @@ import { Text } from './Text';
 import { createStyles, floating, radius, size, space } from './theme';
 import { ModalToasts } from './toast';
 
-export interface SheetProps {
+interface SheetProps {
   title: string;
   /** Called for Close, a tap outside, Escape and Android's Back. */
   onClose: () => void;

@@ -25,7 +25,13 @@ export function TextField({ label, hint, error, trailing, style, ...input }: Tex
       <Text variant="secondary" weight="medium" aria-hidden>
         {label}
       </Text>
-      <View style={[styles.box, focused && styles.focused, Boolean(error) && styles.invalid]}>
+      <View
+        style={[
+          styles.box,
+          focused && styles.focused,
+          Boolean(error) && [styles.invalid, focused && styles.focusedInvalid],
+        ]}
+      >
         <TextInput
           aria-label={label}
           accessibilityHint={note}
@@ -69,6 +75,7 @@ const useStyles = createStyles((colors) => ({
   },
   focused: { borderColor: colors.accent, boxShadow: `0 0 0 3px ${colors.accent}40` },
   invalid: { borderColor: colors.danger },
+  focusedInvalid: { boxShadow: `0 0 0 3px ${colors.danger}40` },
   input: {
     flex: 1,
     minWidth: 0,

@@ -3,6 +3,7 @@ import { signUp } from '@ttt/core/accounts/schemas';
 import { useForm } from 'react-hook-form';
 import { Button } from '../../ui/Button';
 import { FormField } from '../../ui/FormField';
+import { nameField } from '../profiles/name-field';
 import { AccountScreen } from './AccountScreen';
 import type { DraftScreenProps } from './draft';
 import { EmailField, PasswordField } from './fields';
@@ -28,11 +29,8 @@ export function SignUpScreen({ serverUrl, draft, onSubmit, onBack }: DraftScreen
       <FormField
         control={control}
         name="displayName"
-        label="Your name"
+        {...nameField}
         autoFocus
-        autoComplete="name"
-        autoCapitalize="words"
-        autoCorrect={false}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('email')}

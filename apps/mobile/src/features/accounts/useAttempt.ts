@@ -6,7 +6,7 @@ import { transport } from '../../platform/credentials';
 
 type Task = () => Promise<unknown>;
 
-export interface Problem {
+interface Problem {
   code: AccountErrorCode | 'device';
   message: string;
 }

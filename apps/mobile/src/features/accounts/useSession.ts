@@ -1,7 +1,7 @@
 import type { Session } from '@ttt/core/accounts/session';
 import { createContext, use } from 'react';
 
-export interface SignedIn {
+interface SignedIn {
   session: Session;
   userId: string;
   email: string;

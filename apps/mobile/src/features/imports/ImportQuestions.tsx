@@ -12,7 +12,8 @@ import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { countOf } from '../../ui/words';
 import { useClient } from '../sync/useClient';
-import { assigneeLabel, AssigneeSheet } from '../threads/AssigneeSheet';
+import { AssigneeSheet } from '../threads/AssigneeSheet';
+import { assigneeLabel } from '../threads/person-labels';
 import { spelledDay } from './TaskPreviewRow';
 
 /** Of each kind. A column of free text could raise thousands, so the rest take one answer. */

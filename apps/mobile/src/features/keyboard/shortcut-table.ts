@@ -1,4 +1,4 @@
-export interface Shortcut {
+interface Shortcut {
   label: string;
   group: 'Anywhere' | 'Go to' | 'Lists' | 'Threads';
   /** `mod` is ⌘ on Apple's devices and Ctrl elsewhere. A space parts keys that follow each other. */

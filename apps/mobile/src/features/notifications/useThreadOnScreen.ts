@@ -7,7 +7,7 @@ export function useThreadOnScreen(threadId: string): void {
   useFocusEffect(
     useCallback(() => {
       setThreadOnScreen(threadId).catch(() => {});
-      return () => void setThreadOnScreen(undefined);
+      return () => void setThreadOnScreen(undefined).catch(() => {});
     }, [threadId]),
   );
 }

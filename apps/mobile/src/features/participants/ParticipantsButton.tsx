@@ -6,6 +6,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { IconButton } from '../../ui/IconButton';
+import { countOf } from '../../ui/words';
 import { attempt } from '../sync/attempt';
 import { useClient } from '../sync/useClient';
 import { useQuery } from '../sync/useQuery';
@@ -18,7 +19,6 @@ export function ParticipantsButton({ thread, onLeft }: { thread: Thread; onLeft:
   const others = useQuery(outsiders, thread);
   const [open, setOpen] = useState<'list' | 'add' | Assignee>();
   const close = () => setOpen(undefined);
-  const count = thread.participant_ids.length;
 
   /** iOS cannot present the next modal in the frame that dismisses this one. */
   function goTo(next: typeof open) {
@@ -35,7 +35,7 @@ export function ParticipantsButton({ thread, onLeft }: { thread: Thread; onLeft:
     <>
       <IconButton
         icon={Lock}
-        label={`Private: ${count} ${count === 1 ? 'participant' : 'participants'}`}
+        label={`Private: ${countOf(thread.participant_ids.length, 'participant')}`}
         onPress={() => setOpen('list')}
       />
       {open === 'list' && (

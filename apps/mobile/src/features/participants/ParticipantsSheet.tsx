@@ -11,7 +11,7 @@ import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { useClient } from '../sync/useClient';
 import { useQuery } from '../sync/useQuery';
-import { assigneeLabel } from '../threads/AssigneeSheet';
+import { assigneeLabel } from '../threads/person-labels';
 
 interface ParticipantsSheetProps {
   thread: Thread;

@@ -10,6 +10,7 @@ import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { attempt } from '../sync/attempt';
 import { useClient } from '../sync/useClient';
+import { listOfNames } from '../threads/person-labels';
 
 /** Also the word on the button. Only an assignment cannot go ahead without the person. */
 type Deed = 'send' | 'save' | 'assign';
@@ -49,12 +50,9 @@ export function useAskToAdd(deed: Deed) {
 }
 
 function AddQuestion({ people, deed, answer }: Question) {
-  const names = people.map(({ name, email, hasNamesake }) =>
-    hasNamesake ? `${name} (${email})` : name,
-  );
   const cancel = () => answer(undefined);
   return (
-    <Sheet title={`Add ${names.join(', ')} to this private thread?`} onClose={cancel}>
+    <Sheet title={`Add ${listOfNames(people)} to this private thread?`} onClose={cancel}>
       <Text color="muted">
         They will be able to read all of it, earlier messages and files included.
       </Text>

@@ -7,7 +7,8 @@ import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { createStyles, radius, space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { assigneeLabel, AssigneeSheet } from './AssigneeSheet';
+import { AssigneeSheet } from './AssigneeSheet';
+import { assigneeLabel } from './person-labels';
 
 interface AssigneeFieldProps {
   people: Assignee[];

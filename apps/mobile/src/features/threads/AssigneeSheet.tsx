@@ -5,11 +5,10 @@ import { Avatar } from '../../ui/Avatar';
 import { ChoiceSheet } from '../../ui/ChoiceSheet';
 import { space } from '../../ui/theme';
 import { TextField } from '../../ui/TextField';
+import { assigneeLabel } from './person-labels';
 
 /** A longer list gets a search field. */
 const FITS_AT_A_GLANCE = 7;
-
-export const assigneeLabel = ({ name, isMe }: Assignee) => (isMe ? `${name} (you)` : name);
 
 interface AssigneeSheetProps {
   title?: string;

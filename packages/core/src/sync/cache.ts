@@ -116,6 +116,8 @@ export class Cache {
   }
 
   private async flush() {
+    // Writes that are made together share a transaction.
+    await Promise.resolve();
     const batches = [...this.pending];
     this.pending.clear();
     await Promise.all(

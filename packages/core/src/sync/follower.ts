@@ -1,5 +1,6 @@
 import type { Clock } from '../clock.ts';
 import { Backoff } from './backoff.ts';
+import type { Cursor } from './cache.ts';
 import {
   isCallError,
   PROTOCOL,
@@ -16,6 +17,17 @@ const POLL_MS = 60_000;
 /** Broadcasts can overtake each other and a push's reply; a gap gets this long to close. */
 const GRACE_MS = 100;
 const MOST_WAITING_RANGES = 500;
+/** On a slow line, pages that have come are not kept waiting for the rest. */
+const GATHER_MS = 500;
+
+type Place = Pick<Cursor, 'identity' | 'version' | 'horizon'>;
+
+const placeAfter = ({ identity, to, horizon }: PullPage): Place => ({
+  identity,
+  version: to,
+  horizon,
+});
+const isLast = (page: PullPage) => page.to >= page.head;
 
 export interface FollowerOptions {
   replica: Replica;
@@ -116,7 +128,7 @@ export class Follower {
   private async catchUp() {
     while (!this.stopped) {
       try {
-        const done = await this.pullPage();
+        const done = await this.pullPages();
         this.pullBackoff.reset();
         if (done) return;
       } catch (error) {
@@ -132,31 +144,52 @@ export class Follower {
     }
   }
 
-  private async pullPage(): Promise<boolean> {
-    const { replica, transport, clock, serverClock } = this.options;
-    const { stream } = this;
-    const cursor = replica.cursor(stream);
+  /** Applies what comes in a short time together, so that the screen and the store change once. */
+  private async pullPages(): Promise<boolean> {
+    const { replica, clock } = this.options;
+    const until = clock.now() + GATHER_MS;
+    const pages: PullPage[] = [];
+    let place: Place | undefined = replica.cursor(this.stream);
+    try {
+      for (;;) {
+        const page = await this.pullPage(place);
+        if (this.stopped) return true;
+        // A server that was rolled back by a disk snapshot has its old identity, and a lower head.
+        if (place && (place.identity !== page.identity || place.version > page.head)) {
+          pages.length = 0;
+          replica.forget(this.stream);
+          return false;
+        }
+        this.listen(page.topic);
+        pages.push(page);
+        if (isLast(page) || clock.now() >= until) return isLast(page);
+        place = placeAfter(page);
+      }
+    } finally {
+      for (const page of pages) this.applyPage(page);
+    }
+  }
+
+  private async pullPage(after: Place | undefined): Promise<PullPage> {
+    const { transport, clock, serverClock } = this.options;
     const askedAt = clock.now();
     const page = (await transport.call('pull', {
-      stream,
-      since: cursor?.version ?? 0,
-      horizon: cursor?.horizon ?? 0,
+      stream: this.stream,
+      since: after?.version ?? 0,
+      horizon: after?.horizon ?? 0,
       protocol: PROTOCOL,
     })) as PullPage;
-    if (this.stopped) return true;
+    if (!this.stopped) serverClock.measure(askedAt, page.now);
+    return page;
+  }
 
-    serverClock.measure(askedAt, page.now);
-    // A server that was rolled back by a disk snapshot has its old identity, and a lower head.
-    if (cursor && (cursor.identity !== page.identity || cursor.version > page.head)) {
-      replica.forget(stream);
-      return false;
-    }
-    const done = page.to >= page.head;
-    const { identity, horizon, to: version, sees_hidden: seesHidden } = page;
-    const loaded = done || (cursor?.loaded ?? false);
-    this.listen(page.topic);
-    replica.advance({ stream, identity, version, horizon, loaded, seesHidden }, page.rows);
-    return done;
+  private applyPage(page: PullPage) {
+    if (this.stopped) return;
+    const { replica } = this.options;
+    const { stream } = this;
+    const loaded = isLast(page) || (replica.cursor(stream)?.loaded ?? false);
+    const seesHidden = page.sees_hidden;
+    replica.advance({ ...placeAfter(page), stream, loaded, seesHidden }, page.rows);
   }
 
   private listen(topic: string) {

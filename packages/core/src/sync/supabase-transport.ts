@@ -29,8 +29,8 @@ export function supabaseTransport(credentials: Credentials): SupabaseTransport {
 
   async function attempt(name: string, args: object) {
     try {
-      const token = await credentials.accessToken();
-      return { token, ...(await (await supabase()).rpc(name, args)) };
+      const [token, server] = await Promise.all([credentials.accessToken(), supabase()]);
+      return { token, ...(await server.rpc(name, args)) };
     } catch (cause) {
       throw new CallError('unreachable', { cause });
     }

@@ -8,6 +8,8 @@ const UNUSED = [
   // zod imports its English messages by another path.
   [/\/zod\/v4\//, /\/(locales\/index|compile|serialize|deserialize|from-json-schema)\.js$/],
   [/\/@supabase\/supabase-js\//, /^@supabase\/functions-js$/],
+  // The app animates no image, and its lists are FlashLists.
+  [/\/Animated\/Animated\.js$/, /\/Animated(Image|FlatList|SectionList)$/],
   [/\/@supabase\/storage-js\//, /^iceberg-js$/],
 ];
 
@@ -22,8 +24,8 @@ config.resolver.resolveRequest = (context, name, platform) => {
       return { type: 'sourceFile', filePath: require.resolve('./metro/supabase-auth.js') };
     if (name === '@babel/runtime/helpers/objectSpread2' && importer.includes('/react-native-web/'))
       return { type: 'sourceFile', filePath: require.resolve('./metro/object-spread.js') };
-    if (name === 'react-native-svg')
-      return { type: 'sourceFile', filePath: require.resolve('./metro/svg.js') };
+    if (name.endsWith('/createLucideIcon.mjs'))
+      return { type: 'sourceFile', filePath: require.resolve('./metro/lucide-icon.js') };
   }
   return context.resolveRequest(context, name, platform);
 };

@@ -1,5 +1,5 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
-import { memo, use, type ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { ImportScreen } from '../features/imports/ImportScreen';
 import { ThreadScreen } from '../features/messages/ThreadScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
@@ -16,26 +16,27 @@ import { linking, type StackRoutes } from './routes';
 import { Tabs } from './Tabs';
 import { useNotificationTaps } from './useNotificationTaps';
 import { createPaneNavigator } from './createPaneNavigator';
-import { useDocumentTitle } from './useDocumentTitle';
+import { DocumentTitle } from './DocumentTitle';
 
 const Stack = createPaneNavigator<StackRoutes>();
 
 export function Navigation() {
+  const container = useNotificationTaps();
   return (
     <NavigationContainer
-      {...useNotificationTaps()}
+      {...container}
       linking={linking}
       theme={useNavigationTheme()}
       fallback={<Loading />}
-      documentTitle={useDocumentTitle()}
+      documentTitle={{ enabled: false }}
     >
       <Screens />
+      <DocumentTitle navigation={container.ref} />
     </NavigationContainer>
   );
 }
 
-/** Left alone when the document's title changes, as it does with each unread thread. */
-const Screens = memo(function Screens() {
+function Screens() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen
@@ -85,7 +86,7 @@ const Screens = memo(function Screens() {
       <Stack.Screen name="Unsent" component={UnsentScreen} />
     </Stack.Navigator>
   );
-});
+}
 
 function inCurrentWorkspace({ children }: { children: ReactNode }) {
   return <CurrentWorkspaceGate>{children}</CurrentWorkspaceGate>;

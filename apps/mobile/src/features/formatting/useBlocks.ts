@@ -13,8 +13,12 @@ const load = () =>
 
 /** For the first screen to call, so that no message changes its height after a thread has opened. */
 export function useFormattingAhead() {
-  useEffect(() => afterPaint(() => void load()), []);
+  useEffect(() => afterPaint(() => void load().then(warmUp)), []);
 }
+
+/** The patterns that find links are compiled on first use, which would hold up the first thread. */
+const warmUp = () =>
+  afterPaint(() => loaded?.blocksOf('One line. And www.example.com, *twice*.\nAnd again.'));
 
 export function useBlocks(body: string): Block[] {
   const [parser, setParser] = useState(loaded);

@@ -1,12 +1,17 @@
 import { registerRootComponent } from 'expo';
 import { App } from './src/App';
+import { loadDesktopAhead } from './src/features/desktop/load-desktop';
+import { headStart } from './src/features/sync/head-start';
 import { launch } from './src/platform/launch';
 import { keepShellOffline } from './src/platform/offline-shell';
 // Other modules run on first use. These must be ready before the first announcement or slide.
 import './src/platform/announce';
 import './src/ui/motion';
 
-launch(() => {
-  registerRootComponent(App);
-  keepShellOffline();
+launch({
+  prepare: () => Promise.all([headStart(), loadDesktopAhead()]),
+  start() {
+    registerRootComponent(App);
+    keepShellOffline();
+  },
 });

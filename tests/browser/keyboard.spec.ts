@@ -75,6 +75,20 @@ test('the main job, by keyboard alone', async ({ page, server, ops }) => {
   await expect(row(page, 'Price a kitchen\\?')).toHaveCSS('outline-style', 'solid');
 });
 
+test('a key pressed as soon as the Inbox shows is not missed', async ({ ops, backlog, signIn }) => {
+  const ben = await signIn(ops.ben);
+  await expect(row(ben, 'Stock count')).toBeVisible();
+  await ben.addInitScript(() => {
+    new MutationObserver((_, observer) => {
+      if (!document.querySelector('button[aria-label^="Stock count, "]')) return;
+      observer.disconnect();
+      document.body.dispatchEvent(new KeyboardEvent('keydown', { key: 'j', bubbles: true }));
+    }).observe(document, { childList: true, subtree: true });
+  });
+  await ben.reload();
+  await expect(ben).toHaveURL(backlog.paths[0]);
+});
+
 test('Next goes on from a thread that has left the list', async ({ ops, backlog, signIn }) => {
   const ben = await signIn(ops.ben, backlog.paths[0]);
   await expect(sidebar(ben)).toBeVisible();

@@ -11,11 +11,17 @@ import { ErrorBoundary } from './ui/ErrorBoundary';
 import { ThemeProvider } from './ui/ThemeProvider';
 import { ToastHost } from './ui/toast';
 
+/** A browser's insets are measured long before the data is read, so nothing need wait for them. */
+const UNMEASURED = {
+  frame: { x: 0, y: 0, width: 0, height: 0 },
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+};
+
 export function App() {
   return (
     <ThemeProvider>
       <GestureRoot>
-        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics ?? UNMEASURED}>
           <KeyboardProvider>
             <StatusBar style="auto" />
             <ErrorBoundary onReset={forgetLink}>

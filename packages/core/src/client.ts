@@ -9,7 +9,6 @@ import { fetchAhead } from './messages/fetch-ahead.ts';
 import { model } from './model.ts';
 import { SyncClient } from './sync/client.ts';
 import type { Transport } from './sync/protocol.ts';
-import { claimStoreFormat } from './sync/store-format.ts';
 import type { LocalStore } from './sync/store.ts';
 import { supabaseTransport, type Credentials } from './sync/supabase-transport.ts';
 
@@ -30,7 +29,6 @@ export type Client = SyncClient & { readonly drafts: Drafts; readonly files: Fil
 /** The sync client with the product's features. Resolves from the device's store, with no network. */
 export async function openClient(options: ClientOptions): Promise<Client> {
   const { userId, store, credentials, newId, clock = deviceClock, wrapTransport } = options;
-  await claimStoreFormat(store);
   const network = supabaseTransport(credentials);
   const transport = wrapTransport?.(network) ?? network;
   const device = options.files ?? memoryFiles();

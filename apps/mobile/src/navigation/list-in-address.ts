@@ -13,6 +13,9 @@ export const pathWithList: typeof getPathFromState = (state, config) => {
 };
 
 export const stateWithList: typeof getStateFromPath = (address, config) => {
+  // Spares the usual start from compiling every route's pattern.
+  if (address === '/')
+    return { routes: [{ name: 'Tabs', state: { routes: [{ name: 'Inbox', path: '/' }] } }] };
   const [, path = address, list] = /^(.*)[?&]list=([^&]*)$/.exec(address) ?? [];
   const state = getStateFromPath(path, config);
   const top = state?.routes.at(-1);

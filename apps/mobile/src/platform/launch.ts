@@ -1,2 +1,14 @@
-/** Runs the app's start. A phone needs its root component registered while the bundle runs. */
-export const launch = (start: () => void): void => start();
+// Sets up the web's APIs on a phone, which `prepare` may use.
+import 'expo';
+
+export interface Launch {
+  /** Asks for what the first screen needs, so that it comes while React loads. */
+  prepare: () => Promise<unknown>;
+  start: () => void;
+}
+
+/** A phone cannot wait for `prepare`: its root component must be registered while the bundle runs. */
+export function launch({ prepare, start }: Launch): void {
+  void prepare();
+  start();
+}

@@ -1,11 +1,15 @@
+// Sets up `import()`, which `prepare` may use.
+import 'expo';
+import type { Launch } from './launch';
+
 /**
  * Not from the bundle's top level. react-native-web throws and catches an error as it loads, and
  * while a debugger is attached Chromium parses the whole bundle again to describe such a stack.
  */
-export function launch(start: () => void): void {
+export function launch({ prepare, start }: Launch): void {
   queueMicrotask(() => {
     loadLocaleData();
-    start();
+    void prepare().finally(start);
   });
 }
 

@@ -7,6 +7,7 @@ import { Refusal, type RpcArgs, type RpcName, type Transport, type WireRow } fro
 import { push, Pusher, type Prepare } from './pusher.ts';
 import { Replica } from './replica.ts';
 import { ServerClock } from './server-clock.ts';
+import { claimStoreFormat } from './store-format.ts';
 import type { LocalStore } from './store.ts';
 import { Streams } from './streams.ts';
 import { ViewKeeper, type View } from './view.ts';
@@ -93,7 +94,7 @@ export class SyncClient {
     this.keeper = new ViewKeeper({
       userId,
       mutationNamed,
-      confirmed: () => replica.rows,
+      confirmed: replica.rows,
       outbox: () => outbox.entries,
       isLoaded: (stream) => replica.cursor(stream)?.loaded ?? false,
       status: () => health.status,
@@ -118,7 +119,8 @@ export class SyncClient {
   }
 
   private async start() {
-    await Promise.all([this.replica.open(), this.serverClock.open()]);
+    // These only read, so they need not wait to hear whose store it is.
+    await Promise.all([claimStoreFormat(this.store), this.replica.open(), this.serverClock.open()]);
     this.streams.start();
     await this.outbox.load();
     const shelves = this.outbox.entries.flatMap(

@@ -11,7 +11,7 @@ export class NewerStoreError extends Error {
   override name = 'NewerStoreError';
 }
 
-/** Comes before any other use of the store, so that a newer app's outbox is left as it is. */
+/** Comes before any write or push, so that a newer app's outbox is left as it is. */
 export async function claimStoreFormat(store: LocalStore): Promise<void> {
   const [record] = await store.readShelf(KEY);
   if (Number(record?.value) > FORMAT) throw new NewerStoreError('A newer app wrote this store.');

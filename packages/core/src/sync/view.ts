@@ -32,7 +32,7 @@ export interface View extends Rows {
 export interface ViewSources {
   userId: string;
   mutationNamed: MutationNamed;
-  confirmed(): Rows;
+  confirmed: Rows;
   outbox(): readonly OutboxEntry[];
   isLoaded(stream: string): boolean;
   status(): SyncStatus;
@@ -56,14 +56,14 @@ export class ViewKeeper {
   /** A view that notes in `reads` which parts are read through it. */
   view(reads?: Set<string>): View {
     const { sources } = this;
-    const noting = (rows: () => Rows): Rows => ({
-      get: (table, key) => (reads?.add(table.name), rows().get(table, key)),
-      list: (table, group) => (reads?.add(groupPart(table, group)), rows().list(table, group)),
+    const noting = (rows: Rows): Rows => ({
+      get: (table, key) => (reads?.add(table.name), rows.get(table, key)),
+      list: (table, group) => (reads?.add(groupPart(table, group)), rows.list(table, group)),
     });
     return {
-      ...noting(() => overlay(sources.confirmed(), this.predicted)),
+      ...noting(overlay(sources.confirmed, () => this.predicted)),
       userId: sources.userId,
-      confirmed: noting(() => sources.confirmed()),
+      confirmed: noting(sources.confirmed),
       outbox: () => (reads?.add('outbox'), sources.outbox()),
       isLoaded: (stream) => (reads?.add('streams'), sources.isLoaded(stream)),
       status: () => (reads?.add('status'), sources.status()),
@@ -97,7 +97,7 @@ export class ViewKeeper {
     const before = this.predicted;
     const after = new RowIndex();
     const draft: Draft = {
-      ...overlay(this.sources.confirmed(), after),
+      ...overlay(this.sources.confirmed, () => after),
       put: (table, row) => after.put(table, row),
     };
     for (const { id, stream, name, args, at, state } of this.sources.outbox()) {
@@ -118,14 +118,14 @@ export class ViewKeeper {
 
 const groupPart = (table: Table, group: string) => `${table.name}/${group}`;
 
-function overlay(below: Rows, above: Rows): Rows {
+function overlay(below: Rows, above: () => Rows): Rows {
   return {
-    get: (table, key) => above.get(table, key) ?? below.get(table, key),
+    get: (table, key) => above().get(table, key) ?? below.get(table, key),
     list<Row extends Versioned>(table: Table<Row>, group: string) {
-      const top = above.list(table, group);
+      const top = above().list(table, group);
       const rest = below.list(table, group);
       if (top.length === 0) return rest;
-      return [...rest.filter((row) => !above.get(table, table.key(row))), ...top];
+      return [...rest.filter((row) => !above().get(table, table.key(row))), ...top];
     },
   };
 }

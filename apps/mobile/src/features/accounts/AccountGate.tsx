@@ -1,9 +1,10 @@
-import { createSession, type Session } from '@ttt/core/accounts/session';
+import type { Session } from '@ttt/core/accounts/session';
 import { useEffect, useMemo, useState, useSyncExternalStore, type ReactNode } from 'react';
-import { credentialStorage, transport } from '../../platform/credentials';
 import { chosenServerUrl, fixedServerUrl } from '../../platform/server-address';
 import { Starting } from '../../ui/Starting';
 import { followSignOuts } from '../notifications/follow-sign-outs';
+import { takeSession } from '../sync/head-start';
+import { openSession } from './open-session';
 import { ServerScreen } from './ServerScreen';
 import { SignInFlow } from './SignInFlow';
 import { useServerOffer } from './useServerOffer';
@@ -16,11 +17,7 @@ export function AccountGate({ children }: { children: ReactNode }) {
   const { offered, dismiss } = useServerOffer(session);
 
   useEffect(() => {
-    void (async () => {
-      const serverUrl = fixedServerUrl ?? (await chosenServerUrl.read().catch(() => null));
-      if (serverUrl) setSession(openSession(serverUrl));
-      else setChoosing(true);
-    })();
+    void takeSession().then((last) => (last ? setSession(last) : setChoosing(true)));
   }, []);
 
   useEffect(() => session?.close, [session]);
@@ -49,10 +46,6 @@ export function AccountGate({ children }: { children: ReactNode }) {
       {children}
     </SessionGate>
   );
-}
-
-function openSession(serverUrl: string): Session {
-  return createSession({ serverUrl, transport, storage: credentialStorage });
 }
 
 interface SessionGateProps {

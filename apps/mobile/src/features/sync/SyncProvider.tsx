@@ -12,7 +12,8 @@ import { useSession } from '../accounts/useSession';
 import { isDeleted, watchForDeletion } from '../deletion/watch-for-deletion';
 import { PersonPhoto } from '../profiles/PersonPhoto';
 import { CurrentWorkspaceProvider } from '../workspaces/current-workspace';
-import { openDeviceClient, type DeviceClient } from './device-client';
+import type { DeviceClient } from './device-client';
+import { takeDeviceClient } from './head-start';
 import { reportRefusals } from './report-refusals';
 import { SyncContext, type Sync } from './useClient';
 
@@ -40,7 +41,7 @@ function OpenData({ children, onRetry }: { children: ReactNode; onRetry: () => v
       await session.signOut();
     }
 
-    const opening = openDeviceClient(session, userId).then(
+    const opening = takeDeviceClient(session, userId).then(
       (device) => {
         device.client.onClose(reportRefusals(device.client));
         device.client.onClose(watchForDeletion(device.client, session));

@@ -6,11 +6,11 @@ import { SyncBanner } from '../features/sync/SyncBanner';
 import { InviteBanner } from '../features/workspaces/InviteBanner';
 import { WorkspaceSwitcher } from '../features/workspaces/WorkspaceSwitcher';
 import { Avatar } from '../ui/Avatar';
+import { usePane } from '../ui/pane';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { radius, space } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
-import { usePane } from '../ui/pane';
 
 interface TabScreenProps {
   title: string;

@@ -1,4 +1,3 @@
-import { useColorScheme } from 'react-native';
 import { radius, size, space, typography, useColors } from '../ui/theme';
 import type { DateTimeInputProps } from './DateTimeInput';
 
@@ -18,7 +17,6 @@ export function DateTimeInput({ mode, label, value, onChange }: DateTimeInputPro
         borderRadius: radius.md,
         background: 'none',
         color: colors.text,
-        colorScheme: useColorScheme() === 'dark' ? 'dark' : 'light',
         fontFamily:
           '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
         fontSize: typography.body.fontSize,

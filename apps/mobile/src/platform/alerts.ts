@@ -8,6 +8,7 @@ import {
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
 } from 'expo-notifications';
+import { takingTurns } from './in-turn';
 import {
   askNotificationPermission,
   notificationPermission,
@@ -27,14 +28,8 @@ export interface LocalAlert {
 
 const CHANNEL = 'reminders';
 
-let queue: Promise<unknown> = Promise.resolve();
-
-/** One at a time, or an older list could be scheduled after a newer one. */
-function inTurn(work: () => Promise<void>) {
-  const turn = queue.then(work);
-  queue = turn.catch(() => {});
-  return turn;
-}
+/** Otherwise an older list could be scheduled after a newer one. */
+const inTurn = takingTurns();
 
 /** Makes these the device's only pending alerts. One whose time has passed is kept, but never added. */
 export const setAlerts = (alerts: LocalAlert[]) =>

@@ -4,6 +4,6 @@ import { addEventListener, configure } from '@react-native-community/netinfo';
 configure({ reachabilityShouldRun: () => false });
 
 /** Calls back when the device gains, loses or changes its network. */
-export function onNetworkChange(listener: (connected: boolean) => void): () => void {
-  return addEventListener(({ isConnected }) => listener(isConnected !== false));
+export function onNetworkChange(listener: () => void): () => void {
+  return addEventListener(listener);
 }

@@ -1,6 +1,6 @@
-export function onNetworkChange(listener: (connected: boolean) => void): () => void {
+export function onNetworkChange(listener: () => void): () => void {
   const listening = new AbortController();
-  addEventListener('online', () => listener(true), { signal: listening.signal });
-  addEventListener('offline', () => listener(false), { signal: listening.signal });
+  addEventListener('online', listener, { signal: listening.signal });
+  addEventListener('offline', listener, { signal: listening.signal });
   return () => listening.abort();
 }

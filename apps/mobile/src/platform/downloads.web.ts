@@ -1,11 +1,14 @@
-/** Long enough for the download to have read it. */
+/** Long enough for another tab or a download to have read it. */
 const URL_MS = 60_000;
 
-export async function saveCsv(name: string, csv: string) {
-  const url = URL.createObjectURL(new Blob([csv], { type: 'text/csv' }));
+export function briefUrl(content: Blob): string {
+  const url = URL.createObjectURL(content);
   setTimeout(() => URL.revokeObjectURL(url), URL_MS);
-  await downloadFrom(url, name);
+  return url;
 }
+
+export const saveCsv = (name: string, csv: string) =>
+  downloadFrom(briefUrl(new Blob([csv], { type: 'text/csv' })), name);
 
 export async function downloadFrom(href: string, download = '') {
   Object.assign(document.createElement('a'), { href, download }).click();

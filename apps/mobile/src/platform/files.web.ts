@@ -1,14 +1,12 @@
 import { fetchBlob, type UploadRequest } from '@ttt/core/attachments/device-files';
 import { deleteDB, openDB, type DBSchema, type IDBPDatabase } from 'idb';
+import { briefUrl, downloadFrom } from './downloads.web';
 import type { FileCabinet, NamedFile } from './file-types';
 import { storeName, type StoreOwner } from './store-name';
 
 interface Schema extends DBSchema {
   files: { key: string; value: ArrayBuffer };
 }
-
-/** Long enough for another tab or a download to have read it. */
-const URL_MS = 60_000;
 
 export const shareLabel: 'Share' | 'Download' = 'Download';
 
@@ -31,16 +29,7 @@ export async function openFiles(owner: StoreOwner): Promise<FileCabinet> {
     return new Blob([bytes], { type });
   }
 
-  async function briefUrl(id: string, type?: string) {
-    const url = URL.createObjectURL(await read(id, type));
-    setTimeout(() => URL.revokeObjectURL(url), URL_MS);
-    return url;
-  }
-
-  async function share(file: NamedFile) {
-    const link = { href: await briefUrl(file.id), download: file.name };
-    Object.assign(document.createElement('a'), link).click();
-  }
+  const share = async (file: NamedFile) => downloadFrom(briefUrl(await read(file.id)), file.name);
 
   return {
     keep,
@@ -62,7 +51,7 @@ export async function openFiles(owner: StoreOwner): Promise<FileCabinet> {
     async open(file) {
       const viewable = file.mime === 'application/pdf' && navigator.pdfViewerEnabled;
       // After a slow download, the browser no longer allows a new tab.
-      if (!viewable || !window.open(await briefUrl(file.id, file.mime))) await share(file);
+      if (!viewable || !window.open(briefUrl(await read(file.id, file.mime)))) await share(file);
     },
     share,
 

@@ -1,6 +1,6 @@
 import type { PickedFile } from './file-types';
 
-export interface MailDraft {
+interface MailDraft {
   subject: string;
   body: string;
   files: PickedFile[];

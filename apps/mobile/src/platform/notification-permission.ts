@@ -5,12 +5,12 @@ import {
   setNotificationChannelAsync,
 } from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
-import { onForegroundChange } from './foreground';
+import { reportPrompt } from './permission-changes';
+
+export { onPermissionChange } from './permission-changes';
 
 /** `askable` can still show the system's prompt; `denied` can only be changed in its settings. */
 export type NotificationPermission = 'granted' | 'askable' | 'denied';
-
-const listeners = new Set<() => void>();
 
 export async function notificationPermission(): Promise<NotificationPermission> {
   const { granted, canAskAgain } = await getPermissionsAsync();
@@ -23,17 +23,7 @@ export async function askNotificationPermission(): Promise<void> {
   // Android shows no prompt until the app has a channel.
   await openChannel('default', 'Threads');
   await requestPermissionsAsync();
-  for (const listener of listeners) listener();
-}
-
-/** Calls back after a prompt, and on each return to the app, which may be from the settings. */
-export function onPermissionChange(listener: () => void): () => void {
-  listeners.add(listener);
-  const stopWatching = onForegroundChange((inForeground) => inForeground && listener());
-  return () => {
-    listeners.delete(listener);
-    stopWatching();
-  };
+  reportPrompt();
 }
 
 /** Undefined where an app cannot open them. */

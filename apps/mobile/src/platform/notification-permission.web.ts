@@ -1,7 +1,7 @@
-import { onForegroundChange } from './foreground';
 import type { NotificationPermission } from './notification-permission';
+import { reportPrompt } from './permission-changes';
 
-const listeners = new Set<() => void>();
+export { onPermissionChange } from './permission-changes';
 
 /** Safari on iOS has notifications only for an app on the home screen. */
 export async function notificationPermission(): Promise<NotificationPermission> {
@@ -12,16 +12,7 @@ export async function notificationPermission(): Promise<NotificationPermission> 
 export async function askNotificationPermission(): Promise<void> {
   if ((await notificationPermission()) !== 'askable') return;
   await Notification.requestPermission();
-  for (const listener of listeners) listener();
-}
-
-export function onPermissionChange(listener: () => void): () => void {
-  listeners.add(listener);
-  const stopWatching = onForegroundChange((inForeground) => inForeground && listener());
-  return () => {
-    listeners.delete(listener);
-    stopWatching();
-  };
+  reportPrompt();
 }
 
 export const openNotificationSettings = undefined;

@@ -1,5 +1,6 @@
 import type { LocalStore, StoreChange, StoredRecord } from '@ttt/core/sync/store';
 import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { takingTurns } from './in-turn';
 import { storeName, type StoreOwner } from './store-name';
 
 const SCHEMA = `
@@ -15,12 +16,7 @@ export async function openStore(owner: StoreOwner): Promise<LocalStore> {
   await database.execAsync(SCHEMA);
 
   // A transaction takes in every statement on its connection, so calls must take turns.
-  let last: Promise<unknown> = Promise.resolve();
-  function inTurn<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = last.then(task);
-    last = result.catch(() => {});
-    return result;
-  }
+  const inTurn = takingTurns();
 
   let closing: Promise<void> | undefined;
   const close = () => (closing ??= inTurn(() => database.closeAsync()));

@@ -118,6 +118,7 @@ export class ViewKeeper {
 
 const groupPart = (table: Table, group: string) => `${table.name}/${group}`;
 
+/** `above` is asked for at each read, as each replay of the outbox replaces it. */
 function overlay(below: Rows, above: () => Rows): Rows {
   return {
     get: (table, key) => above().get(table, key) ?? below.get(table, key),

@@ -197,4 +197,4 @@ begin
   end if;
   return app.search_page(ws, q, statuses, assignee, skip);
 end $$;
-call app.expose('public.search_threads');
+call app.expose('public.search_threads', stores_nothing => true);

@@ -11,7 +11,7 @@ begin
   for rpc in
     select oid from pg_proc
     where pronamespace = 'public'::regnamespace
-      and obj_description(oid, 'pg_proc') = 'Team Task Threads RPC'
+      and obj_description(oid, 'pg_proc') like 'Team Task Threads RPC%'
   loop
     execute format('drop function %s', rpc);
   end loop;
@@ -28,13 +28,17 @@ create schema user_mutations;
 create schema signed_in;
 grant usage on schema signed_in to authenticated;
 
--- Opens a function in `public` to signed-in users, and to nobody else.
-create procedure app.expose(rpc regproc)
+-- Opens a function in `public` to signed-in users, and to nobody else. Our gateway refuses volatile
+-- ones when the disk is nearly full, unless they store nothing of the caller's.
+create procedure app.expose(rpc regproc, stores_nothing boolean default false)
 language plpgsql set search_path = '' as $$
 begin
   execute format('revoke all on function %s from public, anon', rpc);
   execute format('grant execute on function %s to authenticated', rpc);
-  execute format('comment on function %s is %L', rpc, 'Team Task Threads RPC');
+  execute format(
+    'comment on function %s is %L',
+    rpc, 'Team Task Threads RPC' || case when stores_nothing then ', stores nothing' else '' end
+  );
 end $$;
 
 -- For busy functions that reach every row through an index. They are planned once, not for each

@@ -6,7 +6,7 @@ interface Signature {
   name: string;
   parameters: { name: string; type: string; optional: boolean }[];
   returns: 'json' | 'value' | 'set' | 'void';
-  /** A search writes only what the indexer would, so it counts as reading. */
+  /** Whether it can take up disk; see `app.expose`. */
   writes: boolean;
 }
 
@@ -32,7 +32,7 @@ export async function readFunctions(pool: Pool): Promise<Functions> {
         when prorettype in ('json'::regtype, 'jsonb'::regtype) then 'json'
         else 'value'
       end as returns,
-      provolatile = 'v' and proname <> 'search_threads' as writes
+      provolatile = 'v' and coalesce(obj_description(oid, 'pg_proc'), '') not like '%stores nothing' as writes
     from pg_proc
     where pronamespace = 'public'::regnamespace and prokind = 'f'
       and prorettype not in ('trigger'::regtype, 'event_trigger'::regtype)`);

@@ -1,4 +1,4 @@
-call app.sync_table('messages', 'workspace',
+call app.sync_table('messages', 'workspace', busy => true,
   visible => 'not private or thread_id in (select signed_in.private_thread_ids())',
   first_load => 'false',
   delivery => $$case when private then 'hidden' else 'broadcast' end$$);

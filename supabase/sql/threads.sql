@@ -1,4 +1,4 @@
-call app.sync_table('threads', 'workspace',
+call app.sync_table('threads', 'workspace', busy => true,
   visible => 'not private or id in (select signed_in.private_thread_ids())',
   first_load => $$status <> 'finished'$$,
   delivery => $$case when private then 'hidden' else 'broadcast' end$$);

@@ -5,7 +5,8 @@ create table app.synced_tables (
   kind text not null check (kind in ('workspace', 'user')),
   stream_column text not null,
   first_load text not null,
-  delivery text not null
+  delivery text not null,
+  busy boolean not null
 );
 alter table app.synced_tables enable row level security;
 
@@ -55,9 +56,10 @@ begin
       (
         select string_agg(
           format(
-            'select %L::text as kind, t.%I as stream_id, t.version, (%s)::text as delivery,
-               json_build_object(''table'', %L, ''row'', t) as wire_row from public.%I t',
-            kind, stream_column, delivery, name, name
+            'select %L::text as kind, %L::boolean as busy, t.%I as stream_id, t.version,
+               (%s)::text as delivery, json_build_object(''table'', %L, ''row'', t) as wire_row
+             from public.%I t',
+            kind, busy, stream_column, delivery, name, name
           ) || case when view_name = 'first_load' then ' where ' || first_load else '' end,
           ' union all '
         )
@@ -76,7 +78,8 @@ begin
   return json_build_object('table', table_name, 'row', row_value);
 end $$;
 
--- The last three arguments are SQL expressions over the table's columns:
+-- A `busy` table of a workspace is one that every message writes. The other optional arguments
+-- are a column's name, and SQL expressions over the table's columns:
 --   visible     who may read a row, beyond being in its workspace or being its user
 --   first_load  which old rows a new device gets at once; the others it fetches in pages
 --   delivery    'broadcast' to every listener, 'hidden' from the broadcast, or 'pull', which
@@ -87,12 +90,13 @@ create procedure app.sync_table(
   stream_column text default null,
   visible text default 'true',
   first_load text default 'true',
-  delivery text default $$'broadcast'$$
+  delivery text default $$'broadcast'$$,
+  busy boolean default false
 )
 language plpgsql set search_path = '' as $$
 begin
   stream_column := coalesce(stream_column, kind || '_id');
-  insert into app.synced_tables values (name, kind, stream_column, first_load, delivery);
+  insert into app.synced_tables values (name, kind, stream_column, first_load, delivery, busy);
 
   execute format('alter table public.%I enable row level security', name);
   execute format('revoke all on public.%I from public, anon, authenticated', name);

@@ -54,33 +54,37 @@ declare
   most_rows constant integer := 100;
   most_bytes constant integer := 100000;
   complete boolean := stream.version - since <= most_rows;
-  changes refcursor;
-  delivery text;
-  wire_row json;
+  changes signed_in.changes[] := '{}';
+  change signed_in.changes;
   rows json[] := '{}';
   hidden boolean := false;
   payload realtime.messages.payload%type;
 begin
-  if complete then
-    -- With the kind written out, the plan has only that kind's tables.
-    if stream_kind = 'workspace' then
-      open changes for select c.delivery, c.wire_row from signed_in.changes c
-        where kind = 'workspace' and stream_id = stream.id and version > since;
-    else
-      open changes for select c.delivery, c.wire_row from signed_in.changes c
-        where kind = 'user' and stream_id = stream.id and version > since;
+  -- With the conditions written out, each plan has only its own tables.
+  if complete and stream_kind = 'user' then
+    changes := array(
+      select c from signed_in.changes c where kind = 'user' and stream_id = stream.id and version > since
+    );
+  elsif complete then
+    changes := array(
+      select c from signed_in.changes c where busy and stream_id = stream.id and version > since
+    );
+    -- Unless the busy tables account for every version.
+    if cardinality(changes) < stream.version - since then
+      changes := changes || array(
+        select c from signed_in.changes c
+        where kind = 'workspace' and not busy and stream_id = stream.id and version > since
+      );
     end if;
-    loop
-      fetch changes into delivery, wire_row;
-      exit when not found;
-      complete := complete and delivery <> 'pull';
-      hidden := hidden or delivery = 'hidden';
-      if delivery = 'broadcast' then
-        rows := rows || wire_row;
-      end if;
-    end loop;
-    close changes;
   end if;
+
+  foreach change in array changes loop
+    complete := complete and change.delivery <> 'pull';
+    hidden := hidden or change.delivery = 'hidden';
+    if change.delivery = 'broadcast' then
+      rows := rows || change.wire_row;
+    end if;
+  end loop;
 
   payload := case when complete and pg_column_size(rows) <= most_bytes
     then json_build_object(
@@ -136,8 +140,8 @@ begin
 end $$;
 
 -- Supabase keeps broadcasts for days and can replay them; erased text must go from there too.
--- With `since`, the conditions meet its partitions and its index. Its times are those of
--- transactions' starts and have no zone, hence the margin.
+-- With `since`, the conditions meet its partitions and its index, which can test a range of topics
+-- but not a pattern. Its times are those of transactions' starts and have no zone, hence the margin.
 create function app.forget_broadcasts(
   stream uuid,
   mentioning uuid default null,
@@ -147,7 +151,7 @@ language plpgsql set search_path = '' as $$
 begin
   delete from realtime.messages
   where inserted_at >= since::timestamp - interval '2 hours' and extension = 'broadcast' and private is true
-    and topic like 'stream:' || stream || ':%'
+    and topic > 'stream:' || stream and topic < 'stream:' || stream || ':z'
     and (mentioning is null or position(mentioning::text in payload::text) > 0);
 end $$;
 

@@ -171,7 +171,8 @@ declare
   new_body text;
   mentioned uuid[];
 begin
-  select * into new_body, mentioned from app.resolve_mentions(m, app.body_of(m));
+  new_body := app.body_of(m, may_be_empty => message.attachments is not null and m.args ? 'body');
+  select * into new_body, mentioned from app.resolve_mentions(m, new_body);
   perform app.require(not message.deleted, 'no_such_message');
   if new_body <> message.body or mentioned <> message.mention_ids then
     update public.messages set body = new_body, mention_ids = mentioned, edited_at = app.now()

@@ -234,7 +234,7 @@ test('a photo stays open while a burst of messages carries its own out of sight'
   await expect(button(ana, 'Enlarge site.jpg')).toBeVisible();
 });
 
-test('editing a message of files alone does not start with an error', async ({
+test('a message with files can be given text, and left without it again', async ({
   ops,
   quote,
   signIn,
@@ -245,6 +245,15 @@ test('editing a message of files alone does not start with an error', async ({
   await button(ana, 'Message actions').press('Enter');
   await button(sheet(ana), 'Edit').click();
   await expect(field(ana, 'Message')).toHaveAttribute('aria-invalid', 'false');
+  await field(ana, 'Message').fill('Signed copy');
   await button(ana, 'Save').click();
   await expect(sheet(ana)).toBeHidden();
+  await expect(ana.getByText('Signed copy').last()).toBeVisible();
+
+  await button(ana, 'Message actions').press('Enter');
+  await button(sheet(ana), 'Edit').click();
+  await field(ana, 'Message').fill('');
+  await button(ana, 'Save').click();
+  await expect(sheet(ana)).toBeHidden();
+  await expect(ana.getByText('Signed copy')).toHaveCount(0);
 });

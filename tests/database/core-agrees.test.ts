@@ -6,7 +6,7 @@ import { refusalWording } from '@ttt/core/refusals';
 import { statuses } from '@ttt/core/threads/statuses';
 import { describe, expect, test } from 'vitest';
 import { databaseTypes, typesFile } from '../../scripts/database-types.ts';
-import { newAddress, newId, newTeam, newThread, say, sql, times } from './support.ts';
+import { newAddress, newId, newTeam, newThread, sql, times } from './support.ts';
 
 const modules = import.meta.glob('../../packages/core/src/*/mutations.ts', { eager: true });
 const defined = Object.values(modules)
@@ -17,7 +17,14 @@ const names = (list) => list.map(({ name }) => name).toSorted();
 
 const { ws, admin } = await newTeam();
 const thread_id = await newThread(ws, admin);
-const message = await say(ws, admin, thread_id);
+// With a file, so that an edit may leave it without text.
+const [message, file] = [newId(), newId()];
+const storage_path = `ws/${ws}/${thread_id}/${file}`;
+await admin.client.storage
+  .from('attachments')
+  .upload(storage_path, 'a', { contentType: 'text/plain' });
+const attachments = [{ id: file, file_name: 'a.txt', storage_path }];
+await admin.mutate(ws, 'send_message', { id: message, thread_id, body: 'Hello', attachments });
 
 describe('names', () => {
   test('of mutations', async () => {
@@ -76,7 +83,7 @@ describe.each([
   ],
   ['rename_thread', 'threads', 'subject', 1, 120, ws, () => ({ id: thread_id, thread_id, at: 1 })],
   ['send_message', 'messages', 'body', 1, 5000, ws, () => ({ id: newId(), thread_id })],
-  ['edit_message', 'messages', 'body', 1, 5000, ws, () => ({ id: message, thread_id })],
+  ['edit_message', 'messages', 'body', 0, 5000, ws, () => ({ id: message, thread_id })],
 ])('the text of %s', (name, table, field, min, max, stream, otherArgs) => {
   /** What each side makes of the text, or undefined if it refuses it. */
   const inCore = (text) =>
@@ -90,7 +97,7 @@ describe.each([
   }
 
   test.each(['x', '請', '👋'])('has the same bounds, in %s', async (character) => {
-    for (const count of [min - 1, min, max, max + 1]) {
+    for (const count of [Math.max(min - 1, 0), min, max, max + 1]) {
       const text = character.repeat(count);
       const expected = count >= min && count <= max ? text : undefined;
       expect([inCore(text), await inSql(text)], `${count}`).toEqual([expected, expected]);

@@ -44,6 +44,8 @@ test('an edit is marked and updates the snippet, without being new activity', as
   const { last_activity_at } = await threadAs(admin, thread_id);
   const edit = (id, body) => member.mutate(ws, 'edit_message', { id, thread_id, body });
 
+  const emptied = { id: first, thread_id, body: ' ' };
+  expect(await member.attempt(ws, 'edit_message', emptied)).toBe('invalid');
   await edit(last, '👋'.repeat(200));
   await edit(first, 'One');
   expect(await messagesAs(admin, thread_id)).toMatchObject([

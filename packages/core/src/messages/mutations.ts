@@ -49,13 +49,14 @@ export const sendMessage = defineMutation({
 
 export const editMessage = defineMutation({
   name: 'edit_message',
-  args: z.object({ id, thread_id: id, body: storedBody, mentions }).check(fits, saysSomething),
+  // Only a message with files may be left without text, which its row alone can tell.
+  args: z.object({ id, thread_id: id, body: storedBody, mentions }).check(fits),
   ...inThread,
   text: (args) => args.body,
   predict(draft, args, { at }) {
     const message = draft.get(messages, args.id);
     const thread = draft.get(threads, args.thread_id);
-    if (!thread || !message || message.deleted) return;
+    if (!thread || !message || message.deleted || (!args.body && !message.attachments)) return;
     const edited = { ...message, ...resolveMentions(draft, thread, args) };
     if (!dequal(edited, message)) replaceMessage(draft, { ...edited, edited_at: instant(at) });
   },

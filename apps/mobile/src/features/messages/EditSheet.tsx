@@ -1,7 +1,7 @@
 import { editDraftKey } from '@ttt/core/drafts/drafts';
 import type { Written } from '@ttt/core/mentions/predict';
 import { isSame, typedFrom, written } from '@ttt/core/mentions/typed';
-import { body } from '@ttt/core/messages/mutations';
+import { body, optionalBody } from '@ttt/core/messages/mutations';
 import { namesIn } from '@ttt/core/messages/names';
 import type { Message } from '@ttt/core/messages/tables';
 import { useRef } from 'react';
@@ -30,8 +30,7 @@ export function EditSheet({ message, onSave, onClose }: EditSheetProps) {
   const mentions = useMentions({ input, ...draft });
   const { admit, question } = useAskToAdd('save');
   const changed = !isSame(draft.typed, original);
-  // A message of files alone starts with no text.
-  const error = changed ? body.safeParse(draft.typed.text).error : undefined;
+  const { error } = (message.attachments ? optionalBody : body).safeParse(draft.typed.text);
 
   function finish() {
     draft.write(original);

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { readdirSync } from 'node:fs';
+import { readdirSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { once } from 'node:events';
 import { join } from 'node:path';
@@ -7,7 +7,7 @@ import { MOST_FILE_BYTES } from '@ttt/core/attachments/limits';
 import { supabaseFileStore } from '@ttt/server/files/supabase-store';
 import { filesFolder } from '@ttt/server/gateway/storage/blobs';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { newId, newPerson, newTeam, newThread, server } from '../database/support.ts';
+import { newId, newPerson, newTeam, newThread, server, sql } from '../database/support.ts';
 
 const { ws, admin, member, colleague } = await newTeam();
 const thread = await newThread(ws, admin);
@@ -35,6 +35,23 @@ test('the same bytes and name come back, also after a restart', async () => {
   expect(decodeURIComponent(response.headers.get('content-disposition'))).toBe(
     "attachment; filename*=UTF-8''見積書 März #2.pdf",
   );
+});
+
+test('bytes whose row was not committed are gone after a restart, and no others', async () => {
+  const { url } = await stored('kept');
+  const before = onDisk();
+  await sql(`create constraint trigger fail after insert on storage.objects initially deferred
+    for each row execute function suppress_redundant_updates_trigger()`);
+  const { error } = await filesOf(member).upload(newPath(), 'lost', pdf);
+  await sql('drop trigger fail on storage.objects');
+  expect(error).not.toBeNull();
+  expect(onDisk()).not.toEqual(before);
+  // As if the server had died just after that one's commit.
+  writeFileSync(join(server.settings.dataDir, 'incoming', `${before.at(-1)}.unsure`), '');
+
+  await server.restart();
+  expect(onDisk()).toEqual(before);
+  expect(await (await fetch(url)).text()).toBe('kept');
 });
 
 test('a repeated upload is a duplicate, and changes nothing', async () => {

@@ -17,8 +17,9 @@ import { Topics } from './realtime/topics.ts';
 import { rpcRoutes } from './rpc.ts';
 import { sharedSecretKey, type SigningKey } from './signing-key.ts';
 import { openBlobs } from './storage/blobs.ts';
+import { hasObject } from './storage/objects.ts';
 import { storageRoutes } from './storage/storage.ts';
-import { createTokenVerifier } from './tokens.ts';
+import { createTokenVerifier, type VerifyToken } from './tokens.ts';
 
 export interface GatewayOptions {
   databaseUrl: string;
@@ -41,16 +42,22 @@ export async function openGateway(
   const database = openDatabase(databaseUrl, log, (broadcast) => topics.deliver(broadcast));
   try {
     const limits = await readGatewayLimits(database.pool);
-    const verifyToken = limitCalls(createTokenVerifier(signingKey), limits.calls_a_minute);
+    const countCall = limitCalls(limits.calls_a_minute);
+    const readToken = createTokenVerifier(signingKey);
+    const verifyToken: VerifyToken = async (token) => {
+      const caller = await readToken(token);
+      await countCall(caller.userId);
+      return caller;
+    };
     const admit = limitSockets(limits, settings.clientAddressHeader);
     const authorize = createAuthorizer(database.pool, verifyToken, log);
     const routes = new Hono();
     const { requireRoom, floorFor } = await watchDisk(database.pool, settings, log);
     routes.route('/rest/v1/rpc', await rpcRoutes(database, verifyToken, requireRoom, log));
-    const blobs = openBlobs(settings.dataDir, floorFor);
+    const blobs = await openBlobs(settings.dataDir, floorFor, (id) => hasObject(database.pool, id));
     routes.route(
       '/storage/v1',
-      storageRoutes({ database, blobs, verifyToken, secret: secrets.jwt, log }),
+      storageRoutes({ database, blobs, verifyToken, countCall, secret: secrets.jwt, log }),
     );
     return {
       database,

@@ -1,6 +1,5 @@
-import { mkdirSync, rmSync } from 'node:fs';
-import { open, rename, rm, stat, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { glob, mkdir, open, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { basename, join } from 'node:path';
 import { Readable } from 'node:stream';
 import { whileDiskHasRoom } from '../../limits/free-disk.ts';
 
@@ -12,15 +11,28 @@ export interface ByteRange {
 
 export const filesFolder = (dataDir: string) => join(dataDir, 'files');
 
-export type Blobs = ReturnType<typeof openBlobs>;
+/** Marks bytes that are in place while their row is not known to be committed. */
+const UNSURE = '.unsure';
+
+export type Blobs = Awaited<ReturnType<typeof openBlobs>>;
 
 /** The bytes of stored files. Each lies under its row's id, so no path from a client reaches the disk. */
-export function openBlobs(dataDir: string, floorFor: (ownerId: string) => Promise<number>) {
+export async function openBlobs(
+  dataDir: string,
+  floorFor: (ownerId: string) => Promise<number>,
+  hasRow: (id: string) => Promise<boolean>,
+) {
   const folder = filesFolder(dataDir);
   const incoming = join(dataDir, 'incoming');
-  // Whatever a crash interrupted.
-  rmSync(incoming, { recursive: true, force: true });
-  for (const path of [folder, incoming]) mkdirSync(path, { recursive: true, mode: 0o700 });
+  const remove = (id: string) => rm(join(folder, id), { force: true });
+
+  // Whatever a crash or a failed commit left.
+  for await (const mark of glob(`*${UNSURE}`, { cwd: incoming })) {
+    const id = basename(mark, UNSURE);
+    if (!(await hasRow(id))) await remove(id);
+  }
+  await rm(incoming, { recursive: true, force: true });
+  for (const path of [folder, incoming]) await mkdir(path, { recursive: true, mode: 0o700 });
 
   return {
     /**
@@ -39,10 +51,12 @@ export function openBlobs(dataDir: string, floorFor: (ownerId: string) => Promis
           flush: true,
         });
         await record((await stat(part)).size, async () => {
+          await writeFile(part + UNSURE, '');
           await rename(part, join(folder, id));
           const entries = await open(folder);
           await entries.sync().finally(() => entries.close());
         });
+        await rm(part + UNSURE, { force: true });
       } finally {
         await rm(part, { force: true });
       }
@@ -56,6 +70,6 @@ export function openBlobs(dataDir: string, floorFor: (ownerId: string) => Promis
       return Readable.toWeb(file.createReadStream(range)) as ReadableStream<Uint8Array>;
     },
 
-    remove: (id: string) => rm(join(folder, id), { force: true }),
+    remove,
   };
 }

@@ -18,6 +18,11 @@ export async function findObject(sql: Sql, { bucket, path }: FileAddress) {
   return rows[0];
 }
 
+export async function hasObject(sql: Sql, id: string) {
+  const { rowCount } = await sql.query('select from storage.objects where id = $1', [id]);
+  return rowCount === 1;
+}
+
 export async function insertObject(
   sql: Sql,
   { id, bucket, path, ownerId, mime, size }: FileAddress & StoredObject & { ownerId: string },

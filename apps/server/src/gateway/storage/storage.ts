@@ -4,6 +4,7 @@ import { cors } from 'hono/cors';
 import { jwtVerify, SignJWT } from 'jose';
 import { z } from 'zod';
 import type { Database } from '../../database/database.ts';
+import type { CountCall } from '../../limits/calls.ts';
 import { DiskNearlyFull } from '../../limits/free-disk.ts';
 import type { Log } from '../../log.ts';
 import type { VerifyToken } from '../tokens.ts';
@@ -17,6 +18,7 @@ interface StorageParts {
   database: Database;
   blobs: Blobs;
   verifyToken: VerifyToken;
+  countCall: CountCall;
   /** Signs URLs. Their tokens have no role, so they open nothing else. */
   secret: string;
   log: Log;
@@ -25,7 +27,14 @@ interface StorageParts {
 const signRequest = z.object({ expiresIn: z.int().min(1) });
 
 /** Supabase Storage's upload, sign and signed download. Policies decide who may do each. */
-export function storageRoutes({ database, blobs, verifyToken, secret, log }: StorageParts) {
+export function storageRoutes({
+  database,
+  blobs,
+  verifyToken,
+  countCall,
+  secret,
+  log,
+}: StorageParts) {
   const key = Buffer.from(secret);
 
   async function userOf(c: Context) {
@@ -68,6 +77,7 @@ export function storageRoutes({ database, blobs, verifyToken, secret, log }: Sto
       if (url !== `${address.bucket}/${address.path}` || typeof reader !== 'string') {
         throw new StorageError('InvalidJWT', 'This link is not valid, or has expired');
       }
+      await countCall(reader);
       // Asking again means that a link dies with its reader's access.
       return download(blobs, await readable(reader, address), c.req.raw);
     })

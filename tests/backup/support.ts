@@ -7,7 +7,7 @@ import { DATABASE_NAME, startCluster } from '@ttt/server/database/cluster';
 import { withConnection } from '@ttt/server/database/connection';
 import { provision } from '@ttt/server/database/provision';
 import { anonKey } from '@ttt/server/gateway/tokens';
-import { indexMessages } from '@ttt/server/search/indexer';
+import { indexBatch } from '@ttt/server/search/indexer';
 import { startServer } from '@ttt/server/server';
 import { readSettings } from '@ttt/server/settings';
 import { onTestFinished } from 'vitest';
@@ -30,7 +30,7 @@ export async function startFirm() {
   await ana.settle();
   await ben.settle();
   // Or the indexer would change rows after a backup.
-  await indexMessages(server.sql, workspaceId);
+  while (await indexBatch(server.sql, workspaceId));
   const filePath = `ws/${workspaceId}/${id}/${file.id}`;
   return { server, workspaceId, ana, ben, thread: ana.view.get(threads, id), filePath };
 }

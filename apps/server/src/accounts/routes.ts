@@ -1,5 +1,5 @@
 import { AccountError } from '@ttt/core/accounts/account-error';
-import { parseJson } from '@ttt/core/accounts/api';
+import { parseJson } from '@ttt/core/json';
 import * as schemas from '@ttt/core/accounts/schemas';
 import { Hono, type Context } from 'hono';
 import { bodyLimit } from 'hono/body-limit';

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { createReadStream, existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { parseJson } from '@ttt/core/accounts/api';
+import { parseJson } from '@ttt/core/json';
 import { z } from 'zod';
 import { DEMO_MARK } from '../demo/folder.ts';
 import { isNewerRelease, release } from '../release.ts';

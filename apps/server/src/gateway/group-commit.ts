@@ -51,8 +51,9 @@ export function groupCommit(database: Database) {
     }
 
     try {
-      const replies = await database.callAsOwner(statementFor(stream, group), handOn);
-      replies?.split('\n').forEach((reply, index) => group[index]?.resolve(reply));
+      const lines = await database.callAsOwner(statementFor(stream, group), handOn);
+      const replies = lines?.split('\n');
+      group.forEach(({ resolve }, index) => resolve(replies?.[index] ?? null));
     } catch (error) {
       if (group.length === 1) group[0]?.reject(error);
       // One caller's error must not become another's, and a push is safe to repeat.

@@ -1,3 +1,4 @@
+import { parseJson } from '@ttt/core/json';
 import type { Context } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import { RestError } from './rest-error.ts';
@@ -39,19 +40,11 @@ export function readArguments(text: string): { text: string; keys: string[]; str
       `The request body nests deeper than ${maxNesting} levels.`,
     );
   }
-  const body = parse(text);
+  const body = parseJson(text);
   if (typeof body !== 'object' || !body || Array.isArray(body)) {
     throw new RestError(400, 'PGRST102', 'The request body must be a JSON object.');
   }
   return { text, keys: Object.keys(body), stream: 'stream' in body ? body.stream : undefined };
-}
-
-function parse(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
 }
 
 function nestsTooDeep(json: string): boolean {

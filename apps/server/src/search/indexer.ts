@@ -4,17 +4,12 @@ import { repeat } from '../repeat.ts';
 
 const everyMs = 1000;
 
-/** Gives whether there is more. */
-async function indexBatch(pool: Pool, workspaceId: string) {
+/** Indexes a workspace's next messages, and gives whether there are more. */
+export async function indexBatch(pool: Pool, workspaceId: string) {
   const { rows } = await pool.query<{ more: boolean }>('select app.index_messages($1) as more', [
     workspaceId,
   ]);
   return rows[0]?.more === true;
-}
-
-/** Brings a workspace's search index up to date, in one transaction for each batch. */
-export async function indexMessages(pool: Pool, workspaceId: string) {
-  for (let more = true; more;) more = await indexBatch(pool, workspaceId);
 }
 
 /**

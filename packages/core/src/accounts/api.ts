@@ -1,3 +1,4 @@
+import { parseJson } from '../json.ts';
 import type { z } from 'zod';
 import { AccountError, refusal } from './account-error.ts';
 import { deviceClock, type Clock } from '../clock.ts';
@@ -55,13 +56,5 @@ async function exchange(options: ApiOptions, path: string, body?: object) {
     throw new AccountError(code, undefined, { cause });
   } finally {
     cancelTimeout();
-  }
-}
-
-export function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
   }
 }

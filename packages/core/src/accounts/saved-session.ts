@@ -1,4 +1,4 @@
-import { parseJson } from './api.ts';
+import { parseJson } from '../json.ts';
 
 /** One private value on the device. */
 export interface CredentialStorage {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { parseJson, TIMEOUT_MS } from '../accounts/api.ts';
+import { TIMEOUT_MS } from '../accounts/api.ts';
+import { parseJson } from '../json.ts';
 import type { Session } from '../accounts/session.ts';
 import { CallError, Refusal } from '../sync/protocol.ts';
 

@@ -51,8 +51,8 @@ export function groupCommit(database: Database) {
     }
 
     try {
-      const lines = await database.callAsOwner(statementFor(stream, group), handOn);
-      const replies = lines?.split('\n');
+      const answer = await database.callAsOwner(statementFor(stream, group), handOn);
+      const replies = answer?.split('\n');
       group.forEach(({ resolve }, index) => resolve(replies?.[index] ?? null));
     } catch (error) {
       if (group.length === 1) group[0]?.reject(error);

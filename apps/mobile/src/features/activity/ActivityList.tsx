@@ -13,7 +13,7 @@ import { useToday } from '../../ui/useToday';
 import { attempt } from '../sync/attempt';
 import { useClient } from '../sync/useClient';
 import { useSyncStatus } from '../sync/useQuery';
-import { FetchNotice } from '../threads/FetchNotice';
+import { FetchNotice } from '../../ui/FetchNotice';
 import { useRefresh } from '../threads/useRefresh';
 import { ActivityRow } from './ActivityRow';
 import { useActivity } from './useActivity';

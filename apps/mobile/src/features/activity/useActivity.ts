@@ -4,7 +4,7 @@ import { activitySummaries } from '@ttt/core/activity/summaries';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useClient } from '../sync/useClient';
 import { useQuery, useSyncStatus } from '../sync/useQuery';
-import { usePages } from '../threads/usePages';
+import { usePages } from '../sync/usePages';
 
 /** Entries and their texts, a page at a time. For one filter, which must not change. */
 export function useActivity(filter: ActivityFilter) {

@@ -13,7 +13,7 @@ import { ToggleRow } from '../notifications/ToggleRow';
 import { attempt } from '../sync/attempt';
 import { useClient } from '../sync/useClient';
 import { useQuery } from '../sync/useQuery';
-import { useFetch } from '../threads/useFetch';
+import { useFetch } from '../sync/useFetch';
 import { SecretAddress } from './SecretAddress';
 
 const toggles = [

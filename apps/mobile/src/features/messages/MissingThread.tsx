@@ -2,7 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Lock from 'lucide-react-native/icons/lock';
 import { EmptyState } from '../../ui/EmptyState';
 import { Loading } from '../../ui/Loading';
-import type { Fetch } from '../threads/useFetch';
+import type { Fetch } from '../sync/useFetch';
 
 export function MissingThread({ opening, onBack }: { opening: Fetch; onBack: () => void }) {
   if (opening.state === 'done') {

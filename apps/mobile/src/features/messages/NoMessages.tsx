@@ -2,7 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import { EmptyState } from '../../ui/EmptyState';
 import { Loading } from '../../ui/Loading';
-import type { Fetch } from '../threads/useFetch';
+import type { Fetch } from '../sync/useFetch';
 
 interface NoMessagesProps {
   /** The thread has none, as opposed to this device. */

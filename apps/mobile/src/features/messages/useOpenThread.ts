@@ -6,7 +6,7 @@ import { threadById } from '@ttt/core/threads/queries';
 import { useEffect, useState } from 'react';
 import { useClient } from '../sync/useClient';
 import { useQuery } from '../sync/useQuery';
-import { useFetch } from '../threads/useFetch';
+import { useFetch } from '../sync/useFetch';
 
 export interface ThreadAddress {
   threadId: string;

@@ -8,7 +8,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { FAB_CLEARANCE } from '../../ui/Fab';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { useMinute } from '../../ui/useMinute';
-import { FetchNotice } from '../threads/FetchNotice';
+import { FetchNotice } from '../../ui/FetchNotice';
 import { DoneHeading } from './DoneHeading';
 import { ReminderRow } from './ReminderRow';
 import { useReminders } from './useReminders';

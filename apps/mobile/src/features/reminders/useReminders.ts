@@ -5,7 +5,7 @@ import { reminderSections } from '@ttt/core/reminders/queries';
 import { useEffect } from 'react';
 import { useClient } from '../sync/useClient';
 import { useQuery } from '../sync/useQuery';
-import { usePages } from '../threads/usePages';
+import { usePages } from '../sync/usePages';
 
 /** The four sections. Done ones come from the server a page at a time. */
 export function useReminders(now: number) {

@@ -11,7 +11,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Loading } from '../../ui/Loading';
 import { useToday } from '../../ui/useToday';
 import { useSyncStatus } from '../sync/useQuery';
-import { FetchNotice } from '../threads/FetchNotice';
+import { FetchNotice } from '../../ui/FetchNotice';
 import { HitRow } from './HitRow';
 import { useSearch } from './useSearch';
 import { isAt, useThreadBeside } from '../../navigation/open-thread';

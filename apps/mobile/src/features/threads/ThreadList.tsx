@@ -13,7 +13,7 @@ import { quickList } from '../../ui/quick-list';
 import { useToday } from '../../ui/useToday';
 import { useSnoozeClock } from '../snooze/useSnoozeClock';
 import { useQuery } from '../sync/useQuery';
-import { FetchNotice } from './FetchNotice';
+import { FetchNotice } from '../../ui/FetchNotice';
 import { useFinishedPages } from './useFinishedPages';
 import { useRefresh } from './useRefresh';
 import { useRowActions } from './useRowActions';

@@ -1,7 +1,7 @@
 import { loadFinishedThreads } from '@ttt/core/archive/pages';
 import { passes, type ThreadFilter } from '@ttt/core/threads/queries';
 import { useClient } from '../sync/useClient';
-import { usePages } from './usePages';
+import { usePages } from '../sync/usePages';
 
 /** Finished threads come from the server a page at a time. For one filter, which must not change. */
 export function useFinishedPages(filter: ThreadFilter) {

@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { InlineAction } from '../../ui/InlineAction';
-import { Text } from '../../ui/Text';
-import { size, space, useColors } from '../../ui/theme';
+import { InlineAction } from './InlineAction';
+import { Text } from './Text';
+import { size, space, useColors } from './theme';
 
 interface FetchNoticeProps {
   /** What is on its way, in lower case: "earlier messages". */

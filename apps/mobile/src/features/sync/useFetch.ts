@@ -1,5 +1,5 @@
 import { startTransition, useCallback, useEffect, useRef, useState } from 'react';
-import { useSyncStatus } from '../sync/useQuery';
+import { useSyncStatus } from './useQuery';
 
 export interface Fetch {
   state: 'idle' | 'running' | 'done' | 'failed';

@@ -25,6 +25,8 @@ export async function readLetterAside(source: Buffer): Promise<Letter> {
     serialization: 'advanced',
     stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
   });
+  // With no file descriptor to spare, it has no `send`, and its error would end the server.
+  await once(reader, 'spawn');
   let reading: Reading | undefined;
   reader.once('message', (message: Reading) => (reading = message));
   // If this fails the reader has ended, and how it did says more.

@@ -1,7 +1,21 @@
+import { threads } from '@ttt/core/threads/tables';
+import { turnOf } from '@ttt/core/turns/queries';
+import { receive } from '@ttt/server/mail/in/receive';
 import { expect, test } from 'vitest';
+import { deviceOf } from '../database/devices.ts';
 import { messagesAs, newTeam, newThread, say, sql } from '../database/support.ts';
-import { addressOf, answering, arrive, MAILBOX, sendLater, smtp } from './support/office.ts';
-import { picture, replies } from './support/samples.ts';
+import {
+  addressOf,
+  answering,
+  arrive,
+  incoming,
+  MAILBOX,
+  parts,
+  runJobs,
+  sendLater,
+  smtp,
+} from './support/office.ts';
+import { compose, picture, replies } from './support/samples.ts';
 
 const QUESTIONS =
   'Can you deliver the tiles to the site on Friday, before the roofers come?\nHow many pallets?\nYes or no will do, see https://firm.example/plan.';
@@ -219,4 +233,29 @@ test.for([
   await reply({ headers: { 'Auto-Submitted': 'no' }, text: 'I am back' });
   expect(await bodies()).toEqual(['I am back']);
   expect(notices()).toEqual([]);
+});
+
+test('the assignee’s reply counts as seeing the thread, whatever happens there next', async () => {
+  const { ws, admin, member, thread, reply } = await asked();
+  const device = await deviceOf(admin);
+  const turn = () => turnOf(device.view, device.view.get(threads, thread));
+  expect(turn()).toMatchObject({ userId: member.id, unseen: true });
+  await reply({ text: 'Yes' });
+  await say(ws, admin, thread, 'Thanks');
+  await device.client.wake();
+  expect(device.view.get(threads, thread).last_message.snippet).toBe('Thanks');
+  expect(turn()).toMatchObject({ userId: member.id, unseen: false });
+});
+
+test('a reply is posted though the thread is reassigned while it is being read', async () => {
+  const { ws, admin, member, thread, ours, bodies, notices } = await asked();
+  const raw = await compose({ ...answering(member, ours), text: 'Yes' });
+  async function source() {
+    await admin.mutate(ws, 'assign_thread', { thread_id: thread, assignee_id: admin.id });
+    return raw;
+  }
+  await receive(parts, { ...incoming(raw), source });
+  await runJobs();
+  expect([await bodies(), notices()]).toEqual([['Yes'], []]);
+  expect(await admin.load(admin.id, 'thread_openings')).toEqual([]);
 });

@@ -41,7 +41,7 @@ export function turnOf(view: View, thread: Thread): Turn | undefined {
       working &&
       isDelegatedBy(thread, view.userId) &&
       openedAt(view, thread) === undefined &&
-      // Someone who answers by e-mail never opens the thread.
+      // Someone who has acted on it from a list knows of it, without having opened it.
       thread.last_actor_id !== userId,
   };
 }

@@ -12,6 +12,8 @@ export interface Owner {
   thread_id: string | null;
   /** Null if there is no thread, or they can no longer read it. */
   thread_subject: string | null;
+  /** When the thread was assigned to them, or null if it is not theirs. */
+  assigned_at: Date | null;
   /** The disk is too short for anything from them. */
   held_back: boolean;
 }
@@ -19,6 +21,7 @@ export interface Owner {
 export async function ownersOf(pool: Pool, keys: string[]): Promise<Owner[]> {
   const { rows } = await pool.query<Owner>(
     `select keys.*, email, coalesce(display_name, '') as name, subject as thread_subject,
+       case when assignee_id = user_id then coalesce(reassigned_at, threads.created_at) end as assigned_at,
        app.is_held_back(email) as held_back
      from private.mail_keys keys
      join public.users on users.id = user_id

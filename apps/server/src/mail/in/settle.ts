@@ -2,6 +2,7 @@ import { crc32 } from 'node:zlib';
 import { explainRefusal } from '@ttt/core/refusals';
 import type { PoolClient } from 'pg';
 import { pushAs, type Mutation } from '../../push-as.ts';
+import { idFrom } from '../ids.ts';
 import type { Notice } from '../out/notice.ts';
 import type { MailParts } from '../parts.ts';
 import type { Owner } from './owner.ts';
@@ -25,6 +26,7 @@ const MOST_WARNINGS_AN_HOUR = 3;
 /** Posts, queues the member's notice and records the mail as handled: all of it or none. */
 export function settle({ database }: MailParts, settlement: Settlement): Promise<void> {
   const { id, user_id, owner, subject, suspect, exposed, mutations, cuts = [] } = settlement;
+  const opening = owner ? openingBy(owner, id) : [];
   return database.asOwner(async (db) => {
     // A second reader waits here for the first one's commit.
     const { rows } = await db.query<{ warnings: number }>(
@@ -39,7 +41,8 @@ export function settle({ database }: MailParts, settlement: Settlement): Promise
     if (!rows[0]) return;
 
     const problems = [...settlement.problems];
-    const refusal = owner && mutations.length > 0 && (await pushAllOrNone(db, owner, mutations));
+    const refusal =
+      owner && mutations.length > 0 && (await pushAllOrNone(db, owner, [...mutations, ...opening]));
     if (refusal) problems.unshift(explainRefusal(refusal));
     const posted = mutations.length > 0 && !refusal;
     problems.push(...(posted ? await untold(db, settlement) : cuts));
@@ -67,11 +70,19 @@ export function settle({ database }: MailParts, settlement: Settlement): Promise
   });
 }
 
+/** An assignee who answers by mail has seen the thread, and may never open it in the app. */
+function openingBy({ thread_id, assigned_at }: Owner, mailId: string): Mutation[] {
+  const args = { thread_id, assigned_at, at: Date.now() };
+  return assigned_at ? [{ id: idFrom(mailId, 'opening'), name: 'mark_opened', args }] : [];
+}
+
 /** A refused message must not leave its thread behind, empty. */
 async function pushAllOrNone(db: PoolClient, owner: Owner, mutations: Mutation[]) {
   await db.query('savepoint post');
   const refusal = await pushAs(db, owner.user_id, owner.workspace_id, mutations);
-  if (refusal) await db.query('rollback to post');
+  // Only the opening, which comes last, is refused so: the thread has just been reassigned.
+  if (!refusal || refusal === 'not_assignee') return undefined;
+  await db.query('rollback to post');
   return refusal;
 }
 

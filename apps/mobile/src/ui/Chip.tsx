@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type ViewStyle } from 'react-native';
 import type { Option } from './TabRow';
 import { Text } from './Text';
 import { createStyles, radius, size, space } from './theme';
@@ -30,28 +30,36 @@ export function Chip({ label, selected, onPress, role = 'radio' }: ChipProps) {
   );
 }
 
-interface ChipRowProps<Value> {
+interface ChipGroupProps<Value> {
   label: string;
   options: readonly Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
 }
 
+/** Chips of which at most one is on. */
+export function ChipGroup<Value>(props: ChipGroupProps<Value> & { style: ViewStyle }) {
+  const { label, options, value, onChange, style } = props;
+  return (
+    <View role="radiogroup" aria-label={label} style={style}>
+      {options.map((option) => (
+        <Chip
+          key={option.label}
+          label={option.label}
+          selected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+}
+
 /** Filters of which exactly one is on. */
-export function ChipRow<Value>({ label, options, value, onChange }: ChipRowProps<Value>) {
+export function ChipRow<Value>(props: ChipGroupProps<Value>) {
   const styles = useStyles();
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
-      <View role="radiogroup" aria-label={label} style={styles.row}>
-        {options.map((option) => (
-          <Chip
-            key={option.label}
-            label={option.label}
-            selected={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
-        ))}
-      </View>
+      <ChipGroup {...props} style={styles.row} />
     </ScrollView>
   );
 }

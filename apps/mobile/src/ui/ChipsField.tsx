@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Chip } from './Chip';
+import { ChipGroup } from './Chip';
 import type { Option } from './TabRow';
 import { Text } from './Text';
 import { space } from './theme';
@@ -26,16 +26,13 @@ export function ChipsField<Value>(props: ChipsFieldProps<Value>) {
         </Text>
         {children}
       </View>
-      <View role="radiogroup" aria-label={`${label} choices`} style={styles.chips}>
-        {options.map((option) => (
-          <Chip
-            key={option.label}
-            label={option.label}
-            selected={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
-        ))}
-      </View>
+      <ChipGroup
+        label={`${label} choices`}
+        options={options}
+        value={value}
+        onChange={onChange}
+        style={styles.chips}
+      />
       {error ? (
         <Text variant="caption" color="danger" role="alert">
           {error}

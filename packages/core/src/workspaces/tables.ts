@@ -1,9 +1,8 @@
-import type { EnumOf, RowOf } from '../rows.ts';
+import type { RowOf } from '../rows.ts';
 import type { Table } from '../sync/table.ts';
 
 export type Workspace = RowOf<'workspaces'>;
 export type Member = RowOf<'memberships'>;
-export type Role = EnumOf<'member_role'>;
 
 export const workspaces: Table<Workspace> = {
   name: 'workspaces',

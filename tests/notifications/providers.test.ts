@@ -44,7 +44,7 @@ const restoreAlert = (row) =>
   );
 
 describe('Knock', () => {
-  test('Acceptance 2: assignment reaches Knock with the spec’s data', async () => {
+  test('Acceptance 2: assignment reaches Knock with the data that opens its thread', async () => {
     const { token } = await addPhone(max);
     const thread_id = await newThread(ws, ada, max, { subject: 'Quote for client' });
     const message_id = await mention(ws, ada, thread_id, cleo);

@@ -17,7 +17,7 @@ const POLL_MS = 60_000;
 /** Broadcasts can overtake each other and a push's reply; a gap gets this long to close. */
 const GRACE_MS = 100;
 const MOST_WAITING_RANGES = 500;
-/** On a slow line, pages that have come are not kept waiting for the rest. */
+/** After this long, the pages that have come are shown before the next is asked for. */
 const GATHER_MS = 500;
 
 type Place = Pick<Cursor, 'identity' | 'version' | 'horizon'>;

@@ -7,6 +7,7 @@ import type { Client } from '@ttt/core/client';
 import { z } from 'zod';
 import { transport } from '../../platform/credentials';
 import { newId } from '../../platform/ids';
+import { takingTurns } from '../../platform/in-turn';
 import { deviceValue, dropPushAddress, pushAddress } from '../../platform/push';
 
 interface Registration {
@@ -24,14 +25,8 @@ async function read() {
 
 const write = (all: Registration[]) => storage.write(JSON.stringify(all));
 
-let queue: Promise<unknown> = Promise.resolve();
-
 /** One at a time, or a registration could reach the server after its own end. */
-function inTurn(work: () => Promise<void>) {
-  const turn = queue.then(work);
-  queue = turn.catch(() => {});
-  return turn;
-}
+const inTurn = takingTurns();
 
 function isCurrent({ serverUrl, userId }: Omit<Registration, 'id'>, session: Session) {
   const state = session.getState();
@@ -40,7 +35,8 @@ function isCurrent({ serverUrl, userId }: Omit<Registration, 'id'>, session: Ses
 
 export async function register(client: Client, session: Session): Promise<void> {
   const owner = { serverUrl: session.serverUrl, userId: client.userId };
-  await queue;
+  // Waits for the turns already asked for.
+  await inTurn(async () => {});
   const address = await pushAddress(() => serverKey(session));
   await inTurn(async () => {
     if (!isCurrent(owner, session)) return;

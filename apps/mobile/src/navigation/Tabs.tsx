@@ -1,6 +1,6 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useNavigationState } from '@react-navigation/native';
-import { useCallback, type ReactNode } from 'react';
+import type { NavigationState } from '@react-navigation/native';
+import { createContext, use, useCallback, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { ActivityScreen } from '../features/activity/ActivityScreen';
 import { useFormattingAhead } from '../features/formatting/useBlocks';
@@ -24,6 +24,7 @@ export function Tabs() {
     <Tab.Navigator
       // In a browser the stack keeps the history, that of the tabs too.
       backBehavior={inBrowser ? 'none' : 'firstRoute'}
+      layout={withCurrentTab}
       screenLayout={inTabPane}
       tabBar={withBar}
       screenOptions={{ headerShown: false }}
@@ -50,12 +51,19 @@ function Bar({ state, navigation, insets }: BottomTabBarProps) {
   return <TabBar current={state.routes[state.index]?.name} onShow={show} />;
 }
 
+const CurrentTabContext = createContext<string | undefined>(undefined);
+
+/** From the state that the navigator draws: `useNavigationState` can be one navigation behind. */
+function withCurrentTab({ state, children }: { state: NavigationState; children: ReactNode }) {
+  return <CurrentTabContext value={state.routes[state.index]?.key}>{children}</CurrentTabContext>;
+}
+
 function inTabPane({ route, children }: { route: { key: string }; children: ReactNode }) {
   return <TabPane routeKey={route.key}>{children}</TabPane>;
 }
 
 function TabPane({ routeKey, children }: { routeKey: string; children: ReactNode }) {
-  const current = useNavigationState(({ routes, index }) => routes[index]?.key === routeKey);
+  const current = use(CurrentTabContext) === routeKey;
   const shown = useShown() && current;
   // The library only stacks the other tabs behind this one, where the Tab key would find them.
   const hidden = inBrowser && !current;

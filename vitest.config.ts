@@ -9,7 +9,6 @@ export default defineConfig({
     // These only end a test that hangs: real servers on a busy machine need the room.
     testTimeout: 60_000,
     hookTimeout: 60_000,
-    retry: process.env.CI ? 1 : 0,
     expect: { poll: { timeout: 15_000 } },
   },
 });

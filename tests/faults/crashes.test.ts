@@ -17,7 +17,7 @@ if (full) afterAll(() => console.log('Passed:', JSON.stringify(totals)));
 
 test.for(seedsIn(full ?? '1'))(
   'seed %i: kills and outages lose, double and reorder nothing',
-  { retry: 0, timeout: 900_000 },
+  { timeout: 900_000 },
   async (seed) => {
     const random = seededRandom(seed);
     await using running = new AsyncDisposableStack();

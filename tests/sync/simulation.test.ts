@@ -9,7 +9,7 @@ const steps = Number(process.env.SIMULATION_STEPS ?? 500);
 
 test.for(seeds)(
   'seed %i: nothing is lost, doubled, reordered or stale',
-  { retry: 0, timeout: 180_000 },
+  { timeout: 180_000 },
   async (seed) => {
     const server = await startTestServer();
     try {

@@ -5,13 +5,23 @@ const SHELF = 'drafts';
 const RETRY_MS = 2000;
 
 export const replyDraftKey = (threadId: string) => `reply/${threadId}`;
+export const sendBackDraftKey = (threadId: string) => `send-back/${threadId}`;
 export const editDraftKey = (messageId: string) => `edit/${messageId}`;
 export const newThreadDraftKey = (workspaceId: string) => `new-thread/${workspaceId}`;
 
-/** What the user has typed and not sent. Each change is stored at once, so a restart loses none. */
+const recordKey = (key: string) => `${SHELF}/${key}`;
+const json = (value: unknown): string | undefined => JSON.stringify(value);
+
+/**
+ * What the user has typed and not sent. Each change is stored at once, so a restart loses none.
+ * Browser tabs share one draft under each key: a field shows what is here, and keeps no copy.
+ */
 export class Drafts {
-  private values = new Map<string, unknown>();
-  private readonly unsaved = new Set<string>();
+  /** A new map after each change, made here or in another tab. Unchanged values stay the same. */
+  all: ReadonlyMap<string, unknown> = new Map();
+  /** The keys that the store has yet to take, each with the values that this tab has replaced. */
+  private readonly unsaved = new Map<string, Set<string | undefined>>();
+  private readonly listeners = new Set<() => void>();
   private writes = 0;
   private closed = false;
   private cancelRetry: (() => void) | undefined;
@@ -21,7 +31,6 @@ export class Drafts {
   static async open(store: LocalStore, clock: Clock) {
     const drafts = new Drafts(store, clock);
     await drafts.load();
-    // A composer that is open in this tab keeps its text; the next one to open gets the other tab's.
     store.onAnnounced((shelf) => {
       if (shelf === SHELF) drafts.load().catch(() => {});
     });
@@ -33,24 +42,29 @@ export class Drafts {
     this.clock = clock;
   }
 
+  subscribe = (listener: () => void) => {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  };
+
   get size() {
-    return this.values.size;
+    return this.all.size;
   }
 
   get(key: string): unknown {
-    return this.values.get(key);
+    return this.all.get(key);
   }
 
   /**
-   * Takes any JSON value; undefined discards the draft. A failing store shows in the sync status,
-   * and is tried again until it has the draft.
+   * Takes any JSON value. Undefined discards the draft, unless another tab has meanwhile stored
+   * one that this tab never showed. A failing store shows in the sync status, and is tried again
+   * until it has the draft.
    */
   set(key: string, value: unknown) {
-    if (value === undefined && !this.values.has(key)) return;
-    if (value === undefined) this.values.delete(key);
-    else this.values.set(key, value);
-    this.unsaved.add(key);
-    void this.save();
+    const replaced = json(this.all.get(key));
+    if (json(value) === replaced) return;
+    this.unsaved.set(key, (this.unsaved.get(key) ?? new Set()).add(replaced));
+    void this.save(new Map(this.all).set(key, value));
   }
 
   close() {
@@ -58,39 +72,57 @@ export class Drafts {
     this.cancelRetry?.();
   }
 
-  private async save() {
+  private async save(values: ReadonlyMap<string, unknown>) {
     this.cancelRetry?.();
     const write = ++this.writes;
-    const records = [...this.unsaved].map((key) => ({
-      key: `${SHELF}/${key}`,
-      shelf: SHELF,
-      value: this.values.get(key),
+    const changes = [...this.unsaved].map(([key, replaced]) => ({
+      record: { key: recordKey(key), shelf: SHELF, value: values.get(key) },
+      replaced,
     }));
-    const saved = await this.store
-      .update([], () => ({
-        remove: records.map(({ key }) => key),
-        put: records.filter(({ value }) => value !== undefined),
-      }))
-      .then(
-        () => true,
-        () => false,
-      );
+    const put = changes.map(({ record }) => record).filter(({ value }) => value !== undefined);
+    const discards = changes.filter(({ record }) => record.value === undefined);
+    const saving = this.store.update(
+      discards.map(({ record }) => record.key),
+      (found) => ({
+        put,
+        remove: discards
+          .filter(({ record, replaced }) => replaced.has(json(found.get(record.key)?.value)))
+          .map(({ record }) => record.key),
+      }),
+    );
+    this.show(values);
+    const saved = await saving.then(
+      () => true,
+      () => false,
+    );
     if (saved) this.store.announce(SHELF);
     // A later write carries all that this one did.
     if (write !== this.writes || this.closed) return;
-    if (saved) this.unsaved.clear();
-    else this.cancelRetry = this.clock.after(RETRY_MS, () => void this.save());
+    if (!saved) {
+      this.cancelRetry = this.clock.after(RETRY_MS, () => void this.save(this.all));
+      return;
+    }
+    this.unsaved.clear();
+    // Shows the other tab's draft, if one was spared.
+    if (discards.length > 0) this.load().catch(() => {});
   }
 
   private async load(): Promise<void> {
     const writes = this.writes;
     const records = await this.store.readShelf(SHELF);
     if (writes !== this.writes) return this.load();
-    const values = new Map(records.map(({ key, value }) => [key.slice(SHELF.length + 1), value]));
-    for (const key of this.unsaved) {
-      if (this.values.has(key)) values.set(key, this.values.get(key));
-      else values.delete(key);
+    const values = new Map<string, unknown>();
+    for (const record of records) {
+      const key = record.key.slice(SHELF.length + 1);
+      const shown = this.all.get(key);
+      values.set(key, json(shown) === json(record.value) ? shown : record.value);
     }
-    this.values = values;
+    for (const key of this.unsaved.keys()) values.set(key, this.all.get(key));
+    this.show(values);
+  }
+
+  private show(values: ReadonlyMap<string, unknown>) {
+    this.all = new Map([...values].filter(([, value]) => value !== undefined));
+    for (const listener of this.listeners) listener();
   }
 }

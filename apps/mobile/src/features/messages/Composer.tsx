@@ -22,17 +22,21 @@ import { useDraft } from './useDraft';
 import { useCommand } from '../keyboard/commands';
 
 interface ComposerProps {
+  workspaceId: string;
   threadId: string;
   /** Gives whether the message is safe on the device. If not, its text comes back. */
   onSend: (text: Written, files: DraftFile[]) => Promise<boolean>;
 }
 
-/** Holds its own text, so that typing renders nothing else. */
-export function Composer({ threadId, onSend }: ComposerProps) {
+/** Follows its own draft, so that typing renders nothing else. */
+export function Composer({ workspaceId, threadId, onSend }: ComposerProps) {
   const styles = useStyles();
   const cramped = useCramped();
   const input = useRef<TextInputInstance>(null);
-  const draft = useDraft(replyDraftKey(threadId));
+  const draft = useDraft(replyDraftKey(threadId), {
+    workspace_id: workspaceId,
+    thread_id: threadId,
+  });
   const files = useDraftFiles(replyDraftKey(threadId));
   const mentions = useMentions({ input, ...draft });
   const { admit, question } = useAskToAdd('send');

@@ -25,7 +25,8 @@ interface EditSheetProps {
 /** Closing it keeps the text for next time. Only Save and Discard let it go. */
 export function EditSheet({ message, onSave, onClose }: EditSheetProps) {
   const original = typedFrom(message, namesIn(useClient().view, message.workspace_id).nameOf);
-  const draft = useDraft(editDraftKey(message.id), original);
+  const { workspace_id, thread_id } = message;
+  const draft = useDraft(editDraftKey(message.id), { workspace_id, thread_id }, original);
   const input = useRef<TextInputInstance>(null);
   const mentions = useMentions({ input, ...draft });
   const { admit, question } = useAskToAdd('save');

@@ -71,7 +71,7 @@ export function ThreadView({ onBack, ...address }: ThreadAddress & { onBack: () 
         <Loading label="Loading messages" />
       )}
       {!short && turnBar}
-      <Composer threadId={thread.id} onSend={send} />
+      <Composer workspaceId={thread.workspace_id} threadId={thread.id} onSend={send} />
       {sendingBack && <SendBackSheet thread={thread} onClose={() => setSendingBack(false)} />}
     </KeyboardAvoider>
   );

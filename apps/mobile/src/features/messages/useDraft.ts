@@ -1,20 +1,19 @@
+import type { DraftHome, StoredDraft } from '@ttt/core/drafts/thread-drafts';
 import { isSame, NOTHING_TYPED, typedText, type Typed } from '@ttt/core/mentions/typed';
-import { useRef, useState } from 'react';
+import { useSyncExternalStore } from 'react';
 import { useClient } from '../sync/useClient';
 
-/** Text and mentions that survive a restart. `key` must not change, and `blank` is no draft. */
-export function useDraft(key: string, blank = NOTHING_TYPED) {
+/** Text and mentions that survive a restart, and are the same in every tab. `blank` is no draft. */
+export function useDraft(key: string, home: DraftHome, blank = NOTHING_TYPED) {
   const { drafts } = useClient();
-  const [typed, setTyped] = useState(() => typedText.safeParse(drafts.get(key)).data ?? blank);
-  const latest = useRef(typed);
+  const stored = useSyncExternalStore(drafts.subscribe, () => drafts.get(key));
+  const read = (value: unknown) => typedText.safeParse(value).data ?? blank;
 
   return {
-    typed,
+    typed: read(stored),
     /** The draft as it is now, for a handler that may run before the next render. */
-    current: () => latest.current,
-    write: (next: Typed) => {
-      setTyped((latest.current = next));
-      drafts.set(key, isSame(next, blank) ? undefined : next);
-    },
+    current: () => read(drafts.get(key)),
+    write: (next: Typed) =>
+      drafts.set(key, isSame(next, blank) ? undefined : ({ ...next, home } satisfies StoredDraft)),
   };
 }

@@ -70,16 +70,23 @@ begin
   perform app.follow(thread, assignee);
 end $$;
 
-create function workspace_mutations.set_status(m app.mutation) returns void
+-- `details` go into the event beside the status.
+create function app.change_status(m app.mutation, new_status public.thread_status, details jsonb default '{}')
+returns void
 language plpgsql set search_path = '' as $$
 declare
   thread public.threads := app.thread_of(m);
-  new_status public.thread_status := m.args ->> 'status';
 begin
   if app.claim_field(m, thread, 'status', new_status <> thread.status) then
     update public.threads set status = new_status, status_changed_at = app.now() where id = thread.id;
-    perform app.log_event(m, thread, jsonb_build_object('type', 'status', 'status', new_status));
+    perform app.log_event(m, thread, jsonb_build_object('type', 'status', 'status', new_status) || details);
   end if;
+end $$;
+
+create function workspace_mutations.set_status(m app.mutation) returns void
+language plpgsql set search_path = '' as $$
+begin
+  perform app.change_status(m, (m.args ->> 'status')::public.thread_status);
 end $$;
 
 create function workspace_mutations.rename_thread(m app.mutation) returns void

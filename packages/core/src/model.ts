@@ -27,6 +27,7 @@ import type { Model } from './sync/mutation.ts';
 import { assignThread, createThread, renameThread, setStatus } from './threads/mutations.ts';
 import { threads } from './threads/tables.ts';
 import { markOpened, nudge } from './turns/mutations.ts';
+import { sendBackThread } from './turns/send-back.ts';
 import { threadOpenings } from './turns/tables.ts';
 import { renameWorkspace } from './workspaces/mutations.ts';
 import { workspaceIds } from './workspaces/queries.ts';
@@ -71,6 +72,7 @@ export const model: Model = {
     renameThread,
     renameWorkspace,
     reopenReminder,
+    sendBackThread,
     sendMessage,
     setDue,
     setAvatar,

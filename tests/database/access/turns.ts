@@ -1,5 +1,5 @@
-import { participantsOnly } from '../access-world.ts';
-import { newThread, threadAs } from '../support.ts';
+import { inAnyVisibleThread, participantsOnly } from '../access-world.ts';
+import { newId, newThread, threadAs } from '../support.ts';
 
 export async function prepare(w) {
   const { created_at } = await threadAs(w.colleague, w.thread);
@@ -21,6 +21,7 @@ export const workspaceMutations = {
       admin: 'not_assignee',
     },
   ],
+  send_back: inAnyVisibleThread(() => ({ id: newId(), body: 'Not yet' })),
   nudge: [
     {
       args: (w) => ({ thread_id: w.thread, user_id: w.colleague.id }),

@@ -5,7 +5,8 @@ import type { Thread } from '../threads/tables.ts';
 import { deleteMessage, editMessage, sendMessage } from './mutations.ts';
 import type { Message } from './tables.ts';
 
-const argsOf = (text: string | Written) => (typeof text === 'string' ? { body: text } : text);
+export const argsOf = (text: string | Written) =>
+  typeof text === 'string' ? { body: text } : text;
 
 export const reply = (
   client: SyncClient,

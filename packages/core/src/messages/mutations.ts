@@ -21,8 +21,8 @@ export const body = multilineText({
 export const optionalBody = multilineText({ min: 0, max: MOST_BODY_CHARACTERS });
 
 /** A body as it is stored, with tokens for its mentions. The limit is on what the user sees. */
-const storedBody = multilineText({ min: 0, max: MOST_STORED_CHARACTERS });
-const fits = z.refine<Written>(
+export const storedBody = multilineText({ min: 0, max: MOST_STORED_CHARACTERS });
+export const fits = z.refine<Written>(
   (written) => optionalBody.safeParse(shortestText(written)).success,
   'Use at most 5,000 characters.',
 );

@@ -1,4 +1,4 @@
-import { previewFiles } from '../attachments/attachment.ts';
+import { previewFiles, type Attachment } from '../attachments/attachment.ts';
 import { instant, millis } from '../instants.ts';
 import { mentionPreview, resolveMentions, type Written } from '../mentions/predict.ts';
 import type { Rows } from '../sync/row-index.ts';
@@ -43,12 +43,17 @@ function newMessage(
 export const sentMessage = (
   rows: Rows,
   thread: Thread,
-  { mentions, ...args }: Written & { id: string },
+  { id, attachments, ...written }: Written & { id: string; attachments?: Attachment[] },
   context: Pick<MutationContext, 'userId' | 'at'>,
 ) =>
   newMessage(
     thread,
-    { ...args, ...resolveMentions(rows, thread, { body: args.body, mentions }), event: null },
+    {
+      id,
+      attachments: attachments ?? null,
+      ...resolveMentions(rows, thread, written),
+      event: null,
+    },
     context,
   );
 

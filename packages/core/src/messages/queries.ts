@@ -3,6 +3,7 @@ import type { Rows } from '../sync/row-index.ts';
 import type { SendState } from '../sync/send-machine.ts';
 import type { View } from '../sync/view.ts';
 import { threads } from '../threads/tables.ts';
+import { sendBackThread } from '../turns/send-back.ts';
 import { sendMessage } from './mutations.ts';
 import { sentMessage } from './predict.ts';
 import { messages, type Message } from './tables.ts';
@@ -33,7 +34,12 @@ export function conversation(view: View, threadId: string): Conversation {
   const sends = entriesOf(view.outbox(), sendMessage).filter(
     ({ args }) => args.thread_id === threadId,
   );
-  const stateOf = new Map(sends.map(({ args, state }) => [args.id, state]));
+  const stateOf = new Map(
+    [...sends, ...entriesOf(view.outbox(), sendBackThread)].map(({ args, state }) => [
+      args.id,
+      state,
+    ]),
+  );
   const confirmed = run.map((row): ConversationItem => {
     return { id: row.id, message: view.get(messages, row.id) ?? row, delivery: 'sent' };
   });

@@ -7,7 +7,8 @@ import type { Status } from '../threads/tables.ts';
 
 /** What a system message records. Its author is who did it. */
 export type ThreadEvent =
-  | { type: 'status'; status: Status }
+  /** A send-back has a `reason_id`, which names the message that follows it. */
+  | { type: 'status'; status: Status; reason_id?: string }
   | { type: 'assignee'; assignee_id: string }
   | { type: 'subject'; subject: string }
   | { type: 'due'; due_on: string | null }

@@ -19,7 +19,9 @@ export function describeEvent(event: ThreadEvent, actorId: string, { me, nameOf 
   };
   switch (event.type) {
     case 'status':
-      return `${actor} set status to ${statusLabel[event.status]}`;
+      return event.reason_id
+        ? `${actor} sent this back`
+        : `${actor} set status to ${statusLabel[event.status]}`;
     case 'assignee':
       return `${actor} assigned this to ${object(event.assignee_id)}`;
     case 'subject':

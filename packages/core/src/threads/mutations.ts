@@ -74,10 +74,20 @@ export const setStatus = defineMutation({
   // A thread that is being reopened still lies among the finished ones.
   shelf: (args) => [inThread.shelf(args), ...(args.status === 'finished' ? [] : [ARCHIVE_SHELF])],
   predict(draft, { status, ...args }, context) {
-    const thread = decide(draft, args, 'status', status, { type: 'status', status }, context);
-    if (thread) draft.put(threads, { ...thread, status_changed_at: instant(context.at) });
+    decideStatus(draft, args, { type: 'status', status }, context);
   },
 });
+
+/** Predicts `app.change_status`. */
+export function decideStatus(
+  draft: Draft,
+  args: z.output<typeof decision>,
+  event: Extract<ThreadEvent, { type: 'status' }>,
+  context: MutationContext,
+) {
+  const thread = decide(draft, args, 'status', event.status, event, context);
+  if (thread) draft.put(threads, { ...thread, status_changed_at: instant(context.at) });
+}
 
 export const assignThread = defineMutation({
   name: 'assign_thread',

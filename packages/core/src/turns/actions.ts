@@ -1,25 +1,28 @@
+import type { Written } from '../mentions/predict.ts';
+import { argsOf } from '../messages/actions.ts';
 import { MOST_BODY_CHARACTERS } from '../messages/limits.ts';
-import { sendMessage } from '../messages/mutations.ts';
 import { change, type SyncClient } from '../sync/client.ts';
 import { multilineText } from '../text.ts';
 import { decisionOn } from '../threads/actions.ts';
-import { setStatus } from '../threads/mutations.ts';
 import { threads, type Thread } from '../threads/tables.ts';
 import { markOpened, nudge } from './mutations.ts';
 import { turnOf, wasJustNudged } from './queries.ts';
+import { MISSING_REASON, sendBackThread } from './send-back.ts';
 
 export const sendBackReason = multilineText({
   min: 1,
   max: MOST_BODY_CHARACTERS,
-  missing: 'Say what is still to do.',
+  missing: MISSING_REASON,
 });
 
-/** A plain status change, with the reason as an ordinary message after it. */
-export const sendBack = (client: SyncClient, thread: Thread, reason: string) =>
+export const sendBack = (client: SyncClient, thread: Thread, reason: string | Written) =>
   client.mutate(
     thread.workspace_id,
-    change(setStatus, { ...decisionOn(client, thread, 'status'), status: 'in_progress' }),
-    change(sendMessage, { id: client.newId(), thread_id: thread.id, body: reason }),
+    change(sendBackThread, {
+      ...decisionOn(client, thread, 'status'),
+      id: client.newId(),
+      ...argsOf(reason),
+    }),
   );
 
 export async function sendNudge(client: SyncClient, threadId: string) {

@@ -44,6 +44,18 @@ const SABOTAGES = [
     edits: [['not private or thread_id in (select signed_in.private_thread_ids())', 'true']],
     test: 'tests/database/access.test.ts',
   },
+  {
+    name: 'a row of a prediction',
+    file: 'packages/core/src/profiles/mutations.ts',
+    edits: [['if (member) draft.put(memberships, { ...member, ...fields });', '']],
+    test: 'tests/sync/predictions.test.ts',
+  },
+  {
+    name: 'a whole prediction',
+    file: 'packages/core/src/workspaces/mutations.ts',
+    edits: [['predict(draft,', 'forgotten(draft,']],
+    test: 'tests/sync/predictions.test.ts',
+  },
 ];
 
 await launch(async () => {

@@ -1,7 +1,9 @@
+import { isDeepStrictEqual } from 'node:util';
 import { model } from '@ttt/core/model';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startTestServer } from '../support/server.ts';
 import { actions, setScene } from './support/actions.ts';
+import type { Device } from './support/device.ts';
 import { seededRandom } from './support/random.ts';
 import { startTeam } from './support/team.ts';
 
@@ -9,54 +11,97 @@ let server;
 beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.stop());
 
-/** Without what only the server can know: versions, exact times and where a row is shelved. */
-const visible = (row) =>
+// What only the server can know. Anything else that a mutation changes must be predicted.
+
+/** A row's place in its stream, and its shelf on the device. No screen shows them. */
+const UNSEEN_COLUMNS = ['version', 'archived'];
+/** By the server's clock, so only whether they are set can be predicted. */
+const SERVER_TIMES =
+  /^(created|edited|status_changed|reassigned|nudged|last_activity|others_activity|read|done)_at$/;
+/** Orders to the device's cache, which no screen reads. */
+const UNSEEN_TABLES = ['fetched_threads', 'thread_access'];
+/** Their effect is in someone else's stream. */
+const SEEN_ONLY_BY_OTHERS = ['mark_opened'];
+/** A prediction cannot drop rows, so a private thread that I leave stays until the server takes it. */
+const threadLeftBy = (device: Device, entries) =>
+  entries.find(({ name, args }) => name === 'remove_participant' && args.user_id === device.user.id)
+    ?.args.thread_id;
+
+const comparable = (row) =>
   JSON.parse(
     JSON.stringify(row ?? null, (key, value) => {
-      if (key === 'version' || key === 'archived') return undefined;
+      if (UNSEEN_COLUMNS.includes(key)) return undefined;
       if (key === 'decided_at') return Object.keys(value).toSorted();
-      const serverTimes =
-        /^(created|edited|status_changed|reassigned|nudged|last_activity|others_activity|read|done)_at$/;
-      return value && serverTimes.test(key)
-        ? 'some time'
-        : /_(at|from|until|after)$/.test(key) && value
-          ? Date.parse(value)
-          : value;
+      if (value && SERVER_TIMES.test(key)) return 'some time';
+      return value && /_(at|from|until|after)$/.test(key) ? Date.parse(value) : value;
     }),
   );
 
+/** Every row that the device shows, predicted or confirmed. */
+function shownRows({ client }: Device) {
+  const rows = [...client['replica'].rows.all(), ...client['keeper'].predicted.all()];
+  return new Map(
+    rows
+      .filter(({ table }) => !UNSEEN_TABLES.includes(table.name))
+      .map(({ table, row }) => [`${table.name} ${table.key(row)}`, { table, row }]),
+  );
+}
+
+/** Gives whether a row was written after now. Older ones may still arrive, as history. */
+function writtenFromNow({ client }: Device) {
+  const replica = client['replica'];
+  const heads = new Map(replica.streams().map((id) => [id, replica.cursor(id).version]));
+  return ({ table, row }) => row.version > (heads.get(table.stream(row)) ?? 0);
+}
+
 test(
-  'what each mutation shows offline is what the server then confirms',
+  'all that a device shows offline is all that it shows once the server has confirmed it',
   { timeout: 180_000 },
   async () => {
     const { workspaceId, devices } = await startTeam(server, ['Ana', 'Ben', 'Ida']);
     const random = seededRandom('predictions');
     const unchecked = new Set(model.mutations().map(({ name }) => name));
 
-    for (let round = 0; round < 4 || (unchecked.size > 0 && round < 60); round++) {
+    for (let round = 0; round < 6 || (unchecked.size > 0 && round < 100); round++) {
       for (const [name, action] of actions) {
         const device = random.pick(devices);
         await device.settle();
         device.goOffline();
-        await action.run(setScene(device.client, random, workspaceId));
+        const isNew = writtenFromNow(device);
+        const before = shownRows(device);
+        // Many scenes do not allow a given action.
+        for (let tries = 0; tries < 20 && device.view.outbox().length === 0; tries++)
+          await action.run(setScene(device.client, random, workspaceId));
         const entries = device.view.outbox();
-        const predicted = device.client['keeper'].predicted.all();
+        const offline = shownRows(device);
         device.goOnline();
         await device.settle();
 
         const refused = device.view.outbox();
         for (const { id } of refused) await device.client.discard(id);
         if (refused.length > 0) continue;
-        for (const entry of entries) unchecked.delete(entry.name);
-        for (const { table, row } of predicted) {
-          const confirmed = device.view.confirmed.get(table, table.key(row));
-          // Someone who leaves a private thread keeps nothing of it.
-          if (!confirmed && entries[0].args.user_id === device.user.id) continue;
-          expect(visible(row), `${table.name} after ${name}`).toEqual(visible(confirmed));
+
+        const confirmed = shownRows(device);
+        const written = [...confirmed.keys()].filter((key) => isNew(confirmed.get(key)));
+        const left = threadLeftBy(device, entries);
+        let hadEffect = false;
+        for (const key of new Set([...offline.keys(), ...written])) {
+          const [was, predicted, is] = [before, offline, confirmed].map(
+            (rows) => rows.get(key)?.row,
+          );
+          if (predicted === is && was === is) continue;
+          if (left && !is && [predicted.id, predicted.thread_id].includes(left)) continue;
+          expect(comparable(predicted), `${key} after ${name}`).toEqual(comparable(is));
+          hadEffect ||= !isDeepStrictEqual(comparable(was), comparable(is));
         }
+        // A mutation that happened to change nothing says nothing about its prediction.
+        for (const entry of entries)
+          if (hadEffect || SEEN_ONLY_BY_OTHERS.includes(entry.name)) unchecked.delete(entry.name);
       }
     }
     for (const device of devices) device.crash();
-    expect([...unchecked], 'mutations with no action in tests/sync/actions').toEqual([]);
+    expect([...unchecked], 'mutations that no action in tests/sync/actions puts to use').toEqual(
+      [],
+    );
   },
 );

@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { removeThreadActivity } from '../activity/predict.ts';
+import { countFinished } from '../archive/predict.ts';
 import { logEvent } from '../messages/predict.ts';
 import { defineMutation } from '../sync/mutation.ts';
 import { id } from '../text.ts';
@@ -17,6 +19,9 @@ const participation = (name: string, type: 'added' | 'removed') =>
       const others = thread.participant_ids.filter((person) => person !== user_id);
       const participant_ids = joins ? [...others, user_id] : others;
       logEvent(draft, { ...thread, participant_ids }, { type, user_id }, context);
+      if (joins || user_id !== context.userId) return;
+      removeThreadActivity(draft, thread);
+      countFinished(draft, thread, -1, user_id);
     },
   });
 

@@ -1,0 +1,9 @@
+import type { Draft } from '../sync/mutation.ts';
+import type { Thread } from '../threads/tables.ts';
+import { activity } from './tables.ts';
+
+/** Predicts `app.remove_thread_activity` for the signed-in user. */
+export function removeThreadActivity(draft: Draft, thread: Thread) {
+  for (const entry of draft.list(activity, thread.workspace_id))
+    if (entry.thread_id === thread.id) draft.put(activity, { ...entry, removed: true });
+}

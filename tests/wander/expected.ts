@@ -1,0 +1,186 @@
+// What the screens should show, worked out from the database's rows with none of the app's code.
+
+export const STATUS_WORDS = {
+  in_progress: 'In progress',
+  resolved: 'Resolved',
+  finished: 'Finished',
+};
+
+/** Gives one row, whose column `facts` is what `expectedFor` takes. */
+export const FACTS_QUERY = `select json_build_object(${[
+  'workspaces',
+  'memberships',
+  'threads',
+  'thread_reads',
+  'messages',
+  'activity',
+  'reminders',
+]
+  .map((table) => `'${table}', array(select to_json(t) from public.${table} t)`)
+  .join(', ')}) as facts`;
+
+const time = (instant) => (instant ? Date.parse(instant) : 0);
+const newestFirst = (at) => (a, b) => at(b) - at(a) || (a.id < b.id ? 1 : -1);
+const isOpen = ({ status }) => status !== 'finished';
+
+/** `today` is the calendar day on the user's device, as 2027-01-05. */
+export function expectedFor(facts, userId: string, today: string, now = Date.now()) {
+  const memberOf = (workspaceId, id) =>
+    facts.memberships.find((one) => one.workspace_id === workspaceId && one.user_id === id);
+  const membersOf = (workspaceId) =>
+    facts.memberships.filter((one) => one.workspace_id === workspaceId && !one.removed);
+  const workspaces = facts.workspaces.filter(({ id }) => memberOf(id, userId)?.removed === false);
+  const readable = facts.threads.filter(
+    (thread) =>
+      workspaces.some(({ id }) => id === thread.workspace_id) &&
+      (!thread.private || thread.participant_ids.includes(userId)),
+  );
+  const threadsIn = (workspaceId) => readable.filter((one) => one.workspace_id === workspaceId);
+  const markOf = (thread) =>
+    facts.thread_reads.find((one) => one.thread_id === thread.id && one.user_id === userId) ?? {};
+
+  const othersActiveAt = (thread) =>
+    time(thread.last_actor_id === userId ? thread.others_activity_at : thread.last_activity_at);
+  const hasNews = (thread) =>
+    othersActiveAt(thread) >
+    Math.max(
+      time(markOf(thread).last_read_at),
+      time(memberOf(thread.workspace_id, userId).joined_at),
+    );
+  const isFlagged = (thread) => Boolean(markOf(thread).unread_from);
+  const follows = (thread) => markOf(thread).follow === 'following';
+  const isOverdue = ({ status, due_on }) => status === 'in_progress' && due_on && due_on < today;
+
+  function isSnoozed(thread) {
+    const { snoozed_after, snoozed_until } = markOf(thread);
+    if (!isOpen(thread)) return false;
+    return snoozed_after
+      ? othersActiveAt(thread) <= time(snoozed_after)
+      : time(snoozed_until) > now;
+  }
+
+  const views = {
+    mine: (thread) => thread.assignee_id === userId,
+    delegated: (thread) => thread.created_by === userId && thread.assignee_id !== userId,
+    following: follows,
+    everyone: () => true,
+  };
+
+  const rowOf = (thread) => ({
+    subject: thread.subject,
+    status: STATUS_WORDS[thread.status],
+    unread: hasNews(thread) || isFlagged(thread),
+  });
+
+  function select(workspaceId, { status = 'open', sort = 'activity' }, belongs, leads = () => 0) {
+    const day = (thread) => (isOpen(thread) ? (thread.due_on ?? 'none') : 'none, and finished');
+    return threadsIn(workspaceId)
+      .filter(
+        (one) => status === 'all' || (status === 'open' ? isOpen(one) : one.status === status),
+      )
+      .filter(belongs)
+      .toSorted(newestFirst((thread) => time(thread.last_activity_at)))
+      .toSorted((a, b) => (sort === 'due' ? day(a).localeCompare(day(b)) : 0))
+      .toSorted((a, b) => leads(b) - leads(a));
+  }
+
+  const signOffsFirst = (view) => (thread) =>
+    Number(view === 'delegated' && thread.status === 'resolved');
+
+  const activityIn = (workspaceId) =>
+    facts.activity
+      .filter((one) => one.user_id === userId && one.workspace_id === workspaceId && !one.removed)
+      .toSorted(newestFirst((entry) => time(entry.created_at)));
+
+  const reminders = facts.reminders.filter((one) => one.owner_id === userId && !one.deleted);
+
+  return {
+    workspaces: workspaces.map(({ id, name }) => ({ id, name, members: membersOf(id).length })),
+
+    nameOf: (workspaceId, id) => memberOf(workspaceId, id)?.display_name,
+
+    inbox(workspaceId, { view = 'mine', ...filter }) {
+      const listed = (one) => views[view](one) && (filter.status === 'all' || !isSnoozed(one));
+      return select(workspaceId, filter, listed, signOffsFirst(view)).map(rowOf);
+    },
+
+    /** Theirs, and then what I owe them. */
+    memberThreads(workspaceId, memberId, { view = 'delegated', ...filter }) {
+      const theirs = (one) => views[view](one) && one.assignee_id === memberId;
+      const owed = (one) =>
+        memberId !== userId && views.mine(one) && one.created_by === memberId && isOpen(one);
+      return [
+        ...select(workspaceId, filter, theirs, signOffsFirst(view)),
+        ...select(workspaceId, filter, owed),
+      ].map(rowOf);
+    },
+
+    snoozedCount: (workspaceId) => threadsIn(workspaceId).filter(isSnoozed).length,
+
+    unreadCount: (workspaceId) =>
+      threadsIn(workspaceId).filter(
+        (one) =>
+          isOpen(one) && !isSnoozed(one) && ((follows(one) && hasNews(one)) || isFlagged(one)),
+      ).length,
+
+    /** By name. */
+    team(workspaceId, view: 'delegated' | 'everyone') {
+      return membersOf(workspaceId)
+        .filter(({ user_id }) => view === 'everyone' || user_id !== userId)
+        .map(({ user_id, display_name }) => {
+          const theirs = threadsIn(workspaceId).filter(
+            (one) => views[view](one) && one.assignee_id === user_id,
+          );
+          const count = (status) => theirs.filter((one) => one.status === status).length;
+          return {
+            name: display_name,
+            total: view === 'everyone' ? theirs.filter(isOpen).length : theirs.length,
+            inProgress: count('in_progress'),
+            resolved: count('resolved'),
+            overdue: theirs.filter(isOverdue).length,
+          };
+        })
+        .toSorted((a, b) => a.name.localeCompare(b.name));
+    },
+
+    activity: (workspaceId, kind?: string) =>
+      activityIn(workspaceId)
+        .filter((entry) => !kind || entry.kind === kind)
+        .map((entry) => ({
+          subject: readable.find(({ id }) => id === entry.thread_id)?.subject,
+          unread: !entry.read_at,
+        })),
+
+    unreadActivityCount: (workspaceId) =>
+      activityIn(workspaceId).filter(({ read_at }) => !read_at).length,
+
+    /** Soonest first, and then the done ones, latest first. */
+    reminders: reminders
+      .toSorted(
+        (a, b) =>
+          Number(a.done) - Number(b.done) ||
+          time(b.done_at) - time(a.done_at) ||
+          time(a.due_at) - time(b.due_at) ||
+          (a.id < b.id ? -1 : 1),
+      )
+      .map(({ title, done, due_at }) => ({ title, done, overdue: !done && time(due_at) <= now })),
+
+    /** Undefined for a thread that the user cannot read. */
+    thread(threadId) {
+      const thread = readable.find(({ id }) => id === threadId);
+      if (!thread) return undefined;
+      const nameOf = (id) => memberOf(thread.workspace_id, id).display_name;
+      return {
+        subject: thread.subject,
+        status: STATUS_WORDS[thread.status],
+        assignee: nameOf(thread.assignee_id),
+        bodies: facts.messages
+          .filter(({ thread_id, event, body }) => thread_id === threadId && !event && body)
+          .toSorted((a, b) => a.seq - b.seq)
+          .map(({ body }) => body.replace(/<@(.{36})>/g, (_, id) => `@${nameOf(id)}`)),
+      };
+    },
+  };
+}
+
+export type Expected = ReturnType<typeof expectedFor>;

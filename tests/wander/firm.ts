@@ -1,0 +1,86 @@
+import { randomUUID } from 'node:crypto';
+import { DateTime } from 'luxon';
+import { createWorkspace, mutate } from '../support/scene.ts';
+import type { TestServer } from '../support/server.ts';
+
+const inDays = (days: number) => DateTime.now().plus({ days });
+
+/** Two workspaces with threads in every state. Ana and Ben wander; Ida is only a colleague. */
+export async function foundFirm(server: TestServer) {
+  const [ana, ben, ida] = await Promise.all(
+    ['Ana', 'Ben', 'Ida'].map((name) => server.createUser(name)),
+  );
+  const ops = await createWorkspace(server, 'Ops', ana, [ben, ida]);
+  const site = await createWorkspace(server, 'Site', ben, [ana]);
+
+  const threads: any[] = [
+    { subject: 'Annual accounts', from: ana, to: ben, status: 'finished', said: [[ben, 'Filed']] },
+    { subject: 'Old van', from: ben, to: ana, status: 'finished' },
+    { subject: 'Quote for client', from: ana, to: ben, due: 2, said: [[ana, 'Oak or ash', ben]] },
+    {
+      subject: 'Stock count',
+      from: ana,
+      to: ben,
+      status: 'resolved',
+      said: [[ben, 'Counted', ana]],
+    },
+    { subject: 'Fire drill', from: ben, to: ana, due: -3, said: [[ida, 'Client is asking', ana]] },
+    { subject: 'New laptop', from: ben, to: ana, status: 'resolved' },
+    { subject: 'Pay review', from: ana, to: ben, private: true, said: [[ana, 'Between us']] },
+    { subject: 'Dentist', from: ana, to: ana, private: true },
+    { subject: 'Timesheets', from: ana, to: ida, due: 4, repeat: 'weekly' },
+    {
+      subject: 'Window cleaner',
+      from: ida,
+      to: ben,
+      said: [
+        [ida, 'Oak door too'],
+        [ben, 'Noted'],
+      ],
+    },
+    { subject: 'Client visit', from: ida, to: ana },
+    { workspace: site, subject: 'Scaffolding', from: ben, to: ana, said: [[ben, 'Count it', ana]] },
+    { workspace: site, subject: 'Skip hire', from: ana, to: ben, due: -1 },
+  ];
+  for (const { workspace = ops, from, to, status, due, said = [], ...fields } of threads) {
+    const id = randomUUID();
+    const due_on = due && inDays(due).toISODate();
+    await mutate(server, from, workspace, 'create_thread', {
+      id,
+      assignee_id: to.id,
+      due_on,
+      ...fields,
+    });
+    for (const [author, words, mentioned] of said) {
+      const text = mentioned
+        ? { body: `${words} <@${mentioned.id}>`, mentions: [mentioned.id] }
+        : { body: words };
+      await mutate(server, author, workspace, 'send_message', {
+        id: randomUUID(),
+        thread_id: id,
+        ...text,
+      });
+    }
+    if (status)
+      await mutate(server, to, workspace, 'set_status', { thread_id: id, status, at: Date.now() });
+  }
+
+  for (const owner of [ana, ben]) {
+    for (const [title, days, repeat] of [
+      ['Ring the bank', -1],
+      ['Order toner', 2],
+      ['Water plants', 3, 'weekly'],
+    ]) {
+      const due_at = inDays(days).toISO();
+      await mutate(server, owner, owner.id, 'create_reminder', {
+        id: randomUUID(),
+        title,
+        due_at,
+        repeat,
+        alert: false,
+        zone: 'UTC',
+      });
+    }
+  }
+  return { ana, ben, ida, ops, site };
+}

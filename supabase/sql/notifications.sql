@@ -208,11 +208,7 @@ begin
   return (
     select coalesce(jsonb_agg(
       to_jsonb(leased) || jsonb_build_object(
-        'names', (
-          select coalesce(jsonb_object_agg(member.user_id, coalesce(nullif(display_name, ''), email)), '{}')
-          from public.memberships member
-          where member.workspace_id = leased.workspace_id and member.user_id = any (mention_ids || actor_id)
-        )
+        'people', app.with_namesakes(leased.workspace_id, mention_ids || actor_id)
       )
       order by happened_at, id
     ), '[]')

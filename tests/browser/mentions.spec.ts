@@ -110,13 +110,15 @@ test('of two equal names the keyboard picks the second, and a draft keeps it', a
   await ana.keyboard.press('ArrowDown');
   await ana.keyboard.press('Enter');
   await ana.keyboard.type('please ');
-  await expect(field(ana, 'Reply')).toHaveValue('@Sam please mail info@sa');
+  const name = `Sam (${second.email.split('@')[0]})`;
+  await expect(field(ana, 'Reply')).toHaveValue(`@${name} please mail info@sa`);
 
-  await onDevice(ana, '@Sam please mail');
+  await onDevice(ana, 'please mail');
   await ana.reload();
-  await expect(text(ana, `Mentions Sam (${second.email})`)).toBeVisible();
+  await expect(text(ana, `Mentions ${name}`)).toBeVisible();
   await button(ana, 'Send').click();
   await expect.poll(team.told).toEqual([second.id]);
+  await expect(text(ana, `@${name}`)).toBeVisible();
 });
 
 test('a first message mentions, and seeing it marks the mention read', async ({

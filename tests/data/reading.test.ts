@@ -4,7 +4,14 @@ import { noAnswers, questionsAbout, unanswered } from '@ttt/core/imports/questio
 import { readTaskList } from '@ttt/core/imports/task-list';
 import { expect, test } from 'vitest';
 
-const person = (id, name, email) => ({ id, name, email, isMe: id === 'zoe', hasNamesake: false });
+const person = (id, name, email) => ({
+  id,
+  name,
+  label: name,
+  email,
+  isMe: id === 'zoe',
+  hasNamesake: false,
+});
 const members = [
   person('zoe', 'Zoë Lind', 'zoe@example.com'),
   person('ben', 'Ben Okafor', 'ben@example.com'),

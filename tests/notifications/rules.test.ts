@@ -79,6 +79,12 @@ describe('who hears', () => {
     ]);
   });
 
+  test('an alert says which of two namesakes wrote', async () => {
+    await cleo.mutate(cleo.id, 'update_profile', { display_name: 'Max' });
+    await say(ws, max, thread, 'Done');
+    expect(await news(ada)).toMatchObject([{ body: `Max (${max.email.split('@')[0]}): Done` }]);
+  });
+
   test('an edit keeps the mention of B and adds C: only C is told', async () => {
     const id = await mention(ws, ada, thread, max);
     await news(max);

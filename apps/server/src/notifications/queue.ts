@@ -1,4 +1,5 @@
 import type { ThreadEvent } from '@ttt/core/messages/tables';
+import type { Named } from '@ttt/core/workspaces/namesakes';
 import type { Pool } from 'pg';
 
 /** One thing that one person should hear of, as `app.lease_alerts` gives it. */
@@ -15,8 +16,8 @@ export interface Alert {
   body: string | null;
   event: ThreadEvent | null;
   mention_ids: string[] | null;
-  /** The actor's and the mentioned people's, by id. */
-  names: Record<string, string>;
+  /** The actor, the mentioned people, and their namesakes. */
+  people: Named[];
   /** The person's unread Activity. It stays the same until a failure is recorded. */
   badge: number;
   /** Equal for alerts that one transaction caused. */

@@ -1,9 +1,11 @@
 import { snippetOf } from '@ttt/core/formatting/snippet';
 import { describeEvent } from '@ttt/core/messages/wording';
 import { firstCharacters } from '@ttt/core/text';
+import { distinctNames } from '@ttt/core/workspaces/namesakes';
 import type { Alert } from './queue.ts';
 
-const nameIn = (alert: Alert) => (userId: string) => alert.names[userId] ?? 'Someone';
+export const nameIn = (alert: Alert) => (userId: string) =>
+  distinctNames(alert.people).get(userId) ?? 'Someone';
 
 /** Undefined for what the schedule caused. */
 export const actorOf = (alert: Alert) =>

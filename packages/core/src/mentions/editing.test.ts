@@ -10,6 +10,7 @@ const person = (name, digit, email = `p${digit}@firm.example`) => ({
   name,
   email,
   isMe: false,
+  label: name,
   hasNamesake: false,
 });
 const team = [person('Sam', 1), person('Sam', 2), person('Sam Ay', 3), person('Ben', 4)];

@@ -1,3 +1,4 @@
+import { namesIn } from '../messages/names.ts';
 import { foldLetters } from '../search/words.ts';
 import type { View } from '../sync/view.ts';
 import { currentMembers, nameOf } from '../workspaces/queries.ts';
@@ -5,7 +6,10 @@ import type { Thread } from './tables.ts';
 
 export interface Assignee {
   id: string;
+  /** Their own, for matching what is typed, and for a picker that shows the address beside it. */
   name: string;
+  /** The name to show anywhere else, which tells namesakes apart. */
+  label: string;
   email: string;
   isMe: boolean;
   /** Someone else has this name, so only the address tells them apart. */
@@ -14,19 +18,16 @@ export interface Assignee {
 
 /** Who can be given a thread: me, then the others by name. A private one stays with its participants. */
 export function assignees(view: View, workspaceId: string, thread?: Thread): Assignee[] {
-  const members = currentMembers(view, workspaceId);
-  const bearers = new Map<string, number>();
-  for (const name of members.map((member) => foldLetters(nameOf(member))))
-    bearers.set(name, (bearers.get(name) ?? 0) + 1);
-
-  return members
+  const names = namesIn(view, workspaceId);
+  return currentMembers(view, workspaceId)
     .filter(({ user_id }) => !thread?.private || thread.participant_ids.includes(user_id))
     .map((member) => ({
       id: member.user_id,
       name: nameOf(member),
+      label: names.nameOf(member.user_id),
       email: member.email,
       isMe: member.user_id === view.userId,
-      hasNamesake: bearers.get(foldLetters(nameOf(member))) !== 1,
+      hasNamesake: names.nameOf(member.user_id) !== nameOf(member),
     }))
     .sort((a, b) => Number(b.isMe) - Number(a.isMe));
 }

@@ -7,6 +7,7 @@ const people = ['Ben Okafor', 'Benedict Ray', 'Łukasz Nowak', 'Sam Hill', 'Sam 
     name,
     email: `p${index}@x.example`,
     isMe: false,
+    label: name,
     hasNamesake: false,
   }),
 );

@@ -25,7 +25,7 @@ interface TaskPreviewRowProps {
 /** What is still to be answered shows as the file has it. */
 export function TaskPreviewRow({ row, task, members }: TaskPreviewRowProps) {
   const facts = [
-    members.find(({ id }) => id === task.assignee_id)?.name ?? `${row.assignee}?`,
+    members.find(({ id }) => id === task.assignee_id)?.label ?? `${row.assignee}?`,
     row.due && `Due ${task.due_on ? spelledDay(task.due_on) : `${row.due.text}?`}`,
     row.private && 'Private',
     row.note.split('\n', 1)[0],

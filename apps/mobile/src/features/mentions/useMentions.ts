@@ -48,7 +48,7 @@ export function useMentions({ input, typed, current, write }: MentionsOptions) {
 
   function pick(person: Assignee) {
     if (!search) return;
-    const change = insertMention(current(), search, person);
+    const change = insertMention(current(), search, { id: person.id, name: person.label });
     apply(change);
     setForced({ start: change.caret, end: change.caret });
     input.current?.focus();

@@ -57,7 +57,7 @@ export function ParticipantsButton({ thread, onLeft }: { thread: Thread; onLeft:
       )}
       {typeof open === 'object' && (
         <ConfirmDialog
-          title={open.isMe ? 'Leave this thread?' : `Remove ${open.name}?`}
+          title={open.isMe ? 'Leave this thread?' : `Remove ${open.label}?`}
           message={
             open.isMe
               ? 'It goes from your devices, and only someone in it can add you again.'

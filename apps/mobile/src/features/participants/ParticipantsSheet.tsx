@@ -50,7 +50,7 @@ export function ParticipantsSheet({ thread, onAdd, onRemove, onClose }: Particip
             mayRemove(thread, userId, person.id) && (
               <Button
                 label={person.isMe ? 'Leave' : 'Remove'}
-                aria-label={person.isMe ? 'Leave' : `Remove ${person.name}`}
+                aria-label={person.isMe ? 'Leave' : `Remove ${person.label}`}
                 variant="plain"
                 compact
                 onPress={() => onRemove(person)}

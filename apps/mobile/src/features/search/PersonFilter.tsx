@@ -18,7 +18,7 @@ interface PersonFilterProps {
 export function PersonFilter({ value, onChange }: PersonFilterProps) {
   const people = useQuery(assignees, useWorkspace().id);
   const [choosing, setChoosing] = useState(false);
-  const name = people.find(({ id }) => id === value)?.name ?? 'a former member';
+  const name = people.find(({ id }) => id === value)?.label ?? 'a former member';
   return (
     <View style={styles.row}>
       <Pill

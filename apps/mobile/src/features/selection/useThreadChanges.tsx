@@ -45,7 +45,7 @@ export function useThreadChanges(ids: string[], onChanged?: () => void) {
         onChange={(userId) =>
           report(
             changeThreads(client, ids, 'assignee_id', userId),
-            `assigned to ${people.find(({ id }) => id === userId)?.name}`,
+            `assigned to ${people.find(({ id }) => id === userId)?.label}`,
           )
         }
         onClose={close}

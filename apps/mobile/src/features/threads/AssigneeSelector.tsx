@@ -12,7 +12,7 @@ interface AssigneeSelectorProps {
 
 export function AssigneeSelector({ people, value, onChange }: AssigneeSelectorProps) {
   const [choosing, setChoosing] = useState(false);
-  const name = people.find(({ id }) => id === value)?.name ?? 'Nobody';
+  const name = people.find(({ id }) => id === value)?.label ?? 'Nobody';
   return (
     <>
       <Pill

@@ -24,7 +24,11 @@ export function OneLineOffers({ line }: { line: OneLine }) {
       ) : null}
       <View style={styles.chips}>
         {assignee && (
-          <OfferChip icon={UserRound} label={`To ${assignee.name}`} onUndo={line.dismissAssignee} />
+          <OfferChip
+            icon={UserRound}
+            label={`To ${assignee.label}`}
+            onUndo={line.dismissAssignee}
+          />
         )}
         {undecided.length > 0 && (
           <View role="radiogroup" aria-label="Who do you mean?" style={styles.chips}>

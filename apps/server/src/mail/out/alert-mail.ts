@@ -1,7 +1,7 @@
 import { secretAddress } from '@ttt/core/mail/secrets';
 import { plainText } from '@ttt/core/mentions/body';
 import type { Alert } from '../../notifications/queue.ts';
-import { actorOf, wordAlert } from '../../notifications/wording.ts';
+import { actorOf, nameIn, wordAlert } from '../../notifications/wording.ts';
 import { messageIdFrom } from '../ids.ts';
 import { LAST_LINE, lineSums } from '../line-sums.ts';
 import type { Mail } from '../mailer.ts';
@@ -96,10 +96,10 @@ export async function summaryMail(
 }
 
 function blocksOf(alert: Alert, fileNames: string[]): Block[] {
-  const { kind, body, mention_ids, names } = alert;
+  const { kind, body, mention_ids } = alert;
   if (kind !== 'mention' && kind !== 'reply') return [{ text: wordAlert(alert), look: 'label' }];
   const stored = { body: body ?? '', mention_ids: mention_ids ?? [] };
-  const text = plainText(stored, (userId) => names[userId] ?? 'Someone');
+  const text = plainText(stored, nameIn(alert));
   return [
     { text: `${actorOf(alert)} ${kind === 'mention' ? 'mentioned you' : 'wrote'}`, look: 'label' },
     ...(text ? [{ text }] : []),

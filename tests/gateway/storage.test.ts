@@ -132,6 +132,19 @@ test('policies decide who uploads, and where', async () => {
   expect(error.statusCode).toBe('403');
 });
 
+test('a list of links has gaps for what is missing and for what is not mine alike', async () => {
+  const { path } = await stored('one');
+  const missing = newPath();
+  const linksOf = async (person) =>
+    (await filesOf(person).createSignedUrls([path, missing], 60)).data;
+  const [found, gap] = await linksOf(member);
+  expect(await (await fetch(found.signedUrl)).text()).toBe('one');
+  expect(gap).toMatchObject({ path: missing, signedUrl: null, error: expect.any(String) });
+  expect(await linksOf(await newPerson('Eve'))).toEqual([{ ...gap, path }, gap]);
+  const tooMany = await filesOf(member).createSignedUrls(Array(11).fill(path), 60);
+  expect(tooMany.error.message).toContain('1 to 10 paths');
+});
+
 test('a link opens its own file only, until it expires or its reader is removed', async () => {
   const [one, other] = [await stored('one', colleague), await stored('other', colleague)];
   const status = async (url) => (await fetch(url)).status;

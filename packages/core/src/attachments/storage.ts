@@ -27,9 +27,10 @@ export function openStorage(
     async signedUrl({ bucket, path }: StoredFile): Promise<string | undefined> {
       const token = await credentials.accessToken();
       const { storage } = await network.supabase();
-      const { data, error } = await storage.from(bucket).createSignedUrl(path, URL_SECONDS);
-      if (error && error.statusCode !== '404') throw failure(token, error.statusCode);
-      return data?.signedUrl;
+      // Each upload asks first. For a list, a missing file is an answer and not a failed request.
+      const { data, error } = await storage.from(bucket).createSignedUrls([path], URL_SECONDS);
+      if (error) throw failure(token, error.statusCode);
+      return data[0]?.signedUrl ?? undefined;
     },
 
     async upload(file: StoredFile, watch: Pick<UploadRequest, 'signal' | 'onProgress'>) {

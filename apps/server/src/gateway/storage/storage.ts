@@ -24,7 +24,11 @@ interface StorageParts {
   log: Log;
 }
 
+type Address = { bucket: string; path: string };
+
 const signRequest = z.object({ expiresIn: z.int().min(1) });
+const signManyRequest = signRequest.extend({ paths: z.array(z.string()).min(1).max(10) });
+const smallBody = bodyLimit({ maxSize: 2048, onError: invalid });
 
 /** Supabase Storage's upload, sign and signed download. Policies decide who may do each. */
 export function storageRoutes({
@@ -43,31 +47,45 @@ export function storageRoutes({
     return userId;
   }
 
-  async function readable(userId: string, address: { bucket: string; path: string }) {
-    const object = await database.asUser(userId, (sql) => findObject(sql, address));
+  const find = (userId: string, address: Address) =>
+    database.asUser(userId, (sql) => findObject(sql, address));
+
+  async function readable(userId: string, address: Address) {
+    const object = await find(userId, address);
     if (!object) throw noSuchObject();
     return object;
   }
 
+  async function signedUrl(reader: string, { bucket, path }: Address, expiresIn: number) {
+    const url = `${bucket}/${path}`;
+    const token = await new SignJWT({ url, reader })
+      .setProtectedHeader({ alg: 'HS256' })
+      .setExpirationTime(Math.ceil(Date.now() / 1000) + expiresIn)
+      .sign(key);
+    return `/object/sign/${url}?token=${token}`;
+  }
+
   return new Hono()
     .use(cors({ allowMethods: ['GET', 'POST'], maxAge: 86_400 }))
-    .post(
-      '/object/sign/:bucket/:path{.+}',
-      bodyLimit({ maxSize: 1024, onError: invalid }),
-      async (c) => {
-        const userId = await userOf(c);
-        const { expiresIn } =
-          signRequest.safeParse(await c.req.json().catch(invalid)).data ?? invalid();
-        const address = c.req.param();
-        await readable(userId, address);
-        const url = `${address.bucket}/${address.path}`;
-        const token = await new SignJWT({ url, reader: userId })
-          .setProtectedHeader({ alg: 'HS256' })
-          .setExpirationTime(Math.ceil(Date.now() / 1000) + expiresIn)
-          .sign(key);
-        return c.json({ signedURL: `/object/sign/${url}?token=${token}` });
-      },
-    )
+    .post('/object/sign/:bucket', smallBody, async (c) => {
+      const userId = await userOf(c);
+      const { expiresIn, paths } = await bodyOf(c, signManyRequest);
+      const replies = [];
+      for (const path of paths) {
+        const address = { bucket: c.req.param('bucket'), path };
+        const signedURL = (await find(userId, address))
+          ? await signedUrl(userId, address, expiresIn)
+          : null;
+        replies.push({ path, signedURL, error: signedURL ? null : noSuchObject().message });
+      }
+      return c.json(replies);
+    })
+    .post('/object/sign/:bucket/:path{.+}', smallBody, async (c) => {
+      const userId = await userOf(c);
+      const { expiresIn } = await bodyOf(c, signRequest);
+      await readable(userId, c.req.param());
+      return c.json({ signedURL: await signedUrl(userId, c.req.param(), expiresIn) });
+    })
     .get('/object/sign/:bucket/:path{.+}', async (c) => {
       const address = c.req.param();
       const { url, reader } = await jwtVerify(c.req.query('token') ?? '', key).then(
@@ -93,6 +111,13 @@ export function storageRoutes({
     });
 }
 
+async function bodyOf<Body>(c: Context, schema: z.ZodType<Body>) {
+  return schema.safeParse(await c.req.json().catch(invalid)).data ?? invalid();
+}
+
 function invalid(): never {
-  throw new StorageError('InvalidRequest', 'The body must be { expiresIn }, in seconds');
+  throw new StorageError(
+    'InvalidRequest',
+    'The body must be { expiresIn }, in seconds, with 1 to 10 paths if the address has none',
+  );
 }

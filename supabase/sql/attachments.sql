@@ -51,6 +51,12 @@ create policy attachment_uploaders on storage.objects for insert to authenticate
 create policy attachment_readers on storage.objects for select to authenticated
   using (bucket_id = 'attachments' and signed_in.may_read_attachment(name, owner_id));
 
+-- The files that a message shows as its own, without what was set aside from a mail.
+create function app.shown_files(attachments jsonb) returns jsonb
+language sql immutable set search_path = '' as $$
+  select jsonb_path_query_array(attachments, '$[*] ? (!exists(@.aside))')
+$$;
+
 -- Checks and claims the files that a mutation lists, and gives them as a message keeps them.
 create function app.claim_attachments(m app.mutation, thread public.threads) returns jsonb
 language plpgsql set search_path = '' as $$
@@ -61,9 +67,13 @@ declare
   mime text;
   path text;
   bytes bigint;
+  shown constant integer := jsonb_array_length(app.shown_files(m.args -> 'attachments'));
 begin
-  perform app.require(jsonb_array_length(m.args -> 'attachments') <= 10, 'too_many_files');
+  perform app.require(
+    shown <= 10 and jsonb_array_length(m.args -> 'attachments') - shown <= 50, 'too_many_files'
+  );
   for file in select jsonb_array_elements(m.args -> 'attachments') loop
+    perform app.require(not file ? 'aside' or file ->> 'aside' in ('noted', 'quiet'), 'invalid');
     file_name := file ->> 'file_name';
     perform app.require(
       char_length(file_name) <= 255 and file_name !~ '[/\\\u0001-\u001f\u202a-\u202e\u2066-\u2069]',
@@ -84,7 +94,8 @@ begin
       'id', (file ->> 'id')::uuid,
       'kind', case when mime like 'image/%' then 'image' else 'document' end,
       'file_name', file_name, 'mime', mime, 'size_bytes', bytes, 'storage_path', path,
-      'width', (file ->> 'width')::integer, 'height', (file ->> 'height')::integer
+      'width', (file ->> 'width')::integer, 'height', (file ->> 'height')::integer,
+      'aside', file ->> 'aside'
     ));
   end loop;
   return nullif(claimed, '[]');
@@ -92,9 +103,14 @@ end $$;
 
 create function app.files_preview(message public.messages) returns jsonb
 language plpgsql immutable set search_path = '' as $$
+declare
+  shown constant jsonb := app.shown_files(message.attachments);
 begin
+  if shown = '[]' then
+    return '{}';
+  end if;
   return jsonb_build_object('files', jsonb_build_object(
-    'count', jsonb_array_length(message.attachments), 'first', message.attachments #> '{0,file_name}'
+    'count', jsonb_array_length(shown), 'first', shown #> '{0,file_name}'
   ));
 end $$;
 

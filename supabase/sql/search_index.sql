@@ -32,7 +32,7 @@ begin
   end loop;
   if message.attachments is not null then
     select concat_ws(' · ', nullif(searched, ''), string_agg(file ->> 'file_name', ' · '))
-    into searched from jsonb_array_elements(message.attachments) file;
+    into searched from jsonb_array_elements(app.shown_files(message.attachments)) file;
   end if;
   return searched;
 end $$;

@@ -1,8 +1,10 @@
+import type { Aside } from '@ttt/core/attachments/attachment';
 import type { DeviceFiles } from '@ttt/core/attachments/device-files';
 
 export interface PickedFile {
   name: string;
   content: Blob;
+  aside?: Aside;
 }
 
 export interface ShrunkImage {
@@ -22,6 +24,7 @@ export interface NamedFile {
 export interface FileCabinet extends DeviceFiles {
   /** An address for an image view, valid until it is released. */
   lend(id: string): Promise<{ uri: string; release: () => void }>;
+  text(id: string): Promise<string>;
   open(file: NamedFile): Promise<void>;
   /** The share sheet on a phone, and a download in a browser. */
   share(file: NamedFile): Promise<void>;

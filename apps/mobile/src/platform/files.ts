@@ -48,6 +48,7 @@ export async function openFiles(owner: StoreOwner): Promise<FileCabinet> {
     },
 
     lend: async (id) => ({ uri: fileOf(id).uri, release() {} }),
+    text: (id) => fileOf(id).text(),
 
     async open(file) {
       const copy = await namedCopy(file);

@@ -43,6 +43,8 @@ export async function openFiles(owner: StoreOwner): Promise<FileCabinet> {
       return content.size;
     },
 
+    text: async (id) => (await read(id)).text(),
+
     async lend(id) {
       const uri = URL.createObjectURL(await read(id));
       return { uri, release: () => URL.revokeObjectURL(uri) };

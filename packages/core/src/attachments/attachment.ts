@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { characterCount, firstCharacters, id } from '../text.ts';
-import { extensionOf, mimeOf, MOST_ATTACHMENTS, MOST_FILE_BYTES } from './limits.ts';
+import { extensionOf, mimeOf, MOST_ASIDES, MOST_ATTACHMENTS, MOST_FILE_BYTES } from './limits.ts';
 
 const MOST_NAME_CHARACTERS = 255;
 
@@ -13,18 +13,34 @@ const attachment = z.object({
   storage_path: z.string(),
   width: z.int().optional(),
   height: z.int().optional(),
+  /**
+   * Set aside from a mail, as a signature or a logo is, and shown only when asked for. Its message
+   * points to one that is `noted`; one that is `quiet` is found in the message's menu.
+   */
+  aside: z.enum(['noted', 'quiet']).optional(),
 });
 
-export const attachments = z.array(attachment).min(1).max(MOST_ATTACHMENTS);
-
 export type Attachment = z.output<typeof attachment>;
+export type Aside = Attachment['aside'];
+
+/** The files that a message shows as its own. */
+export const shownFiles = <File extends { aside?: Aside }>(files: File[] | null) =>
+  files?.filter(({ aside }) => !aside) ?? [];
+export const asideFiles = <File extends { aside?: Aside }>(files: File[] | null) =>
+  files?.filter(({ aside }) => aside) ?? [];
+
+export const attachments = z
+  .array(attachment)
+  .min(1)
+  .refine((files) => shownFiles(files).length <= MOST_ATTACHMENTS)
+  .refine((files) => asideFiles(files).length <= MOST_ASIDES);
 
 /** A file that has no thread yet. */
 export type DraftFile = Omit<Attachment, 'storage_path'>;
 
 /** Describes a file in which `fileProblem` found none. */
 export function draftFile(
-  file: Pick<DraftFile, 'id' | 'file_name' | 'size_bytes' | 'width' | 'height'>,
+  file: Pick<DraftFile, 'id' | 'file_name' | 'size_bytes' | 'width' | 'height' | 'aside'>,
 ): DraftFile {
   const mime = mimeOf(file.file_name) ?? 'application/octet-stream';
   const kind = mime.startsWith('image/') ? 'image' : 'document';
@@ -52,8 +68,10 @@ export interface FilesPreview {
   first: string;
 }
 
-export const previewFiles = ([first, ...others]: Attachment[]) =>
-  first && { files: { count: others.length + 1, first: first.file_name } };
+export function previewFiles(files: Attachment[]) {
+  const [first, ...others] = shownFiles(files);
+  return first && { files: { count: others.length + 1, first: first.file_name } };
+}
 
 export const describeFiles = ({ count, first }: FilesPreview) =>
   count === 1 ? `attached ${first}` : `attached ${count} files`;

@@ -1,4 +1,6 @@
 export const MOST_ATTACHMENTS = 10;
+/** Besides those, of what was set aside from a mail. */
+export const MOST_ASIDES = 50;
 export const MOST_FILE_BYTES = 25 * 1024 * 1024;
 /** On the long side. */
 export const MOST_IMAGE_PIXELS = 2048;

@@ -1,3 +1,4 @@
+import { shownFiles } from '../attachments/attachment.ts';
 import { deviceClock } from '../clock.ts';
 import { millis } from '../instants.ts';
 import { plainText, type NameOf } from '../mentions/body.ts';
@@ -86,7 +87,7 @@ const subjectText = (thread: Thread) => thread.subject;
 
 /** Like `app.searched_text` in SQL: without names, a mention holds no word. */
 const messageText = (message: Message, nameOf: NameOf = () => ' ') =>
-  [plainText(message, nameOf), ...(message.attachments ?? []).map((file) => file.file_name)]
+  [plainText(message, nameOf), ...shownFiles(message.attachments).map((file) => file.file_name)]
     .filter(Boolean)
     .join(' · ');
 

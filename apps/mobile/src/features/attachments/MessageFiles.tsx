@@ -1,4 +1,4 @@
-import type { Attachment } from '@ttt/core/attachments/attachment';
+import { shownFiles, type Attachment } from '@ttt/core/attachments/attachment';
 import { attachmentFile } from '@ttt/core/attachments/stored-file';
 import type { Message } from '@ttt/core/messages/tables';
 import { ActivityIndicator, View } from 'react-native';
@@ -19,7 +19,7 @@ interface MessageFilesProps {
 
 export function MessageFiles({ message, sending, onView, onLongPress }: MessageFilesProps) {
   const styles = useStyles();
-  const files = message.attachments ?? [];
+  const files = shownFiles(message.attachments);
   const images = files.filter(({ kind }) => kind === 'image');
   const documents = files.filter(({ kind }) => kind !== 'image');
 
@@ -45,7 +45,7 @@ export function MessageFiles({ message, sending, onView, onLongPress }: MessageF
   );
 }
 
-function Document(props: { message: Message; file: Attachment; onLongPress: () => void }) {
+export function Document(props: { message: Message; file: Attachment; onLongPress?: () => void }) {
   const { message, file, onLongPress } = props;
   const styles = useStyles();
   const { busy, open, share } = useFileActions(attachmentFile(message, file), file.file_name);

@@ -47,7 +47,7 @@ export function Conversation({ thread, targetId, opening, list, footer }: Conver
 
   const [menu, setMenu] = useState<{ id: string; step: MenuStep }>();
   const menuRow = menu && rows.find(({ id }) => id === menu.id);
-  const openMenu = useCallback((id: string) => setMenu({ id, step: 'menu' }), []);
+  const openMenu = useCallback((id: string, step: MenuStep = 'menu') => setMenu({ id, step }), []);
   const [viewedId, setViewedId] = useState<string>();
   const viewed = viewedId && findImage(rows, viewedId);
   const retry = useCallback((entryId: string) => attempt(client.retry(entryId)), [client]);

@@ -1,3 +1,4 @@
+import { shownFiles } from '@ttt/core/attachments/attachment';
 import { millis } from '@ttt/core/instants';
 import type { MessageRow } from '@ttt/core/messages/timeline';
 import { clockTime } from '@ttt/core/messages/times';
@@ -7,15 +8,17 @@ import { MenuTarget } from '../../ui/MenuTarget';
 import { Text } from '../../ui/Text';
 import { size, space } from '../../ui/theme';
 import { MessageFiles } from '../attachments/MessageFiles';
+import { RestOfMailLink } from '../mail/RestOfMailLink';
 import { ReactionBar } from '../reactions/ReactionBar';
 import { UnsentMark } from '../threads/UnsentMark';
 import { FailedNotice } from './FailedNotice';
 import { AVATAR_SIZE, rowFrame } from './layout';
 import { MessageBody } from './MessageBody';
+import type { MenuStep } from './MessageMenu';
 
 /** These must keep their identity, or every row renders again. */
 export interface MessageActions {
-  onMenu: (messageId: string) => void;
+  onMenu: (messageId: string, step?: MenuStep) => void;
   onView: (imageId: string) => void;
   onRetry: (entryId: string) => void;
 }
@@ -29,13 +32,15 @@ export function MessageItem({ row, highlighted, onMenu, onView, onRetry }: Messa
   const { id, message, author, continues, delivery, failure } = row;
   const sending = delivery === 'queued' || delivery === 'sending';
   const openMenu = () => onMenu(id);
+  const hasFiles = shownFiles(message.attachments).length > 0;
   const content = (
     <>
       {(message.body !== '' || message.deleted) && (
         <MessageBody message={message} unsent={delivery !== 'sent'} />
       )}
-      {message.attachments && (
-        <MessageFiles {...{ message, sending, onView }} onLongPress={openMenu} />
+      {hasFiles && <MessageFiles {...{ message, sending, onView }} onLongPress={openMenu} />}
+      {message.attachments?.some(({ aside }) => aside === 'noted') && (
+        <RestOfMailLink onPress={() => onMenu(id, 'rest-of-mail')} onLongPress={openMenu} />
       )}
     </>
   );
@@ -57,7 +62,7 @@ export function MessageItem({ row, highlighted, onMenu, onView, onRetry }: Messa
           // Beside the text, so that the row keeps its height when the message arrives.
           <View style={styles.line}>
             <View style={styles.words}>{content}</View>
-            {sending && !message.attachments && <UnsentMark state="sending" />}
+            {sending && !hasFiles && <UnsentMark state="sending" />}
           </View>
         ) : (
           <>

@@ -1,3 +1,4 @@
+import { asideFiles, shownFiles } from '@ttt/core/attachments/attachment';
 import { editDraftKey } from '@ttt/core/drafts/drafts';
 import { plainText } from '@ttt/core/mentions/body';
 import type { Written } from '@ttt/core/mentions/predict';
@@ -7,12 +8,15 @@ import type { MessageRow } from '@ttt/core/messages/timeline';
 import type { Thread } from '@ttt/core/threads/tables';
 import Copy from 'lucide-react-native/icons/copy';
 import Link from 'lucide-react-native/icons/link';
+import Mail from 'lucide-react-native/icons/mail';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import { ChoiceSheet, type Choice } from '../../ui/ChoiceSheet';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { useSession } from '../accounts/useSession';
+import { SHOW_REST_OF_MAIL } from '../mail/RestOfMailLink';
+import { RestOfMailSheet } from '../mail/RestOfMailSheet';
 import { ReactionPicker } from '../reactions/ReactionPicker';
 import { useMarkUnread } from '../reads/useMarkUnread';
 import { attempt } from '../sync/attempt';
@@ -21,7 +25,7 @@ import { copy } from '../threads/copy';
 import { pathOf } from '../threads/thread-link';
 import { EditSheet } from './EditSheet';
 
-export type MenuStep = 'menu' | 'edit' | 'delete' | 'discard';
+export type MenuStep = 'menu' | 'edit' | 'delete' | 'discard' | 'rest-of-mail';
 
 interface MessageMenuProps {
   thread: Thread;
@@ -38,6 +42,7 @@ export function MessageMenu({ thread, row, step, onStep, onClose }: MessageMenuP
   const { serverUrl } = useSession().session;
   const markUnread = useMarkUnread(thread, message.created_at);
 
+  if (step === 'rest-of-mail') return <RestOfMailSheet message={message} onClose={onClose} />;
   if (step === 'edit') {
     const save = (text: Written) => attempt(rewrite(client, message, text));
     return <EditSheet message={message} onSave={save} onClose={onClose} />;
@@ -71,12 +76,16 @@ export function MessageMenu({ thread, row, step, onStep, onClose }: MessageMenuP
   }
 
   const { nameOf } = namesIn(client.view, message.workspace_id);
-  const fileNames = (message.attachments ?? []).map((file) => file.file_name).join('\n');
+  const fileNames = shownFiles(message.attachments)
+    .map((file) => file.file_name)
+    .join('\n');
   const choices: Choice[] = [
     message.body === ''
       ? { label: 'Copy file names', icon: Copy, onPress: () => copy('File names', fileNames) }
       : { label: 'Copy text', icon: Copy, onPress: () => copy('Text', plainText(message, nameOf)) },
   ];
+  if (asideFiles(message.attachments).length > 0)
+    choices.push({ label: SHOW_REST_OF_MAIL, icon: Mail, onPress: () => onStep('rest-of-mail') });
   if (!failure) {
     const link = serverUrl + pathOf(thread, message.id);
     choices.push({ label: 'Copy link', icon: Link, onPress: () => copy('Link', link) });

@@ -56,7 +56,10 @@ begin
     insert into public.activity (user_id, workspace_id, thread_id, message_id, kind, actor_id, created_at)
     values (person, thread.workspace_id, thread.id, message, kind, actor, app.now())
     on conflict (message_id, user_id) do update
-    set removed = false, read_at = null, created_at = excluded.created_at;
+    set kind = excluded.kind, removed = false, read_at = null, created_at = excluded.created_at;
+    if app.ends_snooze(kind) then
+      perform app.end_snooze(thread, person);
+    end if;
   end if;
 end $$;
 
@@ -70,11 +73,36 @@ end $$;
 create trigger record_first_assignment after insert on public.threads
   for each row execute function app.record_first_assignment();
 
+-- The Inbox hides finished threads, so a reply there would show nowhere else. Those whom it
+-- mentions have their entry already.
+create function app.record_late_reply(reply public.messages) returns void
+language plpgsql set search_path = '' as $$
+declare
+  thread constant public.threads := (select threads from public.threads where id = reply.thread_id);
+begin
+  perform app.record_activity(thread, person, 'reply', reply.author_id, reply.id)
+  from app.late_reply_readers(thread) person where person <> all (reply.mention_ids);
+end $$;
+
+-- The followers of a finished thread, and its assignee unless they have muted it.
+create function app.late_reply_readers(thread public.threads) returns setof uuid
+language sql stable set search_path = '' as $$
+  select person from (
+    select user_id from public.thread_reads where thread_id = thread.id and follow = 'following'
+    union
+    select thread.assignee_id
+    except
+    select user_id from public.thread_reads where thread_id = thread.id and follow = 'muted'
+  ) people (person)
+  where thread.status = 'finished' and app.can_read(thread, person)
+$$;
+
 create function app.record_event() returns trigger
 language plpgsql set search_path = '' as $$
 declare
   thread public.threads;
   event_type constant text := new.event ->> 'type';
+  sent_back_to uuid;
   follower uuid;
 begin
   select * into thread from public.threads where id = new.thread_id;
@@ -83,10 +111,17 @@ begin
       thread, (new.event ->> 'assignee_id')::uuid, 'assignment', new.author_id, new.id
     );
   elsif event_type = 'status' then
+    if thread.status = 'in_progress' then
+      perform app.skip_chases(thread.id, new.author_id);
+    end if;
+    if new.event ? 'reason_id' and app.can_read(thread, thread.assignee_id) then
+      sent_back_to := thread.assignee_id;
+      perform app.record_activity(thread, sent_back_to, 'sent_back', new.author_id, new.id);
+    end if;
     for follower in
       select user_id from public.thread_reads
       where thread_id = thread.id and follow = 'following' and user_id <> new.author_id
-        and app.can_read(thread, user_id)
+        and user_id is distinct from sent_back_to and app.can_read(thread, user_id)
     loop
       perform app.record_activity(thread, follower, 'status', new.author_id, new.id);
       -- Few people open each thread that was finished.

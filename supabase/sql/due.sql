@@ -16,6 +16,7 @@ begin
   if app.claim_field(m, thread, 'due_on', day is distinct from thread.due_on) then
     update public.threads set due_on = day where id = thread.id;
     perform app.log_event(m, thread, jsonb_build_object('type', 'due', 'due_on', day));
+    perform app.announce_due(m, thread, day);
   end if;
 end $$;
 

@@ -55,12 +55,16 @@ declare
   thread public.threads;
   person uuid;
 begin
+  select * into thread from public.threads where id = new.thread_id;
   if tg_op = 'UPDATE' then
+    -- Without the mention, a reply to a finished thread is still that.
+    update public.activity set kind = 'reply'
+    where message_id = new.id and kind = 'mention' and user_id <> all (new.mention_ids)
+      and new.created_at > thread.status_changed_at and user_id in (select app.late_reply_readers(thread));
     update public.activity set removed = true
-    where message_id = new.id and user_id <> all (new.mention_ids) and not removed;
+    where message_id = new.id and kind = 'mention' and user_id <> all (new.mention_ids) and not removed;
   end if;
 
-  select * into thread from public.threads where id = new.thread_id;
   for person in select unnest(new.mention_ids) except select unnest(old.mention_ids) loop
     perform app.follow(thread, person);
     perform app.record_activity(thread, person, 'mention', new.author_id, new.id);

@@ -82,7 +82,9 @@ begin
     last_message = preview,
     last_activity_at = written.created_at,
     last_actor_id = author_id,
-    others_activity_at = case when last_actor_id = author_id then others_activity_at else last_activity_at end
+    undeleted_activity_at = null,
+    others_activity_at = case when last_actor_id = author_id then others_activity_at
+      else coalesce(undeleted_activity_at, last_activity_at) end
   from written where id = thread_id;
 end $$;
 call app.plan_by_index('app.append_messages');
@@ -132,6 +134,7 @@ declare
   thread public.threads;
   added app.new_message;
   additions app.new_message[];
+  late_reply_ids uuid[] := '{}';
 begin
   for sending in
     select mutation, threads, (
@@ -150,11 +153,17 @@ begin
       select * into added.body, added.mention_ids from app.resolve_mentions(m, added.body);
     end if;
     additions := additions || added;
+    if thread.status = 'finished' then
+      late_reply_ids := late_reply_ids || added.id;
+    end if;
     if sending.follow is distinct from 'following' then
       perform app.follow(thread, m.user_id);
     end if;
   end loop;
   perform app.append_messages(additions);
+  if late_reply_ids <> '{}' then
+    perform app.record_late_reply(messages) from public.messages where id = any (late_reply_ids);
+  end if;
 end $$;
 call app.plan_by_index('app.send_messages');
 
@@ -194,5 +203,7 @@ begin
   where id = message.id
   returning * into message;
   perform app.refresh_preview(message);
+  perform app.withdraw_from_unread(message);
+  update public.activity set removed = true where message_id = message.id and not removed;
   perform app.forget_broadcasts(m.stream_id, mentioning => message.id, since => message.created_at);
 end $$;

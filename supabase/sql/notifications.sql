@@ -29,17 +29,27 @@ end $$;
 create trigger alert_of_thread after insert on public.threads
   for each row execute function app.alert_of_thread();
 
+-- A send-back is two messages and one alert, which goes with the second: its reason.
 create function app.alert_of_messages() returns trigger
 language plpgsql set search_path = '' as $$
 begin
   insert into private.alert_events
     (thread_id, message_id, actor_id, people, kind, followers_kind, happened_at)
   select
-    thread_id, id, author_id, mention_ids, 'mention',
-    case when event is null then 'reply' else 'status' end, created_at
-  from added where event is null or event ->> 'type' = 'status';
+    thread_id, id, author_id,
+    case when sent_back is null then mention_ids else array_remove(mention_ids, assignee_id) || assignee_id end,
+    coalesce(sent_back, 'mention'),
+    coalesce(sent_back, case when event is null then 'reply' else 'status' end), created_at
+  from added left join lateral (
+    select 'sent_back' as sent_back, assignee_id
+    from public.messages before join public.threads on threads.id = before.thread_id
+    where before.thread_id = added.thread_id and before.seq = added.seq - 1
+      and before.event ->> 'reason_id' = added.id::text
+  ) cause on true
+  where event is null or event ->> 'type' = 'status' and not event ? 'reason_id';
   return null;
 end $$;
+call app.plan_by_index('app.alert_of_messages');
 
 create trigger alert_of_messages after insert on public.messages
   referencing new table as added for each statement execute function app.alert_of_messages();
@@ -120,7 +130,8 @@ language sql stable set search_path = '' as $$
   end
 $$;
 
--- Who may still be told what. Every channel goes by this, at each attempt to send.
+-- Who may still be told what. Every channel goes by this, at each attempt to send. An alert stands
+-- if any toggle that covers it is on.
 create view app.standing_alerts with (security_invoker) as
 select alert.*, thread.workspace_id, thread.subject, message.body, message.event, message.mention_ids,
   (thread.due_on < (now() at time zone person.time_zone)::date) is true as past_due
@@ -133,29 +144,37 @@ left join public.messages message on message.id = alert.message_id
 left join public.thread_reads mark on mark.thread_id = alert.thread_id and mark.user_id = alert.user_id
 left join public.activity entry on entry.message_id = alert.message_id and entry.user_id = alert.user_id
 left join private.devices device on device.id = alert.device_id
+cross join lateral (
+  select
+    person.notify_assignments and thread.assignee_id = alert.user_id as as_assignee,
+    person.notify_mentions and alert.user_id = any (message.mention_ids) as as_mentioned,
+    mark.follow = 'following'
+      and (mark.snoozed_until > alert.happened_at and thread.status <> 'finished') is not true as as_follower
+) hears
 where not member.removed and app.takes_part(thread, alert.user_id)
   and (alert.device_id is null or device.user_id = alert.user_id)
-  and message.deleted is not true
+  and (message.deleted is not true or alert.kind = 'sent_back')
   and (mark.last_read_at >= alert.happened_at) is not true
   and entry.read_at is null
-  and (
-    alert.kind in ('reply', 'status') and mark.snoozed_until > alert.happened_at
-      and thread.status <> 'finished'
-  ) is not true
   -- A chase that is armed again was about another day.
   and (alert.kind not in ('due', 'overdue') or thread.due_on is not null and not exists (
     select from private.schedule where thread_id = thread.id and kind = alert.kind
   ))
   and case alert.kind
-    when 'assignment' then person.notify_assignments and thread.assignee_id = alert.user_id
-    when 'mention' then person.notify_mentions and alert.user_id = any (message.mention_ids)
-    when 'reply' then
-      person.notify_replies and mark.follow = 'following' and alert.user_id <> all (message.mention_ids)
-    when 'status' then person.notify_statuses and mark.follow = 'following'
-    when 'due' then person.notify_assignments and thread.status = 'in_progress'
-      and thread.assignee_id = alert.user_id
-    when 'overdue' then
-      person.notify_assignments and thread.status = 'in_progress'
+    when 'assignment' then as_assignee
+    -- A mention that an edit added is no new reply.
+    when 'mention' then as_mentioned or as_follower and person.notify_replies
+      and alert.user_id = any (message.mention_ids) and alert.happened_at = message.created_at
+    when 'reply' then as_follower and person.notify_replies and not as_mentioned
+    when 'status' then as_follower and person.notify_statuses
+    when 'sent_back' then
+      as_assignee or as_mentioned or as_follower and (person.notify_statuses or person.notify_replies)
+    when 'due_sooner' then as_assignee and thread.status = 'in_progress'
+      and thread.due_on = (message.event ->> 'due_on')::date
+    when 'due' then as_assignee and thread.status = 'in_progress'
+    -- Whoever has reopened it since knows.
+    when 'overdue' then person.notify_assignments and thread.status = 'in_progress'
+      and thread.status_changed_at <= alert.happened_at
     when 'nudge' then person.notify_assignments and alert.user_id = app.waits_on(thread)
     else person.notify_assignments
   end;

@@ -57,6 +57,40 @@ begin
   on conflict (thread_id, user_id) do update set unread_from = place;
 end $$;
 
+-- The thread's start and the messages that make it unread, by anyone but `except_by`: the newest.
+create function app.newest_action(thread public.threads, except_by uuid, out actor uuid, out at timestamptz)
+language sql stable set search_path = '' as $$
+  (
+    select author_id, created_at from public.messages
+    where thread_id = thread.id and not deleted and author_id is distinct from except_by
+      -- These are on record without counting as activity.
+      and (
+        event ->> 'type' = 'repeated'
+        or event ->> 'type' = 'handover' and thread.status = 'finished' and created_at > thread.status_changed_at
+      ) is not true
+    order by seq desc limit 1
+  )
+  union all
+  select thread.created_by, thread.created_at where thread.created_by is distinct from except_by
+  order by 2 desc limit 1
+$$;
+
+-- A deleted message is nothing to read. The thread keeps its place in the lists.
+create function app.withdraw_from_unread(message public.messages) returns void
+language plpgsql set search_path = '' as $$
+begin
+  update public.threads set (last_actor_id, undeleted_activity_at, others_activity_at) = (
+    select actor, nullif(at, last_activity_at), (app.newest_action(threads, except_by => actor)).at
+    from app.newest_action(threads, except_by => null)
+  )
+  where id = message.thread_id;
+  -- For those who have read it, it was the reply that ended their snooze, and that stays so.
+  update public.thread_reads set snoozed_after = null
+  where thread_id = message.thread_id and user_id <> message.author_id
+    and snoozed_after < message.created_at and last_read_at >= message.created_at
+    and app.can_read((select threads from public.threads where id = message.thread_id), user_id);
+end $$;
+
 -- Those who have lost the thread are left alone: even this flag would tell them its status.
 create function app.archive_reads() returns trigger
 language plpgsql set search_path = '' as $$

@@ -44,21 +44,25 @@ end $$;
 create trigger archive_opening after update of status, participant_ids on public.threads
   for each row execute function app.archive_opening();
 
--- Goes to whoever the thread waits on, which `user_id` must still be.
+-- Goes to whoever the thread waits on, which `user_id` must still be. Each person takes one for a
+-- thread in 24 hours.
 create function workspace_mutations.nudge(m app.mutation) returns void
 language plpgsql set search_path = '' as $$
 declare
   thread public.threads := app.thread_of(m);
   person constant uuid := app.waits_on(thread);
+  recent constant jsonb := (
+    select coalesce(jsonb_agg(nudge), '[]') from jsonb_array_elements(thread.nudges) nudge
+    where (nudge ->> 'nudged_at')::timestamptz > app.now() - interval '24 hours'
+  );
 begin
   perform app.require(
     person = (m.args ->> 'user_id')::uuid and person <> m.user_id and app.can_read(thread, person),
     'not_their_turn'
   );
-  perform app.require(
-    thread.nudged_at is null or thread.nudged_at <= app.now() - interval '24 hours', 'already_nudged'
-  );
-  update public.threads set nudged_at = app.now() where id = thread.id;
+  perform app.require(not recent @> jsonb_build_array(jsonb_build_object('user_id', person)), 'already_nudged');
+  update public.threads set nudges = recent || jsonb_build_object('user_id', person, 'nudged_at', app.now())
+  where id = thread.id;
   perform app.log_event(m, thread, jsonb_build_object('type', 'nudge', 'user_id', person));
   perform app.record_activity(thread, person, 'nudge', m.user_id, m.id);
   perform app.alert(thread.id, person, 'nudge', m.user_id, m.id);

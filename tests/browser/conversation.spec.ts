@@ -1,6 +1,7 @@
 import { expect, submitSignIn } from './support/fixtures.ts';
 import { button, field, heading, text } from './support/locators.ts';
 import { networkOf } from './support/network.ts';
+import { mutate } from '../support/scene.ts';
 import { bodies, choose, longPress, message, row, test } from './support/threads.ts';
 
 test('formatting and links render, and all else stays text', async ({ ops, quote, signIn }) => {
@@ -89,5 +90,21 @@ test('a snoozed thread returns by the clock with no network', async ({ page, ops
   await button(page, 'Snooze').click();
   await expect(text(page, 'Nothing assigned to you')).toBeVisible();
   await page.clock.fastForward('01:01:00');
+  await expect(row(page, 'Quote for client')).toBeVisible();
+});
+
+test('an open thread says that it is snoozed, and wakes', async ({
+  server,
+  ops,
+  quote,
+  signIn,
+}) => {
+  const snooze = { thread_id: quote.id, until: '2090-01-01T09:00Z' };
+  await mutate(server, ops.ben, ops.id, 'snooze_thread', snooze);
+  const page = await signIn(ops.ben, quote.path);
+  await expect(text(page, /^Snoozed until .*2090/)).toBeVisible();
+  await button(page, 'Wake').click();
+  await expect(text(page, /^Snoozed until/)).toBeHidden();
+  await button(page, 'Back').click();
   await expect(row(page, 'Quote for client')).toBeVisible();
 });

@@ -13,14 +13,27 @@ test('Acceptance 6: team count', async ({ server, ops: { id, ana, ben }, signIn 
   await start('His own', ben, ben);
 
   const page = await signIn(ana, '/team');
-  await expect(button(page, 'Ben, 2 in progress, 3 threads')).toBeVisible();
+  await expect(button(page, 'Ben, 2 in progress, 3 threads, 1 finished')).toBeVisible();
   await expect(button(page, /^Ana/)).toBeHidden();
   await setStatus(quote, 'resolved');
-  await button(page, 'Ben, 1 in progress, 3 threads, 1 to sign off').click();
+  await button(page, 'Ben, 1 in progress, 3 threads, 1 to sign off, 1 finished').click();
 
   await expect(text(page, 'Stock count')).toBeVisible();
   await expect(text(page, /Lease|own$/)).toBeHidden();
-  await page.getByRole('radio', { name: 'Finished' }).click();
+  await button(page, 'Show 1 finished thread').click();
+  await expect(text(page, 'Lease')).toBeVisible();
+});
+
+test('a count of only finished threads leads to them', async ({
+  server,
+  ops: { id, ana, ben },
+  signIn,
+}) => {
+  const thread_id = await createThread(server, id, { subject: 'Lease', from: ana, to: ben });
+  await mutate(server, ana, id, 'set_status', { thread_id, status: 'finished' });
+  const page = await signIn(ana, '/team');
+  await button(page, 'Ben, 1 thread, 1 finished').click();
+  await button(page, 'Show 1 finished thread').click();
   await expect(text(page, 'Lease')).toBeVisible();
 });
 

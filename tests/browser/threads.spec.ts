@@ -86,6 +86,12 @@ test('the header reassigns, renames, mutes and links', async ({ server, ops, quo
   await button(ben, 'Back').click();
   await tab(ben, 'Following').click();
   await expect(text(ben, 'Nothing followed')).toBeVisible();
+
+  await ben.goto(quote.path);
+  await choose(ben, 'Thread menu', /^Unmute/);
+  await button(ben, 'Back').click();
+  await tab(ben, 'Following').click();
+  await expect(row(ben, 'Kitchen quote')).toBeVisible();
 });
 
 test('New thread checks its fields, finds people and keeps a draft', async ({ server, signIn }) => {

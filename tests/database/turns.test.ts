@@ -1,5 +1,5 @@
 import { threads } from '@ttt/core/threads/tables';
-import { turnOf } from '@ttt/core/turns/queries';
+import { turnOf, wasJustNudged } from '@ttt/core/turns/queries';
 import { expect, test } from 'vitest';
 import { deviceOf } from './devices.ts';
 import { messagesAs, newTeam, newThread, sql, threadAs } from './support.ts';
@@ -85,12 +85,30 @@ test('a nudge goes to whoever the thread waits on, once a day', async () => {
   expect(await nudges(member)).toHaveLength(1);
 
   await sql(`select app.open_stream('${ws}');
-    update public.threads set nudged_at = nudged_at - interval '24 hours' where id = '${thread_id}';
+    update public.threads set nudges = jsonb_set(nudges, '{0,nudged_at}', to_jsonb(now() - interval '24 hours'))
+    where id = '${thread_id}';
     select app.publish()`);
-  await member.mutate(ws, 'set_status', { thread_id, status: 'resolved' });
-  expect(await nudge(admin, member)).toBe('not_their_turn');
-  expect(await nudge(member, admin)).toBeNull();
-  expect(await nudges(admin)).toHaveLength(1);
+  expect(await nudge(admin, member)).toBeNull();
+  expect((await threadAs(admin, thread_id)).nudges).toHaveLength(1);
+});
+
+test('a nudge and its limit belong to the person, whoever has the turn next', async () => {
+  const { ws, admin, member, colleague } = await newTeam();
+  const thread_id = await newThread(ws, admin, member);
+  const nudge = (from, to) => from.attempt(ws, 'nudge', { thread_id, user_id: to.id });
+  const shownAsNudged = async ({ id }) =>
+    wasJustNudged(await threadAs(admin, thread_id), id, Date.now());
+
+  expect(await nudge(admin, member)).toBeNull();
+  await admin.mutate(ws, 'assign_thread', { thread_id, assignee_id: colleague.id });
+  expect([await shownAsNudged(member), await shownAsNudged(colleague)]).toEqual([true, false]);
+  expect(await nudge(admin, colleague)).toBeNull();
+
+  await colleague.mutate(ws, 'set_status', { thread_id, status: 'resolved' });
+  expect(await nudge(admin, colleague)).toBe('not_their_turn');
+  expect(await nudge(colleague, admin)).toBeNull();
+  await admin.mutate(ws, 'set_status', { thread_id, status: 'in_progress' });
+  expect(await nudge(admin, colleague)).toBe('already_nudged');
 });
 
 test.each([

@@ -124,11 +124,28 @@ describe('who hears', () => {
   ])('%s turns off just that kind', async (toggle, kind) => {
     await set(max, { [toggle]: false });
     await newThread(ws, ada, max);
+    await max.mutate(ws, 'set_follow', { thread_id: thread, follow: 'muted' });
     await mention(ws, ada, thread, max);
+    const early = await kinds(max);
+    await max.mutate(ws, 'set_follow', { thread_id: thread, follow: 'following' });
     await say(ws, ada, thread);
     await resolve(ada);
     const all = ['assignment', 'mention', 'reply', 'status'];
-    expect(await kinds(max)).toEqual(all.filter((other) => other !== kind));
+    expect([...early, ...(await kinds(max))]).toEqual(all.filter((other) => other !== kind));
+  });
+
+  test('with Mentions off, a mention still comes as the reply that it is, once', async () => {
+    await set(max, { notify_mentions: false });
+    await mention(ws, ada, thread, max);
+    expect(await news(max)).toMatchObject([{ body: 'Ada mentioned you: @Max please check' }]);
+
+    const id = await say(ws, ada, thread);
+    await ada.mutate(ws, 'edit_message', { id, thread_id: thread, ...mentioning(max) });
+    expect(await kinds(max)).toEqual(['reply']);
+
+    await set(max, { notify_replies: false });
+    await mention(ws, ada, thread, max);
+    expect(await kinds(max)).toEqual([]);
   });
 
   test('SQL alerts one person of a new kind with one call', async () => {

@@ -22,10 +22,11 @@ test('a snooze silences replies but not mentions, and a reaction alerts nobody',
 
   await member.mutate(ws, 'snooze_thread', { thread_id, until: '2090-01-01T09:00Z' });
   await say(ws, admin, thread_id);
+  expect(await heard()).toEqual([]);
   await mention(ws, admin, thread_id, member);
   expect(await heard()).toEqual(['mention']);
 
-  await member.mutate(ws, 'snooze_thread', { thread_id });
+  // The mention has ended the snooze.
   await say(ws, admin, thread_id);
   expect(await heard()).toEqual(['mention', 'reply']);
 });

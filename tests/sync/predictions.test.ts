@@ -17,20 +17,24 @@ afterAll(() => server.stop());
 const UNSEEN_COLUMNS = ['version', 'archived'];
 /** By the server's clock, so only whether they are set can be predicted. */
 const SERVER_TIMES =
-  /^(created|edited|status_changed|reassigned|nudged|last_activity|others_activity|read|done)_at$/;
+  /^(created|edited|status_changed|reassigned|nudged|last_activity|others_activity|undeleted_activity|read|done)_at$/;
 /** Orders to the device's cache, which no screen reads. */
 const UNSEEN_TABLES = ['fetched_threads', 'thread_access'];
 /** Their effect is in someone else's stream. */
 const SEEN_ONLY_BY_OTHERS = ['mark_opened'];
+/** Worked out from history that a device may lack. They change only what others have unread. */
+const FROM_HISTORY = {
+  delete_message: ['last_actor_id', 'undeleted_activity_at', 'others_activity_at'],
+};
 /** A prediction cannot drop rows, so a private thread that I leave stays until the server takes it. */
 const threadLeftBy = (device: Device, entries) =>
   entries.find(({ name, args }) => name === 'remove_participant' && args.user_id === device.user.id)
     ?.args.thread_id;
 
-const comparable = (row) =>
+const comparable = (row, unknown = []) =>
   JSON.parse(
     JSON.stringify(row ?? null, (key, value) => {
-      if (UNSEEN_COLUMNS.includes(key)) return undefined;
+      if (UNSEEN_COLUMNS.includes(key) || unknown.includes(key)) return undefined;
       if (key === 'decided_at') return Object.keys(value).toSorted();
       if (value && SERVER_TIMES.test(key)) return 'some time';
       return value && /_(at|from|until|after)$/.test(key) ? Date.parse(value) : value;
@@ -84,6 +88,7 @@ test(
         const confirmed = shownRows(device);
         const written = [...confirmed.keys()].filter((key) => isNew(confirmed.get(key)));
         const left = threadLeftBy(device, entries);
+        const unknown = entries.flatMap((entry) => FROM_HISTORY[entry.name] ?? []);
         let hadEffect = false;
         for (const key of new Set([...offline.keys(), ...written])) {
           const [was, predicted, is] = [before, offline, confirmed].map(
@@ -91,7 +96,9 @@ test(
           );
           if (predicted === is && was === is) continue;
           if (left && !is && [predicted.id, predicted.thread_id].includes(left)) continue;
-          expect(comparable(predicted), `${key} after ${name}`).toEqual(comparable(is));
+          expect(comparable(predicted, unknown), `${key} after ${name}`).toEqual(
+            comparable(is, unknown),
+          );
           hadEffect ||= !isDeepStrictEqual(comparable(was), comparable(is));
         }
         // A mutation that happened to change nothing says nothing about its prediction.

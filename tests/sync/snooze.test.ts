@@ -7,7 +7,8 @@ import { changeStatus, startThread } from '@ttt/core/threads/actions';
 import { listThreads, threadById, unreadCount } from '@ttt/core/threads/queries';
 import { DateTime, Settings } from 'luxon';
 import { beforeEach, expect, test } from 'vitest';
-import { server } from '../database/support.ts';
+import { newId, server } from '../database/support.ts';
+import { mutate } from '../support/scene.ts';
 import { startTeam } from './support/team.ts';
 
 const LATER = Date.UTC(2090, 0);
@@ -18,6 +19,7 @@ const inbox = (device, awakeAt = Date.now()) =>
   listThreads(device.view, { workspaceId: ws, view: 'everyone', status: 'open', awakeAt }).map(
     ({ thread }) => thread.subject,
   );
+const asAna = (name, args) => mutate(server, ana.user, ws, name, { thread_id: id, ...args });
 async function settle() {
   for (const device of [ana, ben, ana]) await device.settle();
 }
@@ -34,7 +36,7 @@ beforeEach(async () => {
   return () => team.devices.forEach((device) => device.crash());
 });
 
-test('until a time: out of my Inbox and count, whatever is said, then back on top', async () => {
+test('until a time: out of my Inbox and count, through replies, then back on top', async () => {
   await snooze(ben.client, on(ben), LATER);
   await reply(ana.client, on(ana), 'Any news?');
   await startThread(ana.client, ws, { subject: 'Newer', body: '', assignee_id: ana.user.id });
@@ -66,6 +68,59 @@ test('a thread that only I have written in can wait for its first answer', async
   await changeStatus(ben.client, on(ben), 'resolved');
   await settle();
   expect(inbox(ana)).toEqual(['Quote']);
+});
+
+const callsOnBen = {
+  'a mention': () =>
+    asAna('send_message', { id: newId(), body: `<@${ben.user.id}>`, mentions: [ben.user.id] }),
+  async 'a reassignment'() {
+    await asAna('assign_thread', { assignee_id: ana.user.id });
+    await asAna('assign_thread', { assignee_id: ben.user.id });
+  },
+  'a nudge': () => asAna('nudge', { user_id: ben.user.id }),
+  'a nearer due day': () => asAna('set_due', { due_on: '2080-01-01' }),
+  async 'a send-back'() {
+    await asAna('set_status', { status: 'resolved' });
+    await asAna('send_back', { id: newId(), body: 'No VAT' });
+  },
+};
+
+test.each(Object.entries(callsOnBen))('%s ends a snooze, but not a later one', async (_, call) => {
+  await snooze(ben.client, on(ben), LATER);
+  await snooze(ana.client, on(ana), LATER);
+  await settle();
+  await call();
+  await settle();
+  expect([inbox(ben), unreadCount(ben.view, ws), inbox(ana)]).toEqual([['Quote'], 1, []]);
+
+  await snooze(ben.client, on(ben), LATER);
+  await settle();
+  expect(inbox(ben)).toEqual([]);
+});
+
+test('a snooze made offline does not hide a mention that I had not received', async () => {
+  ben.goOffline();
+  await callsOnBen['a mention']();
+  await snooze(ben.client, on(ben), LATER);
+  ben.goOnline();
+  await settle();
+  expect(inbox(ben)).toEqual(['Quote']);
+});
+
+test.each([
+  ['read', ['Quote']],
+  ['unread', []],
+])('until a reply: one that is deleted while %s leaves the Inbox as %j', async (state, listed) => {
+  await snooze(ben.client, on(ben), 'reply');
+  await settle();
+  const message = { id: newId() };
+  await asAna('send_message', { ...message, body: 'Wrong thread' });
+  await settle();
+  if (state === 'read') await markThreadRead(ben.client, id);
+  await settle();
+  await asAna('delete_message', message);
+  await settle();
+  expect(inbox(ben)).toEqual(listed);
 });
 
 test('undo brings back the snooze that was there before', async () => {

@@ -24,7 +24,7 @@ export const refusalWording: Record<string, string> = {
   still_assigned: 'Assign the thread to someone else first.',
   not_assignee: 'The thread is now assigned to someone else.',
   not_their_turn: 'The thread no longer waits on that person.',
-  already_nudged: 'This thread has had its nudge for the day.',
+  already_nudged: 'They have already been nudged about this in the last 24 hours.',
   no_such_message: 'That message no longer exists.',
   no_such_reminder: 'That reminder was deleted.',
   ...fileRefusals,

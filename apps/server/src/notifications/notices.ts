@@ -35,7 +35,13 @@ type Group = [Alert, ...Alert[]];
 const groups = (alerts: Alert[], keyOf: (alert: Alert) => string) =>
   [...Map.groupBy(alerts, keyOf).values()] as Group[];
 
-const weights: Record<string, number> = { assignment: 4, mention: 3, status: 1, reply: 0 };
+const weights: Record<string, number> = {
+  assignment: 4,
+  sent_back: 4,
+  mention: 3,
+  status: 1,
+  reply: 0,
+};
 const weight = ({ kind }: Alert) => weights[kind] ?? 2;
 
 function single(alerts: Group): Notice {

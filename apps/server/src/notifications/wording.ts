@@ -23,6 +23,8 @@ export function wordAlert(alert: Alert): string {
       return `${actor} mentioned you: ${quote(alert)}`;
     case 'reply':
       return `${actor}: ${quote(alert) || 'Sent a file'}`;
+    case 'sent_back':
+      return [`${actor} sent this back`, quote(alert)].filter(Boolean).join(': ');
     case 'due':
       return alert.past_due ? 'This is overdue' : 'This is due today';
     case 'overdue':

@@ -2,7 +2,7 @@ import { loadThreads } from '../archive/pages.ts';
 import { messages, messageShelf } from '../messages/tables.ts';
 import { loadPage, loadRows, type PagePlace } from '../pages.ts';
 import type { SyncClient } from '../sync/client.ts';
-import type { ActivityFilter } from './queries.ts';
+import { messageIdsOf, type ActivityFilter } from './queries.ts';
 import { ACTIVITY_SHELF, type ActivityEntry } from './tables.ts';
 
 /** What `activity_page` gives at a time. */
@@ -26,13 +26,20 @@ export async function loadActivity(
 /** Brings the entries' threads and messages into the view, asking the server only for what it lacks. */
 export async function loadActivityTexts(client: SyncClient, entries: ActivityEntry[]) {
   const lacking = () =>
-    entries.flatMap(({ message_id: id, thread_id }) =>
-      id && !client.view.get(messages, id) ? { id, thread_id } : [],
+    entries.flatMap((entry) =>
+      messageIdsOf(client.view, entry)
+        .filter((id) => !client.view.get(messages, id))
+        .map((id) => ({ id, thread_id: entry.thread_id })),
     );
+  async function fetchLacking() {
+    for (const wanted = lacking(); wanted.length > 0;) {
+      const ids = wanted.splice(0, MESSAGES_A_CALL).map(({ id }) => id);
+      await loadRows(client, 'messages_by_id', { ids });
+    }
+  }
   await Promise.all(lacking().map(({ thread_id }) => client.loadShelf(messageShelf(thread_id))));
   await loadThreads(client, [...new Set(entries.map(({ thread_id }) => thread_id))]);
-  for (const wanted = lacking(); wanted.length > 0;) {
-    const ids = wanted.splice(0, MESSAGES_A_CALL).map(({ id }) => id);
-    await loadRows(client, 'messages_by_id', { ids });
-  }
+  await fetchLacking();
+  // The send-backs among them have now named their reasons.
+  await fetchLacking();
 }

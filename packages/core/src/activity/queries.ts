@@ -1,4 +1,5 @@
 import { millis } from '../instants.ts';
+import { messages } from '../messages/tables.ts';
 import type { View } from '../sync/view.ts';
 import { activity, isNew, type ActivityEntry, type ActivityKind } from './tables.ts';
 
@@ -17,6 +18,13 @@ export const activityEntries = (view: View, filter: ActivityFilter): ActivityEnt
   entriesIn(view, filter).sort(
     (a, b) => millis(b.created_at) - millis(a.created_at) || (a.id < b.id ? 1 : -1),
   );
+
+/** The messages that an entry shows: its own, and then a send-back's reason, once that is known. */
+export function messageIdsOf(view: View, { message_id }: ActivityEntry): string[] {
+  if (!message_id) return [];
+  const event = view.get(messages, message_id)?.event;
+  return event?.type === 'status' && event.reason_id ? [message_id, event.reason_id] : [message_id];
+}
 
 /** The device holds all of these. */
 export const unreadActivity = (view: View, filter: ActivityFilter) =>

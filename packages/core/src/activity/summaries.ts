@@ -6,7 +6,7 @@ import { describeEvent, type Names } from '../messages/wording.ts';
 import type { View } from '../sync/view.ts';
 import { firstCharacters } from '../text.ts';
 import { threads } from '../threads/tables.ts';
-import { activityEntries, type ActivityFilter } from './queries.ts';
+import { activityEntries, messageIdsOf, type ActivityFilter } from './queries.ts';
 import { isNew, type ActivityEntry } from './tables.ts';
 
 /** What a row of Activity shows. */
@@ -29,17 +29,18 @@ export function activitySummaries(view: View, filter: ActivityFilter, most: numb
     .slice(0, most)
     .map((entry): ActivitySummary => {
       const thread = view.get(threads, entry.thread_id);
-      const message = view.get(messages, entry.message_id ?? '');
-      const text = message && snippetOf(message, names.nameOf);
+      const shown = messageIdsOf(view, entry).map((id) => view.get(messages, id));
+      const quoted = shown.at(-1);
+      const text = quoted && snippetOf(quoted, names.nameOf);
       return {
         entry,
         unread: isNew(entry),
         at: millis(entry.created_at),
         actor: names.nameOf(entry.actor_id),
-        headline: headline(entry, message, names),
+        headline: headline(entry, shown[0], names),
         subject: thread?.subject,
         snippet: text && firstCharacters(text, 200),
-        lacksText: !thread || (entry.message_id !== null && !message),
+        lacksText: !thread || shown.includes(undefined),
       };
     });
 }
@@ -50,10 +51,16 @@ function headline({ kind, actor_id }: ActivityEntry, message: Message | undefine
   switch (kind) {
     case 'mention':
       return `${actor} mentioned you`;
+    case 'reply':
+      return `${actor} replied to a finished thread`;
     case 'assignment':
       return `${actor} assigned this to you`;
     case 'status':
       return `${actor} changed the status`;
+    case 'sent_back':
+      return `${actor} sent this back`;
+    case 'due_sooner':
+      return `${actor} set the due date`;
     case 'nudge':
       return `${actor} nudged you`;
     case 'due':

@@ -1,7 +1,16 @@
 import type { RowOf } from '../rows.ts';
 import { START_SHELF, type Table } from '../sync/table.ts';
 
-export type ActivityKind = 'mention' | 'assignment' | 'status' | 'nudge' | 'due' | 'overdue';
+export type ActivityKind =
+  | 'mention'
+  | 'reply'
+  | 'assignment'
+  | 'status'
+  | 'sent_back'
+  | 'nudge'
+  | 'due_sooner'
+  | 'due'
+  | 'overdue';
 
 export type ActivityEntry = RowOf<'activity', { kind: ActivityKind }>;
 

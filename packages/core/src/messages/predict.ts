@@ -1,6 +1,7 @@
 import { previewFiles, type Attachment } from '../attachments/attachment.ts';
 import { instant, millis } from '../instants.ts';
 import { mentionPreview, resolveMentions, type Written } from '../mentions/predict.ts';
+import { newestActivity } from '../reads/queries.ts';
 import type { Rows } from '../sync/row-index.ts';
 import type { Draft, MutationContext } from '../sync/mutation.ts';
 import { firstCharacters } from '../text.ts';
@@ -66,7 +67,8 @@ export function appendMessage(draft: Draft, thread: Thread, message: Message): T
     last_message: previewOf(message),
     last_activity_at: message.created_at,
     last_actor_id: message.author_id,
-    others_activity_at: sameActor ? thread.others_activity_at : thread.last_activity_at,
+    undeleted_activity_at: null,
+    others_activity_at: sameActor ? thread.others_activity_at : newestActivity(thread),
   };
   draft.put(messages, message);
   draft.put(threads, after);

@@ -49,7 +49,10 @@ export function timeline(view: View, threadId: string, marks: TimelineMarks = {}
   const firstNew =
     !newIsEarlier &&
     items.find(
-      ({ message }) => message.author_id !== view.userId && millis(message.created_at) > newAfter,
+      ({ message }) =>
+        message.author_id !== view.userId &&
+        !message.deleted &&
+        millis(message.created_at) > newAfter,
     );
 
   const rows: TimelineRow[] = [];

@@ -17,10 +17,12 @@ export const readUpTo = (view: View, thread: Thread) =>
     millis(memberOf(view, thread.workspace_id, view.userId)?.joined_at),
   );
 
+/** Deleted messages do not count, here or in the thread's last actor. */
+export const newestActivity = (thread: Thread) =>
+  thread.undeleted_activity_at ?? thread.last_activity_at;
+
 export const othersActiveAt = (view: View, thread: Thread) =>
-  millis(
-    thread.last_actor_id === view.userId ? thread.others_activity_at : thread.last_activity_at,
-  );
+  millis(thread.last_actor_id === view.userId ? thread.others_activity_at : newestActivity(thread));
 
 export const isUnread = (view: View, thread: Thread) =>
   othersActiveAt(view, thread) > readUpTo(view, thread);

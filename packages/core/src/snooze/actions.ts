@@ -2,7 +2,7 @@ import { instant } from '../instants.ts';
 import { othersActiveAt } from '../reads/queries.ts';
 import { threadReads } from '../reads/tables.ts';
 import { change, type SyncClient } from '../sync/client.ts';
-import type { Thread } from '../threads/tables.ts';
+import { threads, type Thread } from '../threads/tables.ts';
 import { snoozeThread } from './mutations.ts';
 import type { SnoozeEnd } from './queries.ts';
 
@@ -22,10 +22,15 @@ export const wake = (client: SyncClient, thread: Thread) => write(client, thread
 /** Stands for "before anything", within the times that the server accepts. */
 const EARLIEST = Date.UTC(2001, 0);
 
-const write = (
+function write(
   client: SyncClient,
   thread: Thread,
   until: string | null = null,
   after: string | null = null,
-) =>
-  client.mutate(thread.workspace_id, change(snoozeThread, { thread_id: thread.id, until, after }));
+) {
+  const seen = client.view.confirmed.get(threads, thread.id)?.last_activity_at;
+  return client.mutate(
+    thread.workspace_id,
+    change(snoozeThread, { thread_id: thread.id, until, after, seen }),
+  );
+}

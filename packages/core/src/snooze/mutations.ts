@@ -8,7 +8,12 @@ import { threads } from '../threads/tables.ts';
 
 export const snoozeThread = defineMutation({
   name: 'snooze_thread',
-  args: z.object({ thread_id: id, until: z.string().nullable(), after: z.string().nullable() }),
+  args: z.object({
+    thread_id: id,
+    until: z.string().nullable(),
+    after: z.string().nullable(),
+    seen: z.string().optional(),
+  }),
   lane: inThread.lane,
   predict(draft, { thread_id, until, after }, { userId }) {
     const thread = draft.get(threads, thread_id);

@@ -8,7 +8,7 @@ import { threads, type Thread } from '../threads/tables.ts';
 export type SnoozeEnd = number | 'reply';
 
 /** Undefined for a thread that is not snoozed at `now`. */
-function snoozeEnd(view: View, thread: Thread, now: number): SnoozeEnd | undefined {
+export function snoozeEnd(view: View, thread: Thread, now: number): SnoozeEnd | undefined {
   const read = view.get(threadReads, thread.id);
   if (!read || thread.status === 'finished') return undefined;
   if (read.snoozed_after)

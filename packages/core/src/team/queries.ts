@@ -17,6 +17,8 @@ export interface Teammate {
   inProgress: number;
   overdue: number;
   resolved: number;
+  /** How many of the total are finished. */
+  finished: number;
 }
 
 /** Members by name, with their load. I am among them only in Everyone. */
@@ -33,19 +35,23 @@ export function teammates(
     .map((member) => {
       const id = member.user_id;
       const theirs = open.get(id) ?? [];
-      // The device holds only some finished threads, so those come as a count.
-      const finished = view.get(finishedCounts, finishedCountKey(workspaceId, id))?.count ?? 0;
+      const finished = everyone ? 0 : finishedFor(view, workspaceId, id);
       const inProgress = theirs.filter(({ status }) => status === 'in_progress').length;
       return {
         id,
         member,
-        total: theirs.length + (everyone ? 0 : finished),
+        total: theirs.length + finished,
         inProgress,
         overdue: theirs.filter((thread) => isOverdue(thread, today)).length,
         resolved: theirs.length - inProgress,
+        finished,
       };
     });
 }
+
+/** How many threads that I delegated to them are finished. The device holds only some of those. */
+export const finishedFor = (view: View, workspaceId: string, assigneeId: string) =>
+  view.get(finishedCounts, finishedCountKey(workspaceId, assigneeId))?.count ?? 0;
 
 function openByAssignee(view: View, workspaceId: string, teamView: TeamView) {
   const groups = new Map<string, Thread[]>();

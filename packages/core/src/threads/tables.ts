@@ -6,7 +6,11 @@ export type Status = EnumOf<'thread_status'>;
 
 export type Thread = RowOf<
   'threads',
-  { last_message: Preview | null; decided_at: Partial<Record<string, number>> }
+  {
+    last_message: Preview | null;
+    decided_at: Partial<Record<string, number>>;
+    nudges: { user_id: string; nudged_at: string }[] | null;
+  }
 >;
 
 /** Where finished threads are kept, so that history costs nothing at start-up. */

@@ -28,7 +28,7 @@ export const sendBack = (client: SyncClient, thread: Thread, reason: string | Wr
 export async function sendNudge(client: SyncClient, threadId: string) {
   const thread = client.view.get(threads, threadId);
   const turn = thread && turnOf(client.view, thread);
-  if (!thread || !turn || wasJustNudged(thread, client.now())) return;
+  if (!thread || !turn || wasJustNudged(thread, turn.userId, client.now())) return;
   await client.mutate(
     thread.workspace_id,
     change(nudge, { thread_id: threadId, user_id: turn.userId }),

@@ -5,6 +5,7 @@ import { defineMutation } from '../sync/mutation.ts';
 import { id } from '../text.ts';
 import { inThread } from '../threads/mutations.ts';
 import { threads } from '../threads/tables.ts';
+import { recentNudges } from './queries.ts';
 
 /** Nothing to predict: only the delegator sees its effect. */
 export const markOpened = defineMutation({
@@ -21,7 +22,8 @@ export const nudge = defineMutation({
   predict(draft, { thread_id, user_id }, context) {
     const thread = draft.get(threads, thread_id);
     if (!thread) return;
-    const nudged = { ...thread, nudged_at: instant(context.at) };
-    logEvent(draft, nudged, { type: 'nudge', user_id }, context);
+    const others = recentNudges(thread, context.at).filter((one) => one.user_id !== user_id);
+    const nudges = [...others, { user_id, nudged_at: instant(context.at) }];
+    logEvent(draft, { ...thread, nudges }, { type: 'nudge', user_id }, context);
   },
 });

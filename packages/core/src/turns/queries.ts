@@ -68,5 +68,8 @@ export function offersNudge(view: View, thread: Thread): boolean {
   return canRead(view, thread, turn.userId);
 }
 
-export const wasJustNudged = (thread: Thread, now: number) =>
-  now < millis(thread.nudged_at) + NUDGE_GAP_MS;
+export const recentNudges = (thread: Thread, now: number) =>
+  (thread.nudges ?? []).filter(({ nudged_at }) => now < millis(nudged_at) + NUDGE_GAP_MS);
+
+export const wasJustNudged = (thread: Thread, userId: string, now: number) =>
+  recentNudges(thread, now).some(({ user_id }) => user_id === userId);

@@ -1,3 +1,4 @@
+import { finishedFor } from '@ttt/core/team/queries';
 import { statusFilters, type ThreadFilter } from '@ttt/core/threads/queries';
 import { threadSummaries } from '@ttt/core/threads/summaries';
 import type { View } from '@ttt/core/sync/view';
@@ -8,11 +9,14 @@ import type { ScreenProps } from '../../navigation/routes';
 import { EmptyState } from '../../ui/EmptyState';
 import { Fab } from '../../ui/Fab';
 import { Header } from '../../ui/Header';
+import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
+import { countOf } from '../../ui/words';
 import { SyncBanner } from '../sync/SyncBanner';
 import { useQuery } from '../sync/useQuery';
 import { EmptyInbox } from '../threads/EmptyInbox';
 import { ListMenu } from '../threads/ListMenu';
+import { statusLook } from '../threads/status-look';
 import { StatusChips } from '../threads/StatusChips';
 import { ThreadList } from '../threads/ThreadList';
 import { OwedThreads } from './OwedThreads';
@@ -38,6 +42,16 @@ export function MemberThreadsScreen({ navigation, route }: ScreenProps<'MemberTh
     [navigation, workspaceId],
   );
 
+  // Team's total counts these, and the Open chip hides them.
+  const finished = useQuery(finishedFor, workspaceId, assigneeId);
+  const showFinished =
+    view === 'delegated' && status === 'open' && finished > 0
+      ? {
+          label: `Show ${countOf(finished, 'finished thread')}`,
+          onPress: () => setStatus('finished'),
+        }
+      : undefined;
+
   const relation = view === 'everyone' ? 'Assigned to' : 'Delegated to';
   const nothing = `Nothing ${status === 'open' ? 'open with' : relation.toLowerCase()} ${name}`;
   const empty =
@@ -45,6 +59,7 @@ export function MemberThreadsScreen({ navigation, route }: ScreenProps<'MemberTh
       <EmptyState
         icon={Forward}
         title={nothing}
+        action={showFinished}
         message={present ? 'Hand over some work with +.' : 'They are no longer in this workspace.'}
       />
     ) : (
@@ -63,6 +78,15 @@ export function MemberThreadsScreen({ navigation, route }: ScreenProps<'MemberTh
       <ThreadList
         filter={filter}
         empty={empty}
+        lastRow={
+          showFinished && (
+            <ListRow
+              title={showFinished.label}
+              icon={statusLook.finished.icon}
+              onPress={showFinished.onPress}
+            />
+          )
+        }
         footer={
           owed.length > 0 ? <OwedThreads name={name} summaries={owed} onOpen={open} /> : undefined
         }

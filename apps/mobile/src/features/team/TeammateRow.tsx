@@ -26,15 +26,16 @@ interface TeammateRowProps {
 
 export function TeammateRow({ teammate, view, scale, onOpen }: TeammateRowProps) {
   const styles = useStyles();
-  const { id, member, total, inProgress, overdue, resolved } = teammate;
+  const { id, member, total, inProgress, overdue, resolved, finished } = teammate;
   const name = nameOf(member);
   const count = total === 0 ? words[view].none : countOf(total, words[view].unit);
   const late = overdue > 0 && `${overdue} overdue`;
   const waiting = resolved > 0 && `${resolved} ${words[view].resolved}`;
+  const done = finished > 0 && `${finished} finished`;
   const badge = inProgress > 0 && `${inProgress} in progress`;
   return (
     <Touchable
-      aria-label={spoken(name, badge, count, late, waiting)}
+      aria-label={spoken(name, badge, count, late, waiting, done)}
       onPress={() => onOpen(id)}
       style={styles.row}
     >
@@ -55,6 +56,7 @@ export function TeammateRow({ teammate, view, scale, onOpen }: TeammateRowProps)
             </Text>
           )}
           {waiting && ` · ${waiting}`}
+          {done && ` · ${done}`}
         </Text>
         <LoadBar teammate={teammate} scale={scale} />
       </View>

@@ -25,6 +25,8 @@ interface ThreadListProps {
   filter: ThreadFilter;
   /** Shown when it is certain that no thread passes the filter. */
   empty: ReactElement;
+  /** Ends the list, unless `empty` is shown. */
+  lastRow?: ReactElement;
   /** Goes below the threads, and takes the place of `empty`. */
   footer?: ReactElement;
   hideSnoozed?: boolean;
@@ -45,7 +47,7 @@ const summariesFrom = (view: View, filter: ThreadFilter, from: number) =>
       (filter.view === 'delegated' && status === 'resolved'),
   );
 
-function FilteredList({ filter, empty, footer, hideSnoozed, onOpen }: ThreadListProps) {
+function FilteredList({ filter, empty, lastRow, footer, hideSnoozed, onOpen }: ThreadListProps) {
   const today = useToday();
   const { refreshing, refresh } = useRefresh();
   const { failed, loadMore, completeFrom } = useFinishedPages(filter);
@@ -104,6 +106,7 @@ function FilteredList({ filter, empty, footer, hideSnoozed, onOpen }: ThreadList
               {loadMore && summaries.length > 0 && (
                 <FetchNotice what="more finished threads" failed={failed} onRetry={loadMore} />
               )}
+              {(summaries.length > 0 || footer) && lastRow}
               {footer}
             </>
           }

@@ -51,21 +51,40 @@ export function ThreadMenu({ thread, onDone }: { thread: Thread; onDone: () => v
         onPress: () => attempt(wake(client, thread), 'Back in the Inbox'),
       }
     : { label: 'Snooze', icon: Moon, onPress: () => setOpen('snooze') };
+  const following: Choice[] =
+    follow === 'muted'
+      ? [
+          {
+            label: 'Unmute',
+            description: 'Follow it again',
+            icon: Bell,
+            onPress: setFollow('following', 'Thread unmuted'),
+          },
+        ]
+      : [
+          follow === 'following'
+            ? {
+                label: 'Unfollow',
+                icon: BellMinus,
+                onPress: setFollow('none', 'No longer following'),
+              }
+            : {
+                label: 'Follow',
+                icon: Bell,
+                onPress: setFollow('following', 'Following this thread'),
+              },
+          {
+            label: 'Mute',
+            description: 'Stop following, even if you reply',
+            icon: BellOff,
+            onPress: setFollow('muted', 'Thread muted'),
+          },
+        ];
   const choices: Choice[] = [
     { label: 'Remind me', icon: AlarmClock, onPress: () => setOpen('reminder') },
     ...(thread.status === 'finished' ? [] : [snoozing]),
     markUnread,
-    follow === 'following'
-      ? { label: 'Unfollow', icon: BellMinus, onPress: setFollow('none', 'No longer following') }
-      : { label: 'Follow', icon: Bell, onPress: setFollow('following', 'Following this thread') },
-    follow === 'muted'
-      ? { label: 'Unmute', icon: BellOff, onPress: setFollow('none', 'Thread unmuted') }
-      : {
-          label: 'Mute',
-          description: 'Stop following, even if you reply',
-          icon: BellOff,
-          onPress: setFollow('muted', 'Thread muted'),
-        },
+    ...following,
     { label: 'Copy link', icon: Link, onPress: () => copy('Link', serverUrl + pathOf(thread)) },
   ];
   if (thread.created_by === client.userId)

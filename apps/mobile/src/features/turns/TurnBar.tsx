@@ -1,5 +1,6 @@
 import type { Thread } from '@ttt/core/threads/tables';
 import { turnOf } from '@ttt/core/turns/queries';
+import { SnoozedLine } from '../snooze/SnoozedLine';
 import { useQuery } from '../sync/useQuery';
 import { SignOffBar } from './SignOffBar';
 import { useReportOpening } from './useReportOpening';
@@ -10,9 +11,14 @@ export function TurnBar({ thread, onSendBack }: { thread: Thread; onSendBack: ()
   const turn = useQuery(turnOf, thread);
   useReportOpening(thread);
   if (!turn) return null;
-  return turn.mine && thread.status === 'resolved' ? (
-    <SignOffBar thread={thread} since={turn.since} onSendBack={onSendBack} />
-  ) : (
-    <WaitingLine thread={thread} turn={turn} />
+  return (
+    <>
+      <SnoozedLine thread={thread} />
+      {turn.mine && thread.status === 'resolved' ? (
+        <SignOffBar thread={thread} since={turn.since} onSendBack={onSendBack} />
+      ) : (
+        <WaitingLine thread={thread} turn={turn} />
+      )}
+    </>
   );
 }

@@ -20,7 +20,7 @@ export function WaitingLine({ thread, turn }: { thread: Thread; turn: Turn }) {
   // A second tap must not send a second nudge.
   const nudging = useRef(false);
 
-  const nudged = nudgeable && wasJustNudged(thread, client.now());
+  const nudged = nudgeable && wasJustNudged(thread, turn.userId, client.now());
   const facts = [
     waitingOn(turn) + forHowLong(turn.since, now),
     turn.unseen && 'Not seen yet',

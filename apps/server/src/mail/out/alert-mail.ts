@@ -95,13 +95,20 @@ export async function summaryMail(
   return { ...recipient, ...content, subject, messageId: messageIdOf(origin, threads.flat()) };
 }
 
+/** For the alerts that carry a message. */
+const VERBS: Record<string, string> = {
+  mention: 'mentioned you',
+  reply: 'wrote',
+  sent_back: 'sent this back',
+};
+
 function blocksOf(alert: Alert, fileNames: string[]): Block[] {
   const { kind, body, mention_ids } = alert;
-  if (kind !== 'mention' && kind !== 'reply') return [{ text: wordAlert(alert), look: 'label' }];
+  if (!VERBS[kind]) return [{ text: wordAlert(alert), look: 'label' }];
   const stored = { body: body ?? '', mention_ids: mention_ids ?? [] };
   const text = plainText(stored, nameIn(alert));
   return [
-    { text: `${actorOf(alert)} ${kind === 'mention' ? 'mentioned you' : 'wrote'}`, look: 'label' },
+    { text: `${actorOf(alert)} ${VERBS[kind]}`, look: 'label' },
     ...(text ? [{ text }] : []),
     ...fileNames.map((name): Block => ({ text: `Attached: ${name}`, look: 'small' })),
   ];

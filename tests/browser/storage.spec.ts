@@ -105,9 +105,17 @@ test('a store that cannot be opened is explained, and then asked to persist', as
   });
   await submitSignIn(page, ops.ana);
   await expect(text(page, 'This device’s storage can’t be opened')).toBeVisible();
+  await expect(text(page, 'The error was “Denied”.')).toBeVisible();
 
   await storage.evaluate((state) => void (state.allowed = true));
   await button(page, 'Try again').click();
   await expect(text(page, 'No reminders')).toBeVisible();
   expect(await storage.jsonValue()).toMatchObject({ askedToPersist: true });
+});
+
+test('a browser that cannot be asked to persist still opens the store', async ({ ops, page }) => {
+  await page.addInitScript(() => Reflect.deleteProperty(Navigator.prototype, 'storage'));
+  await page.goto('/reminders');
+  await submitSignIn(page, ops.ana);
+  await expect(text(page, 'No reminders')).toBeVisible();
 });

@@ -9,7 +9,8 @@ export async function shrinkImage(
 ): Promise<ShrunkImage> {
   const upright = await createImageBitmap(original).catch(() => decodeHeic(original));
   const { width, height } = fitWithin(upright, side);
-  const canvas = new OffscreenCanvas(width, height);
+  // Not an OffscreenCanvas, which some builds of WebKit lack.
+  const canvas = Object.assign(document.createElement('canvas'), { width, height });
   const context = canvas.getContext('2d');
   if (!context) throw new Error('The browser gave no canvas.');
   if (format === 'jpeg') {
@@ -20,7 +21,10 @@ export async function shrinkImage(
   context.imageSmoothingQuality = 'high';
   context.drawImage(upright, 0, 0, width, height);
   upright.close();
-  const content = await canvas.convertToBlob({ type: `image/${format}`, quality: 0.85 });
+  const content = await new Promise<Blob | null>((done) =>
+    canvas.toBlob(done, `image/${format}`, 0.85),
+  );
+  if (!content) throw new Error('The browser could not save the image.');
   return { content, width, height };
 }
 

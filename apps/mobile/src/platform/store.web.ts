@@ -20,8 +20,8 @@ export async function openStore(owner: StoreOwner): Promise<LocalStore> {
   }).catch((error: unknown) => {
     throw error instanceof Error && error.name === 'VersionError' ? new NewerStoreError() : error;
   });
-  // Otherwise a browser that is short of space may clear the outbox. Plain HTTP cannot ask.
-  if (isSecureContext) navigator.storage.persist().catch(() => {});
+  // Otherwise a browser that is short of space may clear the outbox. Not every one can be asked.
+  navigator.storage?.persist?.().catch(() => {});
   let channel: BroadcastChannel | undefined = new BroadcastChannel(name);
 
   async function close() {

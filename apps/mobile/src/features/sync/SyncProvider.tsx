@@ -32,7 +32,7 @@ export function SyncProvider({ children }: { children: ReactNode }) {
 
 function OpenData({ children, onRetry }: { children: ReactNode; onRetry: () => void }) {
   const { session, userId } = useSession();
-  const [sync, setSync] = useState<(Sync & DeviceClient) | 'busy' | 'failed' | 'newer'>('busy');
+  const [sync, setSync] = useState<(Sync & DeviceClient) | 'busy' | Error>('busy');
 
   useEffect(() => {
     async function signOut(device: DeviceClient) {
@@ -48,16 +48,18 @@ function OpenData({ children, onRetry }: { children: ReactNode; onRetry: () => v
         setSync({ ...device, signOut: () => signOut(device) });
         return device;
       },
-      (error: unknown) => setSync(error instanceof NewerStoreError ? 'newer' : 'failed'),
+      (error: unknown) => setSync(error instanceof Error ? error : new Error(String(error))),
     );
     return () =>
       void opening.then((device) => device && (isDeleted(session) ? wipe(device) : device.close()));
   }, [session, userId]);
 
-  useEffect(() => (typeof sync === 'object' ? afterPaint(sync.connect) : undefined), [sync]);
+  useEffect(() => {
+    if (sync !== 'busy' && !(sync instanceof Error)) return afterPaint(sync.connect);
+  }, [sync]);
 
   if (sync === 'busy') return <Starting />;
-  if (sync === 'newer') {
+  if (sync instanceof NewerStoreError) {
     return (
       <Screen>
         <EmptyState
@@ -68,7 +70,7 @@ function OpenData({ children, onRetry }: { children: ReactNode; onRetry: () => v
       </Screen>
     );
   }
-  if (sync !== 'failed') {
+  if (!(sync instanceof Error)) {
     return (
       <SyncContext value={sync}>
         <CurrentWorkspaceProvider initialId={sync.savedWorkspaceId}>
@@ -82,7 +84,7 @@ function OpenData({ children, onRetry }: { children: ReactNode; onRetry: () => v
       <EmptyState
         icon={HardDrive}
         title="This device’s storage can’t be opened"
-        message="Your threads are kept here so that they work offline. Free some space, or allow this site to store data."
+        message={`Your threads are kept here so that they work offline. Free some space, or allow this site to store data. The error was “${sync.message || sync.name}”.`}
         action={{ label: 'Try again', onPress: onRetry }}
       />
     </Screen>

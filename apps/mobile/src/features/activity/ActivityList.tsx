@@ -49,7 +49,12 @@ export function ActivityList({ filter }: { filter: ActivityFilter }) {
   // Several entries may lead to one place.
   const leading = summaries.filter(({ entry }) => isAt(beside, entry));
   const current = leading.find(({ entry }) => entry.id === openedId) ?? leading[0];
-  const { ref } = useListKeys(summaries, (summary) => summary === current, onOpen);
+  const { ref } = useListKeys(
+    summaries,
+    ({ entry }) => entry.id,
+    (summary) => summary === current,
+    onOpen,
+  );
 
   function whenEmpty() {
     if (complete) {

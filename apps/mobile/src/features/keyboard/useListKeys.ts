@@ -1,25 +1,24 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { focusCurrentRow } from '../../platform/focus';
+import { useShown } from '../../ui/pane';
 import { useCommand } from './commands';
+import { ListWalk } from './list-walk';
 
 /** Next and previous in a list. Gives the list's `ref`, and a `step` that gives what it opened. */
 export function useListKeys<Item>(
   items: readonly Item[],
+  idOf: (item: Item) => string,
   isOpen: (item: Item) => boolean,
   open: (item: Item) => void,
 ) {
   const ref = useRef<FlashListRef<Item>>(null);
-  const index = items.findIndex(isOpen);
-  // When the open thread leaves the list, as a finished one does, Next opens what took its place.
-  const vacated = useRef(0);
-  useEffect(() => {
-    if (index >= 0) vacated.current = index;
-  }, [index]);
+  const [walk] = useState(() => new ListWalk(idOf));
+  const index = useShown() ? items.findIndex(isOpen) : -1;
+  useLayoutEffect(() => walk.see(items, index));
 
   function step(by: 1 | -1) {
-    const from = index >= 0 ? index : vacated.current - Number(by > 0);
-    const to = Math.max(0, Math.min(from + by, items.length - 1));
+    const to = by > 0 ? walk.next(items, index) : walk.previous(items, index);
     const item = items[to];
     if (item === undefined) return undefined;
     open(item);

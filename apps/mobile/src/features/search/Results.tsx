@@ -44,7 +44,7 @@ export function Results({ request, onClearFilters }: ResultsProps) {
   );
   const beside = useThreadBeside();
   const isOpen = (hit: Hit) => isAt(beside, hit);
-  const { ref } = useListKeys(hits, isOpen, open);
+  const { ref } = useListKeys(hits, (hit) => hit.thread_id, isOpen, open);
 
   const isFiltered = request.status !== 'all' || request.assigneeId !== undefined;
   const nothing = (

@@ -42,6 +42,7 @@ export function useSelection(summaries: ThreadSummary[], onOpen: (threadId: stri
 
   const { ref, step } = useListKeys(
     summaries,
+    ({ id }) => id,
     ({ id }) => id === openId,
     ({ id }) => onOpen(id),
   );

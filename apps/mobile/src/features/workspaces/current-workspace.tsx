@@ -1,4 +1,13 @@
-import { createContext, use, useCallback, useMemo, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactNode,
+} from 'react';
+import { readTabValue, writeTabValue } from '../../platform/tab-value';
 import { useClient } from '../sync/useClient';
 import { saveCurrentWorkspace } from './saved-workspace';
 
@@ -16,10 +25,12 @@ interface ProviderProps {
   children: ReactNode;
 }
 
-/** Remembers, on this device, which workspace the tabs show. */
+/** Which workspace the tabs show. Each browser tab keeps its own, and a new one starts in the last. */
 export function CurrentWorkspaceProvider({ initialId, children }: ProviderProps) {
-  const { store } = useClient();
-  const [currentId, setCurrentId] = useState(initialId);
+  const { store, userId } = useClient();
+  const key = `workspace-of-${userId}`;
+  const [currentId, setCurrentId] = useState(() => readTabValue(key) || initialId);
+  useEffect(() => writeTabValue(key, currentId ?? ''), [key, currentId]);
 
   const choose = useCallback(
     (id: string | null) => {

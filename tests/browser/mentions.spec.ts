@@ -33,7 +33,9 @@ const entries = (page: Page) => page.getByTestId('activity').getByRole('button',
 const options = (page: Page) => page.getByRole('option');
 
 async function expectBadge(page: Page, count: number) {
-  await expect(activityTab(page)).toHaveText(count ? `${count}Activity` : 'Activity');
+  await expect(activityTab(page)).toHaveAccessibleName(
+    count ? `Activity, ${count} unread` : 'Activity',
+  );
 }
 
 test('Acceptance 4: mention', async ({ team, signIn }) => {

@@ -1,15 +1,14 @@
-import { unreadActivityCount } from '@ttt/core/activity/queries';
 import { memo } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useQuery } from '../features/sync/useQuery';
-import { useWorkspace } from '../features/workspaces/useWorkspace';
 import { Icon } from '../ui/Icon';
+import { Ornament } from '../ui/Ornament';
 import { Text } from '../ui/Text';
 import { createStyles, radius, space } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 import type { TabRoutes } from './routes';
 import { tabIcons, tabNames } from './tab-icons';
+import { badgeText, spokenTab, useTabCounts } from './useTabCounts';
 
 type TabName = keyof TabRoutes;
 
@@ -23,7 +22,7 @@ interface TabBarProps {
 export function TabBar({ current, onShow }: TabBarProps) {
   const styles = useStyles();
   const { bottom, left, right } = useSafeAreaInsets();
-  const unread = useQuery(unreadActivityCount, useWorkspace().id);
+  const counts = useTabCounts();
   const clear = { paddingBottom: bottom, paddingHorizontal: Math.max(left, right) };
   return (
     <View role="tablist" style={[styles.bar, clear]}>
@@ -32,7 +31,7 @@ export function TabBar({ current, onShow }: TabBarProps) {
           key={name}
           name={name}
           selected={name === current}
-          unread={name === 'Activity' ? unread : 0}
+          count={counts[name] ?? 0}
           onShow={onShow}
         />
       ))}
@@ -40,14 +39,14 @@ export function TabBar({ current, onShow }: TabBarProps) {
   );
 }
 
-type TabProps = Pick<TabBarProps, 'onShow'> & { name: TabName; selected: boolean; unread: number };
+type TabProps = Pick<TabBarProps, 'onShow'> & { name: TabName; selected: boolean; count: number };
 
-const Tab = memo(function Tab({ name, selected, unread, onShow }: TabProps) {
+const Tab = memo(function Tab({ name, selected, count, onShow }: TabProps) {
   const styles = useStyles();
   const color = selected ? 'accent' : 'muted';
   return (
     <Touchable
-      {...spokenTab(name, unread)}
+      {...asTab(name, count)}
       aria-selected={selected}
       // Five labels cannot grow side by side. On iOS a held tab shows its label large.
       accessibilityShowsLargeContentViewer
@@ -57,10 +56,10 @@ const Tab = memo(function Tab({ name, selected, unread, onShow }: TabProps) {
       style={styles.tab}
     >
       <Icon icon={tabIcons[name]} color={color} size={23} />
-      {unread > 0 && (
-        <Text allowFontScaling={false} color="onAccent" style={[styles.small, styles.count]}>
-          {unread > 99 ? '99+' : unread}
-        </Text>
+      {count > 0 && (
+        <Ornament allowFontScaling={false} color="onAccent" style={[styles.small, styles.count]}>
+          {badgeText(count)}
+        </Ornament>
       )}
       <Text allowFontScaling={false} color={color} style={styles.small}>
         {name}
@@ -69,12 +68,12 @@ const Tab = memo(function Tab({ name, selected, unread, onShow }: TabProps) {
   );
 });
 
-/** In a browser the name must be what the tab shows. VoiceOver has no role for a tab. */
-function spokenTab(name: TabName, unread: number) {
-  const label = unread > 0 ? `${name}, ${unread} unread` : name;
+/** VoiceOver has no role for a tab. */
+function asTab(name: TabName, count: number) {
+  const label = spokenTab(name, count);
   const place = `${tabNames.indexOf(name) + 1} of ${tabNames.length}`;
   if (Platform.OS === 'ios') return { 'aria-label': `${label}, tab, ${place}` };
-  return { role: 'tab', 'aria-label': Platform.OS === 'web' ? undefined : label } as const;
+  return { role: 'tab', 'aria-label': label } as const;
 }
 
 const useStyles = createStyles((colors) => ({

@@ -25,6 +25,10 @@ export function reminderSections(view: View, now: number): Record<Section, Remin
   return sections;
 }
 
+/** As many as the Overdue section has. */
+export const overdueCount = (view: View, now: number) =>
+  myReminders(view).filter(({ done, due_at }) => !done && millis(due_at) <= now).length;
+
 /** Undefined while the thread is not on this device, and once the user can no longer see it. */
 export const linkedSubject = (view: View, threadId: string | null) =>
   threadId ? view.get(threads, threadId)?.subject : undefined;

@@ -1,5 +1,4 @@
 import { getFocusedRouteNameFromRoute, useNavigation, type Route } from '@react-navigation/native';
-import { unreadActivityCount } from '@ttt/core/activity/queries';
 import { unreadCount } from '@ttt/core/threads/queries';
 import Command from 'lucide-react-native/icons/command';
 import Plus from 'lucide-react-native/icons/plus';
@@ -9,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isDetail, isList } from '../../navigation/layout';
 import { showTab } from '../../navigation/show-tab';
 import { tabIcons, tabNames } from '../../navigation/tab-icons';
+import { spokenTab, useTabCounts } from '../../navigation/useTabCounts';
 import { Avatar } from '../../ui/Avatar';
 import { Icon } from '../../ui/Icon';
 import { space } from '../../ui/theme';
@@ -27,10 +27,7 @@ export function Sidebar({ routes, compact }: { routes: Route<string>[]; compact:
   const me = useProfile();
   const workspaceId = useWorkspace().id;
   const keyOf = useKeyHint();
-  const unread: Record<string, number> = {
-    Inbox: useQuery(unreadCount, workspaceId, useSnoozeClock()),
-    Activity: useQuery(unreadActivityCount, workspaceId),
-  };
+  const counts = { ...useTabCounts(), Inbox: useQuery(unreadCount, workspaceId, useSnoozeClock()) };
   const section = sectionOf(routes);
   const padding = { paddingTop: insets.top + 6, paddingBottom: insets.bottom + space.sm };
 
@@ -50,7 +47,8 @@ export function Sidebar({ routes, compact }: { routes: Route<string>[]; compact:
           key={name}
           label={name}
           icon={tabIcons[name]}
-          unread={unread[name]}
+          aria-label={spokenTab(name, counts[name])}
+          count={counts[name]}
           current={name === section}
           compact={compact}
           onPress={() => navigation.dispatch(showTab(name))}

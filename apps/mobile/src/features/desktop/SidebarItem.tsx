@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { badgeText } from '../../navigation/useTabCounts';
 import { Icon, type Glyph } from '../../ui/Icon';
 import { Ornament } from '../../ui/Ornament';
 import { Text } from '../../ui/Text';
@@ -13,7 +14,7 @@ interface SidebarItemProps extends Omit<TouchableProps, 'children' | 'style'> {
   trailing?: ReactNode;
   /** The key that does the same. */
   note?: string;
-  unread?: number;
+  count?: number;
   current?: boolean;
   filled?: boolean;
   compact: boolean;
@@ -24,7 +25,7 @@ export function SidebarItem(props: SidebarItemProps) {
     label,
     icon,
     leading,
-    unread = 0,
+    count = 0,
     current,
     filled,
     compact,
@@ -34,10 +35,10 @@ export function SidebarItem(props: SidebarItemProps) {
   } = props;
   const styles = useStyles();
   const color = filled ? 'onAccent' : current ? 'accent' : 'text';
-  const end = unread > 99 ? '99+' : String(unread || (note ?? ''));
+  const end = count > 0 ? badgeText(count) : note;
   return (
     <Touchable
-      aria-label={unread > 0 ? `${label}, ${unread} unread` : label}
+      aria-label={label}
       {...{ 'aria-current': current ? 'page' : undefined }}
       accessibilityState={{ selected: current }}
       feedback={filled || current ? 'fade' : 'shade'}
@@ -52,7 +53,7 @@ export function SidebarItem(props: SidebarItemProps) {
       {leading}
       {icon && <Icon icon={icon} color={color} size={compact ? 21 : 19} />}
       {compact ? (
-        unread > 0 && <View style={styles.dot} />
+        count > 0 && <View style={styles.dot} />
       ) : (
         <>
           <Text

@@ -4,8 +4,9 @@ import { loadDesktopAhead } from './src/features/desktop/load-desktop';
 import { headStart } from './src/features/sync/head-start';
 import { launch } from './src/platform/launch';
 import { keepShellOffline } from './src/platform/offline-shell';
-// Other modules run on first use. These must be ready before the first announcement or slide.
+// Other modules run on first use. These must be ready before the first announcement, tap or slide.
 import './src/platform/announce';
+import './src/platform/tap';
 import './src/ui/motion';
 
 launch({

@@ -12,8 +12,9 @@ import { WorkspaceSettingsScreen } from '../features/workspaces/WorkspaceSetting
 import { WorkspacesScreen } from '../features/workspaces/WorkspacesScreen';
 import { Loading } from '../ui/Loading';
 import { DarkContext, useColors } from '../ui/theme';
-import { linking, type StackRoutes } from './routes';
+import { type StackRoutes } from './routes';
 import { Tabs } from './Tabs';
+import { useLinks } from './useLinks';
 import { useNotificationTaps } from './useNotificationTaps';
 import { createPaneNavigator } from './createPaneNavigator';
 import { DocumentTitle } from './DocumentTitle';
@@ -25,13 +26,14 @@ export function Navigation() {
   return (
     <NavigationContainer
       {...container}
-      linking={linking}
+      {...useLinks(container.ref)}
       theme={useNavigationTheme()}
       fallback={<Loading />}
       documentTitle={{ enabled: false }}
     >
-      <Screens />
-      <DocumentTitle navigation={container.ref} />
+      <DocumentTitle>
+        <Screens />
+      </DocumentTitle>
     </NavigationContainer>
   );
 }
@@ -39,12 +41,7 @@ export function Navigation() {
 function Screens() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen
-        name="Tabs"
-        component={Tabs}
-        layout={inCurrentWorkspace}
-        options={{ title: 'Workspaces' }}
-      />
+      <Stack.Screen name="Tabs" component={Tabs} layout={inCurrentWorkspace} />
       <Stack.Screen
         name="Thread"
         component={ThreadScreen}
@@ -54,32 +51,26 @@ function Screens() {
       <Stack.Screen
         name="NewThread"
         component={NewThreadScreen}
+        getId={({ params }) => params.workspaceId}
         layout={inLinkedWorkspace}
-        options={{ title: 'New thread' }}
       />
       <Stack.Screen
         name="MemberThreads"
         component={MemberThreadsScreen}
+        getId={({ params }) => params.memberId}
         layout={inLinkedWorkspace}
-        options={{ title: 'Member threads' }}
       />
       <Stack.Screen
         name="WorkspaceSettings"
         component={WorkspaceSettingsScreen}
         layout={inLinkedWorkspace}
-        options={{ title: 'Workspace settings' }}
       />
-      <Stack.Screen
-        name="Import"
-        component={ImportScreen}
-        layout={inLinkedWorkspace}
-        options={{ title: 'Import tasks' }}
-      />
+      <Stack.Screen name="Import" component={ImportScreen} layout={inLinkedWorkspace} />
       <Stack.Screen
         name="WorkspaceInbox"
         component={WorkspaceInboxLink}
         layout={inLinkedWorkspace}
-        options={{ title: 'Inbox', animation: 'none' }}
+        options={{ animation: 'none' }}
       />
       <Stack.Screen name="Workspaces" component={WorkspacesScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />

@@ -1,6 +1,6 @@
 import type { ParamListBase, StackNavigationState } from '@react-navigation/native';
-import { useMemo, type ReactNode } from 'react';
-import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
+import { use, useMemo, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Desktop, hasKeyboard } from '../features/desktop/load-desktop';
 import { NoThreadOpen } from '../features/desktop/NoThreadOpen';
@@ -8,11 +8,12 @@ import { useQuery } from '../features/sync/useQuery';
 import { openWorkspace } from '../features/workspaces/access';
 import { useCurrentWorkspace } from '../features/workspaces/current-workspace';
 import { WorkspaceContext } from '../features/workspaces/useWorkspace';
-import { PaneContext, ShownContext, type Pane } from '../ui/pane';
+import { PageTitleContext } from '../ui/PageTitle';
+import { PaneContext, type Pane } from '../ui/pane';
 import { createStyles } from '../ui/theme';
 import { isDetail, isList, isWide, paneWidths } from './layout';
 import { OpenThreadContext, openThreadOf } from './open-thread';
-import { sceneStyles } from './scene-styles';
+import { Scene } from './Scene';
 
 interface PanesProps {
   state: StackNavigationState<ParamListBase>;
@@ -49,11 +50,11 @@ export function Panes({ state: { routes }, descriptors }: PanesProps) {
               <Scene
                 key={route.key}
                 shown={route === top || route === list}
-                wide={wide}
-                beside={split && isDetail(route)}
                 style={route === list ? [styles.list, { width: widths.list }] : styles.rest}
               >
-                {descriptors[route.key]?.render()}
+                <InPane wide={wide} beside={split && isDetail(route)} top={route === top}>
+                  {descriptors[route.key]?.render()}
+                </InPane>
               </Scene>
             ))}
             {list && list === top && <NoThreadOpen />}
@@ -64,16 +65,13 @@ export function Panes({ state: { routes }, descriptors }: PanesProps) {
   );
 }
 
-type SceneProps = Pane & { shown: boolean; style: StyleProp<ViewStyle>; children: ReactNode };
-
-function Scene({ shown, wide, beside, style, children }: SceneProps) {
+function InPane({ wide, beside, top, children }: Pane & { top: boolean; children: ReactNode }) {
   const pane = useMemo(() => ({ wide, beside }), [wide, beside]);
+  const setTitle = use(PageTitleContext);
   return (
-    <View aria-hidden={!shown} style={[sceneStyles.scene, style, !shown && sceneStyles.covered]}>
-      <PaneContext value={pane}>
-        <ShownContext value={shown}>{children}</ShownContext>
-      </PaneContext>
-    </View>
+    <PaneContext value={pane}>
+      <PageTitleContext value={top ? setTitle : undefined}>{children}</PageTitleContext>
+    </PaneContext>
   );
 }
 

@@ -6,6 +6,7 @@ import { SyncBanner } from '../features/sync/SyncBanner';
 import { InviteBanner } from '../features/workspaces/InviteBanner';
 import { WorkspaceSwitcher } from '../features/workspaces/WorkspaceSwitcher';
 import { Avatar } from '../ui/Avatar';
+import { PageTitle } from '../ui/PageTitle';
 import { usePane } from '../ui/pane';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
@@ -23,6 +24,7 @@ interface TabScreenProps {
 export function TabScreen({ title, action, children }: TabScreenProps) {
   return (
     <Screen inTabs>
+      <PageTitle>{title}</PageTitle>
       {usePane().wide ? (
         <View style={styles.wideHeader}>
           <Text variant="heading" role="heading" style={styles.wideTitle}>

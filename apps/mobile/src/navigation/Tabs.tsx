@@ -8,10 +8,9 @@ import { RemindersScreen } from '../features/reminders/RemindersScreen';
 import { SearchScreen } from '../features/search/SearchScreen';
 import { TeamScreen } from '../features/team/TeamScreen';
 import { InboxScreen } from '../features/threads/InboxScreen';
-import { ShownContext, usePane, useShown } from '../ui/pane';
+import { usePane } from '../ui/pane';
 import type { TabRoutes } from './routes';
-import { sceneStyles } from './scene-styles';
-import { showTab } from './show-tab';
+import { NativeScene, Scene } from './Scene';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -22,7 +21,7 @@ export function Tabs() {
   useFormattingAhead();
   return (
     <Tab.Navigator
-      // In a browser the stack keeps the history, that of the tabs too.
+      // A browser has its own history, of the tabs too.
       backBehavior={inBrowser ? 'none' : 'firstRoute'}
       layout={withCurrentTab}
       screenLayout={inTabPane}
@@ -42,18 +41,13 @@ const withBar = (bar: BottomTabBarProps) => <Bar {...bar} />;
 
 /** On a wide screen the sidebar stands in for it. */
 function Bar({ state, navigation, insets }: BottomTabBarProps) {
-  const show = useCallback(
-    (name: keyof TabRoutes) =>
-      inBrowser ? navigation.dispatch(showTab(name)) : navigation.navigate(name),
-    [navigation],
-  );
+  const show = useCallback((name: keyof TabRoutes) => navigation.navigate(name), [navigation]);
   if (usePane().wide) return <View style={{ height: insets.bottom }} />;
   return <TabBar current={state.routes[state.index]?.name} onShow={show} />;
 }
 
 const CurrentTabContext = createContext<string | undefined>(undefined);
 
-/** From the state that the navigator draws: `useNavigationState` can be one navigation behind. */
 function withCurrentTab({ state, children }: { state: NavigationState; children: ReactNode }) {
   return <CurrentTabContext value={state.routes[state.index]?.key}>{children}</CurrentTabContext>;
 }
@@ -63,14 +57,13 @@ function inTabPane({ route, children }: { route: { key: string }; children: Reac
 }
 
 function TabPane({ routeKey, children }: { routeKey: string; children: ReactNode }) {
-  const current = use(CurrentTabContext) === routeKey;
-  const shown = useShown() && current;
+  const shown = use(CurrentTabContext) === routeKey;
+  if (!inBrowser) return <NativeScene shown={shown}>{children}</NativeScene>;
   // The library only stacks the other tabs behind this one, where the Tab key would find them.
-  const hidden = inBrowser && !current;
   return (
-    <View style={[styles.fill, sceneStyles.scene, hidden && sceneStyles.covered]}>
-      <ShownContext value={shown}>{children}</ShownContext>
-    </View>
+    <Scene shown={shown} style={styles.fill}>
+      {children}
+    </Scene>
   );
 }
 

@@ -18,6 +18,7 @@ import {
 import { hasPanes } from './layout';
 import { paneRouter } from './pane-router';
 import { Panes } from './Panes';
+import { NativeScene } from './Scene';
 
 /** One stack, which a phone shows a screen at a time, and a wide window side by side. */
 export function createPaneNavigator<Routes extends ParamListBase>(): TypedNavigator<
@@ -34,11 +35,17 @@ function PaneNavigator(props: NativeStackNavigatorProps) {
     NativeStackNavigationOptions,
     NativeStackNavigationEventMap
   >(StackRouter, { ...props, UNSTABLE_router: paneRouter });
+  if (hasPanes()) return render(<Panes {...{ state, descriptors }} />);
+
+  const top = state.routes[state.index]?.key;
+  const scenes = Object.entries(descriptors).map(([key, screen]) => {
+    const scene = () => <NativeScene shown={key === top}>{screen.render()}</NativeScene>;
+    return [key, { ...screen, render: scene }] as const;
+  });
   return render(
-    hasPanes() ? (
-      <Panes {...{ state, descriptors }} />
-    ) : (
-      <NativeStackView {...{ state, descriptors, navigation, describe }} />
-    ),
+    <NativeStackView
+      {...{ state, navigation, describe }}
+      descriptors={Object.fromEntries(scenes)}
+    />,
   );
 }

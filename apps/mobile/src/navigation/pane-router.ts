@@ -1,54 +1,43 @@
-import {
-  getFocusedRouteNameFromRoute,
-  type NavigationAction,
-  type ParamListBase,
-  type Router,
-  type StackNavigationState,
+import type {
+  NavigationAction,
+  ParamListBase,
+  Router,
+  StackNavigationState,
 } from '@react-navigation/native';
-import { hasPanes, isList, isWide } from './layout';
+import { isList, isWide } from './layout';
 
 type State = StackNavigationState<ParamListBase>;
 
-/**
- * With panes, a tab, a list or a thread takes the place of the one before it, so the stack stays
- * shallow. The browser must still get an entry for each such visit.
- */
+/** The stack's rules, where two screens can be in sight, and a screen can ask twice or late. */
 export function paneRouter<Action extends NavigationAction>(
   stack: Router<State, Action>,
 ): Partial<Router<State, Action>> {
   return {
     getStateForAction(state, action, options) {
+      const asker = state.routes.findIndex(({ key }) => key === action.source);
+      // Back closes the screen that asks, with whatever is beside it, and never the next one too.
+      if (action.type === 'GO_BACK' && action.source)
+        return asker > 0 ? withRoutes(state, state.routes.slice(0, asker)) : state;
+      // A form that was left while it saved must not replace the screen that has come since.
+      if (action.type === 'REPLACE' && asker !== state.index) return state;
+
       const next = stack.getStateForAction(state, action, options);
-      if (!next || next.stale !== false || action.type === 'RESET' || !hasPanes()) return next;
-      const routes = action.type === 'NAVIGATE' ? visited(next) : undefined;
-      if (!routes) return moved(state, next, next.routes.length - state.routes.length);
-      // React Navigation takes a step of one for a push, and answers the browser's Back with a
-      // pop. After a longer step it restores the whole earlier state.
-      const steps = placeOf(routes) === placeOf(state.routes) ? 0 : 2;
-      return moved(state, { ...next, routes, index: routes.length - 1 }, steps);
+      const opensInPane = action.type === 'NAVIGATE' && next?.stale === false && isWide();
+      return opensInPane ? withRoutes(next, withoutReplaced(next.routes)) : next;
     },
   };
 }
 
-/** The stack without what its top replaces, or nothing if the top is simply pushed. */
-function visited({ routes }: State) {
+const withRoutes = (state: State, routes: State['routes']): State => ({
+  ...state,
+  routes,
+  index: routes.length - 1,
+});
+
+/** A list or a thread takes the place of the one in its pane, so the stack stays shallow. */
+function withoutReplaced(routes: State['routes']) {
   const [top, below] = [routes.at(-1), routes.slice(0, -1)];
-  if (top?.name === 'Tabs') return routes;
-  if (!top || !isWide()) return undefined;
-  if (isList(top)) return [...below.slice(0, 1), top];
-  if (top.name === 'Thread') return [...below.slice(0, below.findLastIndex(isList) + 1), top];
-  return undefined;
-}
-
-function placeOf(routes: State['routes']) {
-  const top = routes.at(-1);
-  if (top?.name !== 'Tabs') return JSON.stringify([top?.name, top?.params]);
-  const asked = top.params && 'screen' in top.params ? top.params.screen : undefined;
-  return asked ?? getFocusedRouteNameFromRoute(top) ?? 'Inbox';
-}
-
-/** The browser's history follows the length of `history`. */
-function moved(before: State, after: State, steps: number): State {
-  const length = Math.max((before.history ?? before.routes).length + steps, 0);
-  return { ...after, history: Array.from({ length }, () => null) };
+  if (top && isList(top)) return [...below.slice(0, 1), top];
+  if (top?.name === 'Thread') return [...below.slice(0, below.findLastIndex(isList) + 1), top];
+  return routes;
 }

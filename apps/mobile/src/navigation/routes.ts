@@ -1,7 +1,9 @@
-import type { LinkingOptions, NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  LinkingOptions,
+  NavigationContainerRef,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { linkSource } from '../platform/links';
-import { pathWithList, stateWithList } from './list-in-address';
 
 export type TabRoutes = {
   Inbox: { view?: string; status?: string; sort?: string } | undefined;
@@ -30,38 +32,35 @@ export type ScreenProps<Route extends keyof StackRoutes> = NativeStackScreenProp
   Route
 >;
 
+export type RootNavigation = NavigationContainerRef<StackRoutes>;
+
 declare global {
   namespace ReactNavigation {
     interface RootParamList extends StackRoutes {}
   }
 }
 
-export const linking: LinkingOptions<StackRoutes> = {
-  ...linkSource,
-  getPathFromState: pathWithList,
-  getStateFromPath: stateWithList,
-  config: {
-    // Puts the Inbox under whatever a link opens, so that Back has somewhere to go.
-    initialRouteName: 'Tabs',
-    screens: {
-      Tabs: {
-        screens: {
-          Inbox: '',
-          Team: 'team',
-          Activity: 'activity',
-          Reminders: 'reminders',
-          Search: 'search',
-        },
+export const addresses: LinkingOptions<StackRoutes>['config'] = {
+  // Puts the Inbox under whatever a link opens, so that Back has somewhere to go.
+  initialRouteName: 'Tabs',
+  screens: {
+    Tabs: {
+      screens: {
+        Inbox: '',
+        Team: 'team',
+        Activity: 'activity',
+        Reminders: 'reminders',
+        Search: 'search',
       },
-      WorkspaceInbox: 'w/:workspaceId',
-      Thread: 'w/:workspaceId/t/:threadId/:messageId?',
-      NewThread: 'w/:workspaceId/new',
-      MemberThreads: 'w/:workspaceId/team/:memberId',
-      WorkspaceSettings: 'w/:workspaceId/settings',
-      Import: 'w/:workspaceId/import',
-      Workspaces: 'workspaces',
-      Settings: 'settings',
-      Unsent: 'unsent',
     },
+    WorkspaceInbox: 'w/:workspaceId',
+    Thread: 'w/:workspaceId/t/:threadId/:messageId?',
+    NewThread: 'w/:workspaceId/new',
+    MemberThreads: 'w/:workspaceId/team/:memberId',
+    WorkspaceSettings: 'w/:workspaceId/settings',
+    Import: 'w/:workspaceId/import',
+    Workspaces: 'workspaces',
+    Settings: 'settings',
+    Unsent: 'unsent',
   },
 };

@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { onNotificationTap } from '../platform/notification-taps';
-import { linking, type StackRoutes } from './routes';
+import { addresses, type StackRoutes } from './routes';
 
 /** Props for the navigation container. A tap waits for it, and so for the session and the data. */
 export function useNotificationTaps() {
@@ -17,8 +17,8 @@ export function useNotificationTaps() {
 
   function onReady() {
     stopListening.current = onNotificationTap((path) => {
-      const state = getStateFromPath(path, linking.config);
-      const action = state && getActionFromState(state, linking.config);
+      const state = getStateFromPath(path, addresses);
+      const action = state && getActionFromState(state, addresses);
       if (!action) return;
       // Whatever was open, Back then leads to the Inbox.
       ref.dispatch(StackActions.popTo('Tabs', { screen: 'Inbox' }));

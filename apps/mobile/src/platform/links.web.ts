@@ -1,6 +1,4 @@
-/** React Navigation reads the address bar, which keeps a link through a sign-in. */
-export const linkSource = { prefixes: [] };
-
+/** The address bar keeps a link through a sign-in, but the next user starts from the Inbox. */
 export function forgetLink(): void {
   history.replaceState(null, '', '/');
 }

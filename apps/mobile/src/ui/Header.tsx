@@ -5,6 +5,7 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { createStyles, space } from './theme';
 import X from 'lucide-react-native/icons/x';
+import { PageTitle } from './PageTitle';
 import { usePane } from './pane';
 
 interface HeaderProps {
@@ -22,6 +23,7 @@ export function Header({ title, onBack, actions, children }: HeaderProps) {
   const { beside } = usePane();
   return (
     <View style={title !== undefined && styles.divided}>
+      <PageTitle>{title}</PageTitle>
       <View style={[styles.bar, (!onBack || beside) && styles.indented]}>
         {onBack && !beside && <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />}
         <View style={styles.title}>

@@ -1,18 +1,19 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ReactNode } from 'react';
-import { Animated, Modal, Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Animated, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useReturnFocus } from '../platform/focus';
 import { KeyboardAvoider } from '../platform/keyboard';
 import { IconButton } from './IconButton';
+import { Modal } from './Modal';
 import { glide } from './motion';
+import { Outside } from './Outside';
 import { Text } from './Text';
 import { createStyles, floating, radius, size, space } from './theme';
 import { ModalToasts } from './toast';
 
 interface SheetProps {
   title: string;
-  /** Called for Close, a tap outside, Escape and Android's Back. */
+  /** Called for Close, a tap outside, Escape and Back. */
   onClose: () => void;
   /** Lets rows run from edge to edge. */
   flush?: boolean;
@@ -28,17 +29,9 @@ export function Sheet({ title, onClose, flush, broad, children }: SheetProps) {
   const wide = useWindowDimensions().width >= size.wide;
   const entrance = useEntrance();
   const translateY = entrance.interpolate({ inputRange: [0, 1], outputRange: [wide ? 8 : 48, 0] });
-  useReturnFocus();
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Modal transparent label={title} onClose={onClose}>
       <Animated.View style={[styles.scrim, { opacity: entrance }]}>
         <KeyboardAvoider bottomInset={insets.bottom}>
           <View style={[styles.stage, wide && styles.wideStage, { paddingTop: insets.top + 24 }]}>
@@ -64,8 +57,7 @@ export function Sheet({ title, onClose, flush, broad, children }: SheetProps) {
                 {children}
               </ScrollView>
             </Animated.View>
-            {/* Last, so that the web's focus trap starts in the panel. */}
-            <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
+            <Outside onPress={onClose} />
           </View>
         </KeyboardAvoider>
       </Animated.View>
@@ -86,7 +78,6 @@ const useStyles = createStyles((colors) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
   stage: { flex: 1, justifyContent: 'flex-end' },
   wideStage: { justifyContent: 'center', alignItems: 'center', paddingBottom: space.xl },
-  outside: { position: 'absolute', inset: 0, cursor: 'auto' },
   panel: {
     zIndex: 1,
     flexShrink: 1,

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, type ScrollViewInstance } from 'react-native';
+import { isSecondTap } from '../platform/double-tap';
 
 const TAP_ZOOM = 2.5;
 
@@ -34,7 +35,7 @@ export function Zoomable({ label, children }: { label: string; children: ReactNo
         <Pressable
           role="button"
           aria-label={`${zoomed ? 'Shrink' : 'Enlarge'} ${label}`}
-          onPress={() => setZoomed(!zoomed)}
+          onPress={(event) => isSecondTap(event) || setZoomed(!zoomed)}
           style={{ width, height }}
         >
           {children}

@@ -4,11 +4,11 @@ import type { Message } from '@ttt/core/messages/tables';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
-import { ActivityIndicator, Modal, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useReturnFocus } from '../../platform/focus';
 import { Picture } from '../../platform/Picture';
 import { IconButton } from '../../ui/IconButton';
+import { Modal } from '../../ui/Modal';
 import { Text } from '../../ui/Text';
 import { createStyles, space } from '../../ui/theme';
 import { ModalToasts } from '../../ui/toast';
@@ -35,16 +35,9 @@ export function ImageViewer({ message, image, onView }: ImageViewerProps) {
   const { share } = useFileActions(file, image.file_name);
   const close = () => onView(undefined);
   const step = (by: number) => () => onView(images.at((index + by) % images.length)?.id);
-  useReturnFocus();
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={image.file_name}
-      onRequestClose={close}
-    >
+    <Modal label={image.file_name} onClose={close}>
       <View
         onAccessibilityEscape={close}
         style={[
@@ -74,11 +67,11 @@ export function ImageViewer({ message, image, onView }: ImageViewerProps) {
         </View>
         {images.length > 1 && (
           <View style={styles.bar}>
-            <IconButton icon={ChevronLeft} label="Previous image" onPress={step(-1)} />
+            <IconButton icon={ChevronLeft} label="Previous image" repeats onPress={step(-1)} />
             <Text variant="secondary" color="muted" aria-live="polite">
               {index + 1} of {images.length}
             </Text>
-            <IconButton icon={ChevronRight} label="Next image" onPress={step(1)} />
+            <IconButton icon={ChevronRight} label="Next image" repeats onPress={step(1)} />
           </View>
         )}
       </View>

@@ -1,10 +1,11 @@
 import Search from 'lucide-react-native/icons/search';
 import { Fragment, useEffect, useState } from 'react';
-import { Modal, Pressable, ScrollView, TextInput, View } from 'react-native';
+import { ScrollView, TextInput, View } from 'react-native';
 import type { TextInputKeyPressEvent } from 'react-native';
-import { useReturnFocus } from '../../platform/focus';
 import { plainKey } from '../../platform/keys';
 import { Icon } from '../../ui/Icon';
+import { Modal } from '../../ui/Modal';
+import { Outside } from '../../ui/Outside';
 import { Text } from '../../ui/Text';
 import { createStyles, floating, radius, size, space, typography, useColors } from '../../ui/theme';
 import { PaletteRow, rowId } from './PaletteRow';
@@ -19,7 +20,6 @@ export function Palette({ onClose }: { onClose: () => void }) {
   const entries = usePaletteEntries(typed);
   const active = entries.at(place % entries.length);
   const activeId = active && rowId(active);
-  useReturnFocus();
   useEffect(() => {
     if (activeId) document.getElementById(activeId)?.scrollIntoView({ block: 'nearest' });
   }, [activeId]);
@@ -39,7 +39,7 @@ export function Palette({ onClose }: { onClose: () => void }) {
   }
 
   return (
-    <Modal transparent aria-label="Commands" onRequestClose={onClose}>
+    <Modal transparent label="Commands" onClose={onClose}>
       <View style={styles.scrim}>
         <View style={styles.panel}>
           <View style={styles.field}>
@@ -92,7 +92,7 @@ export function Palette({ onClose }: { onClose: () => void }) {
             )}
           </ScrollView>
         </View>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
+        <Outside onPress={onClose} />
       </View>
     </Modal>
   );
@@ -103,7 +103,6 @@ const listbox: object = { role: 'listbox' };
 
 const useStyles = createStyles((colors) => ({
   scrim: { flex: 1, alignItems: 'center', padding: space.lg, backgroundColor: colors.scrim },
-  outside: { position: 'absolute', inset: 0, cursor: 'auto' },
   panel: {
     zIndex: 1,
     top: '12%',

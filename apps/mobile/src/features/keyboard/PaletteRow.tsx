@@ -37,7 +37,7 @@ export function PaletteRow({ entry, active, onPress }: PaletteRowProps) {
         {label}
       </Text>
       {note ? (
-        <Text variant="caption" color="muted">
+        <Text variant="caption" color="muted" numberOfLines={1} style={styles.note}>
           {note}
         </Text>
       ) : null}
@@ -57,4 +57,5 @@ const useStyles = createStyles((colors) => ({
   },
   active: { backgroundColor: colors.accentTint },
   label: { flex: 1 },
+  note: { maxWidth: '50%' },
 }));

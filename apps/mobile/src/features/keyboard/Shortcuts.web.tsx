@@ -13,18 +13,21 @@ import { ShortcutsSheet } from './ShortcutsSheet';
 import { useNavigationCommands } from './useNavigationCommands';
 
 export function Shortcuts({ routes }: { routes: Route<string>[] }) {
-  const [open, setOpen] = useState<'palette' | 'help'>();
-  const close = () => setOpen(undefined);
-  const threadId = openThreadOf(routes.at(-1))?.threadId;
-  const changes = useThreadChanges(threadId ? [threadId] : []);
-
+  const top = routes.at(-1);
   useLayoutEffect(listenForShortcuts, []);
   useLayoutEffect(listenForControls, []);
   useNavigationCommands(routes);
+  return <Sheets key={top?.key} threadId={openThreadOf(top)?.threadId} />;
+}
+
+/** What keys open over the top screen. They close with it, and so never act on the next one. */
+function Sheets({ threadId }: { threadId: string | undefined }) {
+  const [open, setOpen] = useState<'palette' | 'help'>();
+  const close = () => setOpen(undefined);
+  const changes = useThreadChanges(threadId ? [threadId] : [], { fallback: true });
+
   useCommand('palette', () => setOpen('palette'));
   useCommand('help', () => setOpen('help'));
-  useCommand('status', changes.possible && changes.chooseStatus, { fallback: true });
-  useCommand('assign', changes.possible && changes.chooseAssignee, { fallback: true });
 
   return (
     <>

@@ -4,16 +4,24 @@ import type { CommandId } from './shortcut-table';
 
 type Handler = () => unknown;
 
-const offered = new Map<CommandId, Handler[]>();
+interface OfferOptions {
+  /** Gives way to any other offer. Otherwise the latest wins. */
+  fallback?: boolean;
+  /** What it would act on, for the palette to say. */
+  target?: string;
+}
 
-/** Offers a command for as long as it is needed. The latest offer wins, but a fallback never. */
-export function offerCommand(id: CommandId, handler: Handler, fallback = false) {
+const offered = new Map<CommandId, { handler: Handler; target?: string }[]>();
+
+/** Offers a command for as long as it is needed. */
+export function offerCommand(id: CommandId, handler: Handler, options: OfferOptions = {}) {
+  const offer = { handler, target: options.target };
   const others = offered.get(id) ?? [];
-  offered.set(id, fallback ? [handler, ...others] : [...others, handler]);
+  offered.set(id, options.fallback ? [offer, ...others] : [...others, offer]);
   return () =>
     void offered.set(
       id,
-      (offered.get(id) ?? []).filter((other) => other !== handler),
+      (offered.get(id) ?? []).filter((other) => other !== offer),
     );
 }
 
@@ -21,7 +29,7 @@ export function offerCommand(id: CommandId, handler: Handler, fallback = false) 
 export function useCommand(
   id: CommandId,
   handler: Handler | false | undefined,
-  { fallback = false } = {},
+  { fallback, target }: OfferOptions = {},
 ) {
   const active = useShown() && Boolean(handler);
   const latest = useRef(handler);
@@ -30,16 +38,18 @@ export function useCommand(
   });
   useLayoutEffect(
     () =>
-      active ? offerCommand(id, () => latest.current && latest.current(), fallback) : undefined,
-    [id, active, fallback],
+      active
+        ? offerCommand(id, () => latest.current && latest.current(), { fallback, target })
+        : undefined,
+    [id, active, fallback, target],
   );
 }
 
-export const isOffered = (id: CommandId) => Boolean(offered.get(id)?.length);
+export const offerOf = (id: CommandId) => offered.get(id)?.at(-1);
 
 /** Gives whether anything offered the command. */
 export function runCommand(id: CommandId): boolean {
-  const handler = offered.get(id)?.at(-1);
+  const handler = offerOf(id)?.handler;
   handler?.();
   return handler !== undefined;
 }

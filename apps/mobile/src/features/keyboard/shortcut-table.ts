@@ -1,8 +1,8 @@
-interface Shortcut {
+interface Command {
   label: string;
   group: 'Anywhere' | 'Go to' | 'Lists' | 'Threads';
-  /** `mod` is ⌘ on Apple's devices and Ctrl elsewhere. A space parts keys that follow each other. */
-  keys: string;
+  /** `mod` is ⌘ on Apple's devices and Ctrl elsewhere. A space parts keys that follow each other. With none, only the palette has it. */
+  keys?: string;
   /** Also works in a text field. */
   inFields?: boolean;
   /** Runs again while its key is held. */
@@ -24,6 +24,9 @@ const table = {
   status: { label: 'Change status', group: 'Threads', keys: 's' },
   assign: { label: 'Assign', group: 'Threads', keys: 'a' },
   reply: { label: 'Reply', group: 'Threads', keys: 'r' },
+  resolve: { label: 'Resolve', group: 'Threads' },
+  finish: { label: 'Finish', group: 'Threads' },
+  reopen: { label: 'Reopen', group: 'Threads' },
   pageUp: { label: 'Scroll up', group: 'Threads', keys: 'pageup', repeats: true, keyOnly: true },
   pageDown: {
     label: 'Scroll down',
@@ -59,14 +62,18 @@ const table = {
   reminders: { label: 'Reminders', group: 'Go to', keys: 'g r' },
   settings: { label: 'Settings', group: 'Go to', keys: 'g s' },
   workspaces: { label: 'Workspaces', group: 'Go to', keys: 'g w' },
-} satisfies Record<string, Shortcut>;
+} satisfies Record<string, Command>;
 
 export type CommandId = keyof typeof table;
 
-export const shortcuts = Object.entries<Shortcut>(table).map(([id, shortcut]) => ({
-  ...shortcut,
+export const commands = Object.entries<Command>(table).map(([id, command]) => ({
+  ...command,
   id: id as CommandId,
 }));
+
+export const shortcuts = commands.flatMap(({ keys, ...command }) =>
+  keys ? { ...command, keys } : [],
+);
 
 const onApple = /Mac|iPhone|iPad/.test(navigator.userAgent);
 export const modifier = onApple ? 'metaKey' : 'ctrlKey';

@@ -10,8 +10,9 @@ import { showTab } from '../../navigation/show-tab';
 import { useQuery } from '../sync/useQuery';
 import { useOpenTabs } from '../workspaces/useOpenTabs';
 import { useWorkspace } from '../workspaces/useWorkspace';
-import { isOffered, runCommand } from './commands';
-import { shortcuts } from './shortcut-table';
+import { offerOf, runCommand } from './commands';
+import { commands } from './shortcut-table';
+import { useFinishedMatches } from './useFinishedMatches';
 
 const MOST_THREADS = 8;
 const RECENT_THREADS = 3;
@@ -30,7 +31,7 @@ const subjects = (view: View, workspaceId: string) =>
     ({ thread: { id, subject, status } }) => ({ id, subject, status }),
   );
 
-/** The commands on offer, the threads on this device and the other workspaces that match. */
+/** The commands on offer, the threads and the other workspaces that match. */
 export function usePaletteEntries(typed: string): PaletteEntry[] {
   const navigation = useNavigation();
   const openTabs = useOpenTabs();
@@ -40,19 +41,19 @@ export function usePaletteEntries(typed: string): PaletteEntry[] {
     () => threads.map((thread) => ({ thread, words: wordList(thread.subject) })),
     [threads],
   );
-  const [offered] = useState(() =>
-    shortcuts.filter(({ id, keyOnly }) => !keyOnly && isOffered(id)),
-  );
+  const [offered] = useState(() => commands.filter(({ id, keyOnly }) => !keyOnly && offerOf(id)));
 
   const terms = termsOf(typed);
   const fits = (words: string) => terms.length === 0 || hasAll(words, terms);
   const matches = ({ label }: PaletteEntry) => fits(wordList(label));
   const q = searchText.safeParse(typed).data;
+  useFinishedMatches(workspaceId, q);
 
-  const commands = offered.map(({ id, group, label, keys }) => ({
+  const runnable = offered.map(({ id, group, label, keys }) => ({
     id,
     group: 'Commands',
     label: group === 'Go to' ? `Go to ${label}` : label,
+    note: offerOf(id)?.target,
     keys,
     run: () => runCommand(id),
   }));
@@ -82,7 +83,7 @@ export function usePaletteEntries(typed: string): PaletteEntry[] {
   };
 
   return [
-    ...commands.filter(matches),
+    ...runnable.filter(matches),
     ...found,
     ...workspaces.filter(matches),
     ...(q ? [search] : []),

@@ -17,9 +17,7 @@ interface SelectionBarProps {
 /** Goes under a list, where it moves no row, and covers the + button. */
 export function SelectionBar({ ids, onSelectAll, onClear }: SelectionBarProps) {
   const styles = useStyles();
-  const { sheet, chooseStatus, chooseAssignee } = useThreadChanges(ids, onClear);
-  useCommand('status', chooseStatus);
-  useCommand('assign', chooseAssignee);
+  const { sheet, chooseStatus, chooseAssignee } = useThreadChanges(ids, { onChanged: onClear });
   useCommand('clearSelection', onClear);
   return (
     <View role="toolbar" aria-label="Selected threads" style={styles.bar}>

@@ -1,7 +1,9 @@
 import { changeThreads, commonAssignees, threadsById } from '@ttt/core/selection/actions';
 import { statusLabel } from '@ttt/core/threads/statuses';
+import type { Status } from '@ttt/core/threads/tables';
 import { useState } from 'react';
 import { hapticTick } from '../../platform/haptics';
+import { useCommand } from '../keyboard/commands';
 import { attempt } from '../sync/attempt';
 import { useClient } from '../sync/useClient';
 import { useQuery } from '../sync/useQuery';
@@ -12,8 +14,17 @@ import { offerUndo } from './offer-undo';
 
 const shared = <Value,>(values: Value[]) => (new Set(values).size === 1 ? values[0] : undefined);
 
-/** The sheets that change the status or the assignee of these threads, with an undo. */
-export function useThreadChanges(ids: string[], onChanged?: () => void) {
+interface Options {
+  /** The commands give way to those of a selection. */
+  fallback?: boolean;
+  onChanged?: () => void;
+}
+
+/**
+ * The commands and sheets that change the status or the assignee of these threads, with an undo.
+ * They name their threads, since those that are ticked need not be the one that is open.
+ */
+export function useThreadChanges(ids: string[], { fallback, onChanged }: Options) {
   const client = useClient();
   const threads = useQuery(threadsById, ids);
   const people = useQuery(commonAssignees, useWorkspace().id, ids);
@@ -29,17 +40,35 @@ export function useThreadChanges(ids: string[], onChanged?: () => void) {
     offerUndo(`${count === 1 ? 'Thread' : `${count} threads`} ${outcome}`, undo);
   }
 
+  const setStatus = (status: Status) =>
+    report(changeThreads(client, ids, 'status', status), `set to ${statusLabel[status]}`);
+  const chooseStatus = () => setChoosing('status');
+  const chooseAssignee = () => setChoosing('assignee');
+
+  const [first] = threads;
+  const target = first && threads.length === 1 ? `“${first.subject}”` : `${threads.length} threads`;
+  const offer = { fallback, target };
+  const changeTo = (status: Status) =>
+    threads.some((thread) => thread.status !== status) && (() => setStatus(status));
+  useCommand('status', first && chooseStatus, offer);
+  useCommand('assign', first && chooseAssignee, offer);
+  useCommand('resolve', changeTo('resolved'), offer);
+  useCommand('finish', changeTo('finished'), offer);
+  useCommand('reopen', changeTo('in_progress'), offer);
+  // The thread has been taken away under its sheet.
+  if (choosing && !first) close();
+
   const sheet =
     choosing === 'status' ? (
       <StatusSheet
+        title={`Status of ${target}`}
         value={shared(threads.map(({ status }) => status))}
-        onChange={(status) =>
-          report(changeThreads(client, ids, 'status', status), `set to ${statusLabel[status]}`)
-        }
+        onChange={setStatus}
         onClose={close}
       />
     ) : choosing === 'assignee' ? (
       <AssigneeSheet
+        title={`Assign ${target} to`}
         people={people}
         value={shared(threads.map(({ assignee_id }) => assignee_id)) ?? ''}
         onChange={(userId) =>
@@ -52,10 +81,5 @@ export function useThreadChanges(ids: string[], onChanged?: () => void) {
       />
     ) : null;
 
-  return {
-    sheet,
-    possible: threads.length > 0,
-    chooseStatus: () => setChoosing('status'),
-    chooseAssignee: () => setChoosing('assignee'),
-  };
+  return { sheet, chooseStatus, chooseAssignee };
 }

@@ -35,12 +35,13 @@ export function StatusSelector({ value, onChange }: StatusSelectorProps) {
 }
 
 interface StatusSheetProps {
+  title?: string;
   value: Status | undefined;
   onChange: (status: Status) => void;
   onClose: () => void;
 }
 
-export function StatusSheet({ value, onChange, onClose }: StatusSheetProps) {
+export function StatusSheet({ title = 'Status', value, onChange, onClose }: StatusSheetProps) {
   const choices = statuses.map((status) => ({
     label: statusLabel[status],
     description: meaning[status],
@@ -48,5 +49,5 @@ export function StatusSheet({ value, onChange, onClose }: StatusSheetProps) {
     selected: status === value,
     onPress: () => status !== value && onChange(status),
   }));
-  return <ChoiceSheet title="Status" choices={choices} onClose={onClose} />;
+  return <ChoiceSheet title={title} choices={choices} onClose={onClose} />;
 }

@@ -1,9 +1,9 @@
 import { getPathFromState } from '@react-navigation/native';
 import type { Thread } from '@ttt/core/threads/tables';
-import { linking } from '../../navigation/routes';
+import { addresses } from '../../navigation/routes';
 
 /** The path that opens a thread, at one of its messages if that is given. */
 export function pathOf({ id, workspace_id }: Thread, messageId?: string) {
   const params = { workspaceId: workspace_id, threadId: id, ...(messageId && { messageId }) };
-  return getPathFromState({ routes: [{ name: 'Thread', params }] }, linking.config);
+  return getPathFromState({ routes: [{ name: 'Thread', params }] }, addresses);
 }

@@ -84,6 +84,30 @@ test('a due day is the same in Berlin and New York', async ({ browser, server, o
   await Promise.all([hers.close(), his.close()]);
 });
 
+test('a sheet saves only what was changed in it', async ({ server, ops, signIn }) => {
+  const { id, ana, ben } = ops;
+  const thread_id = await createThread(server, id, { subject: 'Quote', from: ana, to: ben });
+  const due = (due_on) => mutate(server, ben, id, 'set_due', { thread_id, due_on });
+  await due('2127-02-03');
+  const page = await signIn(ana, `/w/${id}/t/${thread_id}`);
+
+  await button(page, /^Due date: /).click();
+  await page.getByRole('radio', { name: 'Weekly' }).click();
+  await due('2127-02-10');
+  await expect(field(page, 'Day')).toHaveValue('2127-02-10');
+  await button(page, 'Set due date').click();
+  await expect(button(page, /^Due date: Due (Feb 10,|10 Feb) 2127, Weekly$/)).toBeVisible();
+
+  await button(page, 'Thread menu').click();
+  await button(page, 'Edit subject').click();
+  await expect(field(page, 'Subject')).toHaveValue('Quote');
+  await mutate(server, ana, id, 'rename_thread', { thread_id, subject: 'Offer' });
+  await expect(page.getByText('You changed the subject to “Offer”').first()).toBeAttached();
+  await button(sheet(page), 'Save').click();
+  await expect(sheet(page)).toBeHidden();
+  await expect(heading(page, 'Offer')).toBeVisible();
+});
+
 test('lists, Team and Activity show what is late and who owes what', async ({
   server,
   ops: { id, ana, ben },

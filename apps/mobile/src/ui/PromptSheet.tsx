@@ -33,7 +33,10 @@ export function PromptSheet<Value>(props: PromptSheetProps<Value>) {
   });
   const { isDirty, isSubmitting, errors } = formState;
   const submit = handleSubmit(({ text }) =>
-    onSubmit(text).then(onClose, (error) => setError('root', { message: explain(error) })),
+    // Saving the text that the sheet opened with would undo a change made elsewhere since.
+    initial && !isDirty
+      ? onClose()
+      : onSubmit(text).then(onClose, (error) => setError('root', { message: explain(error) })),
   );
 
   return (

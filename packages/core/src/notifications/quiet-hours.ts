@@ -16,6 +16,16 @@ export const toClock = (minutes: number) =>
 
 export const toMinutes = (clock: string) => Number(clock.slice(0, 2)) * 60 + Number(clock.slice(3));
 
+/** Leaves out what is as it was, which another device may have changed. The two times go together. */
+export function changedQuietHours(before: QuietHours, after: QuietHours): Partial<QuietHours> {
+  const { quiet_from, quiet_to, quiet_days } = after;
+  const sameTimes = quiet_from === before.quiet_from && quiet_to === before.quiet_to;
+  return {
+    ...(sameTimes ? {} : { quiet_from, quiet_to }),
+    ...(quiet_days.join() === before.quiet_days.join() ? {} : { quiet_days }),
+  };
+}
+
 export function describeQuietHours({ quiet_from, quiet_to, quiet_days }: QuietHours): string {
   const time = (minutes: number) => monday.plus({ minutes }).toLocaleString(DateTime.TIME_SIMPLE);
   const parts = [

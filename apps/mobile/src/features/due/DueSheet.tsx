@@ -16,8 +16,11 @@ interface DueSheetProps {
 }
 
 export function DueSheet({ value, onChange, onClose }: DueSheetProps) {
-  const [day, setDay] = useState(value.due_on ?? '');
-  const [repeat, setRepeat] = useState(value.repeat);
+  // What the user has not touched follows the thread, so saving never undoes a colleague's change.
+  const [chosenDay, setDay] = useState<string>();
+  const [chosenRepeat, setRepeat] = useState<Due['repeat']>();
+  const day = chosenDay ?? value.due_on ?? '';
+  const repeat = chosenRepeat === undefined ? value.repeat : chosenRepeat;
   const [submitted, setSubmitted] = useState(false);
   const error = calendarDay.safeParse(day).error?.issues[0]?.message;
 

@@ -1,4 +1,5 @@
 import {
+  changedQuietHours,
   toClock,
   toMinutes,
   weekdayName,
@@ -20,11 +21,12 @@ import { space } from '../../ui/theme';
 interface QuietHoursSheetProps {
   user: User;
   /** Gives whether it worked. */
-  onSave: (hours: QuietHours) => Promise<boolean>;
+  onSave: (changes: Partial<QuietHours>) => Promise<boolean>;
   onClose: () => void;
 }
 
 export function QuietHoursSheet({ user, onSave, onClose }: QuietHoursSheetProps) {
+  const [opened] = useState(user);
   const [daily, setDaily] = useState(user.quiet_from !== user.quiet_to);
   const [from, setFrom] = useState(daily ? toClock(user.quiet_from) : '19:00');
   const [to, setTo] = useState(daily ? toClock(user.quiet_to) : '08:00');
@@ -39,7 +41,8 @@ export function QuietHoursSheet({ user, onSave, onClose }: QuietHoursSheetProps)
 
   async function save() {
     const [quiet_from, quiet_to] = daily ? [toMinutes(from), toMinutes(to)] : [0, 0];
-    if (await onSave({ quiet_from, quiet_to, quiet_days: days })) onClose();
+    const changes = changedQuietHours(opened, { quiet_from, quiet_to, quiet_days: days });
+    if (Object.keys(changes).length === 0 || (await onSave(changes))) onClose();
   }
 
   return (

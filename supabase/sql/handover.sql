@@ -1,6 +1,6 @@
 -- A removed member's threads go to their creator, else the removing admin, else the
 -- longest-serving admin. A private thread stays among its participants; with none left it keeps
--- its old assignee, and nobody can read it.
+-- its old assignee, and nobody can read it until they are back.
 create function app.hand_over_threads(m app.mutation, leaver uuid) returns void
 language plpgsql set search_path = '' set jit = off as $$
 declare

@@ -34,6 +34,15 @@ begin
   from public.thread_access where user_id = person and workspace_id = ws and granted;
 end $$;
 
+-- A private thread that nobody else was in has waited, unread, with its assignee's name on it.
+create function app.return_private_threads(ws uuid, person uuid) returns void
+language plpgsql set search_path = '' as $$
+begin
+  perform app.set_participant(id, person, true)
+  from public.threads
+  where workspace_id = ws and assignee_id = person and private and participant_ids = '{}';
+end $$;
+
 create function workspace_mutations.add_participant(m app.mutation) returns void
 language plpgsql set search_path = '' as $$
 declare
@@ -48,7 +57,7 @@ begin
   end if;
 end $$;
 
--- The creator may remove anyone and anyone may leave, but not while the thread is theirs to do.
+-- The overseer may remove anyone and anyone may leave, but not while the thread is theirs to do.
 create function workspace_mutations.remove_participant(m app.mutation) returns void
 language plpgsql set search_path = '' as $$
 declare
@@ -56,7 +65,7 @@ declare
   person uuid := m.args ->> 'user_id';
 begin
   perform app.require(thread.private and person is not null, 'invalid');
-  perform app.require(m.user_id in (thread.created_by, person), 'not_creator');
+  perform app.require(m.user_id in (app.overseer(thread), person), 'not_creator');
   perform app.require(person <> thread.assignee_id, 'still_assigned');
   if app.set_participant(thread.id, person, false) then
     perform app.log_event(m, thread, jsonb_build_object('type', 'removed', 'user_id', person));

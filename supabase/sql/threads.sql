@@ -95,7 +95,7 @@ declare
   thread public.threads := app.thread_of(m);
   new_subject text := app.one_line(m.args ->> 'subject');
 begin
-  perform app.require(thread.created_by = m.user_id, 'not_creator');
+  perform app.require(app.overseer(thread) = m.user_id, 'not_creator');
   if app.claim_field(m, thread, 'subject', new_subject <> thread.subject) then
     update public.threads set subject = new_subject where id = thread.id;
     perform app.log_event(m, thread, jsonb_build_object('type', 'subject', 'subject', new_subject));

@@ -1,7 +1,7 @@
 call app.sync_table('thread_openings', 'user', first_load => 'not archived');
 
--- Who signs a thread off and hears that it is overdue. Once its creator has gone, it is the
--- assignee's own.
+-- Who signs a thread off, renames it and hears that it is overdue. Once its creator has gone, it is
+-- the assignee's own.
 create function app.overseer(thread public.threads) returns uuid
 language plpgsql stable set search_path = '' as $$
 begin

@@ -33,6 +33,7 @@ begin
   on conflict (workspace_id, user_id) do update
   set removed = false, role = excluded.role, joined_at = excluded.joined_at;
   perform app.copy_profile(ws, person);
+  perform app.return_private_threads(ws, person);
 
   insert into public.user_workspaces (user_id, workspace_id, removed) values (person, ws, false)
   on conflict (user_id, workspace_id) do update set removed = false;

@@ -61,6 +61,24 @@ test('only the creator drops others, anyone may leave, and the assignee stays', 
   expect(await drop(admin, admin)).toBeNull();
 });
 
+test.each(['the thread', 'the workspace'])(
+  'once the creator has left %s, the assignee renames it and drops others',
+  async (place) => {
+    const { ws, admin, member, colleague, thread_id, add, drop } = await setUp();
+    const rename = (person) => person.attempt(ws, 'rename_thread', { thread_id, subject: 'New' });
+    await add(member, admin);
+    expect(await rename(colleague)).toBe('not_creator');
+    await (place === 'the thread' ? drop(member, member) : member.mutate(ws, 'leave_workspace'));
+
+    expect([await rename(admin), await rename(colleague)]).toEqual(['not_creator', null]);
+    expect(await drop(colleague, admin)).toBeNull();
+    expect(await threadAs(colleague, thread_id)).toMatchObject({
+      subject: 'New',
+      participant_ids: [colleague.id],
+    });
+  },
+);
+
 test('it can be assigned only to a participant', async () => {
   const { ws, admin, member, thread_id } = await setUp();
   expect(await member.attempt(ws, 'assign_thread', { thread_id, assignee_id: admin.id })).toBe(

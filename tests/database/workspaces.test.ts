@@ -150,7 +150,7 @@ describe("a leaver's threads go", () => {
     });
   });
 
-  test('only to a participant if they are private, and to nobody if none is left', async () => {
+  test('only to a participant if they are private, and if none is left they wait for a return', async () => {
     const { ws, admin, member, colleague } = await newTeam();
     const shared = await newThread(ws, member, member, { private: true });
     const alone = await newThread(ws, member, member, { private: true });
@@ -161,10 +161,15 @@ describe("a leaver's threads go", () => {
       participant_ids: [colleague.id],
     });
 
-    await join(ws, admin, member);
     for (const person of [admin, member]) {
       expect(await person.rpc('threads_by_id', { ids: [shared, alone] })).toEqual([]);
     }
+
+    await join(ws, admin, member);
+    expect(await member.load(ws, 'threads')).toMatchObject([
+      { id: alone, participant_ids: [member.id] },
+    ]);
+    expect(await admin.load(ws, 'threads')).toEqual([]);
   });
 
   test('in that workspace only', async () => {

@@ -1,6 +1,7 @@
 import type { View } from '../sync/view.ts';
 import { assignees } from '../threads/assignees.ts';
 import type { Thread } from '../threads/tables.ts';
+import { overseerOf } from '../turns/queries.ts';
 
 /** Who can read a thread, also one that is still being written. */
 export type Audience = Pick<Thread, 'workspace_id' | 'private' | 'participant_ids'>;
@@ -15,6 +16,8 @@ export const outsiders = (view: View, audience: Audience) =>
       )
     : [];
 
-/** The creator may remove anyone and anyone may leave, but not while the thread is theirs to do. */
-export const mayRemove = (thread: Thread, me: string, personId: string) =>
-  personId !== thread.assignee_id && (me === personId || me === thread.created_by);
+/** The overseer may remove anyone and anyone may leave, but not while the thread is theirs to do. */
+export const removablePeople = (view: View, thread: Thread) =>
+  thread.participant_ids.filter(
+    (id) => id !== thread.assignee_id && [id, overseerOf(view, thread)].includes(view.userId),
+  );

@@ -26,12 +26,14 @@ const canRead = (view: View, thread: Thread, userId: string) =>
   !memberOf(view, thread.workspace_id, userId)?.removed &&
   (!thread.private || thread.participant_ids.includes(userId));
 
+/** Predicts `app.overseer`: once its creator has gone, a thread is the assignee's own. */
+export const overseerOf = (view: View, thread: Thread) =>
+  canRead(view, thread, thread.created_by) ? thread.created_by : thread.assignee_id;
+
 export function turnOf(view: View, thread: Thread): Turn | undefined {
   if (thread.status === 'finished') return undefined;
   const working = thread.status === 'in_progress';
-  // Once its creator has gone, a thread is the assignee's own to sign off.
-  const userId =
-    working || !canRead(view, thread, thread.created_by) ? thread.assignee_id : thread.created_by;
+  const userId = working ? thread.assignee_id : overseerOf(view, thread);
   return {
     userId,
     name: nameOf(memberOf(view, thread.workspace_id, userId)),

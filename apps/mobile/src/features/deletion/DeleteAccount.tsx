@@ -51,7 +51,7 @@ export function DeleteAccount({ asRow }: { asRow?: boolean }) {
       {successors && !leaderless && (
         <PromptSheet
           title="Delete your account?"
-          message={`Your name, address, photo and reminders are erased, and your threads are handed over. Your messages stay under “Former member”.${lost.length > 0 ? ` Nobody else is in ${lost.join(' or ')}, so everything there is erased too.` : ''} This cannot be undone.`}
+          message={`Your name, address, photo and reminders are erased, and your threads are handed over. Private ones that nobody else is in can never be opened again. Your messages stay under “Former member”.${lost.length > 0 ? ` Nobody else is in ${lost.join(' or ')}, so everything there is erased too.` : ''} This cannot be undone.`}
           field={{
             label: 'Type your e-mail address to confirm',
             inputMode: 'email',

@@ -1,4 +1,4 @@
-import { mayRemove } from '@ttt/core/participants/queries';
+import { removablePeople } from '@ttt/core/participants/queries';
 import { assignees, type Assignee } from '@ttt/core/threads/assignees';
 import type { Thread } from '@ttt/core/threads/tables';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -9,7 +9,6 @@ import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
-import { useClient } from '../sync/useClient';
 import { useQuery } from '../sync/useQuery';
 import { assigneeLabel } from '../threads/person-labels';
 
@@ -22,7 +21,7 @@ interface ParticipantsSheetProps {
 }
 
 export function ParticipantsSheet({ thread, onAdd, onRemove, onClose }: ParticipantsSheetProps) {
-  const { userId } = useClient();
+  const removable = useQuery(removablePeople, thread);
   const people = useQuery(assignees, thread.workspace_id, thread);
 
   function partOf({ id, isMe }: Assignee) {
@@ -47,7 +46,7 @@ export function ParticipantsSheet({ thread, onAdd, onRemove, onClose }: Particip
             .join(' · ')}
           divided={false}
           trailing={
-            mayRemove(thread, userId, person.id) && (
+            removable.includes(person.id) && (
               <Button
                 label={person.isMe ? 'Leave' : 'Remove'}
                 aria-label={person.isMe ? 'Leave' : `Remove ${person.label}`}

@@ -7,6 +7,7 @@ import { isSnoozed } from '@ttt/core/snooze/queries';
 import { changeSubject } from '@ttt/core/threads/actions';
 import { subject } from '@ttt/core/threads/mutations';
 import type { Thread } from '@ttt/core/threads/tables';
+import { overseerOf } from '@ttt/core/turns/queries';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Bell from 'lucide-react-native/icons/bell';
 import BellMinus from 'lucide-react-native/icons/bell-minus';
@@ -38,6 +39,7 @@ export function ThreadMenu({ thread, onDone }: { thread: Thread; onDone: () => v
   const { serverUrl } = useSession().session;
   const follow = useQuery(followState, thread);
   const snoozed = useQuery(isSnoozed, thread, useSnoozeClock());
+  const overseer = useQuery(overseerOf, thread);
   const markUnread = useMarkUnread(thread);
   const [open, setOpen] = useState<'menu' | 'reminder' | 'snooze' | 'subject'>();
   const close = () => setOpen(undefined);
@@ -87,7 +89,7 @@ export function ThreadMenu({ thread, onDone }: { thread: Thread; onDone: () => v
     ...following,
     { label: 'Copy link', icon: Link, onPress: () => copy('Link', serverUrl + pathOf(thread)) },
   ];
-  if (thread.created_by === client.userId)
+  if (overseer === client.userId)
     choices.unshift({ label: 'Edit subject', icon: Pencil, onPress: () => setOpen('subject') });
 
   return (

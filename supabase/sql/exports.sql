@@ -1,12 +1,17 @@
--- People who are added as a private thread starts are logged before its first message.
+-- A thread's first message, if its creator wrote it. People who are added as a private thread
+-- starts are logged before that.
 create function signed_in.opening_message(thread uuid) returns setof public.messages
 language sql stable set search_path = '' as $$
-  select * from public.messages
-  where thread_id = thread and event ->> 'type' is distinct from 'added'
-  order by seq limit 1
+  select first.* from public.threads, lateral (
+    select * from public.messages
+    where thread_id = thread and event ->> 'type' is distinct from 'added'
+    order by seq limit 1
+  ) first
+  where threads.id = thread and author_id = created_by and event is null and not deleted
 $$;
 
--- What a list's CSV has in its Note column: each thread's opening message, by thread id.
+-- What a list's CSV has in its Note column: the message that each thread was started with, by
+-- thread id. Where that is not on record, it is one that came at once, or had files to wait for.
 create function public.thread_notes(threads uuid[]) returns jsonb
 language plpgsql stable set search_path = '' as $$
 begin
@@ -17,7 +22,10 @@ begin
     select coalesce(
       jsonb_object_agg(thread_id, jsonb_build_object('body', body, 'mention_ids', mention_ids)), '{}'
     )
-    from unnest(threads) thread, signed_in.opening_message(thread) where body <> ''
+    from public.threads thread, signed_in.opening_message(thread.id) message
+    where thread.id = any (thread_notes.threads) and body <> '' and coalesce(
+      with_message, attachments is not null or message.created_at < thread.created_at + interval '1 minute'
+    )
   );
 end $$;
 call app.expose('public.thread_notes');

@@ -53,12 +53,13 @@ declare
 begin
   perform app.require(app.role_of(m.stream_id, assignee) is not null, 'no_such_member');
   insert into public.threads (
-    id, workspace_id, subject, created_by, assignee_id, private, due_on, repeat,
+    id, workspace_id, subject, created_by, assignee_id, private, due_on, repeat, with_message,
     status_changed_at, last_activity_at, last_actor_id, created_at
   ) values (
     (m.args ->> 'id')::uuid, m.stream_id, app.one_line(m.args ->> 'subject'), m.user_id, assignee,
     coalesce((m.args ->> 'private')::boolean, false), app.day_of(m.args ->> 'due_on'),
-    (m.args ->> 'repeat')::public.repeat_rule, created, created, m.user_id, created
+    (m.args ->> 'repeat')::public.repeat_rule, (m.args ->> 'with_message')::boolean,
+    created, created, m.user_id, created
   )
   returning * into thread;
 

@@ -16,6 +16,9 @@ import { unzip } from './unzip.ts';
 const linkFor = ({ id }, ws) =>
   workspaceExportUrl({ serverUrl: server.url, accessToken: () => server.tokenFor(id) }, ws);
 
+const download = async (admin, ws) =>
+  Buffer.from(await (await fetch(await linkFor(admin, ws))).arrayBuffer());
+
 async function attach(ws, author, thread_id, file_name, content) {
   const id = newId();
   const path = `ws/${ws}/${thread_id}/${id}`;
@@ -38,7 +41,7 @@ test('an admin gets what they can see, with its files', async () => {
   await say(ws, member, hidden, 'Secret');
   await attach(ws, member, hidden, 'a.txt', 'Secret');
 
-  const zip = Buffer.from(await (await fetch(await linkFor(admin, ws))).arrayBuffer());
+  const zip = await download(admin, ws);
 
   const entries = unzip(zip);
   const all = (folder) =>
@@ -60,6 +63,26 @@ test('an admin gets what they can see, with its files', async () => {
   expect(entries[file.path]).toBe('Twelve chairs');
   expect(all('missing-files')).toEqual([`files/${lost.id}/1-lost.txt`]);
   for (const secret of ['Secret', hidden]) expect(zip.includes(secret)).toBe(false);
+});
+
+test('it has reactions, photos and whatever else a thread holds', async () => {
+  const { ws, admin, member } = await newTeam();
+  const thread_id = await newThread(ws, admin, member, { due_on: '2127-01-10' });
+  const id = await say(ws, admin, thread_id);
+  await member.mutate(ws, 'set_reaction', { thread_id, id, emoji: '👍', chosen: true });
+  await admin.mutate(ws, 'nudge', { thread_id, user_id: member.id });
+  const path = `${member.id}/${newId()}`;
+  await member.client.storage.from('avatars').upload(path, 'Face', { contentType: 'image/jpeg' });
+  await member.mutate(member.id, 'set_avatar', { path });
+
+  const entries = unzip(await download(admin, ws));
+
+  const [thread] = JSON.parse(entries['threads/00001.json']);
+  expect(thread).toMatchObject({ due_on: '2127-01-10', nudged_at: expect.any(String) });
+  expect(thread).not.toHaveProperty('version');
+  expect(JSON.parse(entries['messages/00001.json'])[0].reactions).toEqual({ '👍': [member.id] });
+  const { members } = JSON.parse(entries['workspace.json']);
+  expect(members.map(({ photo }) => photo && entries[photo])).toEqual([null, 'Face', null]);
 });
 
 test('nobody else gets it, and a link dies with its admin’s role', async () => {

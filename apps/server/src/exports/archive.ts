@@ -9,6 +9,10 @@ export interface Exporter {
   workspaceId: string;
 }
 
+interface WorkspaceRow {
+  members: { id: string; photo: string | null }[];
+}
+
 interface MessageRow {
   id: string;
   thread_id: string;
@@ -22,23 +26,32 @@ const FIRST_ID = '00000000-0000-0000-0000-000000000000';
 const WORKSPACE = `
   select id, name, created_by, created_at, (
     select jsonb_agg(member) from (
-      select user_id as id, display_name, email, role, joined_at, removed
+      select user_id as id, display_name, email, role, joined_at, removed,
+        case when not removed then avatar_path end as photo
       from public.memberships where workspace_id = $1 order by joined_at
     ) member
   ) as members
   from public.workspaces where id = $1`;
 
+/** Whole rows go into the archive, but for these columns, which only serve sync and lists. */
+const BOOKKEEPING = [
+  'version',
+  'workspace_id',
+  'decided_at',
+  'last_message',
+  'last_actor_id',
+  'others_activity_at',
+];
+
+// The second `due_on` replaces the first, which the driver would make into an instant.
 const THREADS = `
-  select id, subject, created_by, assignee_id, status, status_changed_at, due_on::text, repeat,
-    private, participant_ids, last_activity_at, created_at
+  select *, due_on::text
   from public.threads where workspace_id = $1 and id > $2 order by id limit ${PAGE_SIZE}`;
 
 // The lateral join walks each thread's own index, whatever else the table holds.
 const MESSAGES = `
   select message.* from unnest($1::uuid[]) with ordinality as listed (thread, place), lateral (
-    select id, thread_id, seq, author_id, body, mention_ids, attachments, event, deleted,
-      created_at, edited_at
-    from public.messages
+    select * from public.messages
     where thread_id = thread and seq > case when place = 1 then $2 else 0 end
     order by seq limit ${PAGE_SIZE}
   ) message
@@ -69,8 +82,14 @@ export async function* archiveEntries({ database, files }: Platform, exporter: E
     return rows;
   }
 
-  const part = (folder: keyof typeof parts, rows: unknown[]) =>
-    json(`${folder}/${String(++parts[folder]).padStart(5, '0')}.json`, rows);
+  const part = (folder: keyof typeof parts, rows: object[]) =>
+    json(`${folder}/${String(++parts[folder]).padStart(5, '0')}.json`, rows.map(contentOf));
+
+  async function* stored(name: string, bucket: string, path: string) {
+    const input = await files.read({ bucket, path });
+    if (input) yield { name, input };
+    else missing.push(name);
+  }
 
   async function* messagesOf(threadIds: string[]) {
     for (let rest = threadIds, afterSeq = 0; ;) {
@@ -85,16 +104,18 @@ export async function* archiveEntries({ database, files }: Platform, exporter: E
   }
 
   async function* filesOf(message: MessageRow) {
-    for (const [index, file] of (message.attachments ?? []).entries()) {
-      const name = archivePath(message, file, index);
-      const input = await files.read({ bucket: 'attachments', path: file.storage_path });
-      if (input) yield { name, input };
-      else missing.push(name);
-    }
+    for (const [index, file] of (message.attachments ?? []).entries())
+      yield* stored(archivePath(message, file, index), 'attachments', file.storage_path);
   }
 
-  const [workspace] = await read(WORKSPACE, workspaceId);
-  yield json('workspace.json', { format: 1, exported_at: new Date(), ...workspace });
+  const [workspace] = await read<WorkspaceRow>(WORKSPACE, workspaceId);
+  const people = workspace?.members ?? [];
+  const members = people.map((member) => ({
+    ...member,
+    photo: member.photo && photoPath(member.id),
+  }));
+  yield json('workspace.json', { format: 1, exported_at: new Date(), ...workspace, members });
+  for (const { id, photo } of people) if (photo) yield* stored(photoPath(id), 'avatars', photo);
   for (let after = FIRST_ID; ;) {
     const threads = await read<{ id: string }>(THREADS, workspaceId, after);
     const last = threads.at(-1);
@@ -108,15 +129,19 @@ export async function* archiveEntries({ database, files }: Platform, exporter: E
 
 const json = (name: string, value: unknown) => ({ name, input: JSON.stringify(value, null, 1) });
 
+const contentOf = (row: object) =>
+  Object.fromEntries(Object.entries(row).filter(([column]) => !BOOKKEEPING.includes(column)));
+
+const photoPath = (memberId: string) => `photos/${memberId}.jpg`;
+
 const archivePath = (message: MessageRow, file: Attachment, index: number) =>
   `files/${message.id}/${safeFileName(index + 1, file.file_name)}`;
 
 const withArchivePaths = (message: MessageRow) => ({
   ...message,
   attachments: (message.attachments ?? []).map((file, index) => ({
-    file_name: file.file_name,
-    mime: file.mime,
-    size_bytes: file.size_bytes,
+    ...file,
+    storage_path: undefined,
     path: archivePath(message, file, index),
   })),
 });

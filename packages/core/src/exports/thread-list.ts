@@ -5,6 +5,7 @@ import { millis } from '../instants.ts';
 import { plainText, type StoredText } from '../mentions/body.ts';
 import type { Page, PagePlace } from '../pages.ts';
 import type { SyncClient } from '../sync/client.ts';
+import { owedFilter } from '../team/queries.ts';
 import { listThreads, passes, type ThreadFilter } from '../threads/queries.ts';
 import { statusLabel } from '../threads/statuses.ts';
 import { threads, type Thread } from '../threads/tables.ts';
@@ -71,11 +72,17 @@ export async function exportThreads(
     for (const id of ids) written.add(id);
   }
 
-  const open = listThreads(client.view, filter)
-    .map(({ thread }) => thread)
-    .filter(({ status }) => status !== 'finished');
-  while (open.length > 0) await add(open.splice(0, THREADS_A_CALL));
+  async function addOpen(list: ThreadFilter) {
+    const open = listThreads(client.view, list)
+      .map(({ thread }) => thread)
+      .filter(({ status }) => status !== 'finished');
+    while (open.length > 0) await add(open.splice(0, THREADS_A_CALL));
+  }
+
+  await addOpen(filter);
   if (passes('finished', filter.status)) await eachFinishedPage(client, filter, add);
+  const owed = owedFilter(client.view, filter);
+  if (owed) await addOpen(owed);
   return { csv, count: written.size };
 }
 

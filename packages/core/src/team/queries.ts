@@ -1,7 +1,7 @@
 import { finishedCountKey, finishedCounts } from '../archive/tables.ts';
 import { isOverdue } from '../due/queries.ts';
 import type { View } from '../sync/view.ts';
-import { isInView, type InboxView } from '../threads/queries.ts';
+import { isInView, type InboxView, type ThreadFilter } from '../threads/queries.ts';
 import { threads, type Thread } from '../threads/tables.ts';
 import { currentMembers } from '../workspaces/queries.ts';
 import type { Member } from '../workspaces/tables.ts';
@@ -52,6 +52,13 @@ export function teammates(
 /** How many threads that I delegated to them are finished. The device holds only some of those. */
 export const finishedFor = (view: View, workspaceId: string, assigneeId: string) =>
   view.get(finishedCounts, finishedCountKey(workspaceId, assigneeId))?.count ?? 0;
+
+/** The other half of a member's list: the open threads that they have delegated to me. */
+export function owedFilter(view: View, list: ThreadFilter): ThreadFilter | undefined {
+  const { workspaceId, assigneeId: creatorId, status, sort } = list;
+  if (!creatorId || creatorId === view.userId || status === 'finished') return undefined;
+  return { workspaceId, view: 'mine', creatorId, status: status === 'all' ? 'open' : status, sort };
+}
 
 function openByAssignee(view: View, workspaceId: string, teamView: TeamView) {
   const groups = new Map<string, Thread[]>();

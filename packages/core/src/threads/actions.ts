@@ -42,13 +42,13 @@ export async function startThread(
   const first = { id: client.newId(), ...written({ text, spans: marked }) };
   const threadId = client.newId();
   const attached = attachTo({ id: threadId, workspace_id: workspaceId }, files);
+  const with_message = Boolean(optionalBody.parse(text)) || files.length > 0;
+  const rule = fields.due_on ? fields.repeat : null;
   await client.mutate(
     workspaceId,
-    change(createThread, { ...fields, id: threadId, repeat: fields.due_on ? fields.repeat : null }),
+    change(createThread, { ...fields, id: threadId, repeat: rule, with_message }),
     ...additions(threadId, participants),
-    ...(optionalBody.parse(text) || files.length > 0
-      ? [change(sendMessage, { ...first, ...attached, thread_id: threadId })]
-      : []),
+    ...(with_message ? [change(sendMessage, { ...first, ...attached, thread_id: threadId })] : []),
   );
   return threadId;
 }

@@ -39,6 +39,7 @@ export const createThread = defineMutation({
     private: z.boolean().default(false),
     due_on: dueOn.default(null),
     repeat: repeat.default(null),
+    with_message: z.boolean().nullable().default(null),
   }),
   lane: (args) => args.id,
   text: (args) => args.subject,

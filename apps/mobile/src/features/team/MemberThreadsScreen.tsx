@@ -1,4 +1,4 @@
-import { finishedFor } from '@ttt/core/team/queries';
+import { finishedFor, owedFilter } from '@ttt/core/team/queries';
 import { statusFilters, type ThreadFilter } from '@ttt/core/threads/queries';
 import { threadSummaries } from '@ttt/core/threads/summaries';
 import type { View } from '@ttt/core/sync/view';
@@ -22,10 +22,10 @@ import { ThreadList } from '../threads/ThreadList';
 import { OwedThreads } from './OwedThreads';
 import { useChoiceParam } from '../../navigation/params';
 
-const owedTo = (view: View, creatorId: string, filter: Omit<ThreadFilter, 'view'>) =>
-  creatorId === view.userId
-    ? []
-    : threadSummaries(view, { ...filter, view: 'mine', creatorId }).filter(({ turn }) => turn);
+function owedBeside(view: View, list: ThreadFilter) {
+  const filter = owedFilter(view, list);
+  return filter ? threadSummaries(view, filter) : [];
+}
 
 export function MemberThreadsScreen({ navigation, route }: ScreenProps<'MemberThreads'>) {
   const { workspaceId, memberId: assigneeId } = route.params;
@@ -36,7 +36,7 @@ export function MemberThreadsScreen({ navigation, route }: ScreenProps<'MemberTh
   const [status, setStatus] = useChoiceParam('status', statusFilters, 'open');
   const [sort, setSort] = useChoiceParam('sort', ['activity', 'due'], 'activity');
   const filter: ThreadFilter = { workspaceId, view, status, sort, assigneeId };
-  const owed = useQuery(owedTo, assigneeId, { workspaceId, status, sort });
+  const owed = useQuery(owedBeside, filter);
   const open = useCallback(
     (threadId: string) => navigation.navigate('Thread', { workspaceId, threadId }),
     [navigation, workspaceId],

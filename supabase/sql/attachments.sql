@@ -39,9 +39,16 @@ begin
   );
 end $$;
 
+-- A shared file is for the readers of the threads that still show it, whichever its path names.
 create function signed_in.may_read_attachment(path text, uploader text) returns boolean
 language plpgsql stable security definer set search_path = '' as $$
 begin
+  if exists (select from private.shared_files shared where shared.path = may_read_attachment.path) then
+    return exists (
+      select from private.shared_files shared join public.threads on id = thread_id
+      where shared.path = may_read_attachment.path and app.can_read(threads, auth.uid())
+    );
+  end if;
   return signed_in.may_attach(path) and app.file_is_open('attachments', path, uploader);
 end $$;
 
@@ -114,10 +121,34 @@ begin
   ));
 end $$;
 
+create function app.attachment_paths(message public.messages) returns setof text
+language sql immutable set search_path = '' as $$
+  select jsonb_array_elements(message.attachments) ->> 'storage_path'
+$$;
+
+-- Gives a message's files as one in another thread keeps them. The bytes are stored, and counted,
+-- once. The ids are new, since a device keeps each file with its message.
+create function app.share_attachments(message public.messages, thread public.threads) returns jsonb
+language plpgsql set search_path = '' as $$
+begin
+  insert into private.shared_files (thread_id, path)
+  select holder, path
+  from unnest(array[message.thread_id, thread.id]) holder, app.attachment_paths(message) path
+  on conflict do nothing;
+  return (
+    select jsonb_agg(file || jsonb_build_object('id', gen_random_uuid()) order by place)
+    from jsonb_array_elements(message.attachments) with ordinality as listed (file, place)
+  );
+end $$;
+
+-- A shared file goes with the last message that shows it.
 create function app.release_attachments(message public.messages) returns void
 language plpgsql set search_path = '' as $$
 begin
-  perform app.release_files(
-    'attachments', array(select jsonb_array_elements(message.attachments) ->> 'storage_path')
-  );
+  delete from private.shared_files
+  where thread_id = message.thread_id and path in (select app.attachment_paths(message));
+  perform app.release_files('attachments', array(
+    select own from app.attachment_paths(message) own
+    where not exists (select from private.shared_files where path = own)
+  ));
 end $$;

@@ -17,18 +17,10 @@ begin
     update public.threads set due_on = day where id = thread.id;
     perform app.log_event(m, thread, jsonb_build_object('type', 'due', 'due_on', day));
     perform app.announce_due(m, thread, day);
-  end if;
-end $$;
-
-create function workspace_mutations.set_repeat(m app.mutation) returns void
-language plpgsql set search_path = '' as $$
-declare
-  thread public.threads := app.thread_of(m);
-  rule public.repeat_rule := m.args ->> 'repeat';
-begin
-  perform app.require(m.args ? 'repeat', 'invalid');
-  if app.claim_field(m, thread, 'repeat', rule is distinct from thread.repeat) then
-    update public.threads set repeat = rule where id = thread.id;
-    perform app.log_event(m, thread, jsonb_build_object('type', 'repeat', 'repeat', rule));
+    -- A series counts from its newest thread's day, and cannot go on without one.
+    if day is null and thread.repeat is not null and not thread.has_next then
+      perform app.set_series_rule(thread.id, null);
+      perform app.note_series_rule(m, thread, null);
+    end if;
   end if;
 end $$;

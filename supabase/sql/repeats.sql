@@ -1,4 +1,4 @@
--- A series is a chain of threads. Only the newest holds the rule, and hands it to the next.
+-- Starting the next thread of a series. Only the newest thread is in the schedule.
 
 create function app.next_due_day(rule public.repeat_rule, anchor date, after date) returns date
 language sql stable set search_path = '' as $$
@@ -10,6 +10,7 @@ language sql stable set search_path = '' as $$
 $$;
 
 -- The next thread starts on the day after this one is due; one for weekdays waits for Monday.
+-- A private series that nobody is in waits for its assignee's return.
 create function app.arm_repeat() returns trigger
 language plpgsql set search_path = '' as $$
 begin
@@ -26,51 +27,59 @@ begin
         new.due_on
       );
     end if;
-  else
-    update private.schedule set user_id = new.assignee_id where thread_id = new.id and kind = 'repeat';
   end if;
+  update private.schedule set user_id = new.assignee_id, paused = new.private and new.participant_ids = '{}'
+  where thread_id = new.id and kind = 'repeat';
   return null;
 end $$;
 
 create trigger arm_first_repeat after insert on public.threads
   for each row when (new.repeat is not null) execute function app.arm_repeat();
 
-create trigger arm_repeat after update of due_on, repeat, assignee_id on public.threads
-  for each row when (coalesce(new.repeat, old.repeat) is not null) execute function app.arm_repeat();
+create trigger arm_repeat after update of due_on, repeat, assignee_id, participant_ids on public.threads
+  for each row when (coalesce(new.repeat, old.repeat) is not null and not new.has_next)
+  execute function app.arm_repeat();
 
--- In Activity too, since the thread is likely to be finished and out of sight.
-create function app.announce_series_end(thread public.threads) returns void
+-- Posts one thread's opening message in the next, as its creator's, with the same files.
+create function app.copy_brief(thread public.threads, next public.threads) returns void
 language plpgsql set search_path = '' as $$
 declare
-  m constant app.mutation := (gen_random_uuid(), thread.workspace_id, thread.created_by, '{}'::jsonb);
+  brief public.messages;
+  copy app.new_message := (gen_random_uuid(), next.id, next.created_by, '', '{}', null, null);
 begin
-  perform app.log_event(m, thread, '{"type": "repeat", "repeat": null, "creator_left": true}');
-  perform app.record_activity(thread, thread.assignee_id, 'status', m.user_id, m.id);
+  select * into brief from signed_in.opening_message(thread.id);
+  if not found then
+    return;
+  end if;
+  select * into copy.body, copy.mention_ids from app.resolve_mentions(
+    (
+      copy.id, next.workspace_id, next.created_by,
+      jsonb_build_object('thread_id', next.id, 'mentions', brief.mention_ids)
+    )::app.mutation,
+    brief.body
+  );
+  -- A leaver's name in place of their mention can make it too long.
+  if copy.body <> brief.body then
+    copy.body := left(copy.body, 5000);
+  end if;
+  copy.attachments := app.share_attachments(brief, next);
+  perform app.append_messages(array[copy]);
 end $$;
 
--- Starts one thread, however many days were missed. The series ends if its creator has gone.
+-- Starts one thread, however many days were missed. Once the creator has gone, the series is its
+-- assignee's own.
 create function app.repeat_thread(thread public.threads, series_anchor date, today date) returns void
 language plpgsql set search_path = '' as $$
 declare
   next_day constant date := app.next_due_day(thread.repeat, series_anchor, greatest(thread.due_on, today - 1));
   next public.threads;
   next_id constant uuid := gen_random_uuid();
-  brief public.messages;
+  series constant uuid := coalesce(thread.series_id, thread.id);
+  creator constant uuid := app.overseer(thread);
 begin
-  -- Counts as a decision, so that a change made offline before it cannot start a second series.
-  update public.threads
-  set repeat = null,
-    decided_at = decided_at || jsonb_build_object('repeat', (extract(epoch from app.now()) * 1000)::bigint)
-  where id = thread.id;
-  if not app.can_read(thread, thread.assignee_id) then
-    return;
-  elsif not app.can_read(thread, thread.created_by) then
-    perform app.announce_series_end(thread);
-    return;
-  end if;
-
+  update public.threads set series_id = series, has_next = true where id = thread.id;
   perform workspace_mutations.create_thread((
-    next_id, thread.workspace_id, thread.created_by,
+    next_id, thread.workspace_id, creator,
     jsonb_build_object(
       'id', next_id, 'subject', thread.subject, 'assignee_id', thread.assignee_id,
       'private', thread.private, 'due_on', next_day, 'repeat', thread.repeat
@@ -79,22 +88,13 @@ begin
   update private.schedule set anchor = series_anchor where thread_id = next_id and kind = 'repeat';
   -- Hearing of the assignment is enough for one morning.
   delete from private.schedule
-  where thread_id = next_id and kind = 'due' and day = today and user_id <> thread.created_by;
+  where thread_id = next_id and kind = 'due' and day = today and user_id <> creator;
   perform app.set_participant(next_id, person, true) from unnest(thread.participant_ids) person;
 
-  select * into next from public.threads where id = next_id;
+  update public.threads set series_id = series, decided_at = app.rule_decision(thread)
+  where id = next_id returning * into next;
   perform app.follow(next, person) from unnest(next.participant_ids) person;
-  select * into brief from signed_in.opening_message(thread.id)
-  where author_id = thread.created_by and body <> '';
-  if found then
-    -- A leaver's name in place of their mention can make it too long. That must not stop the batch.
-    perform app.attempt('send_message', array[(
-      gen_random_uuid(), thread.workspace_id, thread.created_by,
-      jsonb_build_object(
-        'id', gen_random_uuid(), 'thread_id', next_id, 'body', brief.body, 'mentions', brief.mention_ids
-      )
-    )::app.mutation], array[thread.created_by]);
-  end if;
+  perform app.copy_brief(thread, next);
 
   -- Not through app.append_messages, which would put it in the brief's place in the thread's row.
   -- Nor before the brief: where there is none, it keeps a later remark from being taken for one.

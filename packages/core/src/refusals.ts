@@ -23,6 +23,8 @@ export const refusalWording: Record<string, string> = {
   not_participant: 'That person is not in this private thread.',
   still_assigned: 'Assign the thread to someone else first.',
   not_assignee: 'The thread is now assigned to someone else.',
+  not_in_series: 'Only people in the newest thread of this private series can change its repeat.',
+  series_has_no_day: 'Give the newest thread of this series a due date first.',
   not_their_turn: 'The thread no longer waits on that person.',
   already_nudged: 'They have already been nudged about this in the last 24 hours.',
   no_such_message: 'That message no longer exists.',

@@ -13,6 +13,11 @@ interface WorkspaceRow {
   members: { id: string; photo: string | null }[];
 }
 
+interface ThreadRow {
+  id: string;
+  series_id: string | null;
+}
+
 interface MessageRow {
   id: string;
   thread_id: string;
@@ -73,6 +78,8 @@ export async function* archiveEntries({ database, files }: Platform, exporter: E
   const { userId, workspaceId } = exporter;
   const parts = { threads: 0, messages: 0 };
   const missing: string[] = [];
+  /** Where the files of series were put, by their stored path: their threads share them. */
+  const shared = new Map<string, string>();
 
   /** With the admin's own rights. Losing them fails the download, rather than cutting it short. */
   async function read<Row extends QueryResultRow>(text: string, ...values: unknown[]) {
@@ -91,21 +98,36 @@ export async function* archiveEntries({ database, files }: Platform, exporter: E
     else missing.push(name);
   }
 
-  async function* messagesOf(threadIds: string[]) {
-    for (let rest = threadIds, afterSeq = 0; ;) {
+  function placeFiles(message: MessageRow, inSeries: boolean) {
+    return (message.attachments ?? []).map(({ storage_path, ...file }, index) => {
+      const own = `files/${message.id}/${safeFileName(index + 1, file.file_name)}`;
+      const path = shared.get(storage_path) ?? own;
+      if (inSeries) shared.set(storage_path, path);
+      return { listed: { ...file, path }, source: path === own ? storage_path : undefined };
+    });
+  }
+
+  async function* messagesOf(threads: ThreadRow[]) {
+    const inSeries = new Set(threads.flatMap(({ id, series_id }) => (series_id ? id : [])));
+    for (let rest = threads.map(({ id }) => id), afterSeq = 0; ;) {
       const messages = await read<MessageRow>(MESSAGES, rest, afterSeq);
       const last = messages.at(-1);
       if (!last) return;
-      yield part('messages', messages.map(withArchivePaths));
-      for (const message of messages) yield* filesOf(message);
+      const placed = messages.map((message) =>
+        placeFiles(message, inSeries.has(message.thread_id)),
+      );
+      yield part(
+        'messages',
+        messages.map((message, at) => ({
+          ...message,
+          attachments: placed[at]?.map(({ listed }) => listed),
+        })),
+      );
+      for (const { listed, source } of placed.flat())
+        if (source) yield* stored(listed.path, 'attachments', source);
       rest = rest.slice(rest.indexOf(last.thread_id));
       afterSeq = last.seq;
     }
-  }
-
-  async function* filesOf(message: MessageRow) {
-    for (const [index, file] of (message.attachments ?? []).entries())
-      yield* stored(archivePath(message, file, index), 'attachments', file.storage_path);
   }
 
   const [workspace] = await read<WorkspaceRow>(WORKSPACE, workspaceId);
@@ -117,11 +139,11 @@ export async function* archiveEntries({ database, files }: Platform, exporter: E
   yield json('workspace.json', { format: 1, exported_at: new Date(), ...workspace, members });
   for (const { id, photo } of people) if (photo) yield* stored(photoPath(id), 'avatars', photo);
   for (let after = FIRST_ID; ;) {
-    const threads = await read<{ id: string }>(THREADS, workspaceId, after);
+    const threads = await read<ThreadRow>(THREADS, workspaceId, after);
     const last = threads.at(-1);
     if (!last) break;
     yield part('threads', threads);
-    yield* messagesOf(threads.map(({ id }) => id));
+    yield* messagesOf(threads);
     after = last.id;
   }
   if (missing.length > 0) yield json('missing-files.json', missing);
@@ -133,15 +155,3 @@ const contentOf = (row: object) =>
   Object.fromEntries(Object.entries(row).filter(([column]) => !BOOKKEEPING.includes(column)));
 
 const photoPath = (memberId: string) => `photos/${memberId}.jpg`;
-
-const archivePath = (message: MessageRow, file: Attachment, index: number) =>
-  `files/${message.id}/${safeFileName(index + 1, file.file_name)}`;
-
-const withArchivePaths = (message: MessageRow) => ({
-  ...message,
-  attachments: (message.attachments ?? []).map((file, index) => ({
-    ...file,
-    storage_path: undefined,
-    path: archivePath(message, file, index),
-  })),
-});

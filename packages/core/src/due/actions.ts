@@ -7,14 +7,16 @@ export type Due = Pick<Thread, 'due_on' | 'repeat'>;
 
 /** Sends only what differs, so that it cannot undo a colleague's change to the other field. */
 export async function changeDue(client: SyncClient, thread: Thread, { due_on, repeat }: Due) {
-  const rule = due_on ? repeat : null;
-  const changes = [
-    ...(due_on === thread.due_on
+  // A series counts from its newest thread's day, so it stops before that goes.
+  const rule = due_on || thread.has_next ? repeat : null;
+  const day =
+    due_on === thread.due_on
       ? []
-      : [change(setDue, { ...decisionOn(client, thread, 'due_on'), due_on })]),
-    ...(rule === thread.repeat
+      : [change(setDue, { ...decisionOn(client, thread, 'due_on'), due_on })];
+  const series =
+    rule === thread.repeat
       ? []
-      : [change(setRepeat, { ...decisionOn(client, thread, 'repeat'), repeat: rule })]),
-  ];
+      : [change(setRepeat, { ...decisionOn(client, thread, 'repeat'), repeat: rule })];
+  const changes = due_on ? [...day, ...series] : [...series, ...day];
   if (changes.length > 0) await client.mutate(thread.workspace_id, ...changes);
 }

@@ -53,6 +53,8 @@ export const createThread = defineMutation({
       status_changed_at: instant(at),
       reassigned_at: null,
       nudges: null,
+      series_id: null,
+      has_next: false,
       participant_ids: args.private ? people : [],
       message_count: 0,
       last_message: null,

@@ -16,6 +16,8 @@ import { DueSheet } from './DueSheet';
 interface DueSelectorProps {
   value: Due;
   status?: Status;
+  /** A later thread of its series has started. */
+  earlier?: boolean;
   /** With no due date, shows only an icon. */
   discreet?: boolean;
   onChange: (due: Due) => unknown;
@@ -24,11 +26,12 @@ interface DueSelectorProps {
 const ADD = 'Add due date';
 
 export function DueSelector(props: DueSelectorProps) {
-  const { value, status = 'in_progress', discreet, onChange } = props;
+  const { value, status = 'in_progress', earlier, discreet, onChange } = props;
   const { due_on, repeat } = value;
   const today = useToday();
   const [choosing, setChoosing] = useState(false);
   const late = isOverdue({ status, due_on }, today);
+  const empty = !due_on && !(earlier && repeat);
 
   function choose() {
     Keyboard.dismiss();
@@ -36,8 +39,8 @@ export function DueSelector(props: DueSelectorProps) {
   }
 
   function pill() {
-    if (!due_on) return <Pill label={ADD} icon={CalendarPlus} onPress={choose} />;
-    const day = (late ? overdueLabel : dueLabel)(due_on, today);
+    if (empty) return <Pill label={ADD} icon={CalendarPlus} onPress={choose} />;
+    const day = due_on ? (late ? overdueLabel : dueLabel)(due_on, today) : 'No due date';
     return (
       <Pill
         plain={discreet}
@@ -52,12 +55,14 @@ export function DueSelector(props: DueSelectorProps) {
 
   return (
     <>
-      {!due_on && discreet ? (
+      {empty && discreet ? (
         <IconButton color="muted" icon={CalendarPlus} label={ADD} onPress={choose} />
       ) : (
         pill()
       )}
-      {choosing && <DueSheet {...{ value, onChange }} onClose={() => setChoosing(false)} />}
+      {choosing && (
+        <DueSheet {...{ value, earlier, onChange }} onClose={() => setChoosing(false)} />
+      )}
     </>
   );
 }

@@ -11,18 +11,20 @@ import { RepeatField } from '../dates/RepeatField';
 
 interface DueSheetProps {
   value: Due;
+  /** A later thread of its series has started, so the repeat does not hang on this day. */
+  earlier?: boolean;
   onChange: (due: Due) => unknown;
   onClose: () => void;
 }
 
-export function DueSheet({ value, onChange, onClose }: DueSheetProps) {
+export function DueSheet({ value, earlier, onChange, onClose }: DueSheetProps) {
   // What the user has not touched follows the thread, so saving never undoes a colleague's change.
   const [chosenDay, setDay] = useState<string>();
   const [chosenRepeat, setRepeat] = useState<Due['repeat']>();
   const day = chosenDay ?? value.due_on ?? '';
   const repeat = chosenRepeat === undefined ? value.repeat : chosenRepeat;
   const [submitted, setSubmitted] = useState(false);
-  const error = calendarDay.safeParse(day).error?.issues[0]?.message;
+  const error = earlier && !day ? undefined : calendarDay.safeParse(day).error?.issues[0]?.message;
 
   function apply(due: Due) {
     onClose();
@@ -34,9 +36,11 @@ export function DueSheet({ value, onChange, onClose }: DueSheetProps) {
       <DayField label="Day" value={day} onChange={setDay} error={submitted ? error : undefined} />
       <View>
         <RepeatField value={repeat} onChange={setRepeat} />
-        {repeat && (
+        {(earlier || repeat) && (
           <Text variant="caption" color="muted">
-            Once this day has passed, a new thread starts for the next.
+            {earlier
+              ? 'A later thread has started. The repeat is for the whole series, and the day for this thread only.'
+              : 'Once this day has passed, a new thread starts for the next.'}
           </Text>
         )}
       </View>
@@ -45,13 +49,13 @@ export function DueSheet({ value, onChange, onClose }: DueSheetProps) {
           <Button
             label="Remove"
             variant="secondary"
-            onPress={() => apply({ due_on: null, repeat: null })}
+            onPress={() => apply({ due_on: null, repeat: earlier ? repeat : null })}
           />
         )}
         <Button
           label="Set due date"
           style={styles.save}
-          onPress={() => (error ? setSubmitted(true) : apply({ due_on: day, repeat }))}
+          onPress={() => (error ? setSubmitted(true) : apply({ due_on: day || null, repeat }))}
         />
       </View>
     </Sheet>

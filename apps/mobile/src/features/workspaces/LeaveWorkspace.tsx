@@ -71,7 +71,7 @@ export function LeaveWorkspace({ members, admin }: { members: Member[]; admin: b
       {step?.at === 'confirm' && (
         <ConfirmDialog
           title={`Leave ${name}?`}
-          message={`${step.successor ? `${nameOf(step.successor)} becomes its admin. ` : ''}Your threads go back to whoever created them, or to an admin. Private ones go to another participant, or are kept unread in case you return. You will need an invite to return.`}
+          message={`${step.successor ? `${nameOf(step.successor)} becomes its admin. ` : ''}Your threads go back to whoever created them, or to an admin. Private ones go to another participant, or stay locked until you are back. You will need an invite to return.`}
           confirmLabel="Leave"
           danger
           onConfirm={() => attempt(leave(step.successor), `You left ${name}`)}

@@ -70,7 +70,7 @@ export function MemberRow({ member, editable }: { member: Member; editable: bool
       {step === 'remove' && (
         <ConfirmDialog
           title={`Remove ${name}?`}
-          message={`${name} loses access at once. Their threads go back to whoever created them, or to you if that person is not in the workspace any more. Private ones go to another participant, or are kept unread in case they return. Their messages stay.`}
+          message={`${name} loses access at once. Their threads go back to whoever created them, or to you if that person is not in the workspace any more. Private ones go to another participant, or stay locked until ${name} is invited back. Their messages stay.`}
           confirmLabel="Remove"
           danger
           onConfirm={() =>

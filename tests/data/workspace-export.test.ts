@@ -70,7 +70,7 @@ test('it has reactions, photos and whatever else a thread holds', async () => {
   const thread_id = await newThread(ws, admin, member, { due_on: '2127-01-10' });
   const id = await say(ws, admin, thread_id);
   await member.mutate(ws, 'set_reaction', { thread_id, id, emoji: '👍', chosen: true });
-  await admin.mutate(ws, 'nudge', { thread_id, user_id: member.id });
+  await admin.mutate(ws, 'assign_thread', { thread_id, assignee_id: admin.id });
   const path = `${member.id}/${newId()}`;
   await member.client.storage.from('avatars').upload(path, 'Face', { contentType: 'image/jpeg' });
   await member.mutate(member.id, 'set_avatar', { path });
@@ -78,7 +78,7 @@ test('it has reactions, photos and whatever else a thread holds', async () => {
   const entries = unzip(await download(admin, ws));
 
   const [thread] = JSON.parse(entries['threads/00001.json']);
-  expect(thread).toMatchObject({ due_on: '2127-01-10', nudged_at: expect.any(String) });
+  expect(thread).toMatchObject({ due_on: '2127-01-10', reassigned_at: expect.any(String) });
   expect(thread).not.toHaveProperty('version');
   expect(JSON.parse(entries['messages/00001.json'])[0].reactions).toEqual({ '👍': [member.id] });
   const { members } = JSON.parse(entries['workspace.json']);

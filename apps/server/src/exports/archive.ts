@@ -46,6 +46,8 @@ const BOOKKEEPING = [
   'last_message',
   'last_actor_id',
   'others_activity_at',
+  'undeleted_activity_at',
+  'nudges',
 ];
 
 // The second `due_on` replaces the first, which the driver would make into an instant.

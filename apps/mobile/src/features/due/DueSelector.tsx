@@ -11,13 +11,11 @@ import { Keyboard } from 'react-native';
 import { IconButton } from '../../ui/IconButton';
 import { Pill } from '../../ui/Pill';
 import { useToday } from '../../ui/useToday';
-import { DueSheet } from './DueSheet';
+import { DueSheet, type ShownDue } from './DueSheet';
 
 interface DueSelectorProps {
-  value: Due;
+  value: ShownDue;
   status?: Status;
-  /** A later thread of its series has started. */
-  earlier?: boolean;
   /** With no due date, shows only an icon. */
   discreet?: boolean;
   onChange: (due: Due) => unknown;
@@ -26,12 +24,12 @@ interface DueSelectorProps {
 const ADD = 'Add due date';
 
 export function DueSelector(props: DueSelectorProps) {
-  const { value, status = 'in_progress', earlier, discreet, onChange } = props;
-  const { due_on, repeat } = value;
+  const { value, status = 'in_progress', discreet, onChange } = props;
+  const { due_on, repeat, has_next } = value;
   const today = useToday();
   const [choosing, setChoosing] = useState(false);
   const late = isOverdue({ status, due_on }, today);
-  const empty = !due_on && !(earlier && repeat);
+  const empty = !due_on && !(has_next && repeat);
 
   function choose() {
     Keyboard.dismiss();
@@ -60,9 +58,7 @@ export function DueSelector(props: DueSelectorProps) {
       ) : (
         pill()
       )}
-      {choosing && (
-        <DueSheet {...{ value, earlier, onChange }} onClose={() => setChoosing(false)} />
-      )}
+      {choosing && <DueSheet {...{ value, onChange }} onClose={() => setChoosing(false)} />}
     </>
   );
 }

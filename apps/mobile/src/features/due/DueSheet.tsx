@@ -9,15 +9,17 @@ import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { RepeatField } from '../dates/RepeatField';
 
+/** Once a later thread of its series has started, the repeat does not hang on this day. */
+export type ShownDue = Due & { has_next?: boolean };
+
 interface DueSheetProps {
-  value: Due;
-  /** A later thread of its series has started, so the repeat does not hang on this day. */
-  earlier?: boolean;
+  value: ShownDue;
   onChange: (due: Due) => unknown;
   onClose: () => void;
 }
 
-export function DueSheet({ value, earlier, onChange, onClose }: DueSheetProps) {
+export function DueSheet({ value, onChange, onClose }: DueSheetProps) {
+  const earlier = value.has_next;
   // What the user has not touched follows the thread, so saving never undoes a colleague's change.
   const [chosenDay, setDay] = useState<string>();
   const [chosenRepeat, setRepeat] = useState<Due['repeat']>();

@@ -53,7 +53,6 @@ export function ThreadHeader({ thread, onBack }: { thread: Thread; onBack: () =>
           discreet
           value={thread}
           status={thread.status}
-          earlier={thread.has_next}
           onChange={(due) => apply(changeDue(client, thread, due))}
         />
       </PillRow>

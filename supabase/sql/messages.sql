@@ -180,7 +180,7 @@ declare
   new_body text;
   mentioned uuid[];
 begin
-  new_body := app.body_of(m, may_be_empty => message.attachments is not null and m.args ? 'body');
+  new_body := app.body_of(m, may_be_empty => app.shown_files(message.attachments) <> '[]' and m.args ? 'body');
   select * into new_body, mentioned from app.resolve_mentions(m, new_body);
   perform app.require(not message.deleted, 'no_such_message');
   if new_body <> message.body or mentioned <> message.mention_ids then

@@ -59,7 +59,7 @@ test('text of any length is all there, in the message or in its file', () =>
           forwarded: true,
         });
         expect(characterCount(body)).toBeLessThanOrEqual(5000);
-        expect(files[0] ? new TextDecoder().decode(files[0].bytes) : body).toBe(text);
+        expect((body + new TextDecoder().decode(files[0]?.bytes)).replace('……', '')).toBe(text);
       },
     ),
     { numRuns: 40 },
@@ -81,13 +81,37 @@ test('a reply is what was typed, whatever the program and the quoted text', () =
         expect(
           readReply(text, {
             marks: ['Team Task Threads'],
-            sums: lineSums(ours.text),
+            sent: { line_sums: lineSums(ours.text), sign_sums: [] },
             author: 'Max',
           }).text,
         ).toBe(typed);
       },
     ),
   ));
+
+test('every word of a reply is in its message or in its rest, but for our own lines', () => {
+  const ours = ['Tiles', 'How many pallets?', 'Open the thread'];
+  const shapes = [
+    ['', '--', 'Best regards', 'Max', 'Sent from my iPhone', 'P.S. Soon', '________________'],
+    ['From: Team Task Threads', 'Sent: 5 Jan 2027 09:12', 'To: Max', 'Subject: Roof'],
+    ['On 5 Jan 2027, Team Task Threads wrote:', 'um 12:52 Uhr:', '👍', 'https://a.example/b'],
+  ];
+  const line = fc.constantFrom(...ours, ...shapes.flat());
+  const quoted = fc.tuple(fc.constantFrom('', '> '), fc.oneof(line, line, word));
+  return fc.assert(
+    fc.property(fc.array(quoted, { maxLength: 20, size: 'max' }), (lines) => {
+      const { text, rest } = readReply(lines.map((each) => each.join('')).join('\n'), {
+        marks: ['Team Task Threads'],
+        sent: { line_sums: lineSums(ours.join('\n')), sign_sums: [] },
+        author: 'Max',
+      });
+      for (const [, typed] of lines)
+        if (/[^-_]/.test(typed) && !ours.includes(typed))
+          expect(`${text}\n${rest}`).toContain(typed);
+    }),
+    { numRuns: 2000 },
+  );
+});
 
 test('an answer between two of our lines is found, however they are wrapped', () =>
   fc.assert(
@@ -96,6 +120,7 @@ test('an answer between two of our lines is found, however they are wrapped', ()
       const quotation = `A banner\n${wrapped(first)}\nYes, 12!\n${wrapped(second)}\nA disclaimer`;
       expect(compareQuotation(quotation, lineSums(`${first}\n${second}`))).toEqual({
         before: 'A banner\n',
+        ours: expect.stringContaining('Yes, 12!'),
         answers: ['Yes, 12!'],
         after: '\nA disclaimer',
       });

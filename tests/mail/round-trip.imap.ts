@@ -67,7 +67,11 @@ test('a forward becomes a thread, its assignee gets mail, and their reply gets b
   ).toMatchObject([
     {
       author_id: ada.id,
-      attachments: [{ file_name: '見積書 März #2.pdf' }, { size_bytes: 200_000 }],
+      attachments: [
+        { file_name: '見積書 März #2.pdf' },
+        { size_bytes: 200_000 },
+        { aside: 'noted' },
+      ],
     },
     { author_id: max.id, body: 'Fixed on Friday.' },
   ]);

@@ -1,4 +1,6 @@
 // The mail workers' steps, run by hand on the test file's server, with a real SMTP server.
+import { buffer } from 'node:stream/consumers';
+import { asideFiles } from '@ttt/core/attachments/attachment';
 import { createLog } from '@ttt/server/log';
 import { receive } from '@ttt/server/mail/in/receive';
 import { createMailer } from '@ttt/server/mail/mailer';
@@ -84,6 +86,15 @@ export const answering = (person, ours) => ({
   subject: `Re: ${ours.subject}`,
   inReplyTo: ours.messageId,
 });
+
+export const bytesOf = async ({ storage_path: path }) =>
+  buffer((await files.read({ bucket: 'attachments', path }))!);
+
+/** The text that was set aside from a message's mail. */
+export async function restOf({ attachments }) {
+  const file = asideFiles(attachments).find(({ mime }) => mime === 'text/plain');
+  return file ? new TextDecoder().decode(await bytesOf(file)) : '';
+}
 
 export const threadsIn = (ws) =>
   sql('select * from public.threads where workspace_id = $1 order by created_at', ws);

@@ -10,6 +10,10 @@ interface MailDraft {
 export async function readMailFile(content: Blob): Promise<MailDraft | undefined> {
   const { threadFromFile } = await import('@ttt/core/mail/file');
   const thread = await threadFromFile(await content.arrayBuffer());
-  const files = thread?.files.map(({ name, bytes }) => ({ name, content: new Blob([bytes]) }));
+  const files = thread?.files.map(({ name, bytes, aside }) => ({
+    name,
+    aside,
+    content: new Blob([bytes]),
+  }));
   return thread && { ...thread, files: files ?? [] };
 }

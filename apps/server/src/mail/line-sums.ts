@@ -4,13 +4,21 @@ import { crc32 } from 'node:zlib';
 
 /** Links are left out, since mail programs rewrite them. */
 const TOKENS = /(?:https?:\/\/|mailto:)[^\s>]*|([\p{L}\p{N}]+)/gu;
-/** Its full stop, and its link, which some programs write twice. */
-const END_OF_LAST_LINE = /^[^\s\p{L}\p{N}]*(\s*<?https?:[^\s<>]*>?){0,2}/u;
+/** What can be an answer without being a word. An address in brackets belongs to the words before it. */
+const SIGNS = /<[^\s<>]*>|(https?:\/\/[^\s<>]*|[\p{So}+]|(?<!\S)[?!])/gu;
 const MOST_WORDS = 6000;
 const MOST_WORDS_A_LINE = 1000;
 
-/** Ends each mail about a thread, which is enough to tell where its quotation ends. */
+/** Ends each mail about a thread. */
 export const LAST_LINE = 'Unsubscribe from these mails';
+
+const LAST_LINK = new RegExp(
+  `(${LAST_LINE.replaceAll(' ', '[\\s>]+')})(?:[\\s>]*<?https?:[^\\s<>]*>?){1,2}`,
+  'g',
+);
+
+/** Some programs write it twice. A link scanner may have hidden its key, and it would still work. */
+export const withoutLastLink = (text: string) => text.replace(LAST_LINK, '$1');
 
 const wordsOf = (text: string) =>
   text
@@ -27,7 +35,38 @@ export const lineSums = (text: string) =>
     .filter((words) => words.length > 0)
     .map((words) => words.reduce((sum, [word]) => add(sum, word), 0) | 0);
 
-/** What stands before, between and after our lines, however they have been wrapped since. */
+export const signSums = (text: string) =>
+  text
+    .matchAll(SIGNS)
+    .flatMap(([, sign]) => (sign ? [crc32(sign) | 0] : []))
+    .toArray();
+
+/** Whether a text has a link or an emoji more than the one that it quotes. */
+export function addsSigns(text: string, sums: number[]) {
+  const unused = [...sums];
+  for (const sum of signSums(text)) {
+    if (!unused.includes(sum)) return true;
+    unused.splice(unused.indexOf(sum), 1);
+  }
+  return false;
+}
+
+/** Those of these lines that a text has, in any order. */
+export function linesIn(text: string, sums: Set<number>) {
+  const words = wordsOf(text);
+  const found = new Set<number>();
+  for (const [at, first] of words.entries()) {
+    if (!startsLine(first)) continue;
+    let sum = 0;
+    for (const [word] of words.slice(at, at + MOST_WORDS_A_LINE)) {
+      sum = add(sum, word);
+      if (sums.has(sum | 0)) found.add(sum | 0);
+    }
+  }
+  return found;
+}
+
+/** What stands before, between and after our lines, however they have been wrapped since. `ours` runs from the first of them to the last. */
 export function compareQuotation(quotation: string, sums: number[]) {
   const words = wordsOf(quotation);
   const answers: string[] = [];
@@ -51,17 +90,16 @@ export function compareQuotation(quotation: string, sums: number[]) {
   }
   return {
     before,
+    ours: quotation.slice(before.length, afterOurs),
     answers: answers.filter((answer) => wordsOf(answer).length > 0),
-    after: quotation.slice(afterOurs ?? quotation.length).replace(END_OF_LAST_LINE, ''),
+    after: quotation.slice(afterOurs ?? quotation.length).replace(/^[^\s\p{L}\p{N}\p{So}]*/u, ''),
   };
 }
 
 /** The earliest of the expected lines with which these words begin a line. */
 function lineAt(words: RegExpExecArray[], expected: number[]) {
   const [first] = words;
-  if (!first) return undefined;
-  const before = first.input.slice(Math.max(first.index - 20, 0), first.index);
-  if (!/(^|\n)[^\p{L}\p{N}\n]*$/u.test(before)) return undefined;
+  if (!first || !startsLine(first)) return undefined;
 
   let best: { line: number; words: number; start: number; end: number } | undefined;
   let sum = 0;
@@ -74,6 +112,9 @@ function lineAt(words: RegExpExecArray[], expected: number[]) {
   }
   return best;
 }
+
+const startsLine = ({ input, index }: RegExpExecArray) =>
+  /(^|\n)[^\p{L}\p{N}\n]*$/u.test(input.slice(Math.max(index - 20, 0), index));
 
 const wholeLines = (text: string) => text.slice(0, text.lastIndexOf('\n') + 1);
 

@@ -58,7 +58,8 @@ export function createMailer(settings: Settings, log: Log): Mailer {
         ...content,
         replyTo: replyTo && { name: PRODUCT, address: replyTo },
         inReplyTo: references,
-        references,
+        // A provider may replace the Message-ID, but a reply repeats the References too.
+        references: references ?? content.messageId?.replace('<', '<about.'),
         headers: {
           // These ask for no out-of-office replies; Exchange reads only the second.
           'Auto-Submitted': 'auto-generated',

@@ -6,8 +6,17 @@ export const secretAddress = (mailbox: string, key: string) =>
 /** The key in an address. Any domain will do, since a mailbox can have several. */
 export const keyIn = (address: string) => /\+([0-9a-f]{24})@/i.exec(address)?.[1]?.toLowerCase();
 
-/** Quoted headers and footers repeat secret addresses and unsubscribe links, often URL-encoded. */
-export const withoutSecrets = (text: string) =>
-  text
-    .replace(/(\+|%2B)[0-9a-f]{24}(?=@|%40)/gi, '')
-    .replace(/(unsubscribe(?:\?key=|%3Fkey%3D))[0-9a-f]{24}/gi, '$1');
+// Mail programs wrap long lines anywhere, and link scanners encode an address once or twice.
+const WRAP = '(?: ?\\n[> ]*)?';
+const wrappable = (text: string) => text.replace(/./g, `$&${WRAP}`);
+const sign = (character: string, code: string) =>
+  `(?:[${character}]${WRAP}|[%*-]${WRAP}(?:${wrappable('25')})?${wrappable(code)})`;
+const KEY = `[0-9a-f](?:${WRAP}[0-9a-f]){23}`;
+const IN_ADDRESS = new RegExp(`${sign('+', '2B')}${KEY}${WRAP}(?=${sign('@', '40')})`, 'gi');
+const IN_LINK = new RegExp(
+  `(${wrappable('unsubscribe')}${sign('?', '3F')}${wrappable('key')}${sign('=', '3D')})${KEY}`,
+  'gi',
+);
+
+/** Quoted headers and footers repeat secret addresses and unsubscribe links. */
+export const withoutSecrets = (text: string) => text.replace(IN_ADDRESS, '').replace(IN_LINK, '$1');

@@ -1,11 +1,13 @@
+import type { Aside } from '../attachments/attachment.ts';
 import { MOST_BODY_CHARACTERS } from '../messages/limits.ts';
 import { characterCount, firstCharacters, shortened } from '../text.ts';
 import { MOST_SUBJECT_CHARACTERS } from '../threads/limits.ts';
 import { SIGNATURE_MARK } from './html.ts';
-import { allFiles, tidy, type Letter, type MailFile } from './letter.ts';
+import { allLetters, tidy, type Letter, type MailFile } from './letter.ts';
 
-const FULL_TEXT = 'Full text.txt';
-const CONTINUED = `…\n\nThe whole text is attached as “${FULL_TEXT}”.`;
+const REST_OF_MAIL = 'Rest of the mail.txt';
+/** Of a text that is too long. It leaves room for a note, or for the member's own words. */
+const START_CHARACTERS = 4000;
 
 /** "Fwd:" and "Re:", as mail programs write them in their languages. */
 const PREFIXES =
@@ -36,24 +38,49 @@ export function threadFrom(
     options.forwarded ? '' : heading({ ...letter, subject: '' }),
     unquoteForward(letter.text),
   ].join('\n\n');
-  return { subject, ...messageFrom(letter, text) };
-}
-
-/** `text`, then the mails that the letter encloses. What is too long for a message is attached. */
-export function messageFrom(letter: Letter, text: string): MailMessage {
-  const parts = [text, ...letter.enclosed.map(inFull)];
-  const body = tidy(parts.join('\n\n').replaceAll(SIGNATURE_MARK, ''));
-  const files = allFiles(letter);
-  if (characterCount(body) <= MOST_BODY_CHARACTERS) return { body, files };
   return {
-    body: firstCharacters(body, MOST_BODY_CHARACTERS - CONTINUED.length) + CONTINUED,
-    // The byte order mark tells editors and browsers that it is UTF-8.
-    files: [{ name: FULL_TEXT, bytes: new TextEncoder().encode(`\uFEFF${body}`) }, ...files],
+    subject,
+    ...messageFrom(letter, text, { text: linkedPictures(letter), aside: 'noted' }),
   };
 }
 
-const inFull = (letter: Letter): string =>
-  [heading(letter), letter.text, ...letter.enclosed.map(inFull)].join('\n\n');
+/**
+ * `text`, then the mails that the letter encloses. What is too long for a message is set aside, with
+ * the text that was `cut` before.
+ */
+export function messageFrom(
+  letter: Letter,
+  text: string,
+  cut: { text: string; aside: Aside },
+): MailMessage {
+  const letters = allLetters(letter);
+  const enclosed = letters.slice(1).flatMap((each) => [heading(each), each.text]);
+  const whole = tidy([text, ...enclosed].join('\n\n').replaceAll(SIGNATURE_MARK, ''));
+  const [body, overflow] = split(whole);
+  const rest = tidy(`${overflow}\n\n${cut.text}`);
+  const files = letters.flatMap((each) => each.files);
+  if (!rest) return { body, files };
+  // The byte order mark tells editors and browsers that it is UTF-8.
+  const bytes = new TextEncoder().encode(`\uFEFF${rest}`);
+  return {
+    body,
+    files: [{ name: REST_OF_MAIL, bytes, aside: overflow ? 'noted' : cut.aside }, ...files],
+  };
+}
+
+/** Between two words, unless there is no space near. */
+function split(text: string): [string, string] {
+  if (characterCount(text) <= MOST_BODY_CHARACTERS) return [text, ''];
+  const start = firstCharacters(text, START_CHARACTERS).replace(/\s\S{0,300}$/, '');
+  return [`${start}…`, `…${text.slice(start.length)}`];
+}
+
+export function linkedPictures(letter: Letter) {
+  const addresses = new Set(allLetters(letter).flatMap(({ linked }) => linked));
+  return addresses.size > 0
+    ? ['Pictures that it shows from the web:', ...addresses].join('\n')
+    : '';
+}
 
 const heading = ({ sender, date, subject }: Letter) =>
   Object.entries({ From: sender, Date: date, Subject: subject })

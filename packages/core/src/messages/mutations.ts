@@ -1,6 +1,6 @@
 import { dequal } from 'dequal/lite';
 import { z } from 'zod';
-import { attachments } from '../attachments/attachment.ts';
+import { attachments, shownFiles } from '../attachments/attachment.ts';
 import { instant } from '../instants.ts';
 import { resolveMentions, type Written } from '../mentions/predict.ts';
 import { mentions, MOST_STORED_CHARACTERS, shortestText } from '../mentions/schema.ts';
@@ -56,7 +56,8 @@ export const editMessage = defineMutation({
   predict(draft, args, { at }) {
     const message = draft.get(messages, args.id);
     const thread = draft.get(threads, args.thread_id);
-    if (!thread || !message || message.deleted || (!args.body && !message.attachments)) return;
+    if (!thread || !message || message.deleted) return;
+    if (!args.body && shownFiles(message.attachments).length === 0) return;
     const edited = { ...message, ...resolveMentions(draft, thread, args) };
     if (!dequal(edited, message)) replaceMessage(draft, { ...edited, edited_at: instant(at) });
   },

@@ -23,7 +23,8 @@ export async function prepareFile(id: string, picked: PickedFile) {
     : { content: picked.content };
   const problem = fileProblem(file_name, content.size);
   if (problem) throw new Rejected(problem);
-  return { file: draftFile({ id, file_name, size_bytes: content.size, ...shape }), content };
+  const described = { id, file_name, size_bytes: content.size, aside: picked.aside, ...shape };
+  return { file: draftFile(described), content };
 }
 
 export const shrink = ({ name, content }: PickedFile, side: number, format: ImageFormat) =>

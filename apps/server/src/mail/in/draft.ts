@@ -1,19 +1,19 @@
 import type { Letter } from '@ttt/core/mail/letter';
-import { messageFrom, threadFrom, type MailMessage } from '@ttt/core/mail/thread';
+import { threadFrom, type MailMessage } from '@ttt/core/mail/thread';
 import type { Assignee } from '@ttt/core/threads/assignees';
 import { readAssignee } from '@ttt/core/threads/typed-assignee';
-import { PRODUCT, senderOf } from '../mailer.ts';
 import type { MailParts } from '../parts.ts';
 import type { Envelope } from './envelope.ts';
 import { readLetterAside } from './letter.ts';
 import type { Owner } from './owner.ts';
-import { readReply } from './reply.ts';
+import { replyDraft } from './reply-draft.ts';
 
 /** What a mail asks for. */
 export interface Draft extends MailMessage {
   newThread?: { subject: string; assignee_id: string };
   problems: string[];
-  cuts?: string[];
+  /** Checksums of what was set aside, to know it in the member's next mail. */
+  cutSums?: number[];
 }
 
 export async function draftFrom(
@@ -23,28 +23,9 @@ export async function draftFrom(
   source: Buffer,
 ): Promise<Draft> {
   const letter = await readLetterAside(source);
-  return owner.thread_id ? reply(parts, owner, envelope, letter) : forward(parts, owner, letter);
-}
-
-async function reply(parts: MailParts, owner: Owner, envelope: Envelope, letter: Letter) {
-  const { database, settings } = parts;
-  const { rows } = await database.pool.query<{ line_sums: number[] }>(
-    'select line_sums from private.mail_sent where message_id = $1 and user_id = $2',
-    [envelope.inReplyTo?.replaceAll('\0', ''), owner.user_id],
-  );
-  const sender = senderOf(settings, settings.smtpUrl ?? '');
-  const marks = [
-    PRODUCT,
-    settings.mail.mailbox?.address ?? '',
-    `] ${owner.thread_subject}`,
-    ...(typeof sender === 'string' ? sender.split(/["<>]/) : [sender.address]),
-  ];
-  const { text, cuts } = readReply(letter.text, {
-    marks: marks.map((mark) => mark.trim()).filter(Boolean),
-    sums: rows[0]?.line_sums,
-    author: owner.name,
-  });
-  return { ...messageFrom(letter, text), problems: [], cuts };
+  return owner.thread_id
+    ? replyDraft(parts, owner, envelope, letter)
+    : forward(parts, owner, letter);
 }
 
 async function forward({ database }: MailParts, owner: Owner, letter: Letter) {

@@ -28,6 +28,8 @@ export async function readEnvelope(header: Buffer) {
       ? JSON.stringify([mail.messageId, senders, values('date'), mail.subject])
       : header.toString('latin1'),
     inReplyTo: mail.inReplyTo?.trim(),
+    /** The ids of the mails that led to it. */
+    references: `${mail.references ?? ''} ${mail.inReplyTo ?? ''}`.match(/<[^\s<>]*>/g) ?? [],
     subject: firstCharacters(oneLine(mail.subject), 200) || '(no subject)',
     /** Undefined unless there is just one, since DMARC may have checked another. */
     sender: senders.length === 1 ? senders[0] : undefined,

@@ -1,8 +1,11 @@
 // Finds where a reply starts quoting, by shape and by our own name, so in any language.
+import { FIELD } from '@ttt/core/mail/quoted-header';
 
-const FIELD = /^\*?[\p{L}\p{M} -]{1,25}[:：]/u;
 const RULE = /^(_{10,}|-{10,}|-{2,} ?[^-]{5,40}-{2,})$/;
 const MOST_LINE = 1000;
+const MOST_ATTRIBUTION_LINES = 3;
+const DAY = /\d{4}|\d[./-]\d\d?[./-]\d\d/;
+const TIME = /\d[:.]\d\d/;
 
 export const isQuoted = (line: string) => line.startsWith('>');
 
@@ -29,6 +32,14 @@ export function findQuotation(lines: string[], marks: string[]): Quotation | und
   return first < 0 ? undefined : { start: first, body: first, unmarked: false };
 }
 
+/** Apple Mail introduces a quotation inside it, and a wrapped subject may end there. */
+export function withoutIntroduction(lines: string[], marks: string[]) {
+  const found = findQuotation([...lines, '>'], marks);
+  return lines
+    .toSpliced(found?.start ?? 0, found ? found.body - found.start : 0)
+    .filter((line) => !marks.some((mark) => mark.endsWith(line)));
+}
+
 type IsOurs = (text: string) => boolean;
 
 /** Outlook's "From:", "Sent:", "To:", "Subject:", perhaps under a rule. */
@@ -37,8 +48,7 @@ function headerBlock(lines: string[], at: number, isOurs: IsOurs): Quotation | u
   const ahead = lines.slice(at, at + 10);
   const block = ahead.includes('') ? ahead.slice(0, ahead.indexOf('')) : ahead;
   const fields = block.filter((line) => FIELD.test(line));
-  if (fields.length < 3 || !fields.slice(1, 4).some((line) => /\d[:.]\d\d/.test(line)))
-    return undefined;
+  if (fields.length < 3 || !fields.slice(1, 4).some((line) => TIME.test(line))) return undefined;
   const above = lines[at - 1] ? at - 1 : at - 2;
   const ruled = RULE.test(lines[above] ?? '');
   if (!isOurs(ruled ? block.join(' ') : (block[0] ?? ''))) return undefined;
@@ -46,15 +56,24 @@ function headerBlock(lines: string[], at: number, isOurs: IsOurs): Quotation | u
   return { start: ruled ? above : at, body, unmarked: true };
 }
 
-/** "On Tuesday, … wrote:", which may be wrapped. */
+/** "On Tuesday, … wrote:", which may be wrapped anywhere. */
 function attribution(lines: string[], at: number, isOurs: IsOurs): Quotation | undefined {
-  const line = lines[at] ?? '';
-  if (!/[:：]$/.test(line)) return undefined;
-  const dated = (text = '') => /\d{4}|\d[:.]\d\d/.test(text);
-  const wrapped = !dated(line) && dated(lines[at - 1]) && !isQuoted(lines[at - 1] ?? '');
-  const start = wrapped ? at - 1 : at;
-  const text = lines.slice(start, at + 1).join(' ');
+  if (!/[:：]$/.test(lines[at] ?? '')) return undefined;
   const marked = isQuoted(lines[at + 1] || lines[at + 2] || '');
-  const names = marked ? isOurs(text) || text.includes('@') : isOurs(text) && text.includes('@');
-  return dated(text) && names ? { start, body: at + 1, unmarked: !marked } : undefined;
+  const from = (start: number) => lines.slice(start, at + 1).join(' ');
+  const names = (text: string) =>
+    marked ? isOurs(text) || text.includes('@') : isOurs(text) && text.includes('@');
+  const introduces = (text: string) => names(text) && (DAY.test(text) || TIME.test(text));
+
+  const starts = [at];
+  for (let start = at - 1; starts.length < MOST_ATTRIBUTION_LINES; start--) {
+    if (!lines[start] || isQuoted(lines[start] ?? '')) break;
+    starts.push(start);
+  }
+  const shortest = starts.find((start) => introduces(from(start)));
+  if (shortest === undefined) return undefined;
+  // Its day may be on the line before, unless that ends the member's last sentence.
+  const previous = starts.includes(shortest - 1) ? (lines[shortest - 1] ?? '') : '';
+  const wrapped = !DAY.test(from(shortest)) && DAY.test(previous) && !/[.!?]$/.test(previous);
+  return { start: wrapped ? shortest - 1 : shortest, body: at + 1, unmarked: !marked };
 }

@@ -1,30 +1,36 @@
 import { SIGNATURE_MARK } from '@ttt/core/mail/html';
 import { tidy } from '@ttt/core/mail/letter';
-import { firstCharacters } from '@ttt/core/text';
-import { compareQuotation, LAST_LINE, lineSums } from '../line-sums.ts';
-import { findQuotation, isQuoted } from './quotation.ts';
-import { answerLines, isFormula, splitSignature } from './signature.ts';
+import { addsSigns, compareQuotation, withoutLastLink } from '../line-sums.ts';
+import type { SentMail } from '../sent.ts';
+import { findQuotation, isQuoted, withoutIntroduction } from './quotation.ts';
+import { answerLines, isFormula, linesAboveSignature, splitSignature } from './signature.ts';
 
 export interface Answered {
   /** Our name, our addresses and the subject. */
   marks: string[];
-  /** Of the mail that is answered, if it is known. */
-  sums?: number[];
+  /** The mail that is answered, if it is known. */
+  sent?: SentMail;
   /** The name of the member who answers. */
   author: string;
 }
 
-const MOST_CUT = 5000;
-const NOT_COMPARED =
-  'The server does not know the mail that it answers, so anything that you typed inside the quotation was left out. Write above the quotation.';
+export interface Reply {
+  /** What the member wrote above, between and below the quoted lines. */
+  text: string;
+  /** All the rest. */
+  rest: string;
+  /** Its parts that may be the member's own words: no shape tells a job title from a remark. */
+  remarks: string[];
+  /** How many of the mail's first lines, blank ones aside, are above any signature. */
+  ownLines: number;
+}
 
-/**
- * What the member wrote above, between and below the quoted lines. `cuts` tell them of all that was
- * left out and may be their own words: no shape tells a job title or a disclaimer from a remark.
- */
-export function readReply(mail: string, answered: Answered): { text: string; cuts: string[] } {
+/** Our own lines are not kept a second time, where deleting their messages would not erase them. */
+const OUR_MAIL = '[Here it quotes the notification about this thread.]';
+
+export function readReply(mail: string, answered: Answered): Reply {
   const { marks, author } = answered;
-  const lines = mail.split('\n');
+  const lines = withoutLastLink(mail).split('\n');
   const none = { start: lines.length, body: lines.length, unmarked: false };
   const { start, body, unmarked } = findQuotation(lines, marks) ?? none;
   const above = lines.slice(0, start);
@@ -36,39 +42,47 @@ export function readReply(mail: string, answered: Answered): { text: string; cut
 
   // People sign above the quotation, or at the very end.
   const last = between.pop() ?? [];
-  const top = splitSignature(above);
-  const end = splitSignature(last, answerLines(last, author));
-  const join = (runs: string[][]) =>
-    clean([...runs.map((run) => run.join('\n')), ...inside.answers].join('\n\n'));
-
-  const text = join([top.text, ...between, end.text]);
+  let top = splitSignature(above);
+  let end = splitSignature(last, answerLines(last, author));
+  const written = () => paragraphs(top.text, ...between, end.text, ...inside.answers);
   // With nothing else, the "signature" is the reply: "Cheers!", or text typed into that field.
-  if (!text) return { text: join([above, last]), cuts: inside.cuts };
-  const signature = [...top.signature, ...end.signature];
-  const cuts = cutOf('This was taken for your signature, and left out:', signature, author);
-  return { text, cuts: [...cuts, ...inside.cuts] };
+  if (!written())
+    [top, end] = [
+      { text: above, signature: [] },
+      { text: last, signature: [] },
+    ];
+
+  // Answers are kept with the lines that they answer.
+  const whole = inside.edited || paragraphs(...between) ? below : undefined;
+  const quotation = whole ? [whole] : [inside.rest, end.signature];
+  return {
+    text: written(),
+    rest: paragraphs(top.signature, lines.slice(start, body), ...quotation),
+    remarks: [[...top.signature, ...end.signature], whole ?? inside.strange]
+      .filter((part) => !part.every((line) => isFormula(line.trim(), author)))
+      .map((part) => paragraphs(part)),
+    ownLines: linesAboveSignature(above, author),
+  };
 }
 
-function readQuotation(quotation: string, { marks, sums, author }: Answered) {
-  const { before, answers, after } = compareQuotation(quotation, sums ?? lineSums(LAST_LINE));
-  // What is left of the introduction, such as the end of a wrapped subject.
-  const isOurs = (line: string) => marks.some((mark) => line.includes(mark) || mark.includes(line));
-  const strange = [
-    ...(sums ? before.split('\n').filter((line) => !isOurs(line)) : []),
-    ...after.split('\n'),
-  ];
-  const cuts = cutOf('This stood in or below the quotation, and was left out:', strange, author);
-  return { answers, cuts: !sums && quotation ? [...cuts, NOT_COMPARED] : cuts };
+function readQuotation(quotation: string, { marks, sent }: Answered) {
+  const { before, ours, answers, after } = compareQuotation(quotation, sent?.line_sums ?? []);
+  return {
+    answers,
+    edited: answers.length > 0 || addsSigns(ours, sent?.sign_sums ?? []),
+    rest: paragraphs(before, ours && OUR_MAIL, after),
+    strange: [...withoutIntroduction(before.split('\n'), marks), ...after.split('\n')],
+  };
 }
 
-function cutOf(heading: string, lines: string[], author: string): string[] {
-  if (lines.every((line) => isFormula(line.trim(), author))) return [];
-  const text = clean(lines.join('\n'));
-  const shown = firstCharacters(text, MOST_CUT);
-  return [`${heading}\n\n${shown}${shown === text ? '' : '…'}`];
-}
-
-const clean = (text: string) => tidy(text.replaceAll(SIGNATURE_MARK, ''));
+/** Each part is a text or its lines. */
+const paragraphs = (...parts: (string | string[])[]) =>
+  tidy(
+    parts
+      .map((part) => [part].flat().join('\n'))
+      .join('\n\n')
+      .replaceAll(SIGNATURE_MARK, ''),
+  );
 
 /** The lines without ">", from one quoted line to the next. The last run is below them all. */
 function ownRuns(lines: string[]): string[][] {

@@ -1,4 +1,3 @@
-import { crc32 } from 'node:zlib';
 import { explainRefusal } from '@ttt/core/refusals';
 import type { PoolClient } from 'pg';
 import { pushAs, type Mutation } from '../../push-as.ts';
@@ -25,7 +24,7 @@ const MOST_WARNINGS_AN_HOUR = 3;
 
 /** Posts, queues the member's notice and records the mail as handled: all of it or none. */
 export function settle({ database }: MailParts, settlement: Settlement): Promise<void> {
-  const { id, user_id, owner, subject, suspect, exposed, mutations, cuts = [] } = settlement;
+  const { id, user_id, owner, subject, suspect, exposed, mutations, cutSums } = settlement;
   const opening = owner ? openingBy(owner, id) : [];
   return database.asOwner(async (db) => {
     // A second reader waits here for the first one's commit.
@@ -45,7 +44,8 @@ export function settle({ database }: MailParts, settlement: Settlement): Promise
       owner && mutations.length > 0 && (await pushAllOrNone(db, owner, [...mutations, ...opening]));
     if (refusal) problems.unshift(explainRefusal(refusal));
     const posted = mutations.length > 0 && !refusal;
-    problems.push(...(posted ? await untold(db, settlement) : cuts));
+    if (posted && cutSums?.length)
+      await db.query('update private.mail_received set cut_sums = $2 where id = $1', [id, cutSums]);
 
     // A sender can be forged where DMARC is not enforced, so a secret that is out must end.
     const retiring = owner && exposed && !owner.retired;
@@ -84,17 +84,4 @@ async function pushAllOrNone(db: PoolClient, owner: Owner, mutations: Mutation[]
   if (!refusal || refusal === 'not_assignee') return undefined;
   await db.query('rollback to post');
   return refusal;
-}
-
-/** Records a mail's cuts, and gives those that no earlier mail of the member's had. */
-async function untold(db: PoolClient, { id, user_id, cuts = [] }: Settlement) {
-  if (cuts.length === 0) return [];
-  const sumOf = (cut: string) => crc32(cut) | 0;
-  const { rows } = await db.query<{ sum: number }>(
-    `with recorded as (update private.mail_received set cut_sums = $3 where id = $1)
-     select distinct unnest(cut_sums) as sum from private.mail_received
-     where user_id = $2 and cut_sums && $3`,
-    [id, user_id, cuts.map(sumOf)],
-  );
-  return cuts.filter((cut) => !rows.some(({ sum }) => sum === sumOf(cut)));
 }

@@ -40,6 +40,14 @@ export function splitSignature(lines: string[], kept = 0) {
   return { text: [...lines.slice(0, start), ...postscript], signature };
 }
 
+/** Blank lines aside. One less above a bare name, since a logo often stands there. */
+export function linesAboveSignature(lines: string[], author: string) {
+  const written = lines.filter(Boolean);
+  const start = written.findIndex((line) => isFormula(line, author));
+  if (start < 0) return written.length;
+  return isName(written[start] ?? '', author) ? start - 1 : start;
+}
+
 /** How many lines under a quoted one are its answer, even if they read like a farewell. */
 export function answerLines(lines: string[], author: string) {
   const first = lines.findIndex(Boolean);

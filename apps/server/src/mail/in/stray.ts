@@ -3,7 +3,7 @@ import type { MailParts } from '../parts.ts';
 import type { Envelope } from './envelope.ts';
 import { settle } from './settle.ts';
 
-const OUR_MESSAGE_ID = /^<[0-9a-f]{8}-[0-9a-f]{4}-8[0-9a-f-]{21}@(.+)>$/;
+const OUR_MESSAGE_ID = /^<(?:about\.)?[0-9a-f]{8}-[0-9a-f]{4}-8[0-9a-f-]{21}@(.+)>$/;
 const LEADS_NOWHERE =
   'The address that it went to leads to no thread. Write in the app, reply to a newer mail about the thread, or use the secret address in Settings.';
 
@@ -12,8 +12,9 @@ const LEADS_NOWHERE =
  * address that a restore or a deletion took. The mailbox's other mail is none of our business.
  */
 export async function reportStray(parts: MailParts, envelope: Envelope): Promise<void> {
-  const { keys, inReplyTo = '', sender, failsDmarc, identity, subject } = envelope;
-  const answersUs = OUR_MESSAGE_ID.exec(inReplyTo)?.[1] === new URL(parts.origin).hostname;
+  const { keys, references, sender, failsDmarc, identity, subject } = envelope;
+  const { hostname } = new URL(parts.origin);
+  const answersUs = references.some((id) => OUR_MESSAGE_ID.exec(id)?.[1] === hostname);
   if (failsDmarc || (keys.length === 0 && !answersUs)) return;
 
   const { rows } = await parts.database.pool.query<{ user_id: string }>(

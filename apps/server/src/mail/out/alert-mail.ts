@@ -3,10 +3,11 @@ import { plainText } from '@ttt/core/mentions/body';
 import type { Alert } from '../../notifications/queue.ts';
 import { actorOf, nameIn, wordAlert } from '../../notifications/wording.ts';
 import { messageIdFrom } from '../ids.ts';
-import { LAST_LINE, lineSums } from '../line-sums.ts';
+import { LAST_LINE } from '../line-sums.ts';
 import type { Mail } from '../mailer.ts';
 import { oneLine } from '../one-line.ts';
 import type { MailParts } from '../parts.ts';
+import { rememberSent } from '../sent.ts';
 import { layOut, linkTo, type Block } from './layout.ts';
 import type { Recipient } from './recipient.ts';
 
@@ -31,7 +32,7 @@ export async function threadMail(
   const { name = '', key } = rows[0] ?? {};
   const replyTo = key ? secretAddress(settings.mail.mailbox?.address ?? '', key) : undefined;
   const { rows: files } = await database.pool.query<{ id: string; name: string }>(
-    `select id, jsonb_array_elements(attachments) ->> 'file_name' as name
+    `select id, jsonb_array_elements(app.shown_files(attachments)) ->> 'file_name' as name
      from public.messages where id = any ($1)`,
     [alerts.map((alert) => alert.message_id)],
   );
@@ -58,11 +59,7 @@ export async function threadMail(
   ]);
 
   const messageId = messageIdOf(origin, alerts);
-  await database.pool.query(
-    `insert into private.mail_sent (message_id, user_id, line_sums) values ($1, $2, $3)
-     on conflict (message_id) do update set line_sums = excluded.line_sums`,
-    [messageId, user_id, lineSums(content.text)],
-  );
+  await rememberSent(database.pool, { user_id, thread_id }, messageId, content.text);
   return {
     ...recipient,
     ...content,

@@ -40,7 +40,11 @@ export function expectedFor(facts, userId: string, today: string, now = Date.now
     facts.thread_reads.find((one) => one.thread_id === thread.id && one.user_id === userId) ?? {};
 
   const othersActiveAt = (thread) =>
-    time(thread.last_actor_id === userId ? thread.others_activity_at : thread.last_activity_at);
+    time(
+      thread.last_actor_id === userId
+        ? thread.others_activity_at
+        : (thread.undeleted_activity_at ?? thread.last_activity_at),
+    );
   const hasNews = (thread) =>
     othersActiveAt(thread) >
     Math.max(

@@ -35,6 +35,10 @@ export const uploader =
   jest.fn<(uri: string, url: string, options: UploadOptions) => Promise<unknown>>();
 
 class File extends Directory {
+  async text() {
+    if (!this.exists) throw new Error(`${this.uri} does not exist`);
+    return disk.get(this.uri);
+  }
   static async downloadFileAsync(url: string, to: File) {
     disk.set(to.uri, `from ${url}`);
   }

@@ -40,12 +40,30 @@ begin
   );
 end $$;
 
+-- Where the repeats of a moved reminder count from: its new time, unless it is a monthly one that
+-- stays on its day. That keeps the day that it had before a short month, which January always has.
+create function app.anchor_after_move(was public.reminders, moved public.reminders)
+returns timestamptz
+language sql stable set search_path = '' as $$
+  select case
+    when was.repeat = 'monthly' and moved.repeat = 'monthly'
+      and due::date = (was.due_at at time zone was.zone)::date and day > extract(day from due)
+    then (make_date(extract(year from due)::integer, 1, day) + due::time) at time zone moved.zone
+    else moved.due_at
+  end
+  from (
+    select moved.due_at at time zone moved.zone as due,
+      extract(day from was.anchor_at at time zone was.zone)::integer as day
+  ) as on_the_clock
+$$;
+
 -- `changes` holds only the fields that the user changed. For each, the last write wins, by the
 -- device's time (`at`) capped at the time of receipt.
 create function user_mutations.edit_reminder(m app.mutation) returns void
 language plpgsql set search_path = '' as $$
 declare
-  reminder public.reminders := app.reminder_of(m);
+  was constant public.reminders := app.reminder_of(m);
+  reminder public.reminders := was;
   decided bigint := least((m.args ->> 'at')::bigint, extract(epoch from app.now()) * 1000);
   changes jsonb;
   decisions jsonb;
@@ -61,13 +79,18 @@ begin
 
   reminder := jsonb_populate_record(reminder, changes);
   if changes ?| array['due_at', 'repeat'] then
-    reminder.anchor_at := reminder.due_at;
     reminder.zone := coalesce(m.args ->> 'zone', reminder.zone);
+    reminder.anchor_at := app.anchor_after_move(was, reminder);
+    -- A done reminder that is to come again is no longer done.
+    if reminder.repeat is not null or reminder.due_at > to_timestamp(decided / 1000.0) then
+      reminder.done := false;
+      reminder.done_at := null;
+    end if;
   end if;
   update public.reminders
   set title = app.one_line(reminder.title), due_at = reminder.due_at, alert = reminder.alert,
     repeat = reminder.repeat, anchor_at = reminder.anchor_at, zone = reminder.zone,
-    decided_at = decided_at || decisions
+    done = reminder.done, done_at = reminder.done_at, decided_at = decided_at || decisions
   where id = reminder.id;
 end $$;
 

@@ -72,6 +72,44 @@ test('a repeat ticked on two devices moves once, and keeps its day of the month'
   expect(await meet()).toMatchObject({ day: '2090-03-31', time: '09:00' });
 });
 
+test('a monthly reminder keeps the 31st through a change of its time, but not of its day', async () => {
+  const { phone, meet } = await apart({ repeat: 'monthly' });
+  const tick = () => tickReminder(phone.client, only(phone));
+  await tick();
+  await edit(phone, { time: '11:30' });
+  await tick();
+  expect(formOf(only(phone))).toMatchObject({ day: '2090-03-31', time: '11:30' });
+  expect(await meet()).toMatchObject({ day: '2090-03-31', time: '11:30' });
+
+  await tick();
+  await edit(phone, { day: '2090-04-29' });
+  await tick();
+  expect(await meet()).toMatchObject({ day: '2090-05-29', time: '11:30' });
+});
+
+test('changing only the time keeps the day that another device has moved it to', async () => {
+  const { phone, laptop, meet } = await apart({ repeat: 'weekly' });
+  const opened = only(phone);
+  await tickReminder(laptop.client, only(laptop));
+  await meet();
+  await saveReminder(phone.client, opened, { ...formOf(opened), time: '11:30' });
+  expect(await meet()).toMatchObject({ day: '2090-02-07', time: '11:30' });
+});
+
+test.each([
+  [{ day: '2091-01-01' }, false],
+  [{ repeat: 'weekly' }, false],
+  [{ day: '2020-02-02' }, true],
+  [{ title: 'Called' }, true],
+])('after the change %j, a done reminder has done = %s', async (changes, done) => {
+  const { phone, meet } = await apart({ day: '2020-01-01' });
+  await tickReminder(phone.client, only(phone));
+  await edit(phone, changes);
+  expect(only(phone).done).toBe(done);
+  await meet();
+  expect(only(phone).done).toBe(done);
+});
+
 test('one tick catches up with every missed repeat', async () => {
   const { phone, meet } = await apart({ repeat: 'daily', day: '2020-01-01' });
   const before = Date.now();

@@ -54,12 +54,20 @@ export const addReminder = (client: SyncClient, form: ReminderForm, thread?: Thr
 
 /** Sends only what differs from the reminder as it was opened, so that edits made elsewhere stay. */
 export async function saveReminder(client: SyncClient, opened: Reminder, form: ReminderForm) {
-  const before: Record<string, unknown> = fieldsOf(formOf(opened));
-  const changed = Object.entries(fieldsOf(form)).filter(
+  const current = client.view.get(reminders, opened.id) ?? opened;
+  // The day and the time are one field, of which the user may have changed only half.
+  const [was, { day, time }] = [formOf(opened), formOf(current)];
+  const wanted = {
+    ...form,
+    ...(form.day === was.day && { day }),
+    ...(form.time === was.time && { time }),
+  };
+  const before: Record<string, unknown> = fieldsOf({ ...was, day, time });
+  const changed = Object.entries(fieldsOf(wanted)).filter(
     ([field, value]) => value !== before[field],
   );
   if (changed.length === 0) return;
-  const { id, decided_at } = client.view.get(reminders, opened.id) ?? opened;
+  const { id, decided_at } = current;
   const at = Math.max(client.now(), ...changed.map(([field]) => (decided_at[field] ?? 0) + 1));
   const changes = Object.fromEntries(changed);
   await client.mutate(client.userId, change(editReminder, { id, at, zone: deviceZone(), changes }));

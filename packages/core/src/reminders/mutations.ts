@@ -4,7 +4,7 @@ import { repeatRules } from '../dates/repeats.ts';
 import { instant, millis } from '../instants.ts';
 import { defineMutation, type Draft } from '../sync/mutation.ts';
 import { id, oneLineText } from '../text.ts';
-import { repeatAfter } from './queries.ts';
+import { anchorAfterMove, repeatAfter } from './queries.ts';
 import { DONE_SHELF, reminders, type Reminder } from './tables.ts';
 
 const time = z.iso.datetime({ offset: true });
@@ -54,11 +54,18 @@ export const editReminder = defineMutation({
       );
       const changes: typeof args.changes = Object.fromEntries(won);
       const decisions = Object.fromEntries(won.map(([field]) => [field, args.at]));
-      const moved = 'due_at' in changes || 'repeat' in changes;
-      return {
+      const edited = {
+        ...reminder,
         ...changes,
-        ...(moved && { anchor_at: changes.due_at ?? reminder.due_at, zone: args.zone }),
         decided_at: { ...reminder.decided_at, ...decisions },
+      };
+      if (!('due_at' in changes || 'repeat' in changes)) return edited;
+      const moved = { ...edited, zone: args.zone };
+      const comesAgain = moved.repeat !== null || millis(moved.due_at) > args.at;
+      return {
+        ...moved,
+        anchor_at: anchorAfterMove(reminder, moved),
+        ...(comesAgain && { done: false, done_at: null }),
       };
     }),
 });

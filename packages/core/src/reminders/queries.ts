@@ -1,6 +1,6 @@
 import { DateTime } from 'luxon';
 import { nextOccurrence } from '../dates/repeats.ts';
-import { millis } from '../instants.ts';
+import { instant, millis } from '../instants.ts';
 import type { View } from '../sync/view.ts';
 import { threads } from '../threads/tables.ts';
 import { reminders, type Reminder } from './tables.ts';
@@ -37,4 +37,17 @@ export const linkedSubject = (view: View, threadId: string | null) =>
 export function repeatAfter({ repeat, anchor_at, zone, due_at }: Reminder, at: number) {
   if (!repeat) return undefined;
   return nextOccurrence(repeat, millis(anchor_at), zone, Math.max(at, millis(due_at)));
+}
+
+/** Predicts `app.anchor_after_move`. */
+export function anchorAfterMove(was: Reminder, moved: Reminder): string {
+  const onClock = (time: string, { zone }: Reminder) => DateTime.fromMillis(millis(time), { zone });
+  const due = onClock(moved.due_at, moved);
+  const { day } = onClock(was.anchor_at, was);
+  const keepsDay =
+    was.repeat === 'monthly' &&
+    moved.repeat === 'monthly' &&
+    due.toISODate() === onClock(was.due_at, was).toISODate() &&
+    day > due.day;
+  return keepsDay ? instant(due.set({ month: 1, day }).toMillis()) : moved.due_at;
 }

@@ -34,6 +34,43 @@ test('a mail dropped on New thread fills it in, and what cannot be taken is name
   await expect(button(ana, /^Open Größe\.pdf,/)).toBeVisible();
 });
 
+test('a second mail is not merged unasked, no subject is read, and a draft can be discarded', async ({
+  ops,
+  signIn,
+}) => {
+  const ana = await signIn(ops.ana, `/w/${ops.id}/new`);
+  const subject = field(ana, 'Subject');
+  const mail = (title, filename) =>
+    clientMail({ subject: title, attachments: [{ filename, content: PDF }] });
+  await subject.waitFor();
+  await drop(ana, 'a.eml', await mail('Your order has shipped today', 'a.pdf'));
+  await expect(button(ana, 'Remove a.pdf')).toBeVisible();
+  await ana.reload();
+  await expect(subject).toHaveValue('Your order has shipped today');
+  await expect(button(ana, 'Add due date')).toBeVisible();
+
+  const second = await mail('Reply by Friday', 'b.pdf');
+  await drop(ana, 'b.eml', second);
+  await button(ana, /^Leave it out/).click();
+  await expect(subject).toHaveValue('Your order has shipped today');
+  await expect(button(ana, 'Remove b.pdf')).toBeHidden();
+  await drop(ana, 'b.eml', second);
+  await button(ana, /^Replace the draft/).click();
+  await expect(subject).toHaveValue('Reply by Friday');
+  await expect(button(ana, /^Remove /)).toHaveAccessibleName('Remove b.pdf');
+  await expect(button(ana, 'Add due date')).toBeVisible();
+  await drop(ana, 'c.eml', await mail('Gutter', 'c.pdf'));
+  await button(ana, /^Add to the draft/).click();
+  await expect(field(ana, 'First message')).toHaveValue(/leaks\.\n\nSubject: Gutter\nFrom: /);
+  await expect(button(ana, /^Remove /)).toHaveCount(2);
+
+  await button(ana, 'Discard').click();
+  await button(ana, 'Discard draft').click();
+  await button(ana, 'New thread').click();
+  await expect(subject).toHaveValue('');
+  await expect(button(ana, /^Remove |^Discard$/)).toBeHidden();
+});
+
 test('Settings tells an admin that mail is not set up, and then shows the address', async ({
   ops,
   server,

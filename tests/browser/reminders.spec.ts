@@ -82,6 +82,28 @@ test('a typed date is offered, and one tap undoes it', async ({ ops, signIn }) =
   await expect(tickBox(page, 'Read Friday 9:15am')).toBeVisible();
 });
 
+test('a double tap ticks one reminder, once', async ({ server, ops, signIn }) => {
+  const page = await signIn(ops.ana, '/reminders');
+  for (const title of ['Oak in 2 days', 'Ash in 3 days', 'In 4 days water the fern at 9am daily']) {
+    await startReminder(page, title);
+    await save(page);
+  }
+  const stored = async () =>
+    (await server.sql.query('select title, done, due_at from reminders order by due_at')).rows;
+  await expect.poll(stored).toHaveLength(3);
+  const [oak, ash, fern] = await stored();
+
+  // The delay lets the list move between the taps.
+  await tickBox(page, 'water the fern').dblclick({ delay: 60 });
+  await tickBox(page, 'Oak').dblclick({ delay: 60 });
+  await startReminder(page, 'Last in 9 days');
+  await save(page);
+  await expect.poll(stored).toHaveLength(4);
+  const after = await stored();
+  expect(after.slice(0, 2)).toEqual([{ ...oak, done: true }, ash]);
+  expect(Math.round((after[2].due_at - fern.due_at) / DAY)).toBe(1);
+});
+
 test('a repeating reminder moves with the clock, and alerts each time', async ({ page, ops }) => {
   await page.clock.install({ time: '2090-01-30T23:50Z' });
   await page.goto('/reminders');

@@ -2,12 +2,12 @@ import { ScrollView, View, type ViewStyle } from 'react-native';
 import type { Option } from './TabRow';
 import { Text } from './Text';
 import { createStyles, radius, size, space } from './theme';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
 interface ChipProps {
   label: string;
   selected: boolean;
-  onPress: () => void;
+  onPress: TouchableProps['onPress'];
   role?: 'radio' | 'checkbox';
 }
 

@@ -5,7 +5,7 @@ import type { RepeatRule } from './repeats.ts';
 const nearDays: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
 /** "Tomorrow", "Mon 11 Jan", with the year if it is another. */
-function dueDay(at: number, now: number): string {
+export function dueDay(at: number, now: number): string {
   const day = DateTime.fromMillis(at).startOf('day');
   const today = DateTime.fromMillis(now).startOf('day');
   const year = day.year === today.year ? undefined : 'numeric';

@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { spans } from '../mentions/typed.ts';
+import { answers } from '../typing/answers.ts';
+import type { Assignee } from './assignees.ts';
 import { dueOn, repeat } from './mutations.ts';
+import { readSubject } from './typed-subject.ts';
 
 const stored = z.object({
   subject: z.string(),
@@ -10,6 +13,9 @@ const stored = z.object({
   private: z.boolean().optional(),
   due_on: dueOn.optional(),
   repeat: repeat.optional(),
+  answers: answers.optional(),
+  /** Set once a mail has been dropped: what it put into the subject, which may be nothing. */
+  mail_subject: z.string().optional(),
 });
 
 export type NewThreadDraft = z.output<typeof stored>;
@@ -29,3 +35,40 @@ export function resumeDraft(
 /** A form with no text is not worth keeping. */
 export const worthKeeping = (draft: NewThreadDraft) =>
   draft.subject.trim() || draft.body.trim() ? draft : undefined;
+
+export const readDraft = (
+  draft: Pick<NewThreadDraft, 'subject' | 'mail_subject' | 'answers'>,
+  people: Assignee[],
+  now: number,
+) => readSubject(draft.subject, { people, now, given: draft.mail_subject, answers: draft.answers });
+
+/** The draft with the commands in its subject carried out. */
+export function asSaved(draft: NewThreadDraft, people: Assignee[], now: number): NewThreadDraft {
+  const { subject, assignee, due } = readDraft(draft, people, now);
+  return {
+    ...draft,
+    subject,
+    assignee_id: assignee?.chosen?.id ?? draft.assignee_id,
+    due_on: due?.chosen?.day ?? draft.due_on,
+  };
+}
+
+/** Adds to what is there. Under a subject that is taken, the mail's own goes into the message. */
+export function withMail(draft: NewThreadDraft, mail: { subject: string; body: string }) {
+  const isTaken = draft.subject.trim() !== '';
+  const text = isTaken ? `Subject: ${mail.subject}\n${mail.body}` : mail.body;
+  return {
+    ...draft,
+    subject: isTaken ? draft.subject : mail.subject,
+    mail_subject: isTaken ? (draft.mail_subject ?? '') : mail.subject,
+    body: [draft.body, text].filter(Boolean).join('\n\n'),
+  };
+}
+
+/** Keeps only whom it is for, and who may read it. */
+export const withoutText = (draft: NewThreadDraft): NewThreadDraft => ({
+  subject: '',
+  body: '',
+  assignee_id: draft.assignee_id,
+  private: draft.private,
+});

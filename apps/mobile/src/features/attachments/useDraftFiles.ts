@@ -54,5 +54,9 @@ export function useDraftFiles(key: string) {
       queue.current = Promise.resolve(queue.current).then(() => attachAll(all));
     },
     remove: (id: string) => attempt(files.forget(id)),
+    async clear() {
+      await queue.current;
+      await attempt(Promise.all(files.inDraft(key).map(({ id }) => files.forget(id))));
+    },
   };
 }

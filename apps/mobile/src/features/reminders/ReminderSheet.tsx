@@ -1,19 +1,15 @@
-import { instantOf } from '@ttt/core/dates/days';
-import { dueTime } from '@ttt/core/dates/wording';
 import type { ReminderForm } from '@ttt/core/reminders/actions';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { DayField, TimeField } from '../../ui/DateFields';
 import { FormField } from '../../ui/FormField';
-import { OfferChip } from '../../ui/OfferChip';
 import { Sheet } from '../../ui/Sheet';
 import { SwitchField } from '../../ui/SwitchField';
 import { space } from '../../ui/theme';
-import { useToday } from '../../ui/useToday';
 import { RepeatField } from '../dates/RepeatField';
+import { TitleOffers } from './TitleOffers';
 import { useReminderForm } from './useReminderForm';
 
 const alertHint = Platform.OS === 'web' ? 'In a browser, only while the app is open' : undefined;
@@ -29,12 +25,10 @@ interface ReminderSheetProps {
 }
 
 export function ReminderSheet({ initial, about, onSave, onDelete, onClose }: ReminderSheetProps) {
-  const today = useToday();
   const [closing, setClosing] = useState(false);
   const isNew = !onDelete;
-  const { control, values, errors, isDirty, typed, dismiss, setTitle, choose, save } =
-    useReminderForm({ initial, isNew, onSave: (form) => onSave(form).then(onClose) });
-  const due = instantOf(values.day, values.time);
+  const form = useReminderForm({ initial, isNew, onSave: (saved) => onSave(saved).then(onClose) });
+  const { control, values, errors, isDirty, typed, setTitle, choose, save } = form;
   const privacy = about ? `About “${about}”. Only you see it.` : 'Only you see your reminders.';
 
   return (
@@ -55,19 +49,13 @@ export function ReminderSheet({ initial, about, onSave, onDelete, onClose }: Rem
           name="title"
           label="Title"
           placeholder="Call the accountant tomorrow 9am"
-          hint={typed?.rest ? `Will be saved as “${typed.rest}”.` : privacy}
+          hint={typed.when?.chosen ? `Will be saved as “${typed.title}”.` : privacy}
           autoFocus={!initial.title}
           autoComplete="off"
           onChange={({ nativeEvent }) => setTitle(nativeEvent.text)}
           onSubmitEditing={save}
         />
-        {typed && (
-          <OfferChip
-            icon={CalendarClock}
-            label={Number.isNaN(due) ? typed.words : dueTime(due, today)}
-            onUndo={dismiss}
-          />
-        )}
+        <TitleOffers form={form} />
       </View>
       <View style={styles.fields}>
         <DayField

@@ -12,12 +12,13 @@ import { FirstMessageField } from '../mentions/FirstMessageField';
 import { PrivateField } from '../participants/PrivateField';
 import { SyncBanner } from '../sync/SyncBanner';
 import { AssigneeField } from './AssigneeField';
+import { DiscardDraft } from './DiscardDraft';
 import { OneLineOffers } from './OneLineOffers';
 import { useNewThreadForm } from './useNewThreadForm';
 import { useCommand } from '../keyboard/commands';
 
 export function NewThreadScreen({ navigation, route: { params } }: ScreenProps<'NewThread'>) {
-  const { control, files, people, line, due, chooseDue, save, question, setFocus } =
+  const { control, files, people, line, due, chooseDue, save, discard, question, setFocus } =
     useNewThreadForm({
       ...params,
       onStarted: (threadId) =>
@@ -30,7 +31,19 @@ export function NewThreadScreen({ navigation, route: { params } }: ScreenProps<'
       <Header
         title="New thread"
         onBack={() => navigation.goBack()}
-        actions={<Button label="Save" compact onPress={save} />}
+        actions={
+          <>
+            {discard && (
+              <DiscardDraft
+                onDiscard={() => {
+                  void discard();
+                  navigation.goBack();
+                }}
+              />
+            )}
+            <Button label="Save" compact onPress={save} />
+          </>
+        }
       />
       <SyncBanner />
     </>
@@ -54,16 +67,12 @@ export function NewThreadScreen({ navigation, route: { params } }: ScreenProps<'
       <Controller
         control={control}
         name="assignee_id"
-        render={({ field: { value, onChange }, fieldState: { error } }) => (
+        render={({ fieldState: { error } }) => (
           <AssigneeField
             people={people}
-            value={line.assignee?.id ?? value}
+            value={line.assigneeId}
             error={error?.message}
-            onChange={(userId) => {
-              if (userId === line.assignee?.id) return;
-              line.dismissAssignee();
-              onChange(userId);
-            }}
+            onChange={line.chooseAssignee}
           />
         )}
       />

@@ -1,60 +1,64 @@
+import { instantOf } from '@ttt/core/dates/days';
+import { dueDay } from '@ttt/core/dates/wording';
 import { dueLabel } from '@ttt/core/due/wording';
 import Calendar from 'lucide-react-native/icons/calendar';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { StyleSheet, View } from 'react-native';
-import { Chip } from '../../ui/Chip';
-import { OfferChip } from '../../ui/OfferChip';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { useToday } from '../../ui/useToday';
+import { chipRow, CommandChip } from '../typing/CommandChip';
+import { OfferChip } from '../typing/OfferChip';
 import type { OneLine } from './useOneLine';
 
-const MOST_CHOICES = 4;
+const MOST_OFFERS = 2;
 
 /** What was read from the subject, and what will be left of it. */
 export function OneLineOffers({ line }: { line: OneLine }) {
   const today = useToday();
-  const { assignee, undecided, overlay } = line;
+  const { shortened, assignee, due, offered, insist, answer } = line;
   return (
     <>
-      {overlay.subject ? (
+      {shortened ? (
         <Text variant="caption" color="muted" style={styles.hint}>
-          Will be saved as “{overlay.subject}”.
+          Will be saved as “{shortened}”.
         </Text>
       ) : null}
-      <View style={styles.chips}>
+      <View style={chipRow}>
         {assignee && (
-          <OfferChip
+          <CommandChip
+            command={assignee}
             icon={UserRound}
-            label={`To ${assignee.label}`}
-            onUndo={line.dismissAssignee}
+            label={({ label }) => `To ${label}`}
+            question="Who do you mean?"
+            choice={({ id, name, email, hasNamesake }) => ({
+              id,
+              label: hasNamesake ? `${name} · ${email}` : name,
+            })}
+            insist={insist}
+            onAnswer={answer}
           />
         )}
-        {undecided.length > 0 && (
-          <View role="radiogroup" aria-label="Who do you mean?" style={styles.chips}>
-            {undecided.slice(0, MOST_CHOICES).map(({ id, name, email, hasNamesake }) => (
-              <Chip
-                key={id}
-                label={hasNamesake ? `${name} · ${email}` : name}
-                selected={false}
-                onPress={() => line.pick(id)}
-              />
-            ))}
-          </View>
-        )}
-        {overlay.due_on && (
-          <OfferChip
+        {due && (
+          <CommandChip
+            command={due}
             icon={Calendar}
-            label={dueLabel(overlay.due_on, today)}
-            onUndo={line.dismissDay}
+            label={({ day }) => dueLabel(day, today)}
+            question="Which day do you mean?"
+            choice={({ day }) => ({ id: day, label: dueDay(instantOf(day), today) })}
+            insist={insist}
+            onAnswer={answer}
           />
         )}
+        {offered.people.slice(0, MOST_OFFERS).map(({ id, label }) => (
+          <OfferChip key={id} label={`To ${label}`} onAccept={() => line.chooseAssignee(id)} />
+        ))}
+        {offered.days.slice(0, MOST_OFFERS).map((day) => (
+          <OfferChip key={day} label={dueLabel(day, today)} onAccept={() => line.chooseDay(day)} />
+        ))}
       </View>
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  hint: { marginTop: space.xs },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: space.sm },
-});
+const styles = StyleSheet.create({ hint: { marginTop: space.xs } });

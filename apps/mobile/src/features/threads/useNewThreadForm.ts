@@ -5,25 +5,21 @@ import { written } from '@ttt/core/mentions/typed';
 import { explainRefusal } from '@ttt/core/refusals';
 import { newThreadForm, startThread } from '@ttt/core/threads/actions';
 import { assignees } from '@ttt/core/threads/assignees';
-import { resumeDraft, worthKeeping, type NewThreadDraft } from '@ttt/core/threads/draft';
-import { useEffect, useRef, useState } from 'react';
-import { useForm, useWatch, type Resolver } from 'react-hook-form';
+import { asSaved, resumeDraft, worthKeeping, type NewThreadDraft } from '@ttt/core/threads/draft';
+import { useRef, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
+import { useMinute } from '../../ui/useMinute';
 import { useDraftFiles } from '../attachments/useDraftFiles';
 import { useAskToAdd } from '../participants/useAskToAdd';
-import { withDroppedMail } from '../mail/with-dropped-mail';
+import { useDroppedMail } from '../mail/useDroppedMail';
 import { attempt } from '../sync/attempt';
 import { useClient } from '../sync/useClient';
 import { useQuery } from '../sync/useQuery';
+import { useKeptDraft } from './useKeptDraft';
 import { useOneLine } from './useOneLine';
 
 const check = zodResolver(newThreadForm);
-/** What was read from the subject lies over the fields, which keep their values for an undo. */
-const resolver: Resolver<NewThreadDraft, unknown, z.output<typeof newThreadForm>> = (
-  values,
-  overlay,
-  options,
-) => check(Object.assign({}, values, overlay), overlay, options);
 
 interface NewThreadOptions {
   workspaceId: string;
@@ -36,56 +32,37 @@ export function useNewThreadForm({ workspaceId, assigneeId, onStarted }: NewThre
   const draftKey = newThreadDraftKey(workspaceId);
   const files = useDraftFiles(draftKey);
   const people = useQuery(assignees, workspaceId);
-  const [defaultValues] = useState(() =>
-    resumeDraft(client.drafts.get(draftKey), people, assigneeId),
-  );
-  const [subject, setSubject] = useState(defaultValues.subject);
-  const line = useOneLine(subject, people);
-  const { control, handleSubmit, subscribe, setError, setFocus, setValue, getValues } = useForm<
-    NewThreadDraft,
-    unknown,
-    z.output<typeof newThreadForm>
-  >({
-    resolver,
-    context: line.overlay,
+  const now = useMinute();
+  const resume = (stored: unknown) => resumeDraft(stored, people, assigneeId);
+  const [defaultValues] = useState(() => resume(client.drafts.get(draftKey)));
+  const fields = useForm<NewThreadDraft, unknown, z.output<typeof newThreadForm>>({
+    resolver: (values, ...rest) => check(asSaved(values, people, now), ...rest),
     defaultValues,
   });
-  const [due_on = null, repeat = null] = useWatch({ control, name: ['due_on', 'repeat'] });
-  const due = { due_on: line.overlay.due_on ?? due_on, repeat };
+  const { control, handleSubmit, setError, setFocus, setValue, getValues, reset } = fields;
+  useKeptDraft(draftKey, fields, resume);
+  const line = useOneLine(fields, { people, now });
+  const repeat = useWatch({ control, name: 'repeat' }) ?? null;
+  const hasText = useWatch({ control, compute: (values) => Boolean(worthKeeping(values)) });
+  const mail = useDroppedMail({ files, current: getValues, write: reset });
+  const { ask, question } = useAskToAdd('save');
 
-  /** Choosing another day than the typed one leaves the words in the subject. */
   function chooseDue(chosen: Due) {
-    if (chosen.due_on !== line.overlay.due_on) {
-      line.dismissDay();
-      setValue('due_on', chosen.due_on);
-    }
+    line.chooseDay(chosen.due_on);
     setValue('repeat', chosen.repeat);
   }
 
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback: ({ values }) => {
-          setSubject(values.subject);
-          client.drafts.set(draftKey, worthKeeping(values));
-        },
-      }),
-    [client, draftKey, subscribe],
-  );
-
-  const { ask, question } = useAskToAdd('save');
-  /** Adds to what has been typed. */
-  const takeMail = (mail: { subject: string; body: string }) => {
-    if (!getValues('subject').trim()) setValue('subject', mail.subject);
-    setValue('body', [getValues('body'), mail.body].filter(Boolean).join('\n\n'));
-  };
+  async function discard() {
+    client.drafts.set(draftKey, undefined);
+    await files.clear();
+  }
 
   // A second tap must not start a second thread.
   const started = useRef(false);
   const save = () =>
     handleSubmit(async (form) => {
       if (started.current) return;
+      if (line.isOpen) return setFocus('subject');
       if (!people.some(({ id }) => id === form.assignee_id))
         return setError('assignee_id', { message: explainRefusal('no_such_member') });
       started.current = true;
@@ -107,13 +84,15 @@ export function useNewThreadForm({ workspaceId, assigneeId, onStarted }: NewThre
 
   return {
     control,
-    files: withDroppedMail(files, takeMail),
+    files: mail.files,
     people,
     line,
-    due,
+    due: { due_on: line.day, repeat },
     chooseDue,
     save,
-    question,
+    /** Undefined while there is nothing to discard. */
+    discard: hasText || files.list.length > 0 ? discard : undefined,
+    question: question ?? mail.question,
     setFocus,
   };
 }

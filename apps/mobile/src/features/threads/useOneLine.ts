@@ -1,36 +1,53 @@
 import type { Assignee } from '@ttt/core/threads/assignees';
-import { readAssignee } from '@ttt/core/threads/typed-assignee';
-import { useState } from 'react';
-import { useTypedDate } from '../dates/useTypedDate';
+import { readDraft, type NewThreadDraft } from '@ttt/core/threads/draft';
+import { useMemo } from 'react';
+import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
 
 export type OneLine = ReturnType<typeof useOneLine>;
 
-/** What "@Ben stock count by Friday" offers. The `overlay` lies over the form's own values. */
-export function useOneLine(text: string, people: Assignee[]) {
-  const [dismissed, setDismissed] = useState<string>();
-  const [pickedId, pick] = useState<string>();
-  const read = readAssignee(text, people);
-  const candidates = read && read.words !== dismissed ? read.people : [];
-  const assignee =
-    candidates.length === 1 ? candidates[0] : candidates.find(({ id }) => id === pickedId);
-  const withoutName = read && assignee ? read.rest : text;
-
-  const { typed, dismiss: dismissDay } = useTypedDate(withoutName);
-  const date = typed?.hasDay ? typed : undefined;
-  // A due date has no time, so words that name one stay in the subject.
-  const subject = date?.rest && !date.time ? date.rest : withoutName;
+/** What "@Ben stock count by Friday" does to the form. The fields keep their own values for an undo. */
+export function useOneLine<Output>(
+  { control, setValue, formState }: UseFormReturn<NewThreadDraft, unknown, Output>,
+  { people, now }: { people: Assignee[]; now: number },
+) {
+  const { field } = useController({ control, name: 'answers' });
+  const answers = field.value;
+  const [subject, mail_subject, ownAssignee, ownDay = null] = useWatch({
+    control,
+    name: ['subject', 'mail_subject', 'assignee_id', 'due_on'],
+  });
+  const read = useMemo(
+    () => readDraft({ subject, mail_subject, answers }, people, now),
+    [subject, mail_subject, answers, people, now],
+  );
+  const { assignee, due, offered } = read;
+  const answer = (words: string, id: string | null) => field.onChange({ ...answers, [words]: id });
 
   return {
-    overlay: {
-      ...(subject !== text && { subject }),
-      ...(assignee && { assignee_id: assignee.id }),
-      ...(date && { due_on: date.day }),
-    },
     assignee,
-    /** Whom the name could mean, until one is picked. */
-    undecided: assignee ? [] : candidates,
-    pick,
-    dismissAssignee: () => setDismissed(read?.words),
-    dismissDay,
+    due,
+    assigneeId: assignee?.chosen?.id ?? ownAssignee,
+    day: due?.chosen?.day ?? ownDay,
+    /** What will be saved, if that is not what was typed. */
+    shortened: read.subject === subject ? undefined : read.subject,
+    offered: {
+      people: offered.people.some(({ id }) => id === ownAssignee) ? [] : offered.people,
+      days: ownDay ? [] : offered.days,
+    },
+    isOpen: [assignee, due].some((command) => command && !command.chosen),
+    insist: formState.isSubmitted,
+    answer,
+    /** Choosing someone whom the typed name cannot mean leaves it in the subject. */
+    chooseAssignee: (id: string) => {
+      const isTyped = assignee?.options.some((option) => option.id === id);
+      if (assignee) answer(assignee.words, isTyped ? id : null);
+      if (!isTyped) setValue('assignee_id', id, { shouldValidate: formState.isSubmitted });
+    },
+    /** Likewise for a day. */
+    chooseDay: (day: string | null) => {
+      const isTyped = due?.options.some((option) => option.day === day);
+      if (due) answer(due.words, isTyped ? day : null);
+      if (!isTyped) setValue('due_on', day);
+    },
   };
 }

@@ -1,0 +1,92 @@
+import { extensionOf } from '@ttt/core/attachments/limits';
+import { MAIL_TOO_LARGE, MOST_MAIL_BYTES } from '@ttt/core/mail/limits';
+import { shortened } from '@ttt/core/text';
+import { withMail, withoutText, type NewThreadDraft } from '@ttt/core/threads/draft';
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import Trash from 'lucide-react-native/icons/trash';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useState } from 'react';
+import type { PickedFile } from '../../platform/file-types';
+import { readMailFile } from '../../platform/mail-file';
+import { ChoiceSheet } from '../../ui/ChoiceSheet';
+import { showToast } from '../../ui/toast';
+import type { DraftFiles } from '../attachments/useDraftFiles';
+
+type Mail = NonNullable<Awaited<ReturnType<typeof readMailFile>>>;
+
+const isMail = ({ name }: PickedFile) => extensionOf(name) === 'eml';
+
+interface DroppedMailOptions {
+  files: DraftFiles;
+  current: () => NewThreadDraft;
+  write: (draft: NewThreadDraft) => void;
+}
+
+/**
+ * The same files, except that an .eml among them fills in the form and brings its attachments.
+ * If the form holds another mail, or what was left in it earlier, `question` asks first.
+ */
+export function useDroppedMail({ files, current, write }: DroppedMailOptions) {
+  const hasContent = () => Boolean(current().subject || current().body || files.current().length);
+  const [wasResumed] = useState(hasContent);
+  const [waiting, setWaiting] = useState<Mail[]>([]);
+
+  function take(mail: Mail, draft = current()) {
+    write(withMail(draft, mail));
+    files.add(mail.files);
+  }
+
+  async function replaceWith(mail: Mail) {
+    await files.clear();
+    take(mail, withoutText(current()));
+  }
+
+  async function open({ name, content }: PickedFile) {
+    const refuse = (why: string) => showToast(`“${name}” ${why}`, { error: true });
+    if (content.size > MOST_MAIL_BYTES) return refuse(`is too large. ${MAIL_TOO_LARGE}`);
+    try {
+      const mail = await readMailFile(content);
+      if (!mail) return refuse('could not be read as a mail.');
+      const isTaken = hasContent() && (wasResumed || current().mail_subject !== undefined);
+      if (isTaken) setWaiting((others) => [...others, mail]);
+      else take(mail);
+    } catch {
+      refuse('could not be opened. Check the connection, and drop it again.');
+    }
+  }
+
+  function add(all: PickedFile[]) {
+    files.add(all.filter((file) => !isMail(file)));
+    for (const file of all.filter(isMail)) void open(file);
+  }
+
+  const [next] = waiting;
+  const question = next && (
+    <ChoiceSheet
+      title={`Add “${shortened(next.subject, 40)}” to this draft?`}
+      onClose={() => setWaiting((all) => all.filter((mail) => mail !== next))}
+      choices={[
+        {
+          label: 'Add to the draft',
+          description: 'One thread holds both',
+          icon: ListPlus,
+          onPress: () => take(next),
+        },
+        {
+          label: 'Leave it out',
+          description: 'Save the draft first, then drop this mail again',
+          icon: Undo2,
+          onPress: () => {},
+        },
+        {
+          label: 'Replace the draft',
+          description: 'Its text and files will be deleted',
+          icon: Trash,
+          danger: true,
+          onPress: () => replaceWith(next),
+        },
+      ]}
+    />
+  );
+  return { files: { ...files, add }, question };
+}

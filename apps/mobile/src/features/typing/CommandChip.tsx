@@ -1,0 +1,65 @@
+import type { Command } from '@ttt/core/typing/answers';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '../../ui/Chip';
+import { onSingleTap } from '../../ui/double-tap';
+import type { Glyph } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
+import { UndoChip } from '../../ui/UndoChip';
+
+const MOST_CHOICES = 4;
+
+interface CommandChipProps<Option> {
+  command: Command<Option>;
+  icon: Glyph;
+  /** Says what the chosen option does. */
+  label: (option: Option) => string;
+  question: string;
+  choice: (option: Option) => { id: string; label: string };
+  /** The user has tried to save. */
+  insist: boolean;
+  onAnswer: (words: string, id: string | null) => void;
+}
+
+/** What typed words do, with a way to undo it; or a question, while they could mean several things. */
+export function CommandChip<Option>(props: CommandChipProps<Option>) {
+  const { command, icon, label, question, choice, insist, onAnswer } = props;
+  const { words, options, chosen } = command;
+  if (chosen)
+    return <UndoChip icon={icon} label={label(chosen)} onUndo={() => onAnswer(words, null)} />;
+
+  const choices = [
+    ...options.slice(0, MOST_CHOICES).map(choice),
+    { id: null, label: 'Keep as text' },
+  ];
+  return (
+    <View style={styles.question}>
+      {insist ? (
+        <Text key="alert" variant="caption" color="danger" role="alert">
+          {question} Choose one, then save.
+        </Text>
+      ) : (
+        <Text variant="caption" color="muted" aria-live="polite">
+          {question}
+        </Text>
+      )}
+      <View role="radiogroup" aria-label={question} style={chipRow}>
+        {choices.map(({ id, label: name }) => (
+          <Chip
+            key={id}
+            label={name}
+            selected={false}
+            onPress={onSingleTap(() => onAnswer(words, id))}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  question: { width: '100%', marginTop: space.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+});
+
+export const chipRow = styles.chips;

@@ -1,67 +1,110 @@
--- A row of a task list is { key, source_id?, subject, assignee_id, status, due_on, note, private }.
+-- A row of a task list is { key, subject, assignee_id, follower_ids, status, due_on, note, private }.
+-- A thread that someone cannot read never counts as imported, since that would tell them of it.
 
-create function app.import_key(task jsonb) returns bytea
+create function app.import_hash(words text) returns bytea
 language sql immutable set search_path = '' as $$
-  select sha256(convert_to(task ->> 'key', 'UTF8'))
+  select sha256(convert_to(words, 'UTF8'))
 $$;
 
--- Whether the row was imported before, or was exported from here. A thread that `person` cannot
--- read does not count, since that would tell them of it.
 create function app.is_imported(ws uuid, person uuid, task jsonb) returns boolean
 language plpgsql stable set search_path = '' as $$
 declare
   thread public.threads;
 begin
   for thread in
-    select * from public.threads where id = any (
-      array(
-        select thread_id from private.imported_rows where workspace_id = ws and key = app.import_key(task)
-      ) || (task ->> 'source_id')::uuid
-    )
+    select * from public.threads where id = any (array(
+      select thread_id from private.imported_rows
+      where workspace_id = ws and key = app.import_hash(task ->> 'key')
+    ))
   loop
-    if thread.workspace_id = ws and app.takes_part(thread, person) then
+    if app.takes_part(thread, person) then
       return true;
     end if;
   end loop;
   return false;
 end $$;
 
-create function signed_in.imported_keys(ws uuid, tasks jsonb) returns jsonb
+create function signed_in.imported_threads(ws uuid, clues jsonb) returns jsonb
 language plpgsql stable security definer set search_path = '' as $$
+declare
+  person constant uuid := auth.uid();
 begin
-  if app.role_of(ws, auth.uid()) is null then
+  if app.role_of(ws, person) is null then
     raise insufficient_privilege using message = 'not_member';
-  elsif jsonb_array_length(tasks) > 1000 then
-    raise sqlstate 'PT413' using message = 'Ask about at most 1,000 rows at a time.';
+  elsif jsonb_array_length(clues) > 3000 then
+    raise sqlstate 'PT413' using message = 'Give at most 3,000 clues at a time.';
   end if;
   return (
-    select coalesce(jsonb_agg(task -> 'key'), '[]') from jsonb_array_elements(tasks) task
-    where app.is_imported(ws, auth.uid(), task)
+    select coalesce(jsonb_agg(jsonb_build_object(
+      'place', place - 1, 'id', threads.id, 'subject', threads.subject, 'created_by', threads.created_by,
+      'status', threads.status, 'private', threads.private,
+      'assignee_id', hit.assignee_id, 'due_on', hit.due_on,
+      'note', case when hit.note_id is null then '' else (
+        select body from public.messages where id = hit.note_id and not deleted and edited_at is null
+      ) end,
+      'renamed', clue ? 'sourceId' and (
+        select count(*) > 0 from public.messages where thread_id = threads.id and event ->> 'type' = 'subject'
+      )
+    ) order by threads.created_at, threads.id), '[]')
+    from jsonb_array_elements(clues) with ordinality asked (clue, place),
+      lateral (
+        select thread_id, assignee_id, due_on, note_id from private.imported_rows
+        where workspace_id = ws and key = app.import_hash(clue ->> 'key')
+        union all
+        select thread_id, assignee_id, due_on, note_id from private.imported_rows
+        where subject_hash = app.import_hash(ws || lower(clue ->> 'subject'))
+        union all
+        select id, assignee_id, due_on, (
+          select id from public.messages where thread_id = threads.id and seq = 1 and event is null
+        )
+        from public.threads where id = (clue ->> 'sourceId')::uuid
+      ) hit,
+      -- The offset keeps a planner without statistics from starting at the workspace's threads.
+      lateral (select *, threads as whole from public.threads where id = hit.thread_id offset 0) threads
+    where threads.workspace_id = ws and app.takes_part(threads.whole, person)
   );
 end $$;
+call app.plan_by_index('signed_in.imported_threads');
 
--- For the preview: the keys of the rows that an import would pass over.
-create function public.imported_keys(ws uuid, tasks jsonb) returns jsonb
+-- For the preview: the threads that a file's rows may already be. A clue is a row's { key } or
+-- { subject }, or the { sourceId } of the thread that it was exported from.
+create function public.imported_threads(ws uuid, clues jsonb) returns jsonb
 language sql stable set search_path = '' as $$
-  select signed_in.imported_keys(ws, tasks)
+  select signed_in.imported_threads(ws, clues)
 $$;
-call app.expose('public.imported_keys');
+call app.expose('public.imported_threads');
 
 create function app.import_thread(m app.mutation, task jsonb) returns uuid
 language plpgsql set search_path = '' as $$
 declare
-  thread constant uuid := gen_random_uuid();
+  new_id constant uuid := gen_random_uuid();
+  note_id constant uuid := case when task ->> 'note' <> '' then gen_random_uuid() end;
   new_status constant public.thread_status := task ->> 'status';
+  thread public.threads;
+  follower uuid;
 begin
-  m.args := task - 'repeat' || jsonb_build_object('id', thread);
+  m.args := task - 'repeat' || jsonb_build_object('id', new_id, 'with_message', note_id is not null);
   perform workspace_mutations.create_thread(m);
-  insert into private.imported_rows values (thread, m.stream_id, app.import_key(task));
-  if task ->> 'note' <> '' then
-    m.args := jsonb_build_object('id', gen_random_uuid(), 'thread_id', thread, 'body', task -> 'note');
+  select * into thread from public.threads where id = new_id;
+  insert into private.imported_rows (thread_id, workspace_id, key, subject_hash, assignee_id, due_on, note_id)
+  values (
+    new_id, m.stream_id, app.import_hash(task ->> 'key'),
+    app.import_hash(m.stream_id || lower(thread.subject)), thread.assignee_id, thread.due_on, note_id
+  );
+
+  for follower in select jsonb_array_elements_text(task -> 'follower_ids') loop
+    perform app.require(app.role_of(m.stream_id, follower) is not null, 'no_such_member');
+    if thread.private then
+      perform app.set_participant(new_id, follower, true);
+    end if;
+    perform app.follow(thread, follower);
+  end loop;
+  if note_id is not null then
+    m.args := jsonb_build_object('id', note_id, 'thread_id', new_id, 'body', task -> 'note');
     perform workspace_mutations.send_message(m);
   end if;
-  update public.threads set status = new_status where id = thread and status <> new_status;
-  return thread;
+  update public.threads set status = new_status where id = new_id and status <> new_status;
+  return new_id;
 end $$;
 
 create function workspace_mutations.import_threads(m app.mutation) returns void

@@ -19,9 +19,9 @@ async function download(page, name) {
 test('a list from Excel is asked about, imported once, and exported', async ({ ops, signIn }) => {
   const lines = [
     'Office move;;;;',
-    'Task;Owner;Status;Due;Note',
+    'Task;Owner;Status;Due;Note;Room',
     'Call Müller;Ana;Open;01/02/2037;Ask about parking',
-    'Order boxes;Benny;Waiting;03/02/2037;',
+    'Order boxes;Benny;Waiting;03/02/2037;;Attic',
     'Hand back keys;Ben;Done;;',
     'Book van;Ben;;soon;',
   ];
@@ -31,6 +31,7 @@ test('a list from Excel is asked about, imported once, and exported', async ({ o
   await chooseFile(page, file);
   await button(page, 'Read as it is').click();
 
+  await page.getByRole('radio', { name: 'Skip the row' }).click();
   await expect(text(page, 'Row 6: Book van')).toBeVisible();
   await expect(button(page, 'Import 3 threads')).toBeDisabled();
   await page.getByRole('radio', { name: '1 Feb 2037' }).click();
@@ -38,6 +39,9 @@ test('a list from Excel is asked about, imported once, and exported', async ({ o
   await button(page, /^Who is “Benny”/).click();
   await button(sheet(page), 'Ben').click();
   await expect(text(page, 'Ben · Due 3 Feb 2037')).toBeVisible();
+  await button(page, 'Room: Left out').click();
+  await button(sheet(page), /^Note/).click();
+  await expect(text(page, 'Ben · Due 3 Feb 2037 · Room: Attic')).toBeVisible();
   await button(page, 'Import 3 threads').click();
   await button(page, 'Go to Inbox').click();
   await expect(text(page, 'Call Müller')).toBeVisible();
@@ -50,6 +54,31 @@ test('a list from Excel is asked about, imported once, and exported', async ({ o
   await page.goto(`/w/${ops.id}/import`);
   await chooseFile(page, csv);
   await expect(text(page, '0 new · 1 already in Ops')).toBeVisible();
+  await expect(text(page, 'Row 2: Call Müller')).toBeVisible();
+});
+
+test('an interrupted import says what is saved, and is finished', async ({
+  server,
+  ops,
+  signIn,
+}) => {
+  const lines = Array.from({ length: 130 }, (_, n) => `2037-01-20,Task ${n}`);
+  const page = await signIn(ops.ana, `/w/${ops.id}/import`);
+  await chooseFile(page, Buffer.from(['Date,Task', ...lines].join('\n')));
+  await expect(button(page, 'Import 130 threads')).toBeDisabled();
+  await page.getByRole('radio', { name: 'Due date' }).click();
+
+  await page.route('**/rpc/push', (route) =>
+    route.request().postData()?.includes('"Task 0"') ? route.abort() : route.continue(),
+  );
+  await button(page, 'Import 130 threads').click();
+  await expect(text(page, /stopped with 100 of 130 threads/)).toBeVisible();
+  await page.unroute('**/rpc/push');
+  await button(page, 'Import the other 30').click();
+
+  await expect(text(page, '130 threads imported')).toBeVisible();
+  const { rowCount } = await server.sql.query(`select from threads where due_on = '2037-01-20'`);
+  expect(rowCount).toBe(130);
 });
 
 test('an admin who is not the last exports the workspace, then deletes it', async ({

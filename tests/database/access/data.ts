@@ -18,19 +18,33 @@ export const tables = {
   'public.deleted_workspaces': [{ row: (w) => ({ workspace_id: w.deleted }), readers: ['member'] }],
 };
 
-const asksAbout = (key, to, tasks) => ({
-  args: (w) => ({ ws: w.ws, ...tasks([{ key }]) }),
-  reveals: () => key,
-  to,
-});
-const importedKeys = (tasks) => [
-  asksAbout(TEAM_TEXT, members, tasks),
-  asksAbout(PRIVATE_TEXT, ['member'], tasks),
-];
+const importedThreads = (encode) => {
+  const asks = (clue, reveals, to) => ({
+    args: (w) => ({ ws: w.ws, clues: encode([clue(w)]) }),
+    reveals,
+    to,
+  });
+  const [team, secret] = [() => TEAM_TEXT, () => PRIVATE_TEXT];
+  return [
+    asks(() => ({ key: TEAM_TEXT }), team, members),
+    asks(() => ({ key: PRIVATE_TEXT }), secret, ['member']),
+    asks(() => ({ subject: PRIVATE_TEXT }), secret, ['member']),
+    asks(
+      (w) => ({ sourceId: w.thread }),
+      (w) => w.thread,
+      members,
+    ),
+    asks(
+      (w) => ({ sourceId: w.privateThread }),
+      (w) => w.privateThread,
+      ['member'],
+    ),
+  ];
+};
 
 export const functions = {
-  'public.imported_keys': importedKeys((tasks) => ({ tasks })),
-  'signed_in.imported_keys': importedKeys((tasks) => ({ tasks: JSON.stringify(tasks) })),
+  'public.imported_threads': importedThreads((clues) => clues),
+  'signed_in.imported_threads': importedThreads(JSON.stringify),
   'signed_in.opening_message': [
     { args: (w) => ({ thread: w.briefed }), reveals: () => TEAM_TEXT, to: members },
     { args: (w) => ({ thread: w.privateThread }), reveals: () => PRIVATE_TEXT, to: ['member'] },

@@ -1,34 +1,34 @@
 import type { SyncClient } from '../sync/client.ts';
+import { inBatches } from './batches.ts';
+import type { Column } from './columns.ts';
+import { findEarlier } from './earlier.ts';
 import { importThreads, TASKS_A_BATCH, type Task } from './mutations.ts';
-import type { TaskRow } from './task-list.ts';
+import type { TaskList } from './plan.ts';
+import { readRows } from './rows.ts';
+import type { Table } from './table.ts';
 
-/** `imported_keys` takes no more. */
-const KEYS_A_CALL = 1000;
-
-/** The rows that the workspace does not have yet. Fails with a `CallError`. */
-export async function newRows(client: SyncClient, ws: string, rows: TaskRow[]) {
-  const known = new Set<string>();
-  const asked = rows.map(({ key, sourceId }) => ({ key, source_id: sourceId }));
-  while (asked.length > 0) {
-    const tasks = asked.splice(0, KEYS_A_CALL);
-    for (const key of (await client.call('imported_keys', { ws, tasks })) as string[])
-      known.add(key);
-  }
-  return rows.filter(({ key }) => !known.has(key));
+/** Fails with a `CallError`. */
+export async function readTaskList(
+  client: SyncClient,
+  workspaceId: string,
+  table: Table,
+  columns: Column[],
+): Promise<TaskList> {
+  const { rows, skipped } = await readRows(table, columns, client.userId);
+  return { rows, skipped, earlier: await findEarlier(client, workspaceId, rows) };
 }
 
-/** In batches, between which others can write. After a failure, running it again adds the rest. */
+/** In batches, between which others can write. A task that is sent twice is saved once. */
 export async function importTasks(
   client: SyncClient,
   workspaceId: string,
   tasks: Partial<Task>[],
-  onProgress?: (done: number) => void,
+  onSaved?: (batch: Task[]) => void,
 ) {
   // Lists show the newest first, so this puts the file's first row on top.
-  const waiting = [...tasks].reverse();
-  while (waiting.length > 0) {
-    const args = importThreads.args.parse({ tasks: waiting.splice(0, TASKS_A_BATCH) });
+  for (const batch of inBatches([...tasks].reverse(), TASKS_A_BATCH)) {
+    const args = importThreads.args.parse({ tasks: batch });
     await client.request(workspaceId, { name: importThreads.name, args });
-    onProgress?.(tasks.length - waiting.length);
+    onSaved?.(args.tasks);
   }
 }

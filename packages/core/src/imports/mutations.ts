@@ -8,9 +8,9 @@ export const TASKS_A_BATCH = 100;
 
 const task = z.object({
   key: z.string(),
-  source_id: id.optional(),
   subject,
   assignee_id: id,
+  follower_ids: z.array(id),
   status: z.enum(statuses),
   due_on: dueOn,
   note: z.string(),

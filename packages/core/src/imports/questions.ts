@@ -1,94 +1,61 @@
-import { foldLetters } from '../search/words.ts';
-import type { Assignee } from '../threads/assignees.ts';
 import type { Status } from '../threads/tables.ts';
-import { dayIn, isAmbiguous, provenOrder, type DateOrder } from './days.ts';
-import type { Task } from './mutations.ts';
-import type { TaskRow } from './task-list.ts';
-import { knownStatus } from './words.ts';
+import type { DateOrder } from './days.ts';
 
-/** People and statuses go by their folded text in the file. */
-export interface Answers {
-  order?: DateOrder;
-  people: ReadonlyMap<string, string>;
-  statuses: ReadonlyMap<string, Status>;
+/** By the question's id. */
+export type Answers = ReadonlyMap<string, string>;
+
+/** What each kind of question is answered with. `person` takes a member's id. */
+interface Choices {
+  order: DateOrder;
+  /** A year, or `nearest`. */
+  year: string;
+  status: Status | 'skip';
+  done: 'yes' | 'no';
+  private: 'yes' | 'no';
+  person: string;
+  notDay: 'note' | 'skip';
+  otherNote: 'skip' | 'import';
+  renamed: 'skip' | 'import';
 }
 
-export const noAnswers: Answers = { people: new Map(), statuses: new Map() };
+export type QuestionKind = keyof Choices;
 
-export interface Unknown {
-  key: string;
+export interface Question {
+  id: string;
+  kind: QuestionKind;
+  /** The cell that raised it. */
   text: string;
+  column?: string;
   rows: number;
+  /** Given, or else proposed. */
+  answer?: string;
 }
 
-export type Questions = ReturnType<typeof questionsAbout>;
+/** Gathers the questions that rows raise, and hands back the answers that there are so far. */
+export class Interview {
+  private readonly asked = new Map<string, Question>();
+  private readonly answers: Answers;
 
-/** What the file leaves open. `task` gives a row as a thread, with gaps until all is answered. */
-export function questionsAbout(rows: TaskRow[], members: Assignee[]) {
-  const find = memberFinder(members);
-  const dates = rows.flatMap(({ due }) => due ?? []);
-  const proven = provenOrder(dates.map(({ readings }) => readings));
-  const read = rows.map((row) => ({ row, member: find(row), status: knownStatus(row.status) }));
-
-  return {
-    date: proven ? undefined : dates.find(({ readings }) => isAmbiguous(readings)),
-    people: tally(read.flatMap(({ row, member }) => (member ? [] : row.assignee))),
-    statuses: tally(read.flatMap(({ row, status }) => (status ? [] : row.status))),
-
-    task(place: number, answers: Answers): Partial<Task> {
-      const { row, member, status } = read[place] ?? {};
-      if (!row) return {};
-      const readings = row.due?.readings;
-      const order =
-        proven ?? answers.order ?? (readings && isAmbiguous(readings) ? null : 'dayFirst');
-      return {
-        key: row.key,
-        source_id: row.sourceId,
-        subject: row.subject,
-        assignee_id: member ?? answers.people.get(foldLetters(row.assignee)),
-        status: status ?? answers.statuses.get(foldLetters(row.status)),
-        due_on: readings ? (order ? dayIn(order, readings) : undefined) : null,
-        note: row.note,
-        private: row.private,
-      };
-    },
-  };
-}
-
-export const unanswered = ({ date, people, statuses }: Questions, answers: Answers) =>
-  Number(Boolean(date && !answers.order)) +
-  people.filter(({ key }) => !answers.people.has(key)).length +
-  statuses.filter(({ key }) => !answers.statuses.has(key)).length;
-
-/** By address, or by a whole name that one member has. A row with nobody in it is mine. */
-function memberFinder(members: Assignee[]) {
-  // "Lind, Zoë" is Zoë Lind.
-  const words = (name: string) =>
-    foldLetters(name)
-      .split(/[\s,@]+/)
-      .filter(Boolean)
-      .sort()
-      .join(' ');
-  const byEmail = new Map(members.map(({ email, id }) => [email, id]));
-  const byName = new Map<string, string | undefined>();
-  for (const { name, id } of members)
-    byName.set(words(name), byName.has(words(name)) ? undefined : id);
-  const me = members.find(({ isMe }) => isMe)?.id;
-
-  return ({ assignee, email }: TaskRow) => {
-    if (!assignee) return me;
-    const address = (/<([^<>]+)>$/.exec(assignee)?.[1] ?? assignee).toLowerCase();
-    return byEmail.get(address) ?? byEmail.get(email.toLowerCase()) ?? byName.get(words(assignee));
-  };
-}
-
-function tally(texts: string[]): Unknown[] {
-  const found = new Map<string, Unknown>();
-  for (const text of texts) {
-    const key = foldLetters(text);
-    const entry = found.get(key) ?? { key, text, rows: 0 };
-    entry.rows++;
-    found.set(key, entry);
+  constructor(answers: Answers) {
+    this.answers = answers;
   }
-  return [...found.values()];
+
+  /** Rows that give the same `topic` share a question. */
+  ask<Kind extends QuestionKind>(
+    kind: Kind,
+    topic: string,
+    about: { text: string; column?: string; proposal?: Choices[Kind] },
+  ) {
+    const id = `${kind} ${topic}`.trim();
+    const { proposal, ...words } = about;
+    const answer = this.answers.get(id) ?? proposal;
+    const question = this.asked.get(id) ?? { id, kind, ...words, rows: 0, answer };
+    question.rows++;
+    this.asked.set(id, question);
+    return answer as Choices[Kind] | undefined;
+  }
+
+  get questions() {
+    return [...this.asked.values()];
+  }
 }

@@ -1,40 +1,59 @@
+// Brings the CSV library: load this module with `import()`.
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import Papa from 'papaparse';
+import { unguardText } from '../exports/spreadsheet-text.ts';
+import { headingOf, HEADINGS } from './headings.ts';
 import { MOST_MEGABYTES, MOST_ROWS, UnreadableFile } from './limits.ts';
-import { findColumns } from './words.ts';
 
 export type Encoding = 'utf-8' | 'windows-1252';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 /** How far down titles and remarks may push the header. */
 const HEADER_ROWS = 30;
+/** Not Done or Private, which ordinary cells say too. */
+const TELLING = ['subject', 'assignee', 'email', 'status', 'due', 'note'] as const;
 
-/** A file's rows below its header. `line` is the row's number in a spreadsheet. */
-export async function readTable(file: Blob, encoding: Encoding) {
+export interface TableRow {
+  /** The row's number in a spreadsheet. */
+  line: number;
+  cells: string[];
+}
+
+/** Empty rows are dropped. */
+export interface Table {
+  /** Titles and remarks. */
+  above: TableRow[];
+  header: string[];
+  rows: TableRow[];
+}
+
+/** Fails with an `UnreadableFile`. */
+export async function readTable(file: Blob, encoding: Encoding = 'utf-8'): Promise<Table> {
   if (file.size > MOST_MEGABYTES * 1024 * 1024) {
     throw new UnreadableFile(`A list can be up to ${MOST_MEGABYTES} MB. Split this one.`);
   }
   const text = textOf(new Uint8Array(await file.arrayBuffer()), encoding);
-  const { delimiter, index, header, columns } = findHeader(text);
+  const { delimiter, index, header } = findHeader(text);
 
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
+  const { data, errors } = parse(text, delimiter);
   if (errors[0]) {
     throw new UnreadableFile(
       `Row ${(errors[0].row ?? 0) + 1} has a quotation mark that is not closed properly. Save the list again from a spreadsheet.`,
     );
   }
-  const rows = data
-    .map((cells, place) => ({ line: place + 1, cells }))
-    .slice(index + 1)
-    // Some reports repeat the header on each page.
-    .filter(({ cells }) => cells.some((cell) => cell.trim()) && cells.join() !== header.join());
+  const filled = data
+    .map((cells, place) => ({ line: place + 1, cells: cells.map(tidy) }))
+    .filter(({ cells }) => cells.some(Boolean));
+  const rows = filled.filter(({ line }) => line > index + 1);
   if (rows.length === 0) throw new UnreadableFile('This list has no rows below its header.');
   if (rows.length > MOST_ROWS) {
     const most = MOST_ROWS.toLocaleString('en');
     throw new UnreadableFile(`A list can have up to ${most} rows. Split this one.`);
   }
-  return { header, columns, rows };
+  return { above: filled.filter(({ line }) => line <= index), header: header.map(tidy), rows };
 }
+
+const tidy = (cell: string) => unguardText(cell.trim());
 
 function textOf(bytes: Uint8Array, encoding: Encoding) {
   const text = legacyHookDecode(bytes, encoding);
@@ -53,14 +72,29 @@ function textOf(bytes: Uint8Array, encoding: Encoding) {
   return text.replace(/\r\n?/g, '\n').replace(/\n```\n*$/, '');
 }
 
-/** The row, and the delimiter, under which the most columns are known. */
+/** A cell that only begins with quoted words, as `"Rush" order` does, keeps its quotation marks. */
+function parse(text: string, delimiter: string, preview = 0) {
+  const end = `${delimiter}\\n`;
+  const quoted = `"[^"]*(?:""[^"]*)*"(?= *(?:[${end}]|$))`;
+  const beginsQuoted = `"[^"\\n]*"[^${end}]+`;
+  const strict = text.replace(
+    new RegExp(`(^|[${end}]) *(?:(${quoted})|(${beginsQuoted}))( *)`, 'g'),
+    (_, before: string, whole?: string, loose = '') =>
+      before + (whole ?? `"${loose.replaceAll('"', '""')}"`),
+  );
+  return Papa.parse<string[]>(strict, { delimiter, newline: '\n', preview });
+}
+
+/** The row, and the delimiter, under which the most kinds of column are known. */
 function findHeader(text: string) {
   const [best] = DELIMITERS.flatMap((delimiter) =>
-    Papa.parse<string[]>(text.slice(0, 20_000), { delimiter, newline: '\n', preview: HEADER_ROWS })
-      .data.map((header, index) => ({ delimiter, index, header, columns: findColumns(header) }))
-      .filter(({ columns }) => columns.has('subject')),
-  ).sort((a, b) => b.columns.size - a.columns.size);
-  if (best) return best;
+    parse(text.slice(0, 20_000), delimiter, HEADER_ROWS).data.map((header, index) => {
+      const headings = header.map(headingOf);
+      const known = TELLING.filter((kind) => HEADINGS[kind].some((it) => headings.includes(it)));
+      return { delimiter, index, header, known: known.length, width: header.filter(tidy).length };
+    }),
+  ).sort((a, b) => b.known - a.known || b.width - a.width);
+  if (best?.known) return best;
   throw new UnreadableFile(
     'No column is called Subject or Task. Add a row that names the columns: Subject, Assignee, Status, Due date, Note.',
   );

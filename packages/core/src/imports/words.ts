@@ -1,67 +1,61 @@
+// What the words in a list's cells mean.
 import { foldLetters } from '../search/words.ts';
 import type { Status } from '../threads/tables.ts';
 
 /** Without case, accents, spaces or punctuation. */
-const bare = (text: string) => foldLetters(text).replace(/[^\p{L}\p{N}]/gu, '');
+export const bare = (text: string) => foldLetters(text).replace(/[^\p{L}\p{N}]/gu, '');
 
-const spellings = (list: string) => list.split(',').map(bare);
-
-/** What each column may be called, the surest name first. */
-const HEADINGS = {
-  subject: spellings(
-    'subject, task, task name, title, summary, to do, action, item, topic, betreff, aufgabe, titel, sujet, tâche, titre, asunto, tarea, name',
-  ),
-  assignee: spellings(
-    'assignee, assigned to, assigned, owner, responsible, who, person, zuständig, verantwortlich, bearbeiter, responsable, assigné à',
-  ),
-  email: spellings('assignee e-mail, e-mail'),
-  status: spellings('status, state, progress, statut, état, estado'),
-  due: spellings(
-    'due date, due, due on, due by, deadline, fällig, fällig am, fälligkeit, frist, termin, échéance, vencimiento, date, datum',
-  ),
-  note: spellings(
-    'note, notes, description, details, comment, comments, notiz, notizen, bemerkung, beschreibung, commentaire, nota, notas',
-  ),
-  private: spellings('private'),
-  threadId: spellings('thread id'),
-};
-
-export type Column = keyof typeof HEADINGS;
-
-/** Where each known column is, if the row is a header. */
-export function findColumns(row: string[]): Map<Column, number> {
-  // "Due date (optional)"
-  const headings = row.map((cell) => bare(cell.replace(/[([].{0,40}[)\]]\s*$/, '')));
-  const columns = new Map<Column, number>();
-  for (const [column, names] of Object.entries(HEADINGS) as [Column, string[]][]) {
-    const name = names.find((known) => headings.includes(known));
-    if (name) columns.set(column, headings.indexOf(name));
-  }
-  return columns;
-}
+export const spellings = (list: string) => list.split(',').map(bare);
 
 const STATUSES: [Status, string[]][] = [
   [
     'in_progress',
     spellings(
-      'in progress, open, to do, new, not started, started, doing, ongoing, active, pending, offen, in arbeit, en cours, à faire',
+      'in progress, open, to do, new, not started, not done, incomplete, started, doing, ongoing, active, pending, backlog, waiting on someone else, offen, in arbeit, in bearbeitung, nicht begonnen, en cours, à faire, ouvert, pendiente, en curso, en progreso, abierto',
     ),
   ],
-  ['resolved', spellings('resolved, in review, gelöst, résolu')],
+  ['resolved', spellings('resolved, in review, gelöst, résolu, resuelto')],
   [
     'finished',
-    spellings('finished, done, complete, completed, closed, erledigt, fertig, terminé, hecho'),
+    spellings(
+      'finished, done, complete, completed, closed, erledigt, fertig, abgeschlossen, terminé, terminée, fait, hecho, hecha, completado, completada, terminado, terminada',
+    ),
   ],
 ];
 
-/** Undefined for a word that must be asked about. */
-export function knownStatus(cell: string): Status | undefined {
-  const word = bare(cell);
-  return cell ? STATUSES.find(([, words]) => words.includes(word))?.[0] : 'in_progress';
-}
+const YES = spellings('yes, y, true, x, checked, ja, j, wahr, oui, vrai, sí, verdadero');
+const NO = spellings('no, n, false, unchecked, nein, nee, falsch, non, faux, falso');
+const TOTAL = spellings('total, totals, grand total, sum, summe, gesamt');
+const PRIVATE = spellings(
+  'private, confidential, privat, vertraulich, privé, privée, confidentiel, privado, privada, confidencial',
+);
+const PUBLIC = spellings('public, normal, öffentlich, publique, público, pública');
 
 /** A cell that says "nothing". */
 export const isBlank = (cell: string) => /^(?:\p{Pd}*|#?n\/a|none|null|tbd)$/iu.test(cell);
 
-/** Anything but a clear no keeps a thread private. */
-export const saysYes = (cell: string) => !isBlank(cell) && !/^(?:no|n|false|0)$/i.test(cell);
+export const saysTotal = (cell: string) => TOTAL.includes(bare(cell));
+
+/** Here and below, undefined is for a cell that must be asked about. */
+export function statusIn(cell: string): Status | undefined {
+  if (!cell) return 'in_progress';
+  if (/^\d+(?:[.,]\d+)?\s?%$/.test(cell)) return parseInt(cell) < 100 ? 'in_progress' : 'finished';
+  // "Done?" is not done.
+  if (cell.includes('?')) return undefined;
+  const word = bare(cell);
+  return STATUSES.find(([, words]) => words.includes(word))?.[0];
+}
+
+export function yesOrNo(cell: string): boolean | undefined {
+  if (/^(?:1|[✓✔☑✅☒]\uFE0F?)$/u.test(cell)) return true;
+  if (/^(?:0|☐|\[ ?\])?$/.test(cell)) return false;
+  if (cell.includes('?')) return undefined;
+  return oneOf(cell, YES, NO);
+}
+
+export const privacyIn = (cell: string) => yesOrNo(cell) ?? oneOf(cell, PRIVATE, PUBLIC);
+
+function oneOf(cell: string, yes: string[], no: string[]) {
+  const word = bare(cell);
+  return yes.includes(word) || (no.includes(word) ? false : undefined);
+}

@@ -1,127 +1,103 @@
-import { importTasks } from '@ttt/core/imports/actions';
-import { noAnswers, questionsAbout, unanswered } from '@ttt/core/imports/questions';
-import { explainError } from '@ttt/core/refusals';
+import { dayAndTime } from '@ttt/core/dates/days';
+import { findColumns, withMeaning, type Meaning } from '@ttt/core/imports/columns';
+import { planImport, type Plan } from '@ttt/core/imports/plan';
+import type { Answers, Question } from '@ttt/core/imports/questions';
 import { assignees } from '@ttt/core/threads/assignees';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useMemo, useState } from 'react';
-import { ScrollView, View } from 'react-native';
 import { Banner } from '../../ui/Banner';
-import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListRow } from '../../ui/ListRow';
-import { SectionTitle } from '../../ui/SectionTitle';
-import { Text } from '../../ui/Text';
-import { createStyles, space } from '../../ui/theme';
+import { Loading } from '../../ui/Loading';
+import { useToday } from '../../ui/useToday';
 import { countOf } from '../../ui/words';
 import { useClient } from '../sync/useClient';
 import { useQuery } from '../sync/useQuery';
 import { useOpenTabs } from '../workspaces/useOpenTabs';
 import { useWorkspace } from '../workspaces/useWorkspace';
+import { aboutCells, aboutColumns } from './chip-questions';
+import { ColumnMeanings } from './ColumnMeanings';
+import { ImportFooter } from './ImportFooter';
 import { ImportQuestions } from './ImportQuestions';
-import { TaskPreviewRow } from './TaskPreviewRow';
+import { PreviewList } from './PreviewList';
+import { useImportRun } from './useImportRun';
 import type { TaskFile } from './useTaskFile';
+import { useTaskList } from './useTaskList';
 
-const MOST_SHOWN = 50;
+const noPlan: Plan = { fresh: [], leftOut: [], known: [], questions: [] };
 
-export function ImportPreview({ file }: { file: TaskFile }) {
-  const styles = useStyles();
-  const client = useClient();
+export function ImportPreview({ file: { name, table } }: { file: TaskFile }) {
+  const { userId: me } = useClient();
   const workspace = useWorkspace();
   const openTabs = useOpenTabs();
+  const today = useToday();
   const members = useQuery(assignees, workspace.id);
-  const { rows, problems, known, unusedColumns } = file;
-  const questions = useMemo(() => questionsAbout(rows, members), [rows, members]);
-  const [answers, setAnswers] = useState(noAnswers);
-  const [run, setRun] = useState<{ done: number; failure?: string }>();
-  const open = unanswered(questions, answers);
-  const threads = countOf(rows.length, 'thread');
-  const running = run && !run.failure;
+  const [columns, setColumns] = useState(() => findColumns(table, members));
+  const [answers, setAnswers] = useState<Answers>(new Map());
+  const { list, isCurrent, failure, retry } = useTaskList(workspace.id, table, columns);
+  const run = useImportRun(workspace.id);
+  const hasSubject = columns.some(({ meaning }) => meaning === 'subject');
+  const plan = useMemo(
+    () =>
+      list && hasSubject
+        ? planImport(list, answers, { members, me, today: dayAndTime(today).day })
+        : noPlan,
+    [list, hasSubject, answers, members, me, today],
+  );
 
-  async function start() {
-    setRun({ done: 0 });
-    const tasks = rows.map((_, place) => questions.task(place, answers));
-    await importTasks(client, workspace.id, tasks, (done) => setRun({ done })).catch(
-      (error: unknown) => setRun({ done: 0, failure: explainError(error) }),
-    );
-  }
-
-  if (run?.done === rows.length) {
-    const leftOut = problems.length > 0 ? ` ${countOf(problems.length, 'row')} left out.` : '';
+  if (run.stage.at === 'done') {
+    const { length } = plan.leftOut;
     return (
       <EmptyState
         icon={CircleCheck}
-        title={`${threads} imported`}
-        message={`Each is in its assignee’s Inbox. Nobody got an alert.${leftOut}`}
+        title={`${countOf(run.saved.size, 'thread')} imported`}
+        message={`Each is in its assignee’s Inbox. Nobody got an alert.${length > 0 ? ` ${countOf(length, 'row')} left out.` : ''}`}
         action={{ label: 'Go to Inbox', onPress: () => openTabs(workspace.id) }}
       />
     );
   }
+  const trouble = failure && (
+    <Banner flush tone="danger" message={failure} action={{ label: 'Try again', onPress: retry }} />
+  );
+  if (!list) return trouble || <Loading />;
+
+  // What is being saved can no longer change.
+  const isSaving = run.stage.at === 'saving';
+  function choose(place: number, meaning: Meaning) {
+    if (!isSaving) setColumns((before) => withMeaning(before, place, meaning));
+  }
+  function answer(about: Question[], value: string) {
+    const given = about.map(({ id }) => [id, value] as const);
+    if (!isSaving) setAnswers((before) => new Map([...before, ...given]));
+  }
+
+  const chips = [...aboutColumns(columns, choose), ...aboutCells(plan.questions, answer)];
+  const people = plan.questions.filter(({ kind }) => kind === 'person');
+  const open = [...chips.filter(({ value }) => !value), ...people.filter((it) => !it.answer)];
+  const counts = [
+    hasSubject && `${plan.fresh.length} new`,
+    plan.known.length > 0 && `${plan.known.length} already in ${workspace.name}`,
+    plan.leftOut.length > 0 && `${plan.leftOut.length} left out`,
+  ];
+  const header = (
+    <>
+      <ListRow icon={FileSpreadsheet} title={name} subtitle={counts.filter(Boolean).join(' · ')} />
+      <ImportQuestions {...{ chips, people, members }} onAnswer={answer} />
+      <ColumnMeanings columns={columns} onChange={choose} />
+    </>
+  );
 
   return (
     <>
-      <ScrollView>
-        <ListRow
-          icon={FileSpreadsheet}
-          title={file.name}
-          subtitle={[
-            `${rows.length} new`,
-            known > 0 && `${known} already in ${workspace.name}`,
-            problems.length > 0 && `${problems.length} left out`,
-          ]
-            .filter(Boolean)
-            .join(' · ')}
-        />
-        {unusedColumns.length > 0 && (
-          <Banner flush message={`Columns that are not imported: ${unusedColumns.join(', ')}`} />
-        )}
-        <ImportQuestions {...{ questions, answers, members }} onChange={setAnswers} />
-        {problems.length > 0 && (
-          <SectionTitle>
-            {titled('Left out: mend these and import again', problems.length)}
-          </SectionTitle>
-        )}
-        {problems.slice(0, MOST_SHOWN).map(({ line, subject, reason }) => (
-          <ListRow key={line} title={`Row ${line}${subject && `: ${subject}`}`} subtitle={reason} />
-        ))}
-        {rows.length > 0 && <SectionTitle>{titled('Preview', rows.length)}</SectionTitle>}
-        {rows.slice(0, MOST_SHOWN).map((row, place) => (
-          <TaskPreviewRow
-            key={row.line}
-            {...{ row, members }}
-            task={questions.task(place, answers)}
-          />
-        ))}
-      </ScrollView>
-      <View style={styles.footer}>
-        {run?.failure ? (
-          <Banner tone="danger" message={`${run.failure} Nothing is imported twice.`} />
-        ) : null}
-        {open > 0 && (
-          <Text variant="caption" color="muted" centered>
-            Answer {countOf(open, 'question')} first.
-          </Text>
-        )}
-        <Button
-          label={
-            running
-              ? `Imported ${run.done} of ${rows.length}`
-              : rows.length > 0
-                ? `Import ${threads}`
-                : 'Nothing new to import'
-          }
-          busy={running}
-          disabled={open > 0 || rows.length === 0}
-          onPress={start}
-        />
-      </View>
+      {trouble}
+      <PreviewList {...plan} header={header} members={members} />
+      <ImportFooter
+        run={run}
+        tasks={plan.fresh.map(({ task }) => task).filter(({ key }) => !run.saved.has(key))}
+        openQuestions={open.length}
+        isCurrent={isCurrent}
+      />
     </>
   );
 }
-
-const titled = (title: string, count: number) =>
-  count > MOST_SHOWN ? `${title} (the first ${MOST_SHOWN} of ${count})` : title;
-
-const useStyles = createStyles((colors) => ({
-  footer: { gap: space.sm, padding: space.lg, borderTopWidth: 1, borderTopColor: colors.line },
-}));

@@ -1,7 +1,5 @@
-import type { DateOrder } from '@ttt/core/imports/days';
-import type { Answers, Questions } from '@ttt/core/imports/questions';
+import type { Question } from '@ttt/core/imports/questions';
 import type { Assignee } from '@ttt/core/threads/assignees';
-import { statuses, statusLabel } from '@ttt/core/threads/statuses';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button';
@@ -14,79 +12,46 @@ import { countOf } from '../../ui/words';
 import { useClient } from '../sync/useClient';
 import { AssigneeSheet } from '../threads/AssigneeSheet';
 import { assigneeLabel } from '../threads/person-labels';
-import { spelledDay } from './TaskPreviewRow';
+import type { ChipQuestion } from './chip-questions';
 
-/** Of each kind. A column of free text could raise thousands, so the rest take one answer. */
-const MOST_ASKED = 40;
-
-const orders: DateOrder[] = ['dayFirst', 'monthFirst'];
-const statusOptions = statuses.map((value) => ({ value, label: statusLabel[value] }));
+/** A column of free text could raise thousands, so the rest take one answer. */
+const MOST_PEOPLE_ASKED = 40;
 
 interface ImportQuestionsProps {
-  questions: Questions;
-  answers: Answers;
+  chips: ChipQuestion[];
+  people: Question[];
   members: Assignee[];
-  onChange: (answers: Answers) => void;
+  onAnswer: (about: Question[], memberId: string) => void;
 }
 
-export function ImportQuestions({ questions, answers, members, onChange }: ImportQuestionsProps) {
+export function ImportQuestions({ chips, people, members, onAnswer }: ImportQuestionsProps) {
   const { userId } = useClient();
-  const [asking, setAsking] = useState<{ key: string; text: string }>();
-  const { date, people } = questions;
-  if (!date && people.length === 0 && questions.statuses.length === 0) return null;
-
-  const nobodyYet = people.filter(({ key }) => !answers.people.has(key));
-  const moreStatuses = questions.statuses.slice(MOST_ASKED);
-  const statusQuestions = [
-    ...questions.statuses
-      .slice(0, MOST_ASKED)
-      .map((unknown) => ({ label: `Which status is “${unknown.text}”?`, about: [unknown] })),
-    { label: `And the other ${moreStatuses.length}?`, about: moreStatuses },
-  ].filter(({ about }) => about.length > 0);
+  const [asking, setAsking] = useState<Question>();
+  if (chips.length === 0 && people.length === 0) return null;
+  const nobodyYet = people.filter(({ answer }) => !answer);
 
   return (
     <>
       <SectionTitle>Questions</SectionTitle>
-      {date && (
-        <View style={styles.question}>
-          <ChipsField
-            label={`Which day is ${date.text}?`}
-            options={orders.map((value) => ({
-              value,
-              label: spelledDay(date.readings[value] ?? ''),
-            }))}
-            value={answers.order}
-            onChange={(order) => onChange({ ...answers, order })}
-          />
-        </View>
-      )}
-      {statusQuestions.map(({ label, about }) => (
-        <View key={label} style={styles.question}>
-          <ChipsField
-            label={label}
-            options={statusOptions}
-            value={answers.statuses.get(about[0]?.key ?? '')}
-            onChange={(status) =>
-              status &&
-              onChange({ ...answers, statuses: answered(answers.statuses, about, status) })
-            }
-          />
+      {chips.map(({ key, onChange, ...question }) => (
+        <View key={key} style={styles.question}>
+          <ChipsField {...question} onChange={(value) => value && onChange(value)} />
         </View>
       ))}
-      {people.slice(0, MOST_ASKED).map((unknown) => {
-        const chosen = members.find(({ id }) => id === answers.people.get(unknown.key));
+      {people.slice(0, MOST_PEOPLE_ASKED).map((question) => {
+        const chosen = members.find(({ id }) => id === question.answer);
         return (
           <ListRow
-            key={unknown.key}
-            title={`Who is “${unknown.text}”?`}
-            subtitle={countOf(unknown.rows, 'row')}
+            key={question.id}
+            title={`Who is “${question.text}”?`}
+            subtitle={countOf(question.rows, 'row')}
             trailing={
               <Text variant="secondary" color="accent" numberOfLines={1} style={styles.answer}>
                 {chosen ? assigneeLabel(chosen) : 'Choose'}
               </Text>
             }
             chevron
-            onPress={() => setAsking(unknown)}
+            onPress={() => setAsking(question)}
           />
         );
       })}
@@ -94,31 +59,21 @@ export function ImportQuestions({ questions, answers, members, onChange }: Impor
         <Button
           label="Assign the rest to me"
           variant="plain"
-          onPress={() =>
-            onChange({ ...answers, people: answered(answers.people, nobodyYet, userId) })
-          }
+          onPress={() => onAnswer(nobodyYet, userId)}
         />
       )}
       {asking && (
         <AssigneeSheet
           title={`Who is “${asking.text}”?`}
           people={members}
-          value={answers.people.get(asking.key) ?? ''}
-          onChange={(id) =>
-            onChange({ ...answers, people: answered(answers.people, [asking], id) })
-          }
+          value={asking.answer ?? ''}
+          onChange={(id) => onAnswer([asking], id)}
           onClose={() => setAsking(undefined)}
         />
       )}
     </>
   );
 }
-
-const answered = <Value,>(
-  before: ReadonlyMap<string, Value>,
-  about: { key: string }[],
-  value: Value,
-) => new Map([...before, ...about.map(({ key }) => [key, value] as const)]);
 
 const styles = StyleSheet.create({
   question: { paddingHorizontal: space.lg, paddingTop: space.sm },

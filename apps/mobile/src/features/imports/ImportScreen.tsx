@@ -8,13 +8,12 @@ import { Header } from '../../ui/Header';
 import { Loading } from '../../ui/Loading';
 import { Screen } from '../../ui/Screen';
 import { SyncBanner } from '../sync/SyncBanner';
-import { useWorkspace } from '../workspaces/useWorkspace';
 import { ImportPreview } from './ImportPreview';
 import { useTaskFile } from './useTaskFile';
 
 export function ImportScreen() {
   const navigation = useNavigation();
-  const { state, choose } = useTaskFile(useWorkspace().id);
+  const { state, choose } = useTaskFile();
   return (
     <Screen>
       <Header
@@ -31,14 +30,14 @@ export function ImportScreen() {
         <Banner flush tone="danger" message={state.message} action={state.remedy} />
       )}
       {state.at === 'read' ? (
-        <ImportPreview file={state.file} />
+        <ImportPreview key={state.file.id} file={state.file} />
       ) : state.at === 'reading' ? (
         <Loading />
       ) : (
         <EmptyState
           icon={FileSpreadsheet}
           title="Bring in a task list"
-          message={`Save it as CSV with a Subject column, and any of Assignee, Status, Due date and Note. Up to ${MOST_ROWS.toLocaleString('en')} rows and ${MOST_MEGABYTES} MB. You see a preview first.`}
+          message={`Save it as CSV from a spreadsheet or another task tool, with a row that names the columns. Up to ${MOST_ROWS.toLocaleString('en')} rows and ${MOST_MEGABYTES} MB. You see a preview first.`}
           action={{ label: 'Choose a file', onPress: choose }}
         />
       )}

@@ -1,20 +1,12 @@
-import { instantOf } from '@ttt/core/dates/days';
 import type { Task } from '@ttt/core/imports/mutations';
-import type { TaskRow } from '@ttt/core/imports/task-list';
+import type { TaskRow } from '@ttt/core/imports/task-row';
 import type { Assignee } from '@ttt/core/threads/assignees';
 import { statusLabel } from '@ttt/core/threads/statuses';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 import { statusLook } from '../threads/status-look';
-
-/** With the month in words, so that it can be read one way only. */
-export const spelledDay = (day: string) =>
-  new Date(instantOf(day)).toLocaleDateString(undefined, {
-    day: 'numeric',
-    month: 'short',
-    year: 'numeric',
-  });
+import { spelledDay } from './wording';
 
 interface TaskPreviewRowProps {
   row: TaskRow;
@@ -24,11 +16,14 @@ interface TaskPreviewRowProps {
 
 /** What is still to be answered shows as the file has it. */
 export function TaskPreviewRow({ row, task, members }: TaskPreviewRowProps) {
+  const nameOf = (userId?: string) => members.find(({ id }) => id === userId)?.name;
+  const followers = task.follower_ids?.map(nameOf).join(', ');
   const facts = [
-    members.find(({ id }) => id === task.assignee_id)?.label ?? `${row.assignee}?`,
-    row.due && `Due ${task.due_on ? spelledDay(task.due_on) : `${row.due.text}?`}`,
-    row.private && 'Private',
-    row.note.split('\n', 1)[0],
+    nameOf(task.assignee_id) ?? `${row.assignee}?`,
+    followers && `Followed by ${followers}`,
+    task.due_on !== null && `Due ${task.due_on ? spelledDay(task.due_on) : `${row.due?.text}?`}`,
+    task.private !== false && (task.private ? 'Private' : 'Private?'),
+    task.note?.slice(0, 200).replace(/\n+/g, ' · '),
   ];
   return (
     <ListRow

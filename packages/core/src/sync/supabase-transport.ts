@@ -18,6 +18,7 @@ export interface SupabaseTransport extends Transport {
 export function supabaseTransport(credentials: Credentials): SupabaseTransport {
   let client: SupabaseClient | undefined;
   let closed = false;
+  let hasListened = false;
 
   async function supabase() {
     const { supabaseUrl, supabaseKey } = await credentials.config();
@@ -58,7 +59,10 @@ export function supabaseTransport(credentials: Credentials): SupabaseTransport {
       void (async () => {
         const { realtime } = await supabase();
         await realtime.setAuth();
+        // The library would keep a dead socket until its own back-off ends, up to ten seconds on.
+        if (hasListened && realtime.connectionState() === 'closed') await realtime.disconnect();
         if (left || closed) return;
+        hasListened = true;
         channel = realtime
           .channel(topic, { config: { private: true } })
           .on(

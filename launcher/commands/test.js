@@ -19,6 +19,10 @@ const STEPS = {
     command: ['playwright', 'test'],
     needs: [ensurePostgres, ensureChromium, ensureBuilds],
   },
+  wander: {
+    command: ['playwright', 'test', '--config', 'tests/wander'],
+    needs: [ensurePostgres, ensureChromium, ensureBuilds],
+  },
 };
 
 await launch(async () => {

@@ -1,0 +1,220 @@
+// What holds once a device is online and has sent everything: its screen agrees with the database.
+import { isDeepStrictEqual } from 'node:util';
+import { screensAt, type Screen } from './address.ts';
+import { STATUS_WORDS, type Expected } from './expected.ts';
+import { mustEqual, mustHold } from './fault.ts';
+import type { Sight } from './look.ts';
+import { isAtGate, workspaceNameIn } from './screen-rules.ts';
+
+export interface Truth {
+  expected: Expected;
+  /** The server's own answer to the user's search. */
+  search: (workspaceId: string, text: string, params: object) => Promise<any[]>;
+  /** The server has refused something, which may stay in sight for its author. */
+  hasRefused: boolean;
+}
+
+type Context = Truth & { sight: Sight; screen: Screen; workspaceId: string };
+type Seen = Sight['controls'][number];
+
+const STATUS = new RegExp(`, (${Object.values(STATUS_WORDS).join('|')})(,|$)`);
+const numberIn = (text: string | undefined, pattern: RegExp) =>
+  Number(pattern.exec(text ?? '')?.[1] ?? 0);
+const isUnread = ({ name }: Seen) => /\((.*, )?unread[,)]/.test(name);
+
+const controlsOf = ({ controls }: Sight, name: RegExp) =>
+  controls.filter((one) => !one.inSheet && name.test(one.name));
+const isChosen = (sight: Sight, name: RegExp) => controlsOf(sight, name).some((one) => one.chosen);
+
+/** The rows in sight are an unbroken run of the list, which reaches each end that is in sight. */
+function mustList<Row>(rule: string, rows: Seen[], read: (row: Seen) => Row, expected: Row[]) {
+  const shown = rows.map(read);
+  const { atTop = true, atBottom = true } = rows[0] ?? {};
+  const fitsFrom = (start: number) =>
+    (!atTop || start === 0) &&
+    (!atBottom || start + shown.length === expected.length) &&
+    isDeepStrictEqual(shown, expected.slice(start, start + shown.length));
+  mustHold(rule, [...expected.keys(), expected.length].some(fitsFrom), { shown, expected });
+}
+
+/** Each word must be drawn too, and not only spoken. */
+function readThreadRow(row: Seen) {
+  const drawn = (words = '') => (row.text.includes(words) ? words : `${words} (not drawn)`);
+  return {
+    subject: drawn(row.name.split(', ')[0]),
+    status: drawn(STATUS.exec(row.name)?.[1]),
+    unread: isUnread(row),
+  };
+}
+
+const checks: Record<string, (context: Context) => unknown> = {
+  inbox({ sight, screen, expected, workspaceId }) {
+    const rows = expected.inbox(workspaceId, screen.params);
+    mustList('The Inbox lists its threads', controlsOf(sight, STATUS), readThreadRow, rows);
+    const snoozed = numberIn(controlsOf(sight, /^\d+ snoozed$/)[0]?.text, /(\d+)/);
+    mustEqual('The Inbox counts what is snoozed', snoozed, expected.snoozedCount(workspaceId));
+  },
+
+  member({ sight, screen, expected, workspaceId }) {
+    const rows = expected.memberThreads(workspaceId, screen.id, screen.params);
+    mustList('A member’s threads are listed', controlsOf(sight, STATUS), readThreadRow, rows);
+  },
+
+  team({ sight, expected, workspaceId }) {
+    const view = isChosen(sight, /^Everyone$/) ? 'everyone' : 'delegated';
+    const read = ({ name, text }: Seen) => ({
+      name: name.split(', ')[0],
+      total: numberIn(text, /(\d+) (open )?thread/),
+      inProgress: numberIn(text, /(\d+) in progress/),
+      resolved: numberIn(text, /(\d+) (to sign off|awaiting)/),
+      overdue: numberIn(text, /(\d+) overdue/),
+    });
+    const rows = controlsOf(sight, /, (\d+ (open )?threads?|Nothing (delegated|open))/);
+    const team = expected.team(workspaceId, view);
+    const isAlone = expected.team(workspaceId, 'delegated').length === 0;
+    if (!isAlone || rows.length > 0)
+      mustList('Team counts each member’s threads', rows, read, team);
+  },
+
+  activity({ sight, expected, workspaceId }) {
+    const entries = expected.activity(
+      workspaceId,
+      isChosen(sight, /^Mentions$/) ? 'mention' : undefined,
+    );
+    const read = (row: Seen) => ({
+      subject: /, \d\d:\d\d, ([^,]*)/.exec(row.name)?.[1],
+      unread: isUnread(row),
+    });
+    mustList('Activity lists its entries', controlsOf(sight, /, \d\d:\d\d, /), read, entries);
+  },
+
+  reminders({ sight, expected }) {
+    const ticks = controlsOf(sight, /./).filter(({ role }) => role === 'checkbox');
+    const all = expected.reminders.map(({ title, done }) => ({ title, done }));
+    const open = all.filter(({ done }) => !done);
+    const listed = ticks.some(({ chosen }) => chosen) ? all : open;
+    mustList(
+      'Reminders are listed',
+      ticks,
+      ({ name, chosen }) => ({ title: name, done: chosen }),
+      listed,
+    );
+    const [heading] = controlsOf(sight, /^Done \(/);
+    if (heading || ticks.every(({ atBottom }) => atBottom))
+      mustEqual(
+        'Done reminders are counted',
+        numberIn(heading?.text, /(\d+)/),
+        all.length - open.length,
+      );
+  },
+
+  async search({ sight, screen, search, workspaceId }) {
+    const text = sight.fields.find(({ name }) => name.startsWith('Search'))?.text.trim() ?? '';
+    mustEqual('The address holds the search', screen.params.q?.trim() ?? '', text);
+    const hits = text.length < 2 ? [] : await search(workspaceId, text, screen.params);
+    const rows = hits.map(({ subject, status }) => ({
+      subject,
+      status: STATUS_WORDS[status],
+      unread: false,
+    }));
+    mustList('Search lists what matches', controlsOf(sight, STATUS), readThreadRow, rows);
+  },
+
+  thread({ sight, screen, expected, hasRefused }) {
+    const thread = expected.thread(screen.id);
+    const pill = (name: string) =>
+      controlsOf(sight, new RegExp(`^${name}: `))[0]?.name.slice(name.length + 2);
+    if (!thread)
+      return mustEqual(
+        'A thread that I cannot read shows nothing',
+        [pill('Status'), sight.messages],
+        [undefined, []],
+      );
+    const { bodies, ...facts } = thread;
+    const subject = sight.headings.toSorted((a, b) => a.box.x - b.box.x).at(-1)?.text;
+    mustEqual(
+      'A thread shows its facts',
+      { subject, status: pill('Status'), assignee: pill('Assignee') },
+      facts,
+    );
+    // Events can fill the window, with every message out of sight.
+    if (hasRefused || (sight.messages.length === 0 && !sight.showsWholeThread)) return;
+    const read = ({ text }: Seen) => text.replace(/ \(edited\)$/, '');
+    mustList('A thread shows its messages', sight.messages, read, bodies);
+  },
+
+  workspaces({ sight, expected }) {
+    const shown = controlsOf(sight, /\n\d+ members?/).map(({ text }) => ({
+      name: /(.*)\n\d+ member/.exec(text)?.[1],
+      members: numberIn(text, /(\d+) member/),
+      unread: numberIn(text, /(\d+) unread/),
+    }));
+    const workspaces = expected.workspaces
+      .map(({ id, ...workspace }) => ({ ...workspace, unread: expected.unreadCount(id) }))
+      .toSorted((a, b) => a.name.localeCompare(b.name));
+    mustEqual('The picker counts what is unread', shown, workspaces);
+  },
+};
+
+function checkBadges(sight: Sight, expected: Expected, workspaceId: string) {
+  const counts = {
+    Inbox: expected.unreadCount(workspaceId),
+    Activity: expected.unreadActivityCount(workspaceId),
+    Reminders: expected.reminders.filter(({ overdue }) => overdue).length,
+  };
+  mustEqual('The title counts what is unread', numberIn(sight.title, /^\((\d+)\)/), counts.Inbox);
+  for (const [tab, count] of Object.entries(counts)) {
+    const [control] = controlsOf(sight, new RegExp(`^(\\d+\\s+)?${tab}(, \\d+ \\w+)?$`));
+    // Of the two, only the sidebar counts for the Inbox.
+    if (!control || (tab === 'Inbox' && control.role === 'tab')) continue;
+    mustEqual(
+      `The badge on ${tab} is right`,
+      numberIn(`${control.text} ${control.name}`, /(\d+)/),
+      count,
+    );
+  }
+}
+
+export async function checkData(sight: Sight, truth: Truth) {
+  if (isAtGate(sight)) return;
+  mustEqual('Nothing loads for ever', sight.spinners, []);
+  mustHold(
+    'Nobody online is called offline',
+    !sight.words.includes('You’re offline'),
+    sight.address,
+  );
+
+  const { workspaces } = truth.expected;
+  const screens = screensAt(sight.address, sight.width);
+  const name = workspaceNameIn(sight);
+  const linkedId = screens.at(-1)?.workspaceId;
+  const workspace = workspaces.find((one) => (linkedId ? one.id === linkedId : one.name === name));
+  if (name || linkedId) {
+    mustHold(
+      'The workspace shown is mine, and the one in the address',
+      workspace && (!name || workspace.name === name),
+      { name, linkedId },
+    );
+    checkBadges(sight, truth.expected, workspace.id);
+  }
+  for (const screen of screens)
+    await checks[screen.name]?.({ ...truth, sight, screen, workspaceId: workspace?.id });
+}
+
+/** Each text that is typed is new, so a double tap or a repeated push would show as a pair. */
+export function checkNothingDoubled({ threads, messages, reminders, workspaces }) {
+  const lists = [
+    threads.map(({ subject }) => subject),
+    messages.map(({ body }) => body),
+    reminders.filter(({ thread_id }) => !thread_id).map(({ title }) => title),
+    workspaces.map(({ name }) => name),
+  ];
+  for (const list of lists) {
+    const typed = list.filter((text) => /\bq\d+\b/.test(text));
+    mustEqual(
+      'Nothing is saved twice',
+      typed.filter((text, index) => typed.indexOf(text) !== index),
+      [],
+    );
+  }
+}

@@ -1,0 +1,165 @@
+import type { Browser } from '@playwright/test';
+import { desktop } from '../browser/support/desktop.ts';
+import { jpeg, pdf } from '../browser/support/files.ts';
+import { shellCached, submitSignIn } from '../browser/support/fixtures.ts';
+import { field } from '../browser/support/locators.ts';
+import { startProxy } from '../faults/support/proxy.ts';
+import type { TestUser } from '../support/server.ts';
+import type { Sight } from './look.ts';
+import { isSignedOut } from './screen-rules.ts';
+import { targetName, targetsFor, type Step } from './steps.ts';
+
+/** The browser's own report of a request that airplane mode stopped. */
+const CUT_OFF = /net::ERR_INTERNET_DISCONNECTED/;
+const DOUBLE_TAP_MS = 90;
+const SEPARATE_TAPS_MS = 500;
+const HOLD_MS = 600;
+
+const TASK_LIST = {
+  name: 'tasks.csv',
+  mimeType: 'text/csv',
+  buffer: Buffer.from('Task,Owner,Status\nPaint the hall,Ben,Open\nReturn keys,Ana,Done\n'),
+};
+
+interface WandererOptions {
+  name: string;
+  user: TestUser;
+  onPhone: boolean;
+  /** The server's. */
+  port: number;
+  path: string;
+}
+
+export type Wanderer = Awaited<ReturnType<typeof startWanderer>>;
+
+/** A user, signed in on a device of their own. */
+export async function startWanderer(
+  browser: Browser,
+  { name, user, onPhone, port, path }: WandererOptions,
+) {
+  const context = await browser.newContext(onPhone ? {} : desktop);
+  const page = await context.newPage();
+  const errors: string[] = [];
+  let online = true;
+  // A browser that is told that it is offline keeps its open sockets.
+  const line = await startProxy(() => (online ? port : undefined));
+
+  context.on('weberror', (thrown) => errors.push(String(thrown.error().stack)));
+  page.on('console', (entry) => {
+    if (entry.type() === 'error' && !CUT_OFF.test(entry.text()))
+      errors.push(`${entry.text()} (${entry.location().url})`);
+  });
+  page.on('popup', (popup) => void popup.close());
+  const files = {
+    image: await jpeg(page, 'wall.jpg', 60, 40),
+    pdf: pdf('plan.pdf'),
+    csv: TASK_LIST,
+  };
+  let choosing: Promise<unknown> | undefined;
+  page.on('filechooser', (chooser) => {
+    choosing = chooser
+      .element()
+      .getAttribute('accept')
+      .then((accept) =>
+        chooser.setFiles(
+          Object.entries(files).find(([kind]) => accept?.includes(kind))?.[1] ?? files.pdf,
+        ),
+      );
+  });
+
+  await page.goto(line.url + path);
+  await submitSignIn(page, user);
+  await shellCached(page);
+
+  const tap = ({ x, y }, clickCount = 1) =>
+    onPhone
+      ? page.touchscreen.tap(x, y)
+      : page.mouse.move(x, y).then(async () => {
+          await page.mouse.down({ clickCount });
+          await page.mouse.up({ clickCount });
+        });
+
+  let last = { x: 0, y: 0, at: 0 };
+  /** No person taps one spot twice this quickly and means two taps. */
+  async function tapAfresh({ x, y }) {
+    if (onPhone && Math.hypot(x - last.x, y - last.y) < 44)
+      await page.waitForTimeout(Math.max(last.at + SEPARATE_TAPS_MS - Date.now(), 0));
+    await tap({ x, y });
+    last = { x, y, at: Date.now() };
+  }
+
+  async function hold({ x, y }) {
+    if (!onPhone) return page.mouse.click(x, y, { button: 'right' });
+    const touch = await context.newCDPSession(page);
+    await touch.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });
+    await page.waitForTimeout(HOLD_MS);
+    await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  }
+
+  /** Gives false if the step cannot be taken from here, as can happen in a shortened path. */
+  async function take({ act, target, nth = 0, value = '' }: Step, sight: Sight) {
+    const place = targetsFor(act, sight).filter((one) => targetName(one) === target)[nth];
+    if (target !== undefined && !place) return false;
+    switch (act) {
+      case 'tap':
+        await tapAfresh(place);
+        break;
+      case 'double tap':
+        await tapAfresh(place);
+        await page.waitForTimeout(DOUBLE_TAP_MS);
+        await tap(place, 2);
+        break;
+      case 'hold':
+        await hold(place);
+        break;
+      case 'type':
+        await field(page, place.name)
+          .and(page.locator('input, textarea'))
+          .filter({ visible: true })
+          .last()
+          .fill(value);
+        break;
+      case 'press':
+        for (const key of value.split(' ')) await page.keyboard.press(key);
+        break;
+      case 'scroll':
+        await page.mouse.move(sight.width / 3, 450);
+        await page.mouse.wheel(0, value === 'down' ? 400 : -400);
+        break;
+      case 'back':
+      case 'forward':
+        if (!(act === 'back' ? sight.canGoBack : sight.canGoForward)) return false;
+        await (act === 'back' ? page.goBack() : page.goForward());
+        break;
+      case 'reload':
+        await page.reload();
+        break;
+      case 'resize': {
+        const [width, height] = value.split('x').map(Number);
+        await page.setViewportSize({ width, height });
+        break;
+      }
+      case 'go offline':
+      case 'go online':
+        online = act === 'go online';
+        await context.setOffline(!online);
+        if (!online) line.cut();
+        break;
+      case 'sign in':
+        if (!online || !isSignedOut(sight)) return false;
+        await submitSignIn(page, user);
+    }
+    await choosing;
+    return true;
+  }
+
+  return {
+    name,
+    user,
+    page,
+    errors,
+    take,
+    isOnline: () => online,
+    close: () => context.close().then(() => line.stop()),
+  };
+}

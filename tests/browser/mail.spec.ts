@@ -1,6 +1,7 @@
 import { clientMail, PDF } from '../mail/support/samples.ts';
+import { jpeg } from './support/files.ts';
 import { expect, shellCached, test } from './support/fixtures.ts';
-import { button, field, text } from './support/locators.ts';
+import { button, field, sheet, text } from './support/locators.ts';
 
 async function drop(page, name: string, bytes: Buffer) {
   const dataTransfer = await page.evaluateHandle(
@@ -27,11 +28,36 @@ test('a mail dropped on New thread fills it in, and what cannot be taken is name
   await drop(ana, 'Roof.EML', await clientMail({ subject: 'AW: Roof repair', attachments }));
   await expect(field(ana, 'Subject')).toHaveValue('Roof repair');
   await expect(field(ana, 'First message')).toHaveValue(
-    /^Please call her\.\n\nFrom: Jo Nordbau <jo@nordbau.example>\nDate: .*\n\nThe gutter leaks\.$/,
+    /^Please call her\.\n\nFrom: Jo Nordbau <jo@nordbau.example>\nDate: .*\n\nThe gutter leaks\.\n\n.*could not be attached: “plans.zip”\]$/,
   );
   await expect(ana.getByRole('alert')).toContainText('“plans.zip” is not a supported type');
   await button(ana, 'Save').click();
   await expect(button(ana, /^Open Größe\.pdf,/)).toBeVisible();
+});
+
+test('a dropped mail keeps its small pictures and the end of its text, beside ten files', async ({
+  ops,
+  signIn,
+}) => {
+  const ana = await signIn(ops.ana, `/w/${ops.id}/new`);
+  await field(ana, 'Subject').waitFor();
+  const logo = await jpeg(ana, 'logo.jpg', 180, 48);
+  const mail = await clientMail({
+    html: `${'It leaks. '.repeat(600)}Call me.<img src="cid:logo" width=180 height=48>`,
+    attachments: [
+      { filename: logo.name, cid: 'logo', content: logo.buffer },
+      ...Array.from({ length: 11 }, (_, index) => ({ filename: `${index}.pdf`, content: PDF })),
+    ],
+  });
+  await drop(ana, 'Roof.eml', mail);
+  await expect(field(ana, 'Subject')).toHaveValue('Roof repair');
+  await button(ana, 'Save').click();
+  await expect(button(ana, /^Open \d\.pdf,/)).toHaveCount(10);
+  await expect(ana.getByTestId('message-body')).toContainText('could not be attached: “10.pdf”');
+
+  await button(ana, 'Show the rest of the mail').click();
+  await expect(text(sheet(ana), /It leaks\. Call me\.$/)).toBeVisible();
+  await expect(sheet(ana).getByRole('img', { name: 'logo.jpg' })).toBeVisible();
 });
 
 test('a second mail is not merged unasked, no subject is read, and a draft can be discarded', async ({

@@ -29,11 +29,11 @@ export const shownFiles = <File extends { aside?: Aside }>(files: File[] | null)
 export const asideFiles = <File extends { aside?: Aside }>(files: File[] | null) =>
   files?.filter(({ aside }) => aside) ?? [];
 
-export const attachments = z
-  .array(attachment)
-  .min(1)
-  .refine((files) => shownFiles(files).length <= MOST_ATTACHMENTS)
-  .refine((files) => asideFiles(files).length <= MOST_ASIDES);
+/** Whether one message can have them all. */
+export const fitOneMessage = (files: { aside?: Aside }[]) =>
+  shownFiles(files).length <= MOST_ATTACHMENTS && asideFiles(files).length <= MOST_ASIDES;
+
+export const attachments = z.array(attachment).min(1).refine(fitOneMessage);
 
 /** A file that has no thread yet. */
 export type DraftFile = Omit<Attachment, 'storage_path'>;

@@ -1,3 +1,4 @@
+import { shownFiles } from '@ttt/core/attachments/attachment';
 import { fileRefusals, MOST_ATTACHMENTS } from '@ttt/core/attachments/limits';
 import FileText from 'lucide-react-native/icons/file-text';
 import Paperclip from 'lucide-react-native/icons/paperclip';
@@ -15,7 +16,7 @@ const LABEL = 'Attach files';
 export function AttachButton({ files, worded }: { files: DraftFiles; worded?: boolean }) {
   const [choosing, setChoosing] = useState(false);
   const { pick, photoChoices, denial } = usePicker(files.add, 'You can still attach documents.');
-  const room = MOST_ATTACHMENTS - files.list.length;
+  const room = MOST_ATTACHMENTS - shownFiles(files.list).length;
 
   function press() {
     if (room > 0) setChoosing(true);

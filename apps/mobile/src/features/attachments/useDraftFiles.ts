@@ -1,4 +1,5 @@
-import { fileRefusals, MOST_ATTACHMENTS } from '@ttt/core/attachments/limits';
+import { fitOneMessage } from '@ttt/core/attachments/attachment';
+import { fileRefusals } from '@ttt/core/attachments/limits';
 import { explainError } from '@ttt/core/refusals';
 import { useRef, useState, useSyncExternalStore } from 'react';
 import type { PickedFile } from '../../platform/file-types';
@@ -10,6 +11,8 @@ import { prepareFile, Rejected } from './prepare-file';
 
 export type DraftFiles = ReturnType<typeof useDraftFiles>;
 
+type OnLeftOut = (names: string[]) => void;
+
 /** The files of a composer or a form. They survive a restart, and leave the draft when sent. */
 export function useDraftFiles(key: string) {
   const { files, newId } = useClient();
@@ -19,22 +22,25 @@ export function useDraftFiles(key: string) {
   const queue = useRef<Promise<unknown>>(undefined);
 
   async function attach(picked: PickedFile) {
-    if (files.inDraft(key).length >= MOST_ATTACHMENTS) {
+    if (!fitOneMessage([...files.inDraft(key), picked])) {
       throw new Rejected(`“${picked.name}” was left out. ${fileRefusals.too_many_files}`);
     }
     const { file, content } = await prepareFile(newId(), picked);
     await files.addToDraft(key, file, content);
   }
 
-  async function attachAll(all: PickedFile[]) {
+  async function attachAll(all: PickedFile[], onLeftOut?: OnLeftOut) {
     const problems: string[] = [];
+    const leftOut: string[] = [];
     for (const picked of all) {
-      await attach(picked).catch((error: unknown) =>
-        problems.push(error instanceof Rejected ? error.message : explainError(error)),
-      );
+      await attach(picked).catch((error: unknown) => {
+        problems.push(error instanceof Rejected ? error.message : explainError(error));
+        leftOut.push(picked.name);
+      });
       setPreparing((count) => count - 1);
     }
     if (problems.length === 0) return;
+    onLeftOut?.(leftOut);
     const [shown, others] = [problems.slice(0, 2), problems.slice(2)];
     if (others.length > 0)
       shown.push(`${countOf(others.length, 'more file')} could not be attached.`);
@@ -49,9 +55,9 @@ export function useDraftFiles(key: string) {
     current: () => files.inDraft(key),
     /** Resolves once every file that was picked so far is attached or rejected. */
     ready: async () => queue.current,
-    add: (all: PickedFile[]) => {
+    add: (all: PickedFile[], onLeftOut?: OnLeftOut) => {
       setPreparing((count) => count + all.length);
-      queue.current = Promise.resolve(queue.current).then(() => attachAll(all));
+      queue.current = Promise.resolve(queue.current).then(() => attachAll(all, onLeftOut));
     },
     remove: (id: string) => attempt(files.forget(id)),
     async clear() {

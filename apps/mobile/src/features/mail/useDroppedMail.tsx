@@ -1,4 +1,5 @@
 import { extensionOf } from '@ttt/core/attachments/limits';
+import { leftOutNote } from '@ttt/core/mail/left-out';
 import { MAIL_TOO_LARGE, MOST_MAIL_BYTES } from '@ttt/core/mail/limits';
 import { shortened } from '@ttt/core/text';
 import { withMail, withoutText, type NewThreadDraft } from '@ttt/core/threads/draft';
@@ -33,7 +34,9 @@ export function useDroppedMail({ files, current, write }: DroppedMailOptions) {
 
   function take(mail: Mail, draft = current()) {
     write(withMail(draft, mail));
-    files.add(mail.files);
+    files.add(mail.files, (leftOut) =>
+      write({ ...current(), body: `${current().body}\n\n${leftOutNote(leftOut)}` }),
+    );
   }
 
   async function replaceWith(mail: Mail) {

@@ -59,8 +59,10 @@ export function useNewThreadForm({ workspaceId, assigneeId, onStarted }: NewThre
 
   // A second tap must not start a second thread.
   const started = useRef(false);
-  const save = () =>
-    handleSubmit(async (form) => {
+  async function save() {
+    // First, since a mail's file that cannot be attached adds a note to the message.
+    await files.ready();
+    await handleSubmit(async (form) => {
       if (started.current) return;
       if (line.isOpen) return setFocus('subject');
       if (!people.some(({ id }) => id === form.assignee_id))
@@ -73,7 +75,6 @@ export function useNewThreadForm({ workspaceId, assigneeId, onStarted }: NewThre
       );
       started.current = added !== undefined;
       if (!added) return;
-      await files.ready();
       started.current = await attempt(
         startThread(client, workspaceId, form, files.current(), added).then((threadId) => {
           client.drafts.set(draftKey, undefined);
@@ -81,6 +82,7 @@ export function useNewThreadForm({ workspaceId, assigneeId, onStarted }: NewThre
         }),
       );
     })();
+  }
 
   return {
     control,

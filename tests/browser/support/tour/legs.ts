@@ -206,6 +206,7 @@ const settings: Place[] = [
     stops: {
       ImportScreen: [see('Bring in a task list')],
       ImportPreview: [chooseTaskList, see('Book the van')],
+      ColumnMeanings: ['Subject', opens('What does “Subject” hold?')],
     },
   },
   {

@@ -61,6 +61,20 @@ test('the address, the screen and the title agree through Back, reload and resiz
   await isAt(ana, '/', 'Inbox');
 });
 
+test('the address catches up after the browser has refused it', async ({ ops, signIn }) => {
+  const ana = await signIn(ops.ana);
+  await isAt(ana, '/', 'Inbox');
+  await ana.evaluate(() => {
+    history.pushState = () => {
+      throw new DOMException('More than 100 times per 10 seconds', 'SecurityError');
+    };
+  });
+  await tab(ana, 'Team').click();
+  await isAt(ana, '/', 'Team');
+  await ana.evaluate(() => Reflect.deleteProperty(history, 'pushState'));
+  await isAt(ana, '/team', 'Team');
+});
+
 test('a tab that was left takes no focus', async ({ ops, backlog, signIn }) => {
   const ben = await signIn(ops.ben, backlog.paths[0]);
   await button(ben, 'Back').click();

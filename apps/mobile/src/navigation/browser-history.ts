@@ -4,7 +4,7 @@ export type Move = 'forward' | 'back' | 'stay';
 interface Entry {
   /** How many of the app's entries come before it. */
   depth: number;
-  path: string;
+  address: string;
   previousPath?: string;
   visit: unknown;
 }
@@ -21,6 +21,8 @@ interface App {
 /** A browser that has forgotten the entry that we ask for never answers. */
 const TRAVEL_MS = 2000;
 
+const RETRY_MS = 1000;
+
 const savedEntry = () => (history.state as { entry?: Entry } | null)?.entry;
 export const savedVisit = () => savedEntry()?.visit;
 
@@ -30,12 +32,14 @@ export function followHistory({ describe, restore, intercept }: App) {
   let lastMove: Move = 'stay';
   /** Set while the browser goes where we have sent it, when nothing may be written. */
   let travelling: ReturnType<typeof setTimeout> | undefined;
+  let retry: ReturnType<typeof setTimeout> | undefined;
 
   function record(move: Move) {
     lastMove = move;
+    clearTimeout(retry);
     if (travelling) return;
     const path = pathOf(describe().address);
-    const moved = here !== undefined && here.path !== path;
+    const moved = here !== undefined && pathOf(here.address) !== path;
     if (moved && move === 'forward') write('pushState');
     else if (moved && move === 'back' && here?.previousPath === path) travel(-1);
     else write('replaceState');
@@ -44,9 +48,16 @@ export function followHistory({ describe, restore, intercept }: App) {
   function write(method: 'pushState' | 'replaceState') {
     const { address, visit } = describe();
     const place =
-      here && method === 'pushState' ? { depth: here.depth + 1, previousPath: here.path } : here;
-    here = { depth: 0, ...place, path: pathOf(address), visit };
-    history[method]({ entry: here }, '', address);
+      here && method === 'pushState'
+        ? { depth: here.depth + 1, previousPath: pathOf(here.address) }
+        : here;
+    const entry: Entry = { depth: 0, ...place, address, visit };
+    // A held key can pass a browser's limit on writes. Safari then throws, and Chromium does nothing.
+    try {
+      history[method]({ entry }, '', address);
+    } catch {}
+    here = savedEntry();
+    if (here?.address !== address) retry = setTimeout(() => record(lastMove), RETRY_MS);
   }
 
   function travel(steps: number) {
@@ -79,6 +90,7 @@ export function followHistory({ describe, restore, intercept }: App) {
     },
     stop: () => {
       clearTimeout(travelling);
+      clearTimeout(retry);
       removeEventListener('popstate', onPopState);
     },
   };

@@ -52,11 +52,6 @@ export function targetsFor(act: Act, sight: Sight) {
   return targets.filter(({ topmost }) => topmost);
 }
 
-function pickWeighted<Item>(random: Random, items: Item[], weightOf: (item: Item) => number) {
-  let rest = random.next() * items.reduce((sum, item) => sum + weightOf(item), 0);
-  return items.find((item) => (rest -= weightOf(item)) < 0)!;
-}
-
 /** Each text but a search holds a word that no other has. */
 function textFor(random: Random, field: Sight['fields'][number], word: string) {
   const day = DateTime.now().plus({ days: random.below(9) - 3 });
@@ -94,8 +89,7 @@ export function stepChooser(random: Random) {
     // Signing up has tests of its own.
     const acts = isSignedOut(sight) ? ['sign in', 'go online'] : Object.keys(ODDS);
     const isBlank = sight.fields.some(({ topmost, text }) => topmost && !text);
-    const act = pickWeighted(
-      random,
+    const act = random.weighted(
       (acts as Act[]).filter((one) => possible[one] ?? true),
       (one) => ODDS[one] * (one === 'type' && isBlank ? 2.5 : 1),
     );
@@ -107,7 +101,7 @@ export function stepChooser(random: Random) {
 
     const targets = targetsFor(act, sight);
     const hasTyped = sight.fields.some(({ text }) => text);
-    const chosen = pickWeighted(random, targets, (one) =>
+    const chosen = random.weighted(targets, (one) =>
       appeal(targetName(one), taps.get(targetName(one)) ?? 0, hasTyped),
     );
     const target = targetName(chosen);

@@ -1,7 +1,8 @@
 import type { Browser } from '@playwright/test';
 import { DateTime } from 'luxon';
 import { startTestServer } from '../support/server.ts';
-import { checkData, checkNothingDoubled } from './data-rules.ts';
+import { checkData } from './data-rules.ts';
+import { checkNothingDoubled } from './doubles.ts';
 import { expectedFor, FACTS_QUERY } from './expected.ts';
 import { Fault, mustEqual } from './fault.ts';
 import { foundFirm } from './firm.ts';

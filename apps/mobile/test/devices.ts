@@ -11,7 +11,9 @@ jest.mock('expo-file-system', () => require('./files').fileSystem);
 jest.mock('expo-image', () => ({ Image: 'Image' }));
 jest.mock('expo-image-manipulator', () => require('./files').imageManipulator);
 jest.mock('expo-document-picker', () => require('./files').documentPicker);
-jest.mock('@react-native-community/datetimepicker', () => () => null);
+jest.mock('@react-native-community/datetimepicker', () =>
+  Object.assign(() => null, { DateTimePickerAndroid: { open() {} } }),
+);
 jest.mock('expo-linking', () => ({ createURL: () => 'teamtaskthreads://' }));
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();

@@ -1,11 +1,12 @@
 import { afterAll, beforeAll, expect, jest, test } from '@jest/globals';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { selectionAsync } from 'expo-haptics';
-import { BackHandler, Dimensions } from 'react-native';
+import { Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { App } from '../src/App';
 import * as turnBar from '../src/features/turns/TurnBar';
+import { pressBack } from './back-button';
 import { startServer } from './server';
 import { press, startWorkspace, type } from './whole-app';
 
@@ -26,18 +27,6 @@ const swipe = (threadId, translationX, state = State.END) =>
     { state: State.ACTIVE, translationX },
     { state, translationX },
   ]);
-
-const backHandlers = new Set();
-jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, handler) => {
-  backHandlers.add(handler);
-  return { remove: () => backHandlers.delete(handler) };
-});
-/** Android asks an open modal first, and otherwise the handlers from the newest. */
-function pressBack() {
-  const modal = screen.container.queryAll((node) => node.props.onRequestClose).at(-1);
-  if (modal) modal.props.onRequestClose();
-  else [...backHandlers].toReversed().some((handler) => handler());
-}
 
 test('swipes, the row’s menu, Back, large text and a render error', async () => {
   const bar = jest.spyOn(turnBar, 'TurnBar');

@@ -15,6 +15,10 @@ export function seededRandom(seed: number | string) {
     below,
     chance: (probability: number) => next() < probability,
     pick: <Item>(items: readonly Item[]): Item | undefined => items[below(items.length)],
+    weighted<Item>(items: readonly Item[], weightOf: (item: Item) => number): Item {
+      let rest = next() * items.reduce((sum, item) => sum + weightOf(item), 0);
+      return items.find((item) => (rest -= weightOf(item)) < 0)!;
+    },
     /** An independent sequence, so that one part's draws do not shift another's. */
     fork: (name: string) => seededRandom(`${seed}/${name}`),
   };

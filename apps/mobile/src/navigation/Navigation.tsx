@@ -12,7 +12,7 @@ import { WorkspaceSettingsScreen } from '../features/workspaces/WorkspaceSetting
 import { WorkspacesScreen } from '../features/workspaces/WorkspacesScreen';
 import { Loading } from '../ui/Loading';
 import { DarkContext, useColors } from '../ui/theme';
-import { type StackRoutes } from './routes';
+import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
 import { useLinks } from './useLinks';
 import { useNotificationTaps } from './useNotificationTaps';

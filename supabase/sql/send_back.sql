@@ -3,6 +3,7 @@
 create function workspace_mutations.send_back(m app.mutation) returns void
 language plpgsql set search_path = '' as $$
 begin
-  perform app.change_status(m, 'in_progress', jsonb_build_object('reason_id', (m.args ->> 'id')::uuid));
+  m.args := m.args || '{"status": "in_progress"}';
+  perform app.change_status(m, jsonb_build_object('reason_id', (m.args ->> 'id')::uuid));
   perform app.send_messages(array[m]);
 end $$;

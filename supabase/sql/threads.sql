@@ -41,6 +41,9 @@ begin
   end if;
   update public.threads set decided_at = decided_at || jsonb_build_object(field, decided)
   where id = thread.id;
+  if differs then
+    perform app.record_overwrite(m, thread, field);
+  end if;
   return differs;
 end $$;
 
@@ -72,11 +75,11 @@ begin
 end $$;
 
 -- `details` go into the event beside the status.
-create function app.change_status(m app.mutation, new_status public.thread_status, details jsonb default '{}')
-returns void
+create function app.change_status(m app.mutation, details jsonb) returns void
 language plpgsql set search_path = '' as $$
 declare
   thread public.threads := app.thread_of(m);
+  new_status public.thread_status := m.args ->> 'status';
 begin
   if app.claim_field(m, thread, 'status', new_status <> thread.status) then
     update public.threads set status = new_status, status_changed_at = app.now() where id = thread.id;
@@ -87,7 +90,7 @@ end $$;
 create function workspace_mutations.set_status(m app.mutation) returns void
 language plpgsql set search_path = '' as $$
 begin
-  perform app.change_status(m, (m.args ->> 'status')::public.thread_status);
+  perform app.change_status(m, '{}');
 end $$;
 
 create function workspace_mutations.rename_thread(m app.mutation) returns void

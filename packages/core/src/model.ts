@@ -7,6 +7,8 @@ import { invites } from './invites/tables.ts';
 import { deleteMessage, editMessage, sendMessage } from './messages/mutations.ts';
 import { fetchedThreads, messages } from './messages/tables.ts';
 import { setTimeZone, updateNotifications } from './notifications/mutations.ts';
+import { dismissOverwrite } from './overwrites/mutations.ts';
+import { overwrites } from './overwrites/tables.ts';
 import { addParticipant, removeParticipant } from './participants/mutations.ts';
 import { threadAccess } from './participants/tables.ts';
 import { setAvatar, updateProfile } from './profiles/mutations.ts';
@@ -44,6 +46,7 @@ export const model: Model = {
     invites,
     memberships,
     messages,
+    overwrites,
     reminders,
     threadAccess,
     threadOpenings,
@@ -61,6 +64,7 @@ export const model: Model = {
     createThread,
     deleteMessage,
     deleteReminder,
+    dismissOverwrite,
     editMessage,
     editReminder,
     markOpened,

@@ -3,7 +3,7 @@ import type { View } from '../sync/view.ts';
 import { decisionOn } from '../threads/actions.ts';
 import { assignees } from '../threads/assignees.ts';
 import { assignThread, setStatus } from '../threads/mutations.ts';
-import { threads, type Thread } from '../threads/tables.ts';
+import { threads, type Status, type Thread } from '../threads/tables.ts';
 
 export const threadsById = (view: View, ids: string[]) =>
   ids.flatMap((id) => view.get(threads, id) ?? []);
@@ -17,6 +17,13 @@ export function commonAssignees(view: View, workspaceId: string, ids: string[]) 
 }
 
 type Field = 'status' | 'assignee_id';
+type Choice = [thread: Thread, value: string];
+
+/** How many threads an undo changed back, and how many it left as someone has since set them. */
+export interface Undone {
+  undone: number;
+  left: number;
+}
 
 /** Changes the threads of one workspace that differ. Gives how many did, and a way back. */
 export async function changeThreads<Name extends Field>(
@@ -29,26 +36,27 @@ export async function changeThreads<Name extends Field>(
   await write(
     client,
     field,
-    before.map((thread) => ({ ...thread, [field]: value })),
+    before.map((thread) => [thread, value]),
   );
 
   /** Leaves alone a thread that has been changed again since. */
-  function undo() {
-    const restored = before.flatMap((old) => {
+  async function undo(): Promise<Undone> {
+    const restored = before.flatMap((old): Choice[] => {
       const now = client.view.get(threads, old.id);
-      return now?.[field] === value ? { ...now, [field]: old[field] } : [];
+      return now?.[field] === value ? [[now, old[field]]] : [];
     });
-    return write(client, field, restored);
+    await write(client, field, restored);
+    return { undone: restored.length, left: before.length - restored.length };
   }
   return { count: before.length, undo };
 }
 
-async function write(client: SyncClient, field: Field, wanted: Thread[]) {
-  const changes = wanted.map((thread) => {
+async function write(client: SyncClient, field: Field, choices: Choice[]) {
+  const changes = choices.map(([thread, value]) => {
     const decision = decisionOn(client, thread, field);
     return field === 'status'
-      ? change(setStatus, { ...decision, status: thread.status })
-      : change(assignThread, { ...decision, assignee_id: thread.assignee_id });
+      ? change(setStatus, { ...decision, status: value as Status })
+      : change(assignThread, { ...decision, assignee_id: value });
   });
-  if (wanted[0]) await client.mutate(wanted[0].workspace_id, ...changes);
+  if (choices[0]) await client.mutate(choices[0][0].workspace_id, ...changes);
 }

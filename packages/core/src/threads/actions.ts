@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { attachTo, type DraftFile } from '../attachments/attachment.ts';
 import { spans, written } from '../mentions/typed.ts';
 import { optionalBody, sendMessage } from '../messages/mutations.ts';
+import type { DecidedField } from '../overwrites/tables.ts';
 import { additions } from '../participants/actions.ts';
 import { change, type SyncClient } from '../sync/client.ts';
 import { id } from '../text.ts';
@@ -54,8 +55,9 @@ export async function startThread(
 }
 
 /** A choice always wins over the value that the user saw, even if the device's clock is behind. */
-export const decisionOn = (client: SyncClient, thread: Thread, field: keyof Thread) => ({
+export const decisionOn = (client: SyncClient, thread: Thread, field: DecidedField) => ({
   thread_id: thread.id,
+  was: thread[field],
   at: Math.max(client.now(), (thread.decided_at[field] ?? 0) + 1),
 });
 

@@ -5,6 +5,7 @@ import { repeatRules } from '../dates/repeats.ts';
 import { instant } from '../instants.ts';
 import { logEvent } from '../messages/predict.ts';
 import { messageShelf, type ThreadEvent } from '../messages/tables.ts';
+import { dismissAnswered } from '../overwrites/predict.ts';
 import { follow } from '../reads/predict.ts';
 import { defineMutation, type Draft, type MutationContext } from '../sync/mutation.ts';
 import { id, oneLineText } from '../text.ts';
@@ -24,8 +25,11 @@ export const inThread = {
   shelf: (args: { thread_id: string }) => messageShelf(args.thread_id),
 };
 
-/** `at` is when the user chose the value, in epoch milliseconds: the last write wins. */
-export const decision = z.object({ thread_id: id, at: z.int() });
+/**
+ * `at` is when the user chose the value, in epoch milliseconds: the last write wins. `was` is the
+ * value that they saw, by which the server knows whether they overwrite someone unawares.
+ */
+export const decision = z.object({ thread_id: id, at: z.int(), was: z.string().nullish() });
 
 export const dueOn = calendarDay.nullable();
 export const repeat = z.enum(repeatRules).nullable();
@@ -140,6 +144,7 @@ export function decide<Field extends keyof Thread>(
     return undefined;
   }
 
+  dismissAnswered(draft, before, field);
   const logged = logEvent(draft, after, event, context);
   // With its system message here already, the counts that follow from it may be here too.
   if (!logged) return undefined;

@@ -6,6 +6,7 @@ import { describePreview, type Names } from '../messages/wording.ts';
 import type { OutboxEntry } from '../sync/outbox.ts';
 import type { View } from '../sync/view.ts';
 import { nudge } from '../turns/mutations.ts';
+import { sendBackThread } from '../turns/send-back.ts';
 import { isDelegatedBy, turnOf, type Turn } from '../turns/queries.ts';
 import { assignThread, createThread, renameThread, setStatus } from './mutations.ts';
 import { listThreads, type ThreadFilter } from './queries.ts';
@@ -73,6 +74,7 @@ const isSharedWork = (name: string) =>
     setDue,
     setRepeat,
     nudge,
+    sendBackThread,
     sendMessage,
     editMessage,
     deleteMessage,

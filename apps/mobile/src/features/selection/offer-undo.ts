@@ -1,3 +1,4 @@
+import type { Undone } from '@ttt/core/selection/actions';
 import { showToast } from '../../ui/toast';
 import { offerCommand } from '../keyboard/commands';
 import { attempt } from '../sync/attempt';
@@ -8,7 +9,7 @@ const OFFER_MS = 30_000;
 let withdrawLast = () => {};
 
 /** Says what was done, and offers the way back on the toast and on the keyboard. */
-export function offerUndo(message: string, undo: () => Promise<void>) {
+export function offerUndo(message: string, undo: () => Promise<Undone | void>) {
   withdrawLast();
   const withdraw = offerCommand('undo', takeBack);
   const timer = setTimeout(withdraw, OFFER_MS);
@@ -20,6 +21,15 @@ export function offerUndo(message: string, undo: () => Promise<void>) {
 
   function takeBack() {
     withdrawLast();
-    void attempt(undo(), 'Undone');
+    void attempt(undo().then((outcome) => showToast(outcome ? describe(outcome) : 'Undone')));
   }
+}
+
+function describe({ undone, left }: Undone) {
+  if (undone > 0 && left === 0) return 'Undone';
+  if (undone + left === 0) return 'There was nothing to undo.';
+  const others = `${left === 1 ? 'has' : 'have'} been changed since`;
+  return undone > 0
+    ? `Undone for ${undone} of ${undone + left} threads. The rest ${others}.`
+    : `Nothing was undone: the ${left === 1 ? 'thread' : 'threads'} ${others}.`;
 }

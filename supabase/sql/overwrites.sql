@@ -1,0 +1,71 @@
+-- The rows are few, and each is for one reader, so no broadcast carries them.
+call app.sync_table('overwrites', 'workspace',
+  visible => 'user_id = (select signed_in.user_id())',
+  first_load => 'not dismissed',
+  delivery => $$'pull'$$);
+
+-- Call before a mutation changes `field` to its argument of that name. Its `was` is the value that
+-- its user saw. If someone else has chosen another since, they are told that it has been replaced.
+create function app.record_overwrite(m app.mutation, thread public.threads, field text) returns void
+language plpgsql set search_path = '' as $$
+declare
+  held constant text := to_jsonb(thread) ->> field;
+  chosen constant text := app.one_line(m.args ->> field);
+  -- A repeat is chosen for a whole series.
+  homes constant uuid[] := thread.id || array(
+    select id from public.threads where field = 'repeat' and series_id = thread.series_id
+  );
+  choice public.messages;
+begin
+  -- An earlier record is answered by its user choosing again, or by their value coming back.
+  perform app.dismiss_overwrites(array(
+    select id from public.overwrites o
+    where thread_id = any (homes) and o.field = record_overwrite.field
+      and (user_id = m.user_id or value is not distinct from chosen)
+  ));
+  if not m.args ? 'was' or m.args ->> 'was' is not distinct from held then
+    return;
+  end if;
+
+  select * into choice from public.messages
+  where thread_id = any (homes) and event ? field order by version desc limit 1;
+  if choice.author_id <> m.user_id and choice.event ->> field is not distinct from held
+    and choice.event ->> 'type' <> 'handover' and app.can_read(thread, choice.author_id)
+  then
+    insert into public.overwrites
+      (id, workspace_id, thread_id, user_id, field, value, winner_id, winning_value, created_at)
+    values (m.id, m.stream_id, thread.id, choice.author_id, field, held, m.user_id, chosen, app.now());
+  end if;
+end $$;
+
+create function app.dismiss_overwrites(ids uuid[]) returns void
+language plpgsql set search_path = '' as $$
+begin
+  update public.overwrites set dismissed = true, value = null, winning_value = null
+  where id = any (ids) and not dismissed;
+end $$;
+
+create function workspace_mutations.dismiss_overwrite(m app.mutation) returns void
+language plpgsql set search_path = '' as $$
+declare
+  own constant uuid[] := array(
+    select id from public.overwrites
+    where id = (m.args ->> 'id')::uuid and user_id = m.user_id and workspace_id = m.stream_id
+  );
+begin
+  perform app.require(own <> '{}', 'invalid');
+  perform app.dismiss_overwrites(own);
+end $$;
+
+-- Someone who loses a private thread keeps nothing of it.
+create function app.dismiss_lost_overwrites() returns trigger
+language plpgsql set search_path = '' as $$
+begin
+  perform app.dismiss_overwrites(array(
+    select id from public.overwrites where thread_id = new.thread_id and user_id = new.user_id
+  ));
+  return null;
+end $$;
+
+create trigger dismiss_lost_overwrites after update of granted on public.thread_access
+  for each row when (not new.granted) execute function app.dismiss_lost_overwrites();

@@ -1,6 +1,5 @@
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
-import { onSingleTap } from './double-tap';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
 import { createStyles, radius, size, space } from './theme';
@@ -16,12 +15,7 @@ interface UndoChipProps {
 export function UndoChip({ icon, label, onUndo }: UndoChipProps) {
   const styles = useStyles();
   return (
-    <Touchable
-      aria-label={`Undo: ${label}`}
-      feedback="fade"
-      onPress={onSingleTap(onUndo)}
-      style={styles.target}
-    >
+    <Touchable aria-label={`Undo: ${label}`} feedback="fade" onPress={onUndo} style={styles.target}>
       <View style={styles.chip}>
         <Icon icon={icon} color="accent" size={15} />
         <Text

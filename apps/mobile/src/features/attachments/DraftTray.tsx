@@ -5,7 +5,6 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
 import { onDroppedFiles } from '../../platform/dropped-files';
 import { Picture } from '../../platform/Picture';
-import { onSingleTap } from '../../ui/double-tap';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { createStyles, radius, space } from '../../ui/theme';
@@ -48,7 +47,7 @@ export function DraftTray({ files }: { files: DraftFiles }) {
             icon={X}
             label={`Remove ${file.file_name}`}
             color="muted"
-            onPress={onSingleTap(() => files.remove(file.id))}
+            onPress={() => files.remove(file.id)}
           />
         </View>
       ))}

@@ -1,7 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { StyleSheet } from 'react-native';
-import { onSingleTap } from '../../ui/double-tap';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { size, space } from '../../ui/theme';
@@ -15,7 +14,7 @@ interface DoneHeadingProps {
 
 export function DoneHeading({ count, open, onPress }: DoneHeadingProps) {
   return (
-    <Touchable aria-expanded={open} onPress={onSingleTap(onPress)} style={styles.heading}>
+    <Touchable aria-expanded={open} onPress={onPress} style={styles.heading}>
       <Text variant="caption" weight="semibold" color="muted">
         Done ({count})
       </Text>

@@ -5,7 +5,6 @@ import type { Reminder } from '@ttt/core/reminders/tables';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { hapticTick } from '../../platform/haptics';
-import { onSingleTap } from '../../ui/double-tap';
 import { IconButton } from '../../ui/IconButton';
 import { showToast } from '../../ui/toast';
 import { attempt } from '../sync/attempt';
@@ -33,7 +32,7 @@ export function ReminderTick({ reminder }: { reminder: Reminder }) {
       label={title}
       icon={done ? CircleCheck : Circle}
       color={done ? 'accent' : 'muted'}
-      onPress={onSingleTap(done ? untick : tick)}
+      onPress={done ? untick : tick}
     />
   );
 }

@@ -1,7 +1,6 @@
 import type { Command } from '@ttt/core/typing/answers';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../ui/Chip';
-import { onSingleTap } from '../../ui/double-tap';
 import type { Glyph } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
@@ -45,12 +44,7 @@ export function CommandChip<Option>(props: CommandChipProps<Option>) {
       )}
       <View role="radiogroup" aria-label={question} style={chipRow}>
         {choices.map(({ id, label: name }) => (
-          <Chip
-            key={id}
-            label={name}
-            selected={false}
-            onPress={onSingleTap(() => onAnswer(words, id))}
-          />
+          <Chip key={id} label={name} selected={false} onPress={() => onAnswer(words, id)} />
         ))}
       </View>
     </View>

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { expect, shellCached, submitSignIn, test } from './support/fixtures.ts';
 import { button, field, heading, sheet, text } from './support/locators.ts';
 import { createThread } from '../support/scene.ts';
@@ -16,6 +16,22 @@ async function startReminder(page: Page, title: string) {
 async function save(page: Page) {
   await button(sheet(page), 'Save').click();
   await expect(sheet(page)).toBeHidden();
+}
+
+/** The second tap lands once `moved` shows, and bears a time just after the first's. */
+async function doubleTap(page: Page, target: Locator, moved: Locator) {
+  await target.hover();
+  const { x, y, width, height } = await target.boundingBox();
+  const mouse = await page.context().newCDPSession(page);
+  const place = { x: x + width / 2, y: y + height / 2, button: 'left', clickCount: 1 } as const;
+  async function tap(timestamp: number) {
+    for (const type of ['mousePressed', 'mouseReleased'] as const)
+      await mouse.send('Input.dispatchMouseEvent', { ...place, type, timestamp });
+  }
+  const first = Date.now() / 1000;
+  await tap(first);
+  await expect(moved).toBeVisible();
+  await tap(first + 0.2);
 }
 
 test('Acceptance 9: reminder', async ({ server, ops, signIn }) => {
@@ -93,9 +109,8 @@ test('a double tap ticks one reminder, once', async ({ server, ops, signIn }) =>
   await expect.poll(stored).toHaveLength(3);
   const [oak, ash, fern] = await stored();
 
-  // The delay lets the list move between the taps.
-  await tickBox(page, 'water the fern').dblclick({ delay: 60 });
-  await tickBox(page, 'Oak').dblclick({ delay: 60 });
+  await doubleTap(page, tickBox(page, 'water the fern'), text(page, /^Next: /));
+  await doubleTap(page, tickBox(page, 'Oak'), button(page, 'Done (1)'));
   await startReminder(page, 'Last in 9 days');
   await save(page);
   await expect.poll(stored).toHaveLength(4);

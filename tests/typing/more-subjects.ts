@@ -87,6 +87,7 @@ export const moreOrdinary = lines(`
   Need 3 quotes by the twentieth
   Never order before the 10th
   Thanks to @zoe for the cake
+  @ben and @zoe to count stock
   Handover from @ben
   Cover for @sam on Friday
   Follow us @oakandiron
@@ -150,6 +151,9 @@ export const moreCommands = table(`
   Proofs by noon on Thursday | = | 2027-01-07
   Proofs by Thursday at 4 | = | 2027-01-07
   Quote approved by Jun 2 times | = | 2027-06-02
+  Proofs by Friday fortnight | Proofs | 2027-01-22
+  Proofs by Friday 15th or earlier | Proofs | 2027-01-15
+  Chase if not paid by Friday | = | 2027-01-08
   Proofs by tonight | = | 2027-01-05
   Proofs by close of business Friday | = | 2027-01-08
   The tender is due on 29 January | = | 2027-01-29

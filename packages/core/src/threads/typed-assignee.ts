@@ -37,7 +37,7 @@ export function findNames(line: string, people: Assignee[]): TypedName[] {
 
 /** A name is a command at either end of a line, unless the sentence needs it. */
 export const isCommand = (line: string, { start, end }: Span, language = english) =>
-  startsLine(line, start) ||
+  (startsLine(line, start) && !language.next.more.test(line.slice(end))) ||
   (endsLine(line, end) && !language.needsName.test(line.slice(0, start).trimStart()));
 
 /** Whom the subject of a forwarded mail names. `rest` lacks the name only if it is a command. */

@@ -220,8 +220,11 @@ export const laterPieces: PiecePattern[] = [
   piece(`(?:the )?(?:${ORDINAL})(?=\\W*$| of)`, unclear),
   piece('(?:before|after) (?:easter|christmas|that)', unclear),
   piece('(?:at |around |between |@\\s*)\\d[\\w-]*', unclear),
-  piece('week', () => ({ weeksLater: 1 })),
-  piece('(?:at the )?latest|sharp|this year|of the month', () => ({})),
+  piece('(week|fortnight)', ([unit]) => ({ weeksLater: unit === 'week' ? 1 : 2 })),
+  piece(
+    '(?:at the )?latest|or (?:earlier|sooner)|coming(?=\\W*$)|sharp|this year|of the month',
+    () => ({}),
+  ),
   piece(
     `(?:in )?${MONTH}|${WEEKDAY}s|(?:and )?${COUNT} ${UNIT}|and a half|after next|(?:next|last|after)(?=\\W*$)|` +
       '(?:last|the following|the next|that) (?:week|month|year)|next year|or (?:so|less|more|two)|ish|' +

@@ -34,6 +34,7 @@ export const english: Language = {
     ['other', endingIn('(?:day|night|week|month|hour)s? before')],
     ['other', endingIn('(?:affected|caused|damaged|delayed|followed|replaced) by')],
     ['statement', endingIn(`(?:is|are|be|falls?|\\p{L}+['’]s) ${DUE}`)],
+    ['statement', endingIn('(?:if|unless) (?:\\S+ ){1,5}by')],
     ['topic', endingIn('(?:come|drop|pop|stand|swing) by')],
     ['deadline', endingIn(`${DUE}|by:?|on or before`)],
     ['before', endingIn('before')],
@@ -51,6 +52,7 @@ export const english: Language = {
         regarding so thanks the then to via when with`),
     ),
     task: goingOnWith(`(?:${TASK_VERBS})(?= \\S)`),
+    more: goingOnWith('and|or|&'),
     verb: goingOnWith(`is|isn['’]t|was|will be|works|suits`),
   },
   needsName: endingIn(

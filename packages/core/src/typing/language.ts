@@ -80,7 +80,7 @@ export interface Language {
   qualifiers: RegExp;
   /** Matches text after which a figure is no date: "invoice". */
   numbers: RegExp;
-  /** Tried on the text after a phrase. */
+  /** Tried on the text after a phrase or a name. */
   next: {
     /** A word that the phrase cannot be describing: "about", "and". */
     apart: RegExp;
@@ -88,6 +88,8 @@ export interface Language {
     task: RegExp;
     /** A word that makes the phrase what the sentence is about: "is". */
     verb: RegExp;
+    /** A word that adds another to it: "and". */
+    more: RegExp;
   };
   /** Matches text that is not whole without the name after it: "meet with", "ask". */
   needsName: RegExp;

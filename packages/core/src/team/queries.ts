@@ -1,16 +1,16 @@
 import { finishedCountKey, finishedCounts } from '../archive/tables.ts';
 import { isOverdue } from '../due/queries.ts';
+import { namesIn } from '../messages/names.ts';
 import type { View } from '../sync/view.ts';
 import { isInView, type InboxView, type ThreadFilter } from '../threads/queries.ts';
 import { threads, type Thread } from '../threads/tables.ts';
 import { currentMembers } from '../workspaces/queries.ts';
-import type { Member } from '../workspaces/tables.ts';
 
 export type TeamView = Extract<InboxView, 'delegated' | 'everyone'>;
 
 export interface Teammate {
   id: string;
-  member: Member;
+  name: string;
   /** What I delegated to them, of all three statuses; or in Everyone, all their open threads. */
   total: number;
   /** Includes the overdue ones. */
@@ -29,6 +29,7 @@ export function teammates(
   today: number,
 ): Teammate[] {
   const open = openByAssignee(view, workspaceId, teamView);
+  const { nameOf } = namesIn(view, workspaceId);
   const everyone = teamView === 'everyone';
   return currentMembers(view, workspaceId)
     .filter((member) => everyone || member.user_id !== view.userId)
@@ -39,7 +40,7 @@ export function teammates(
       const inProgress = theirs.filter(({ status }) => status === 'in_progress').length;
       return {
         id,
-        member,
+        name: nameOf(id),
         total: theirs.length + finished,
         inProgress,
         overdue: theirs.filter((thread) => isOverdue(thread, today)).length,

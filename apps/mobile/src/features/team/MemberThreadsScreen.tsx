@@ -2,7 +2,8 @@ import { finishedFor, owedFilter } from '@ttt/core/team/queries';
 import { statusFilters, type ThreadFilter } from '@ttt/core/threads/queries';
 import { threadSummaries } from '@ttt/core/threads/summaries';
 import type { View } from '@ttt/core/sync/view';
-import { memberOf, nameOf } from '@ttt/core/workspaces/queries';
+import { shownName } from '@ttt/core/messages/names';
+import { memberOf } from '@ttt/core/workspaces/queries';
 import Forward from 'lucide-react-native/icons/forward';
 import { useCallback } from 'react';
 import type { ScreenProps } from '../../navigation/routes';
@@ -31,7 +32,7 @@ export function MemberThreadsScreen({ navigation, route }: ScreenProps<'MemberTh
   const { workspaceId, memberId: assigneeId } = route.params;
   const view = route.params.view === 'everyone' ? 'everyone' : 'delegated';
   const member = useQuery(memberOf, workspaceId, assigneeId);
-  const name = nameOf(member);
+  const name = useQuery(shownName, workspaceId, assigneeId);
   const present = member !== undefined && !member.removed;
   const [status, setStatus] = useChoiceParam('status', statusFilters, 'open');
   const [sort, setSort] = useChoiceParam('sort', ['activity', 'due'], 'activity');

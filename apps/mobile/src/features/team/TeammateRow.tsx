@@ -1,5 +1,4 @@
 import type { Teammate, TeamView } from '@ttt/core/team/queries';
-import { nameOf } from '@ttt/core/workspaces/queries';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 import { Avatar } from '../../ui/Avatar';
@@ -26,8 +25,7 @@ interface TeammateRowProps {
 
 export function TeammateRow({ teammate, view, scale, onOpen }: TeammateRowProps) {
   const styles = useStyles();
-  const { id, member, total, inProgress, overdue, resolved, finished } = teammate;
-  const name = nameOf(member);
+  const { id, name, total, inProgress, overdue, resolved, finished } = teammate;
   const count = total === 0 ? words[view].none : countOf(total, words[view].unit);
   const late = overdue > 0 && `${overdue} overdue`;
   const waiting = resolved > 0 && `${resolved} ${words[view].resolved}`;

@@ -1,6 +1,6 @@
 import { change } from '@ttt/core/sync/client';
 import { leaveWorkspace, setRole } from '@ttt/core/workspaces/mutations';
-import { nameOf } from '@ttt/core/workspaces/queries';
+import { shownName } from '@ttt/core/messages/names';
 import type { Member } from '@ttt/core/workspaces/tables';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Trash from 'lucide-react-native/icons/trash';
@@ -71,7 +71,7 @@ export function LeaveWorkspace({ members, admin }: { members: Member[]; admin: b
       {step?.at === 'confirm' && (
         <ConfirmDialog
           title={`Leave ${name}?`}
-          message={`${step.successor ? `${nameOf(step.successor)} becomes its admin. ` : ''}Your threads go back to whoever created them, or to an admin. Private ones go to another participant, or stay locked until you are back. You will need an invite to return.`}
+          message={`${step.successor ? `${shownName(client.view, step.successor.workspace_id, step.successor.user_id)} becomes its admin. ` : ''}Your threads go back to whoever created them, or to an admin. Private ones go to another participant, or stay locked until you are back. You will need an invite to return.`}
           confirmLabel="Leave"
           danger
           onConfirm={() => attempt(leave(step.successor), `You left ${name}`)}

@@ -1,6 +1,6 @@
+import { shownName } from '@ttt/core/messages/names';
 import { change } from '@ttt/core/sync/client';
 import { removeMember, setRole } from '@ttt/core/workspaces/mutations';
-import { nameOf } from '@ttt/core/workspaces/queries';
 import type { Member } from '@ttt/core/workspaces/tables';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Shield from 'lucide-react-native/icons/shield';
@@ -15,13 +15,14 @@ import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { attempt } from '../sync/attempt';
 import { useClient } from '../sync/useClient';
+import { useQuery } from '../sync/useQuery';
 
 export function MemberRow({ member, editable }: { member: Member; editable: boolean }) {
   const client = useClient();
   const [step, setStep] = useState<'menu' | 'remove'>();
   const close = () => setStep(undefined);
   const { workspace_id, user_id, email } = member;
-  const name = nameOf(member);
+  const name = useQuery(shownName, workspace_id, user_id);
   const isMe = user_id === client.userId;
   const admin = member.role === 'admin';
 

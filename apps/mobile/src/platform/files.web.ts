@@ -2,6 +2,7 @@ import { fetchBlob, type UploadRequest } from '@ttt/core/attachments/device-file
 import { deleteDB, openDB, type DBSchema, type IDBPDatabase } from 'idb';
 import { briefUrl, downloadFrom } from './downloads.web';
 import type { FileCabinet, NamedFile } from './file-types';
+import { openPdfTab } from './pdf-tab.web';
 import { storeName, type StoreOwner } from './store-name';
 
 interface Schema extends DBSchema {
@@ -51,9 +52,13 @@ export async function openFiles(owner: StoreOwner): Promise<FileCabinet> {
     },
 
     async open(file) {
-      const viewable = file.mime === 'application/pdf' && navigator.pdfViewerEnabled;
+      // A phone's browser shows only the first page of a PDF in a frame.
+      const viewable =
+        file.mime === 'application/pdf' &&
+        navigator.pdfViewerEnabled &&
+        matchMedia('(pointer: fine)').matches;
       // After a slow download, the browser no longer allows a new tab.
-      if (!viewable || !window.open(briefUrl(await read(file.id, file.mime)))) await share(file);
+      if (!viewable || !openPdfTab(await read(file.id, file.mime), file.name)) await share(file);
     },
     share,
 

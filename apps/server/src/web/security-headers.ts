@@ -18,6 +18,8 @@ export function securityHeaders(settings: Pick<Settings, 'publicUrl' | 'supabase
       styleSrc: ["'self'", "'unsafe-inline'"],
       imgSrc: ["'self'", 'data:', 'blob:', gateway],
       connectSrc: ["'self'", gateway, realtime],
+      // An open PDF is a blob in a frame.
+      frameSrc: ['blob:'],
       objectSrc: ["'none'"],
       baseUri: ["'none'"],
       formAction: ["'self'"],

@@ -36,19 +36,21 @@ export function ThreadHeader({ thread, onBack }: { thread: Thread; onBack: () =>
         </>
       }
     >
-      <PillRow>
-        <StatusSelector
-          value={thread.status}
-          onChange={(status) => apply(changeStatus(client, thread, status))}
-        />
-        <AssigneeSelector
-          people={people}
-          value={thread.assignee_id}
-          onChange={async (userId) => {
-            if (await admit(thread.id, [userId]))
-              await apply(changeAssignee(client, thread, userId));
-          }}
-        />
+      <PillRow wraps={thread.due_on !== null}>
+        <View style={styles.owner}>
+          <StatusSelector
+            value={thread.status}
+            onChange={(status) => apply(changeStatus(client, thread, status))}
+          />
+          <AssigneeSelector
+            people={people}
+            value={thread.assignee_id}
+            onChange={async (userId) => {
+              if (await admit(thread.id, [userId]))
+                await apply(changeAssignee(client, thread, userId));
+            }}
+          />
+        </View>
         <DueSelector
           discreet
           value={thread}
@@ -61,9 +63,13 @@ export function ThreadHeader({ thread, onBack }: { thread: Thread; onBack: () =>
   );
 }
 
-/** One line, so that the messages keep their room. Where it cannot fit, it scrolls. */
-function PillRow({ children }: { children: ReactNode }) {
-  if (!useCramped()) return <View style={[styles.place, styles.facts]}>{children}</View>;
+/**
+ * One line, so that the messages keep their room, unless a due day would crowd out the owner's name.
+ * In a cramped window it scrolls.
+ */
+function PillRow({ wraps, children }: { wraps: boolean; children: ReactNode }) {
+  if (!useCramped())
+    return <View style={[styles.place, styles.facts, wraps && styles.wrapping]}>{children}</View>;
   return (
     <ScrollView
       horizontal
@@ -83,5 +89,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingBottom: space.xs,
   },
+  wrapping: { flexWrap: 'wrap' },
+  owner: { flexShrink: 1, maxWidth: '100%', flexDirection: 'row', columnGap: space.sm },
   place: { flexGrow: 0, marginTop: -space.xs },
 });

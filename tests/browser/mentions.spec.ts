@@ -175,10 +175,12 @@ test('message 3 of 200 stays unread until seen, reads offline, and opens in plac
   await ben.context().setOffline(true);
   await ben.reload();
   await expect(entries(ben)).toContainText('@Ben far back');
+  await entries(ben).click();
+  await expect(text(ben, 'That message is not on this device yet.')).toBeVisible();
   await ben.context().setOffline(false);
 
-  await entries(ben).click();
   await expect(message(ben, '@Ben far back')).toBeInViewport();
+  await expect(text(ben, 'That message is not on this device yet.')).toBeHidden();
   await expect(ben.locator('[aria-current=true]')).toContainText('far back');
 });
 

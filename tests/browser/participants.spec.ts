@@ -71,7 +71,7 @@ test('mentioning, editing and assigning each ask first', async ({ firm, signIn }
   await choose(ben, 'Assignee: Ida', 'Ana');
   await button(ben, 'Cancel').click();
   await expect(button(ben, 'Assignee: Ida')).toBeVisible();
-  await expect(text(ana, 'You no longer have access')).toBeVisible();
+  await expect(text(ana, 'This thread can’t be opened')).toBeVisible();
 
   await longPress(ben, 'Three percent');
   await button(ben, 'Edit').click();

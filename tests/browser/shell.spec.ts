@@ -63,7 +63,7 @@ test('a link into someone else’s workspace shows nothing of it', async ({
   const board = await createWorkspace(server, 'Board', ops.ana);
   const ben = await signIn(ops.ben, `/w/${board}/settings`);
 
-  await expect(text(ben, 'You no longer have access')).toBeVisible();
+  await expect(text(ben, 'This workspace can’t be opened')).toBeVisible();
   await button(ben, 'Go to your workspaces').click();
   await expect(button(ben, /^Ops\. Switch workspace/)).toBeVisible();
 });

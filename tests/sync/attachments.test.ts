@@ -1,12 +1,16 @@
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
 import { draftFile } from '@ttt/core/attachments/attachment';
 import { attachmentFile } from '@ttt/core/attachments/stored-file';
 import { erase, reply } from '@ttt/core/messages/actions';
 import { openThread } from '@ttt/core/messages/history';
 import { conversation } from '@ttt/core/messages/queries';
+import { explainError } from '@ttt/core/refusals';
 import { CallError } from '@ttt/core/sync/protocol';
 import { startThread } from '@ttt/core/threads/actions';
 import { threads } from '@ttt/core/threads/tables';
-import { afterAll, afterEach, beforeAll, beforeEach, expect, test } from 'vitest';
+import { filesFolder } from '@ttt/server/gateway/storage/blobs';
+import { afterAll, afterEach, beforeAll, beforeEach, expect, test, vi } from 'vitest';
 import { startTestServer } from '../support/server.ts';
 import { pushAs } from '../support/scene.ts';
 import { startTeam } from './support/team.ts';
@@ -64,6 +68,25 @@ async function fetchedByBen() {
   expect(await ben.disk.files.get(message.attachments[0].id).text()).toBe('bytes');
   return message;
 }
+
+test('a file that cannot be fetched gives the true cause', async () => {
+  const message = await fetchedByBen();
+  const file = attachmentFile(message, message.attachments[0]);
+  const cause = () => ben.client.files.fetch(file).then(() => 'fetched', explainError);
+  await ben.client.files.forget(file.id);
+
+  const store = vi.spyOn(ben.disk.files, 'set').mockImplementation(() => {
+    throw new Error('The disk is full.');
+  });
+  expect(await cause()).toContain('Free some space');
+  store.mockRestore();
+
+  const { rows } = await server.sql.query('select id from storage.objects where name = $1', [
+    file.path,
+  ]);
+  await rm(join(filesFolder(server.settings.dataDir), rows[0].id));
+  expect(await cause()).toBe('The server does not have the file.');
+});
 
 test('a new thread is created before its file is uploaded', async () => {
   expect(await onServer(await newThread([await pick()]))).toEqual(['quote.pdf']);

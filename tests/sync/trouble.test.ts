@@ -72,6 +72,7 @@ describe('the outbox', () => {
     ben.network.intercept = () => Promise.reject(new CallError('failed'));
     for (const body of ['one', 'two']) await say(body);
     await hurry(() => pushes() > 30);
+    expect(ben.view.status().serverFailing).toBe(true);
     ben.network.intercept = (_name, _args, send) => send();
     await ben.settle();
     await expect.poll(bodies).toEqual(['one', 'two']);

@@ -1,3 +1,5 @@
+import { MOST_FILE_BYTES } from '@ttt/core/attachments/limits';
+import { CallError } from '@ttt/core/sync/protocol';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { FileCabinet, NamedFile } from './file-types';
@@ -42,7 +44,12 @@ export async function openFiles(owner: StoreOwner): Promise<FileCabinet> {
 
     async download(id, url) {
       const part = new File(made(scratchOf(id)), 'part');
-      await File.downloadFileAsync(url, part, { idempotent: true });
+      await File.downloadFileAsync(url, part, { idempotent: true }).catch((cause: unknown) => {
+        // The error has no code that tells a full disk from a broken transfer.
+        throw Paths.availableDiskSpace < MOST_FILE_BYTES
+          ? cause
+          : new CallError('unreachable', { cause });
+      });
       await part.move(fileOf(id));
       return fileOf(id).size;
     },

@@ -1,3 +1,5 @@
+import { CallError } from '../sync/protocol.ts';
+
 export interface UploadRequest {
   url: string;
   headers: Record<string, string>;
@@ -13,7 +15,7 @@ export interface DeviceFiles {
   remove(id: string): Promise<void>;
   /** Posts the file as the raw body. Rejects only if there is no answer. */
   upload(id: string, request: UploadRequest): Promise<{ status: number; body: string }>;
-  /** Keeps the whole file or none of it, and gives its size. */
+  /** Keeps the whole file or none of it, and gives its size. A failed transfer is a `CallError`. */
   download(id: string, url: string): Promise<number>;
 }
 
@@ -36,7 +38,11 @@ export function memoryFiles(blobs = new Map<string, Blob>()): DeviceFiles {
 }
 
 export async function fetchBlob(url: string): Promise<Blob> {
-  const response = await fetch(url);
-  if (!response.ok) throw new Error(`The download ended with status ${response.status}.`);
-  return response.blob();
+  try {
+    const response = await fetch(url);
+    if (!response.ok) throw new Error(`The download ended with status ${response.status}.`);
+    return await response.blob();
+  } catch (cause) {
+    throw new CallError('unreachable', { cause });
+  }
 }

@@ -1,6 +1,5 @@
 import type { Clock } from '../clock.ts';
 import type { SyncClient } from '../sync/client.ts';
-import { CallError, Refusal } from '../sync/protocol.ts';
 import type { DraftFile } from './attachment.ts';
 import type { DeviceFiles } from './device-files.ts';
 import type { HeldFile, HeldFiles } from './held-files.ts';
@@ -46,12 +45,7 @@ export function createFiles({ client, device, storage, held, uploads, clock }: F
 
   async function download(file: StoredFile) {
     if (await device.has(file.id)) return;
-    const unreachable = (cause: unknown) => {
-      throw cause instanceof CallError ? cause : new CallError('unreachable', { cause });
-    };
-    const url = await storage.signedUrl(file).catch(unreachable);
-    if (!url) throw new Refusal('file_missing');
-    const bytes = await device.download(file.id, url).catch(unreachable);
+    const bytes = await storage.download(file);
     await held.put({ id: file.id, home: file.home, bytes, at: clock.now() });
   }
 
@@ -97,7 +91,7 @@ export function createFiles({ client, device, storage, held, uploads, clock }: F
     inDraft: (key: string, among: readonly HeldFile[] = notBeingSent()) =>
       among.flatMap(({ draft }) => (draft?.key === key ? [draft.file] : [])),
     forget,
-    /** Resolves once the device holds the file. Fails with a `CallError` or a `Refusal`. */
+    /** Resolves once the device holds the file. Fails with a `CallError`, a `Refusal` or the device's own error. */
     fetch(file: StoredFile): Promise<void> {
       const done = fetching.get(file.id) ?? download(file).finally(() => fetching.delete(file.id));
       fetching.set(file.id, done);

@@ -22,15 +22,28 @@ export function openStorage(
     return new CallError(statusCode ? 'failed' : 'unreachable');
   }
 
+  /** Undefined if there is no such file, or none that the user may read. */
+  async function signedUrl({ bucket, path }: StoredFile): Promise<string | undefined> {
+    const token = await credentials.accessToken();
+    const { storage } = await network.supabase();
+    // Each upload asks first. For a list, a missing file is an answer and not a failed request.
+    const { data, error } = await storage.from(bucket).createSignedUrls([path], URL_SECONDS);
+    if (error) throw failure(token, error.statusCode);
+    return data[0]?.signedUrl ?? undefined;
+  }
+
   return {
-    /** Undefined if there is no such file, or none that the user may read. */
-    async signedUrl({ bucket, path }: StoredFile): Promise<string | undefined> {
-      const token = await credentials.accessToken();
-      const { storage } = await network.supabase();
-      // Each upload asks first. For a list, a missing file is an answer and not a failed request.
-      const { data, error } = await storage.from(bucket).createSignedUrls([path], URL_SECONDS);
-      if (error) throw failure(token, error.statusCode);
-      return data[0]?.signedUrl ?? undefined;
+    signedUrl,
+
+    /** Puts the file on the device, and gives its size. */
+    async download(file: StoredFile): Promise<number> {
+      const url = await signedUrl(file).catch((cause: unknown) => {
+        throw cause instanceof CallError ? cause : new CallError('unreachable', { cause });
+      });
+      if (!url) throw new Refusal('file_missing');
+      return device.download(file.id, url).catch(async (error: unknown) => {
+        throw (await serversFault(url).catch(() => undefined)) ?? error;
+      });
     },
 
     async upload(file: StoredFile, watch: Pick<UploadRequest, 'signal' | 'onProgress'>) {
@@ -59,4 +72,15 @@ export function openStorage(
       throw failure(token, statusCode);
     },
   };
+}
+
+/** Asks again after a failed download, since a phone's downloader does not give the answer. */
+async function serversFault(url: string) {
+  const response = await fetch(url, { headers: { range: 'bytes=0-0' } });
+  const body = await response.text();
+  if (response.ok) return undefined;
+  // Storage gives a 400, with the real status in the body.
+  if (response.status === 404 || /"statusCode":\s*"404"/.test(body))
+    return new Refusal('file_missing');
+  return new CallError(response.status === 429 ? 'busy' : 'failed');
 }

@@ -28,7 +28,8 @@ export class Health {
         try {
           const reply = await transport.call(name, args);
           this.putOff.delete(name);
-          if (vital && this.putOff.size === 0) this.set({ connection: 'online', hold: undefined });
+          if (vital && this.putOff.size === 0)
+            this.set({ connection: 'online', hold: undefined, serverFailing: undefined });
           return reply;
         } catch (error) {
           const { kind, hold } = error instanceof CallError ? error : new CallError('failed');
@@ -38,6 +39,7 @@ export class Health {
             this.set({
               connection: kind === 'outdated' || kind === 'busy' ? kind : 'offline',
               hold,
+              serverFailing: kind === 'failed',
             });
             for (const resolve of this.awaitingFailure.splice(0)) resolve();
           }

@@ -12,6 +12,8 @@ export interface SyncStatus {
   connection: 'connecting' | 'online' | 'busy' | 'offline' | 'outdated';
   /** Why the server is `busy`, if it has said. */
   hold?: string;
+  /** It is `offline` because the server answered with an error. */
+  serverFailing?: boolean;
   /** The device's store refused the last write. */
   storageFailing: boolean;
   /** The store has been closed, and perhaps emptied: only what is in memory is sure to be left. */

@@ -1,6 +1,7 @@
 import type { Attachment } from '@ttt/core/attachments/attachment';
 import { attachmentFile } from '@ttt/core/attachments/stored-file';
 import type { Message } from '@ttt/core/messages/tables';
+import { explainError } from '@ttt/core/refusals';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
@@ -31,7 +32,7 @@ export function ImageViewer({ message, image, onView }: ImageViewerProps) {
   const images = (message.attachments ?? []).filter(({ kind }) => kind === 'image');
   const index = images.indexOf(image);
   const file = attachmentFile(message, image);
-  const { uri, failed } = useImage(file.id, file);
+  const { uri, failed, error } = useImage(file.id, file);
   const { share } = useFileActions(file, image.file_name);
   const close = () => onView(undefined);
   const step = (by: number) => () => onView(images.at((index + by) % images.length)?.id);
@@ -61,7 +62,7 @@ export function ImageViewer({ message, image, onView }: ImageViewerProps) {
           {!uri && !failed && <ActivityIndicator aria-label="Loading" />}
           {failed && (
             <Text color="muted" centered>
-              This image is not on this device yet. It appears once the server can be reached.
+              {explainError(error)}
             </Text>
           )}
         </View>

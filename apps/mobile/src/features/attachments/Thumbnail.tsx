@@ -6,12 +6,15 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { Picture } from '../../platform/Picture';
 import { Icon } from '../../ui/Icon';
+import { spoken } from '../../ui/spoken';
+import { Text } from '../../ui/Text';
 import { createStyles, radius } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useImage } from './useImage';
 
 const TILE = { width: 116, height: 116 };
 const LONE_SIDE = 236;
+const LOST = 'Not on the server';
 
 interface ThumbnailProps {
   message: Message;
@@ -25,17 +28,22 @@ interface ThumbnailProps {
 /** Has its size before the image comes, so the list never shifts. */
 export function Thumbnail({ message, image, alone, ...touch }: ThumbnailProps) {
   const styles = useStyles();
-  const { uri, failed } = useImage(image.id, attachmentFile(message, image));
+  const { uri, failed, lost } = useImage(image.id, attachmentFile(message, image));
   const { width, height } = image;
   const shape = alone && width && height ? fitWithin({ width, height }, LONE_SIDE) : TILE;
   return (
     <Touchable
-      aria-label={`View ${image.file_name}`}
+      aria-label={spoken(`View ${image.file_name}`, lost && LOST)}
       feedback="fade"
       style={[styles.frame, shape]}
       {...touch}
     >
       {uri ? <Picture uri={uri} fit="cover" /> : <Icon icon={failed ? ImageOff : ImageIcon} />}
+      {lost && (
+        <Text variant="caption" color="muted" centered>
+          {LOST}
+        </Text>
+      )}
     </Touchable>
   );
 }

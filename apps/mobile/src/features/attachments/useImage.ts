@@ -1,4 +1,5 @@
 import type { StoredFile } from '@ttt/core/attachments/stored-file';
+import { Refusal } from '@ttt/core/sync/protocol';
 import type { View } from '@ttt/core/sync/view';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useSync } from '../sync/useClient';
@@ -12,31 +13,37 @@ const isOffline = (view: View) => view.status().connection === 'offline';
 export function useImage(id: string, source?: StoredFile) {
   const { client, cabinet } = useSync();
   const offline = useQuery(isOffline);
-  const [shown, setShown] = useState<{ id: string; uri?: string }>();
+  const [shown, setShown] = useState<{ id: string; uri?: string; error?: unknown }>();
   // Lists recycle their rows, so the state may be another image's.
   const current = shown?.id === id ? shown : undefined;
   const failed = current !== undefined && !current.uri;
+  const error = current?.error;
+  const lost = error instanceof Refusal;
   const [tries, setTries] = useState(0);
   const fetchIt = useEffectEvent(async () => source && client.files.fetch(source));
 
   useEffect(() => {
     let wanted = true;
-    const lending = fetchIt()
-      .then(() => cabinet.lend(id))
-      .catch(() => undefined);
-    void lending.then((lent) => wanted && setShown({ id, uri: lent?.uri }));
+    const lending = fetchIt().then(() => cabinet.lend(id));
+    lending.then(
+      ({ uri }) => wanted && setShown({ id, uri }),
+      (reason: unknown) => wanted && setShown({ id, error: reason }),
+    );
     return () => {
       wanted = false;
-      void lending.then((lent) => lent?.release());
+      lending.then(
+        (lent) => lent.release(),
+        () => {},
+      );
     };
     // oxlint-disable-next-line react/exhaustive-effect-dependencies -- `tries` asks for another run.
   }, [cabinet, id, tries]);
 
   useEffect(() => {
-    if (!failed || offline) return;
+    if (!failed || lost || offline) return;
     const timer = setTimeout(() => setTries(tries + 1), Math.min(250 * 2 ** tries, RETRY_MS));
     return () => clearTimeout(timer);
-  }, [failed, offline, tries]);
+  }, [failed, lost, offline, tries]);
 
-  return { uri: current?.uri, failed };
+  return { uri: current?.uri, failed, lost, error };
 }

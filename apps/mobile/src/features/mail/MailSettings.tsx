@@ -41,7 +41,7 @@ export function MailSettings({ workspace }: { workspace: { id: string; name: str
   useEffect(run, [run]);
   if (!me || (setup?.sends === false && !admin)) return null;
 
-  const notice = state === 'failed' ? OFFLINE : admin && setup && whatIsMissing(setup);
+  const notice = state === 'failed' ? NOT_LOADED : admin && setup && whatIsMissing(setup);
   return (
     <>
       <SectionTitle>Mail</SectionTitle>
@@ -76,7 +76,7 @@ export function MailSettings({ workspace }: { workspace: { id: string; name: str
   );
 }
 
-const OFFLINE = 'Showing your secret address needs a connection.';
+const NOT_LOADED = 'Your secret address could not be loaded from the server.';
 
 function whatIsMissing({ sends, address }: MailSetup) {
   if (!sends)

@@ -1,16 +1,38 @@
+import { threadAccess } from '@ttt/core/participants/tables';
+import type { View } from '@ttt/core/sync/view';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Lock from 'lucide-react-native/icons/lock';
 import { EmptyState } from '../../ui/EmptyState';
 import { Loading } from '../../ui/Loading';
 import type { Fetch } from '../sync/useFetch';
+import { useQuery } from '../sync/useQuery';
 
-export function MissingThread({ opening, onBack }: { opening: Fetch; onBack: () => void }) {
-  if (opening.state === 'done') {
+const LOST = {
+  title: 'You no longer have access',
+  message: 'This thread is private, and you are not in it any more.',
+};
+/** The same for a private thread and for none, so that a link does not tell which it is. */
+const UNKNOWN = {
+  title: 'This thread can’t be opened',
+  message: 'The link is wrong, or the thread is private. Ask whoever sent you here.',
+};
+
+const wasClosedToMe = (view: View, threadId: string) =>
+  view.get(threadAccess, threadId)?.granted === false;
+
+interface MissingThreadProps {
+  threadId: string;
+  opening: Fetch;
+  onBack: () => void;
+}
+
+export function MissingThread({ threadId, opening, onBack }: MissingThreadProps) {
+  const lost = useQuery(wasClosedToMe, threadId);
+  if (lost || opening.state === 'done') {
     return (
       <EmptyState
         icon={Lock}
-        title="You no longer have access"
-        message="This thread is private, or it no longer exists. Ask whoever sent you here."
+        {...(lost ? LOST : UNKNOWN)}
         action={{ label: 'Go back', onPress: onBack }}
       />
     );

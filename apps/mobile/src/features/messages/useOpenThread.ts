@@ -44,5 +44,7 @@ export function useOpenThread({ threadId, messageId }: ThreadAddress) {
     /** The list can be drawn where it should open. */
     ready: atHand && (!messageId || hasTarget || searched),
     targetId: hasTarget ? messageId : undefined,
+    /** The linked message was looked for, and is not there. */
+    lacksTarget: messageId !== undefined && !hasTarget && searched,
   };
 }

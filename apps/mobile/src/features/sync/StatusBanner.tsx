@@ -11,10 +11,15 @@ import { useSyncStatus } from './useQuery';
 /** The worst thing that is wrong with the device or the connection, if anything is. */
 export function StatusBanner() {
   const client = useClient();
-  const { connection, hold, storageFailing, storageLost } = useSyncStatus();
+  const { connection, hold, serverFailing, storageFailing, storageLost } = useSyncStatus();
 
   async function retry() {
-    if (!(await client.refresh())) showToast('The server still can’t be reached.');
+    if (!(await client.refresh()))
+      showToast(
+        client.view.status().serverFailing
+          ? 'The server still has a problem.'
+          : 'The server still can’t be reached.',
+      );
   }
 
   if (storageLost) {
@@ -36,7 +41,7 @@ export function StatusBanner() {
     return <Banner flush tone="warning" icon={Hourglass} message={message} />;
   }
   if (connection === 'offline') {
-    const message = 'You’re offline. Changes will be sent later.';
+    const message = `${serverFailing ? 'The server has a problem' : 'You’re offline'}. Changes will be sent later.`;
     return (
       <Banner flush icon={CloudOff} message={message} action={{ label: 'Retry', onPress: retry }} />
     );

@@ -52,7 +52,7 @@ export function SentInvites({ members }: { members: Member[] }) {
         <ListRow
           icon={RotateCw}
           title="Invites could not be loaded"
-          subtitle="This needs a connection. Tap to try again."
+          subtitle="Tap to try again."
           onPress={reload}
         />
       )}

@@ -8,7 +8,7 @@ import { Screen } from '../../ui/Screen';
 import { FirstLoad } from '../sync/FirstLoad';
 import { SyncBanner } from '../sync/SyncBanner';
 import { useQuery } from '../sync/useQuery';
-import { isShutOut, onlyWorkspaceId, openWorkspace } from './access';
+import { exclusionFrom, onlyWorkspaceId, openWorkspace } from './access';
 import { useCurrentWorkspace } from './current-workspace';
 import { useMyInvites } from './useMyInvites';
 import { useOpenTabs } from './useOpenTabs';
@@ -57,15 +57,17 @@ function Inside({ workspaceId, children }: GateProps) {
   const navigation = useNavigation();
   const openTabs = useOpenTabs();
   const workspace = useQuery(openWorkspace, workspaceId);
-  const shutOut = useQuery(isShutOut, workspaceId);
+  const exclusion = useQuery(exclusionFrom, workspaceId);
 
-  if (shutOut) {
+  if (exclusion) {
     return (
       <Screen>
         <SyncBanner />
         <EmptyState
           icon={Lock}
-          title="You no longer have access"
+          title={
+            exclusion === 'removed' ? 'You no longer have access' : 'This workspace can’t be opened'
+          }
           message="You are not a member of this workspace. One of its admins can invite you."
           action={{ label: 'Go to your workspaces', onPress: () => openTabs(null) }}
         />

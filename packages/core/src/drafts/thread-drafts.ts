@@ -2,11 +2,17 @@ import { z } from 'zod';
 import type { DraftFile } from '../attachments/attachment.ts';
 import type { HeldFile } from '../attachments/held-files.ts';
 import { NOTHING_TYPED, typedText, type Typed } from '../mentions/typed.ts';
+import type { Thread } from '../threads/tables.ts';
 
 const home = z.object({ workspace_id: z.string(), thread_id: z.string() });
 
 /** Where a draft was typed, which is still known once the device has lost that thread. */
 export type DraftHome = z.output<typeof home>;
+
+export const homeOf = (thread: Pick<Thread, 'id' | 'workspace_id'>): DraftHome => ({
+  workspace_id: thread.workspace_id,
+  thread_id: thread.id,
+});
 
 /** A reply, a Send back's reason or an edit, as it is stored. Release 0.1.0 stored only the text. */
 export const storedDraft = typedText.extend({

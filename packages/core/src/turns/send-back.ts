@@ -2,9 +2,11 @@ import { z } from 'zod';
 import { mentions } from '../mentions/schema.ts';
 import { fits, sendMessage, storedBody } from '../messages/mutations.ts';
 import { defineMutation } from '../sync/mutation.ts';
+import type { View } from '../sync/view.ts';
 import { id } from '../text.ts';
 import { decideStatus, decision, inThread, setStatus } from '../threads/mutations.ts';
-import { threads } from '../threads/tables.ts';
+import { threads, type Thread } from '../threads/tables.ts';
+import { isDelegatedBy } from './queries.ts';
 
 export const MISSING_REASON = 'Say what is still to do.';
 
@@ -25,3 +27,7 @@ export const sendBackThread = defineMutation({
       sendMessage.predict?.(draft, args, context);
   },
 });
+
+/** Whoever signs a thread off can send it back, unless that would be to themselves. */
+export const offersSendBack = (view: View, thread: Thread) =>
+  thread.status === 'resolved' && isDelegatedBy(thread, view.userId);

@@ -1,7 +1,8 @@
 import type { DraftFile } from '@ttt/core/attachments/attachment';
 import { replyDraftKey } from '@ttt/core/drafts/drafts';
+import { homeOf } from '@ttt/core/drafts/thread-drafts';
 import type { Written } from '@ttt/core/mentions/predict';
-import { joined, NOTHING_TYPED, written } from '@ttt/core/mentions/typed';
+import { joined, written } from '@ttt/core/mentions/typed';
 import { body, optionalBody } from '@ttt/core/messages/mutations';
 import { characterCount } from '@ttt/core/text';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
@@ -34,8 +35,7 @@ export function Composer({ workspaceId, threadId, onSend }: ComposerProps) {
   const cramped = useCramped();
   const input = useRef<TextInputInstance>(null);
   const draft = useDraft(replyDraftKey(threadId), {
-    workspace_id: workspaceId,
-    thread_id: threadId,
+    home: homeOf({ id: threadId, workspace_id: workspaceId }),
   });
   const files = useDraftFiles(replyDraftKey(threadId));
   const mentions = useMentions({ input, ...draft });
@@ -51,7 +51,7 @@ export function Composer({ workspaceId, threadId, onSend }: ComposerProps) {
     if (!(attached.length > 0 ? optionalBody : body).safeParse(typed.text).success) return;
     // The message goes to the store before its draft leaves it.
     const saved = onSend(written(typed), attached);
-    draft.write(NOTHING_TYPED);
+    draft.discard();
     input.current?.focus();
     if (!(await saved)) draft.write(joined(typed, draft.current(), '\n'));
   }

@@ -13,6 +13,7 @@ import { MentionList } from '../mentions/MentionList';
 import { useMentions } from '../mentions/useMentions';
 import { useAskToAdd } from '../participants/useAskToAdd';
 import { useClient } from '../sync/useClient';
+import { EditConflict } from './EditConflict';
 import { useDraft } from './useDraft';
 
 interface EditSheetProps {
@@ -26,15 +27,22 @@ interface EditSheetProps {
 export function EditSheet({ message, onSave, onClose }: EditSheetProps) {
   const original = typedFrom(message, namesIn(useClient().view, message.workspace_id).nameOf);
   const { workspace_id, thread_id } = message;
-  const draft = useDraft(editDraftKey(message.id), { workspace_id, thread_id }, original);
+  const draft = useDraft(
+    editDraftKey(message.id),
+    { home: { workspace_id, thread_id }, base: message.body },
+    original,
+  );
   const input = useRef<TextInputInstance>(null);
   const mentions = useMentions({ input, ...draft });
   const { admit, question } = useAskToAdd('save');
   const changed = !isSame(draft.typed, original);
+  // A draft from release 0.1.0 has no base, so any edit may be newer than it.
+  const overtaken =
+    draft.base === undefined ? message.edited_at !== null : draft.base !== message.body;
   const { error } = (message.attachments ? optionalBody : body).safeParse(draft.typed.text);
 
   function finish() {
-    draft.write(original);
+    draft.discard();
     onClose();
   }
 
@@ -42,7 +50,25 @@ export function EditSheet({ message, onSave, onClose }: EditSheetProps) {
     if (error) return;
     if (!changed) return finish();
     const text = written(draft.typed);
-    if ((await admit(message.thread_id, text.mentions)) && (await onSave(text))) finish();
+    if (!(await admit(thread_id, text.mentions))) return;
+    // The edit goes to the store before its draft leaves it.
+    const saved = onSave(text);
+    draft.discard();
+    if (await saved) onClose();
+    else draft.write(draft.typed);
+  }
+
+  if (changed && overtaken) {
+    return (
+      <Sheet title="Edit message" onClose={onClose}>
+        <EditConflict
+          current={original.text}
+          draft={draft.typed.text}
+          onKeepCurrent={draft.discard}
+          onKeepDraft={() => draft.write(draft.typed)}
+        />
+      </Sheet>
+    );
   }
 
   return (

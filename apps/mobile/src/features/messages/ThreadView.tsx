@@ -13,11 +13,13 @@ import { attempt } from '../sync/attempt';
 import { useClient } from '../sync/useClient';
 import { SyncBanner } from '../sync/SyncBanner';
 import { ThreadHeader } from '../threads/ThreadHeader';
+import { ReasonDraftNotice } from '../turns/ReasonDraftNotice';
 import { SendBackSheet } from '../turns/SendBackSheet';
 import { TurnBar } from '../turns/TurnBar';
 import { Composer } from './Composer';
 import { Conversation } from './Conversation';
 import type { MessageListHandle } from './MessageList';
+import { MissingMessage } from './MissingMessage';
 import { MissingThread } from './MissingThread';
 import { useOpenThread, type ThreadAddress } from './useOpenThread';
 
@@ -26,9 +28,9 @@ export function ThreadView({ onBack, ...address }: ThreadAddress & { onBack: () 
   const client = useClient();
   const insets = useSafeAreaInsets();
   const list = useRef<MessageListHandle>(null);
-  const { thread, opening, ready, targetId } = useOpenThread(address);
+  const { thread, opening, ready, targetId, lacksTarget } = useOpenThread(address);
   const short = useShort();
-  // Held here, so that neither a colleague's change nor a resize takes a half-typed reason away.
+  // Held here, so that neither a colleague's change nor a resize closes the sheet.
   const [sendingBack, setSendingBack] = useState(false);
 
   if (!thread) {
@@ -36,7 +38,7 @@ export function ThreadView({ onBack, ...address }: ThreadAddress & { onBack: () 
       <>
         <Header title="Thread" onBack={onBack} />
         <SyncBanner />
-        <MissingThread opening={opening} onBack={onBack} />
+        <MissingThread threadId={address.threadId} opening={opening} onBack={onBack} />
       </>
     );
   }
@@ -52,13 +54,20 @@ export function ThreadView({ onBack, ...address }: ThreadAddress & { onBack: () 
       showToast('Saved. It will be sent when you are back online.');
     return true;
   };
-  const turnBar = <TurnBar thread={thread} onSendBack={() => setSendingBack(true)} />;
+  const openSendBack = () => setSendingBack(true);
+  const turnBar = (
+    <>
+      <TurnBar thread={thread} onSendBack={openSendBack} />
+      {!sendingBack && <ReasonDraftNotice thread={thread} onContinue={openSendBack} />}
+    </>
+  );
 
   return (
     <KeyboardAvoider bottomInset={insets.bottom}>
       <ToastsBelow>
         <ThreadHeader thread={thread} onBack={onBack} />
         <SyncBanner />
+        {lacksTarget && <MissingMessage opening={opening} />}
       </ToastsBelow>
       {ready ? (
         // A linked message that comes late, after a reconnection, still gets shown.

@@ -16,6 +16,7 @@ import { Touchable, type TouchableProps } from '../../ui/Touchable';
 import { useCramped } from '../../ui/useCramped';
 import { statusLook } from './status-look';
 import { UnsentMark, unsentLabel } from './UnsentMark';
+import { useHasDraft } from './useHasDraft';
 
 interface ThreadRowProps {
   summary: ThreadSummary;
@@ -33,6 +34,7 @@ export const ThreadRow = memo(function ThreadRow({
 }: ThreadRowProps) {
   const styles = useStyles();
   const { id, subject, status, unread, snippet, person, parties, unsent } = summary;
+  const hasDraft = useHasDraft(id);
   const cramped = useCramped();
   const time = shortTime(summary.activeAt, today);
   const note = rowNote(summary, today);
@@ -40,7 +42,7 @@ export const ThreadRow = memo(function ThreadRow({
   const awaited = status === 'resolved' && summary.turn?.mine === false;
   const label = spoken(
     subject,
-    aside(summary.private && 'private', unread && 'unread'),
+    aside(summary.private && 'private', unread && 'unread', hasDraft && 'draft'),
     unsent ? unsentLabel[unsent] : time,
     snippet,
     statusLabel[status],
@@ -61,6 +63,11 @@ export const ThreadRow = memo(function ThreadRow({
           >
             {subject}
           </Text>
+          {hasDraft && (
+            <Text variant="caption" color="accent" weight="semibold">
+              Draft
+            </Text>
+          )}
           {unsent ? (
             <UnsentMark state={unsent} />
           ) : (

@@ -1,5 +1,6 @@
 import { changeStatus } from '@ttt/core/threads/actions';
 import type { Thread } from '@ttt/core/threads/tables';
+import { offersSendBack } from '@ttt/core/turns/send-back';
 import { forHowLong } from '@ttt/core/turns/wording';
 import { View } from 'react-native';
 import { hapticTick } from '../../platform/haptics';
@@ -10,6 +11,7 @@ import { useShort } from '../../ui/useCramped';
 import { useMinute } from '../../ui/useMinute';
 import { attempt } from '../sync/attempt';
 import { useClient } from '../sync/useClient';
+import { useQuery } from '../sync/useQuery';
 
 interface SignOffBarProps {
   thread: Thread;
@@ -22,6 +24,7 @@ export function SignOffBar({ thread, since, onSendBack }: SignOffBarProps) {
   const client = useClient();
   const now = useMinute();
   const short = useShort();
+  const canSendBack = useQuery(offersSendBack, thread);
   const finish = async () => {
     if (await attempt(changeStatus(client, thread, 'finished'))) hapticTick();
   };
@@ -38,7 +41,9 @@ export function SignOffBar({ thread, since, onSendBack }: SignOffBarProps) {
         )}
       </View>
       <View style={styles.buttons}>
-        <Button label="Send back" variant="secondary" compact onPress={onSendBack} />
+        {canSendBack && (
+          <Button label="Send back" variant="secondary" compact onPress={onSendBack} />
+        )}
         <Button label="Finish" compact onPress={finish} />
       </View>
     </View>

@@ -50,7 +50,7 @@ export function threadSummaries(view: View, filter: ThreadFilter): ThreadSummary
       person: { id: personId, name: names.nameOf(personId) },
       parties: describeParties(thread, names),
       due_on: thread.due_on,
-      turn: turnOf(view, thread),
+      turn: turnOf(view, thread, names),
       delegated: isDelegatedBy(thread, view.userId),
       unsent: unsent.get(id),
     };

@@ -1,7 +1,8 @@
 import { millis } from '../instants.ts';
+import { namesIn } from '../messages/names.ts';
 import type { View } from '../sync/view.ts';
 import { threads, type Thread } from '../threads/tables.ts';
-import { memberOf, nameOf } from '../workspaces/queries.ts';
+import { memberOf } from '../workspaces/queries.ts';
 import { threadOpenings } from './tables.ts';
 
 const NUDGE_GAP_MS = 24 * 3_600_000;
@@ -30,13 +31,17 @@ const canRead = (view: View, thread: Thread, userId: string) =>
 export const overseerOf = (view: View, thread: Thread) =>
   canRead(view, thread, thread.created_by) ? thread.created_by : thread.assignee_id;
 
-export function turnOf(view: View, thread: Thread): Turn | undefined {
+export function turnOf(
+  view: View,
+  thread: Thread,
+  names = namesIn(view, thread.workspace_id),
+): Turn | undefined {
   if (thread.status === 'finished') return undefined;
   const working = thread.status === 'in_progress';
   const userId = working ? thread.assignee_id : overseerOf(view, thread);
   return {
     userId,
-    name: nameOf(memberOf(view, thread.workspace_id, userId)),
+    name: names.nameOf(userId),
     mine: userId === view.userId,
     since: Math.max(millis(thread.status_changed_at), working ? millis(thread.reassigned_at) : 0),
     unseen:

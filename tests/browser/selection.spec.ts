@@ -48,7 +48,7 @@ test.describe('on a desktop', () => {
     signIn,
   }) => {
     const ben = await signIn(ops.ben);
-    await checkbox(ben, 'Quote for client').click();
+    await checkbox(ben, 'Quote for client').press('Enter');
     await row(ben, 'Fire drill').click({ modifiers: ['Shift'] });
     await expect(checkbox(ben, 'Stock count')).toBeChecked();
     await expect.poll(() => hasDesktopCode(ben)).toBe(true);

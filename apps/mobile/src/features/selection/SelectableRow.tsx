@@ -25,7 +25,9 @@ interface SelectableRowProps {
   actionsOf: (summary: ThreadSummary) => RowActions;
 }
 
-const heldKeys = ({ nativeEvent }: GestureResponderEvent) => nativeEvent as Partial<MouseEvent>;
+/** For Enter, react-native-web gives the browser's own event, which has no `nativeEvent`. */
+const heldKeys = (event?: GestureResponderEvent) =>
+  (event?.nativeEvent ?? event ?? {}) as Partial<MouseEvent>;
 
 /** A thread's row, which can be swiped or held, and whose avatar turns into a checkbox. */
 export const SelectableRow = memo(function SelectableRow(props: SelectableRowProps) {
@@ -36,7 +38,7 @@ export const SelectableRow = memo(function SelectableRow(props: SelectableRowPro
   const [focused, setFocused] = useState(false);
 
   function onPress(event?: GestureResponderEvent) {
-    const { shiftKey, ctrlKey, metaKey } = event ? heldKeys(event) : ({} as Partial<MouseEvent>);
+    const { shiftKey, ctrlKey, metaKey } = heldKeys(event);
     if (selecting || shiftKey || ctrlKey || metaKey) onTick(summary.id, shiftKey);
     else onOpen(summary.id);
   }

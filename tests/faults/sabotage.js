@@ -59,6 +59,18 @@ const SABOTAGES = [
     edits: [['predict(draft,', 'forgotten(draft,']],
     test: ['vitest', '--', 'tests/sync/predictions.test.ts'],
   },
+  {
+    name: 'which tab is shown',
+    file: 'apps/mobile/src/navigation/Tabs.tsx',
+    edits: [
+      ['import type { NavigationState }', 'import { useNavigationState, type NavigationState }'],
+      [
+        'use(CurrentTabContext) === routeKey',
+        'useNavigationState(({ routes, index }) => routes[index]?.key === routeKey)',
+      ],
+    ],
+    test: ['wander'],
+  },
 ];
 
 await launch(async () => {

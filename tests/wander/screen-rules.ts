@@ -63,8 +63,11 @@ export const workspaceNameIn = ({ controls }: Sight) =>
 /** What one step may and may not do to the screen. */
 export function checkChange(step: Step, before: Sight, after: Sight) {
   const [path, pathBefore] = [after, before].map(({ address }) => address.split('?')[0]);
-  if (step.act === 'back' && before.sheets.length > 0)
-    mustHold('Back closes a sheet', after.sheets.length < before.sheets.length, after.sheets);
+  if (step.act === 'back' && before.sheets.length > 0) {
+    const asks = [before, after].map((sight) => has(sight, 'Discard'));
+    const closed = after.sheets.length < before.sheets.length;
+    mustHold('Back closes a sheet, or asks first', closed || asks[0] !== asks[1], after.sheets);
+  }
   if (step.act === 'reload' || step.act === 'resize')
     mustEqual(`A ${step.act} keeps the place`, path, pathBefore);
 }

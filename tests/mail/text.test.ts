@@ -29,6 +29,7 @@ test.for([
   ],
   ['a power', '10<sup>3</sup> by the 5<sup>th</sup>', '10^3 by the 5th'],
   ['Gmail’s emoji', 'Yes <img alt="👍" src="https://fonts.example/1f44d.png">', 'Yes 👍'],
+  ['a page that starts hidden', '<body style="visibility:hidden">Yes</body>', 'Yes'],
   ['text after the body', '<html><body><p>Yes</p></body></html>And no', 'Yes\n\nAnd no'],
   ...[
     'style="display: none !important"',

@@ -23,13 +23,16 @@ const isHidden = (element: DomNode) =>
   /(^|\s)pre-?header(\s|$)/i.test(attribute(element, 'class')) ||
   HIDDEN_STYLES.some((style) => style.test(styleOf(element)));
 
+/** Some templates hide the whole page until a style sheet shows it. */
+const isPage = ({ name }: DomNode) => name === 'html' || name === 'body';
+
 const isStruck = (element: DomNode) =>
   STRUCK_TAGS.includes(element.name ?? '') || styleOf(element).includes('line-through');
 
 /** Takes out what no reader sees, such as a preheader, and marks struck-out text for `sayStruck`. */
 export function applyStyles(parent: DomNode, struck = false, depth = 0) {
   if (depth > MOST_DEPTH) return;
-  parent.children = parent.children.filter((node) => !isHidden(node));
+  parent.children = parent.children.filter((node) => isPage(node) || !isHidden(node));
   for (const node of parent.children) {
     if (node.type === 'tag') applyStyles(node, struck || isStruck(node), depth + 1);
     else if (struck && node.data) node.data = node.data.replace(/\S(.*\S)?/s, `${STRUCK}$&${END}`);

@@ -1,3 +1,4 @@
+import { shownFiles } from '@ttt/core/attachments/attachment';
 import { editDraftKey } from '@ttt/core/drafts/drafts';
 import type { Written } from '@ttt/core/mentions/predict';
 import { isSame, typedFrom, written } from '@ttt/core/mentions/typed';
@@ -39,7 +40,9 @@ export function EditSheet({ message, onSave, onClose }: EditSheetProps) {
   // A draft from release 0.1.0 has no base, so any edit may be newer than it.
   const overtaken =
     draft.base === undefined ? message.edited_at !== null : draft.base !== message.body;
-  const { error } = (message.attachments ? optionalBody : body).safeParse(draft.typed.text);
+  const { error } = (shownFiles(message.attachments).length > 0 ? optionalBody : body).safeParse(
+    draft.typed.text,
+  );
 
   function finish() {
     draft.discard();

@@ -115,7 +115,7 @@ test('devices that were ahead of the backup recover, and keep their outbox and d
 
   expect(await bodiesIn(restored, thread.id)).toEqual(['The invoice', ...typed]);
   expect(ana.view.get(threads, lostId)).toBeUndefined();
-  const kept = ben.view.outbox().map((entry) => [entry.state, ben.client.textOf(entry)]);
+  const kept = ben.view.outbox().map((entry) => [entry.state, entry.args.body]);
   expect(kept).toEqual([['failed', 'to a thread that is gone']]);
   expect(ben.client.drafts.get('reply/1')).toBe('half a thou');
   await expectCurrentEverywhere(ana);

@@ -3,7 +3,7 @@ import type { Rows } from '../sync/row-index.ts';
 import type { SendState } from '../sync/send-machine.ts';
 import type { View } from '../sync/view.ts';
 import { threads } from '../threads/tables.ts';
-import { sendBackThread } from '../turns/send-back.ts';
+import { sendBackThread } from '../turns/mutations.ts';
 import { sendMessage } from './mutations.ts';
 import { sentMessage } from './predict.ts';
 import { messages, type Message } from './tables.ts';
@@ -13,7 +13,7 @@ export interface ConversationItem {
   message: Message;
   /** `queued` and `sending` both read "Sending". */
   delivery: SendState;
-  /** For a failed message: the outbox entry to retry or discard, and why it failed. */
+  /** For a failed message: its outbox entry, and why it failed. */
   failure?: { entryId: string; refusal: string | undefined };
 }
 

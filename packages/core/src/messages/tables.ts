@@ -25,6 +25,9 @@ export type Message = RowOf<
   { event: ThreadEvent | null; attachments: Attachment[] | null; reactions: Reactions | null }
 >;
 
+/** As much of a message as it takes to show its files. */
+export type WithFiles = Pick<Message, 'id' | 'thread_id' | 'workspace_id' | 'attachments'>;
+
 export type Preview = Pick<Message, 'id' | 'author_id' | 'event' | 'deleted'> & {
   snippet: string;
   mention_ids?: string[];

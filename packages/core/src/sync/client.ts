@@ -3,7 +3,14 @@ import { Health } from './health.ts';
 import { liveQuery, type LiveQuery } from './live-query.ts';
 import type { Model, Mutation, MutationNamed } from './mutation.ts';
 import { Outbox, type OutboxEntry } from './outbox.ts';
-import { Refusal, type RpcArgs, type RpcName, type Transport, type WireRow } from './protocol.ts';
+import {
+  Refusal,
+  SERVER_ERROR,
+  type RpcArgs,
+  type RpcName,
+  type Transport,
+  type WireRow,
+} from './protocol.ts';
 import { push, Pusher, type Prepare } from './pusher.ts';
 import { Replica } from './replica.ts';
 import { ServerClock } from './server-clock.ts';
@@ -41,9 +48,9 @@ export class SyncClient {
   readonly view: View;
   /** The device's store, whose failures show in the view's status. */
   readonly store: LocalStore;
+  readonly mutationNamed: MutationNamed;
   private readonly health: Health;
   private readonly transport: Transport;
-  private readonly mutationNamed: MutationNamed;
   private readonly serverClock: ServerClock;
   private readonly keeper: ViewKeeper;
   private readonly replica: Replica;
@@ -169,16 +176,23 @@ export class SyncClient {
   }
 
   retry(entryId: string): Promise<void> {
-    return this.outbox.retry(entryId, this.newId());
+    return this.retryAll([entryId], ({ args }) => args);
   }
 
-  discard(entryId: string): Promise<void> {
-    return this.outbox.remove([entryId]);
+  /** Sends entries again, in order. `revise` gives each one's arguments, or undefined to drop it. */
+  retryAll(entryIds: string[], revise: (entry: OutboxEntry) => unknown): Promise<void> {
+    const at = this.now();
+    return this.outbox.retry(entryIds, (entry) => {
+      const args = revise(entry);
+      // The server remembers a refusal of the old id, so the new try needs a new one. An entry with
+      // no outcome keeps its id, since the server may have applied it after all.
+      const id = entry.refusal === SERVER_ERROR ? entry.id : this.newId();
+      return args === undefined ? undefined : { id, args, at };
+    });
   }
 
-  /** What the user typed into an outbox entry, if anything. */
-  textOf({ name, args }: Change): string | undefined {
-    return this.mutationNamed(name)?.text?.(args);
+  discard(...entryIds: string[]): Promise<void> {
+    return this.outbox.remove(entryIds);
   }
 
   /** Asks the server. Fails with a `CallError`. */

@@ -1,5 +1,4 @@
 import type { Mutation } from './mutation.ts';
-import { SERVER_ERROR } from './protocol.ts';
 import { nextSendState, type SendEvent, type SendState } from './send-machine.ts';
 import type { LocalStore, StoredRecord } from './store.ts';
 
@@ -76,23 +75,20 @@ export class Outbox {
   }
 
   /**
-   * The server remembers a refusal of the old id, so the new try needs a new one. An entry with no
-   * outcome keeps its id, since the server may have applied it after all.
+   * Queues these entries afresh, in one write. `renew` gives each one's new fields, or undefined to
+   * drop it. Entries that are on their way are left alone.
    */
-  async retry(id: string, newId: string) {
-    const failed = this.entries.find((entry) => entry.id === id && entry.state === 'failed');
-    if (!failed) return;
-    const { refusal, ...entry } = failed;
-    await this.append(
-      [
-        {
-          ...entry,
-          id: refusal === SERVER_ERROR ? id : newId,
-          state: nextSendState(entry.state, 'retry'),
-        },
-      ],
-      failed,
+  async retry(ids: string[], renew: (entry: OutboxEntry) => Partial<NewEntry> | undefined) {
+    const waiting = this.entries.filter(
+      ({ id, state }) => ids.includes(id) && (state === 'failed' || state === 'queued'),
     );
+    if (!waiting.some(({ state }) => state === 'failed')) return;
+    const renewed = waiting.flatMap((old) => {
+      const { refusal, state, ...entry } = old;
+      const fields = renew(old);
+      return fields ? { ...entry, ...fields, state: nextSendState(state, 'retry') } : [];
+    });
+    await this.append(renewed, waiting);
   }
 
   signal(ids: string[], event: SendEvent) {
@@ -127,7 +123,7 @@ export class Outbox {
     this.stopWatching();
   }
 
-  private async append(unordered: Omit<OutboxEntry, 'order'>[], replaced?: OutboxEntry) {
+  private async append(unordered: Omit<OutboxEntry, 'order'>[], replaced: OutboxEntry[] = []) {
     // Later than every entry known here even if the clock went back, and by time across tabs.
     const first = Math.max((this.entries.at(-1)?.order ?? 0) + 1, unordered[0]?.at ?? 0);
     const added = unordered.map((entry, index) => ({ ...entry, order: first + index }));
@@ -135,15 +131,15 @@ export class Outbox {
 
     for (const id of ids) this.unsaved.add(id);
     const saved = this.write([], () => ({
-      remove: replaced ? [keyOf(replaced.id)] : [],
+      remove: replaced.map(({ id }) => keyOf(id)),
       put: added.map(recordOf),
     }));
-    this.set([...this.entries.filter((entry) => entry !== replaced), ...added]);
+    this.set([...this.entries.filter((entry) => !replaced.includes(entry)), ...added]);
     try {
       await saved;
     } catch (error) {
       const others = this.entries.filter(({ id }) => !ids.includes(id));
-      this.entries = replaced ? [replaced, ...others] : others;
+      this.entries = [...replaced, ...others];
       throw error;
     } finally {
       for (const id of ids) this.unsaved.delete(id);

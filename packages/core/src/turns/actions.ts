@@ -5,9 +5,8 @@ import { change, type SyncClient } from '../sync/client.ts';
 import { multilineText } from '../text.ts';
 import { decisionOn } from '../threads/actions.ts';
 import { threads, type Thread } from '../threads/tables.ts';
-import { markOpened, nudge } from './mutations.ts';
+import { markOpened, MISSING_REASON, nudge, sendBackThread } from './mutations.ts';
 import { turnOf, wasJustNudged } from './queries.ts';
-import { MISSING_REASON, sendBackThread } from './send-back.ts';
 
 export const sendBackReason = multilineText({
   min: 1,

@@ -80,3 +80,7 @@ export const recentNudges = (thread: Thread, now: number) =>
 
 export const wasJustNudged = (thread: Thread, userId: string, now: number) =>
   recentNudges(thread, now).some(({ user_id }) => user_id === userId);
+
+/** Whoever signs a thread off can send it back, unless that would be to themselves. */
+export const offersSendBack = (view: View, thread: Thread) =>
+  thread.status === 'resolved' && isDelegatedBy(thread, view.userId);

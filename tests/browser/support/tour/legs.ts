@@ -153,7 +153,7 @@ const threads: Place[] = [
     route: 'unsent',
     stops: {
       UnsentScreen: [see('ten o’clock')],
-      'UnsentScreen, discarding': ['Discard', opens('Discard this text?')],
+      'UnsentActions, discarding': ['Discard', opens('Discard this text?')],
     },
   },
   { route: 'settings', stops: { SignOutButton: ['Sign out', opens(/^Sign out and lose/)] } },

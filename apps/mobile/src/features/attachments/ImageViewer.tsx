@@ -1,6 +1,6 @@
 import type { Attachment } from '@ttt/core/attachments/attachment';
 import { attachmentFile } from '@ttt/core/attachments/stored-file';
-import type { Message } from '@ttt/core/messages/tables';
+import type { WithFiles } from '@ttt/core/messages/tables';
 import { explainError } from '@ttt/core/refusals';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -19,7 +19,7 @@ import { useFileActions } from './useFileActions';
 import { useImage } from './useImage';
 
 interface ImageViewerProps {
-  message: Message;
+  message: WithFiles;
   image: Attachment;
   /** Shows another image, or with none closes the viewer. */
   onView: (id: string | undefined) => void;

@@ -1,6 +1,6 @@
 import { shownFiles, type Attachment } from '@ttt/core/attachments/attachment';
 import { attachmentFile } from '@ttt/core/attachments/stored-file';
-import type { Message } from '@ttt/core/messages/tables';
+import type { WithFiles } from '@ttt/core/messages/tables';
 import { ActivityIndicator, View } from 'react-native';
 import { createStyles, radius, space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
@@ -11,10 +11,10 @@ import { UploadStatus } from './UploadStatus';
 import { useFileActions } from './useFileActions';
 
 interface MessageFilesProps {
-  message: Message;
+  message: WithFiles;
   sending: boolean;
   onView: (imageId: string) => void;
-  onLongPress: () => void;
+  onLongPress?: () => void;
 }
 
 export function MessageFiles({ message, sending, onView, onLongPress }: MessageFilesProps) {
@@ -45,7 +45,11 @@ export function MessageFiles({ message, sending, onView, onLongPress }: MessageF
   );
 }
 
-export function Document(props: { message: Message; file: Attachment; onLongPress?: () => void }) {
+export function Document(props: {
+  message: WithFiles;
+  file: Attachment;
+  onLongPress?: () => void;
+}) {
   const { message, file, onLongPress } = props;
   const styles = useStyles();
   const { busy, open, share } = useFileActions(attachmentFile(message, file), file.file_name);

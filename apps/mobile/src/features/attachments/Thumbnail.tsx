@@ -1,7 +1,7 @@
 import type { Attachment } from '@ttt/core/attachments/attachment';
 import { fitWithin } from '@ttt/core/attachments/limits';
 import { attachmentFile } from '@ttt/core/attachments/stored-file';
-import type { Message } from '@ttt/core/messages/tables';
+import type { WithFiles } from '@ttt/core/messages/tables';
 import ImageIcon from 'lucide-react-native/icons/image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { Picture } from '../../platform/Picture';
@@ -17,12 +17,12 @@ const LONE_SIDE = 236;
 const LOST = 'Not on the server';
 
 interface ThumbnailProps {
-  message: Message;
+  message: WithFiles;
   image: Attachment;
   /** A lone image keeps its shape; several are square tiles. */
   alone: boolean;
   onPress: () => void;
-  onLongPress: () => void;
+  onLongPress?: () => void;
 }
 
 /** Has its size before the image comes, so the list never shifts. */

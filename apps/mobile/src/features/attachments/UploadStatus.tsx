@@ -1,5 +1,5 @@
 import { sendMessage } from '@ttt/core/messages/mutations';
-import type { Message } from '@ttt/core/messages/tables';
+import type { WithFiles } from '@ttt/core/messages/tables';
 import { entriesOf } from '@ttt/core/sync/outbox';
 import type { View as SyncView } from '@ttt/core/sync/view';
 import { useSyncExternalStore } from 'react';
@@ -18,7 +18,7 @@ const queuedSend = (view: SyncView, messageId: string) =>
   );
 
 /** How far an unsent message's files have got, with ways to hurry or stop it. */
-export function UploadStatus({ message }: { message: Message }) {
+export function UploadStatus({ message }: { message: WithFiles }) {
   const styles = useStyles();
   const client = useClient();
   const { uploads } = client.files;

@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { useSeenActivity } from '../activity/useSeenActivity';
 import { ImageViewer } from '../attachments/ImageViewer';
 import { AudienceNote } from '../participants/AudienceNote';
-import { attempt } from '../sync/attempt';
 import { useClient } from '../sync/useClient';
 import { useQuery } from '../sync/useQuery';
 import { FetchNotice } from '../../ui/FetchNotice';
@@ -50,7 +49,6 @@ export function Conversation({ thread, targetId, opening, list, footer }: Conver
   const openMenu = useCallback((id: string, step: MenuStep = 'menu') => setMenu({ id, step }), []);
   const [viewedId, setViewedId] = useState<string>();
   const viewed = viewedId && findImage(rows, viewedId);
-  const retry = useCallback((entryId: string) => attempt(client.retry(entryId)), [client]);
 
   if (rows.length === 0)
     return (
@@ -82,7 +80,6 @@ export function Conversation({ thread, targetId, opening, list, footer }: Conver
         onInSight={setInSight}
         onMenu={openMenu}
         onView={setViewedId}
-        onRetry={retry}
       />
       {!hasLatest && opening.state === 'failed' && (
         <FetchNotice what="the latest messages" failed onRetry={opening.run} />

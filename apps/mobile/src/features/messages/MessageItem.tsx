@@ -20,7 +20,6 @@ import type { MenuStep } from './MessageMenu';
 export interface MessageActions {
   onMenu: (messageId: string, step?: MenuStep) => void;
   onView: (imageId: string) => void;
-  onRetry: (entryId: string) => void;
 }
 
 interface MessageItemProps extends MessageActions {
@@ -28,7 +27,7 @@ interface MessageItemProps extends MessageActions {
   highlighted: boolean;
 }
 
-export function MessageItem({ row, highlighted, onMenu, onView, onRetry }: MessageItemProps) {
+export function MessageItem({ row, highlighted, onMenu, onView }: MessageItemProps) {
   const { id, message, author, continues, delivery, failure } = row;
   const sending = delivery === 'queued' || delivery === 'sending';
   const openMenu = () => onMenu(id);
@@ -82,13 +81,7 @@ export function MessageItem({ row, highlighted, onMenu, onView, onRetry }: Messa
           </>
         )}
         {message.reactions && <ReactionBar message={message} onLongPress={openMenu} />}
-        {failure && (
-          <FailedNotice
-            refusal={failure.refusal}
-            onRetry={() => onRetry(failure.entryId)}
-            onLongPress={openMenu}
-          />
-        )}
+        {failure && <FailedNotice entryId={failure.entryId} onLongPress={openMenu} />}
       </View>
     </MenuTarget>
   );

@@ -46,7 +46,7 @@ interface MessageListProps extends MessageActions {
 }
 
 export function MessageList(props: MessageListProps) {
-  const { ref, rows, targetId, opensAtNew, header, footer, onMenu, onView, onRetry } = props;
+  const { ref, rows, targetId, opensAtNew, header, footer, onMenu, onView } = props;
   const today = useToday();
   const list = useRef<FlashListRef<TimelineRow>>(null);
   const [startIndex] = useState(() =>
@@ -71,13 +71,9 @@ export function MessageList(props: MessageListProps) {
   // Given a new function, FlashList renders the frame of every row again.
   const renderItem = useCallback(
     ({ item }: { item: TimelineRow }) => (
-      <TimelineItem
-        row={item}
-        highlighted={item.id === targetId}
-        {...{ today, onMenu, onView, onRetry }}
-      />
+      <TimelineItem row={item} highlighted={item.id === targetId} {...{ today, onMenu, onView }} />
     ),
-    [targetId, today, onMenu, onView, onRetry],
+    [targetId, today, onMenu, onView],
   );
 
   return (

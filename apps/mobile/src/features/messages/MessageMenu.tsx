@@ -6,6 +6,7 @@ import { erase, rewrite } from '@ttt/core/messages/actions';
 import { namesIn } from '@ttt/core/messages/names';
 import type { MessageRow } from '@ttt/core/messages/timeline';
 import type { Thread } from '@ttt/core/threads/tables';
+import { discardItem, putRight } from '@ttt/core/unsent/actions';
 import Copy from 'lucide-react-native/icons/copy';
 import Link from 'lucide-react-native/icons/link';
 import Mail from 'lucide-react-native/icons/mail';
@@ -23,6 +24,7 @@ import { attempt } from '../sync/attempt';
 import { useClient } from '../sync/useClient';
 import { copy } from '../threads/copy';
 import { pathOf } from '../threads/thread-link';
+import { useUnsentEntry } from '../unsent/useUnsent';
 import { EditSheet } from './EditSheet';
 
 export type MenuStep = 'menu' | 'edit' | 'delete' | 'discard' | 'rest-of-mail';
@@ -39,6 +41,7 @@ interface MessageMenuProps {
 export function MessageMenu({ thread, row, step, onStep, onClose }: MessageMenuProps) {
   const client = useClient();
   const { message, author, mine, failure } = row;
+  const unsent = useUnsentEntry(failure?.entryId);
   const { serverUrl } = useSession().session;
   const markUnread = useMarkUnread(thread, message.created_at);
 
@@ -70,7 +73,7 @@ export function MessageMenu({ thread, row, step, onStep, onClose }: MessageMenuP
         confirmLabel="Discard"
         danger
         onClose={onClose}
-        onConfirm={() => failure && attempt(client.discard(failure.entryId))}
+        onConfirm={() => unsent && attempt(discardItem(client, unsent))}
       />
     );
   }
@@ -92,10 +95,13 @@ export function MessageMenu({ thread, row, step, onStep, onClose }: MessageMenuP
     if (!mine) choices.push(markUnread);
   }
   if (failure) {
-    choices.push(
-      { label: 'Retry', icon: RotateCw, onPress: () => attempt(client.retry(failure.entryId)) },
-      { label: 'Discard', icon: Trash, danger: true, onPress: () => onStep('discard') },
-    );
+    if (unsent?.remedy === 'retry')
+      choices.push({
+        label: 'Retry',
+        icon: RotateCw,
+        onPress: () => attempt(putRight(client, unsent)),
+      });
+    choices.push({ label: 'Discard', icon: Trash, danger: true, onPress: () => onStep('discard') });
   } else if (mine) {
     choices.push(
       { label: 'Edit', icon: Pencil, onPress: () => onStep('edit') },

@@ -1,11 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
 import { threadAccess } from '@ttt/core/participants/tables';
 import type { View } from '@ttt/core/sync/view';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Lock from 'lucide-react-native/icons/lock';
 import { EmptyState } from '../../ui/EmptyState';
 import { Loading } from '../../ui/Loading';
 import type { Fetch } from '../sync/useFetch';
 import { useQuery } from '../sync/useQuery';
+import { useUnsent } from '../unsent/useUnsent';
 
 const LOST = {
   title: 'You no longer have access',
@@ -27,7 +30,19 @@ interface MissingThreadProps {
 }
 
 export function MissingThread({ threadId, opening, onBack }: MissingThreadProps) {
+  const navigation = useNavigation();
   const lost = useQuery(wasClosedToMe, threadId);
+  const unstarted = useUnsent().find(({ unstartedId }) => unstartedId === threadId);
+  if (unstarted) {
+    return (
+      <EmptyState
+        icon={CircleAlert}
+        title="This thread was not started"
+        message={`${unstarted.reason} All that you put into it is kept.`}
+        action={{ label: 'Put it right', onPress: () => navigation.navigate('Unsent') }}
+      />
+    );
+  }
   if (lost || opening.state === 'done') {
     return (
       <EmptyState

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Banner } from '../../ui/Banner';
 import { StatusBanner } from './StatusBanner';
-import { useUnsent } from './useUnsent';
 import { usePane } from '../../ui/pane';
+import { useUnsent } from '../unsent/useUnsent';
 import { NewVersionBanner } from '../updates/NewVersionBanner';
 
 /** Goes under a screen's header. It shows nothing while all is well. */
@@ -22,8 +22,8 @@ export function SyncBanner() {
           icon={CircleAlert}
           message={
             unsent === 1
-              ? 'Something you wrote was not sent.'
-              : `${unsent} things you wrote were not sent.`
+              ? 'Something you did has not taken effect.'
+              : `${unsent} things you did have not taken effect.`
           }
           action={{ label: 'Review', onPress: () => navigation.navigate('Unsent') }}
         />

@@ -14,7 +14,6 @@ import { PersonPhoto } from '../profiles/PersonPhoto';
 import { CurrentWorkspaceProvider } from '../workspaces/current-workspace';
 import type { DeviceClient } from './device-client';
 import { takeDeviceClient } from './head-start';
-import { reportRefusals } from './report-refusals';
 import { SyncContext, type Sync } from './useClient';
 
 /**
@@ -43,7 +42,6 @@ function OpenData({ children, onRetry }: { children: ReactNode; onRetry: () => v
 
     const opening = takeDeviceClient(session, userId).then(
       (device) => {
-        device.client.onClose(reportRefusals(device.client));
         device.client.onClose(watchForDeletion(device.client, session));
         setSync({ ...device, signOut: () => signOut(device) });
         return device;

@@ -1,7 +1,9 @@
 import type { Session } from '@ttt/core/accounts/session';
 import { openClient } from '@ttt/core/client';
+import { deviceClock } from '@ttt/core/clock';
 import { model } from '@ttt/core/model';
 import type { Credentials } from '@ttt/core/sync/supabase-transport';
+import { watchUnsent } from '@ttt/core/unsent/watch';
 import { afterPaint } from '../../platform/after-paint';
 import { wipeAlerts } from '../../platform/alerts';
 import { onNetworkChange } from '../../platform/connectivity';
@@ -11,6 +13,7 @@ import { newId } from '../../platform/ids';
 import { openStore } from '../../platform/store';
 import { keepPush } from '../notifications/keep-push';
 import { keepAlerts } from '../reminders/keep-alerts';
+import { announceUnsent } from '../unsent/announce-unsent';
 import { readCurrentWorkspace } from '../workspaces/saved-workspace';
 
 export type DeviceClient = Awaited<ReturnType<typeof openDeviceClient>>;
@@ -32,8 +35,11 @@ export async function openDeviceClient(session: Session, userId: string) {
     throw error;
   });
 
+  const unsent = watchUnsent(client, deviceClock);
+
   function connect() {
     if (closing) return;
+    client.onClose(announceUnsent(unsent));
     release();
     // Also on losing the network: the failed try is what raises the offline banner.
     client.onClose(onNetworkChange(() => void client.wake()));
@@ -53,6 +59,7 @@ export async function openDeviceClient(session: Session, userId: string) {
   return {
     client,
     cabinet: files,
+    unsent,
     savedWorkspaceId,
     connect,
     close,

@@ -1,4 +1,5 @@
 import type { Client } from '@ttt/core/client';
+import type { Unsent } from '@ttt/core/unsent/watch';
 import { createContext, use } from 'react';
 import type { FileCabinet } from '../../platform/file-types';
 
@@ -6,6 +7,7 @@ export interface Sync {
   client: Client;
   /** The device's side of `client.files`. */
   cabinet: FileCabinet;
+  unsent: Unsent;
   /** Erases the device's copy, unsent work included, and ends the session. */
   signOut: () => Promise<void>;
 }

@@ -3,7 +3,7 @@ import { homeOf } from '@ttt/core/drafts/thread-drafts';
 import { joined } from '@ttt/core/mentions/typed';
 import { shortened } from '@ttt/core/text';
 import type { Thread } from '@ttt/core/threads/tables';
-import { offersSendBack } from '@ttt/core/turns/send-back';
+import { offersSendBack } from '@ttt/core/turns/queries';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { Banner } from '../../ui/Banner';
 import { useDraft } from '../messages/useDraft';

@@ -1,6 +1,6 @@
 import { changeStatus } from '@ttt/core/threads/actions';
 import type { Thread } from '@ttt/core/threads/tables';
-import { offersSendBack } from '@ttt/core/turns/send-back';
+import { offersSendBack } from '@ttt/core/turns/queries';
 import { forHowLong } from '@ttt/core/turns/wording';
 import { View } from 'react-native';
 import { hapticTick } from '../../platform/haptics';

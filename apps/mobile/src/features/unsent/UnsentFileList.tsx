@@ -1,0 +1,16 @@
+import type { UnsentFiles } from '@ttt/core/unsent/item';
+import { useState } from 'react';
+import { ImageViewer } from '../attachments/ImageViewer';
+import { MessageFiles } from '../attachments/MessageFiles';
+
+/** The device's own copies, which open and save with no connection. */
+export function UnsentFileList({ files }: { files: UnsentFiles }) {
+  const [viewedId, setViewedId] = useState<string>();
+  const viewed = files.attachments.find(({ id }) => id === viewedId);
+  return (
+    <>
+      <MessageFiles message={files} sending={false} onView={setViewedId} />
+      {viewed && <ImageViewer message={files} image={viewed} onView={setViewedId} />}
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { discardItem } from '@ttt/core/unsent/actions';
+import { isBare } from '@ttt/core/unsent/item';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { FlatList } from 'react-native';
+import type { ScreenProps } from '../../navigation/routes';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { Header } from '../../ui/Header';
+import { Screen } from '../../ui/Screen';
+import { attempt } from '../sync/attempt';
+import { StatusBanner } from '../sync/StatusBanner';
+import { useClient } from '../sync/useClient';
+import { UnsentRow } from './UnsentRow';
+import { useUnsent } from './useUnsent';
+
+export function UnsentScreen({ navigation }: ScreenProps<'Unsent'>) {
+  const client = useClient();
+  const unsent = useUnsent();
+  const bare = unsent.filter(isBare);
+  const dismissBare = () => attempt(Promise.all(bare.map((item) => discardItem(client, item))));
+  return (
+    <Screen>
+      <Header
+        title="Unsent"
+        onBack={() => navigation.goBack()}
+        actions={
+          bare.length > 1 && (
+            <Button
+              label={`Dismiss ${bare.length} changes`}
+              variant="plain"
+              compact
+              onPress={dismissBare}
+            />
+          )
+        }
+      />
+      <StatusBanner />
+      {unsent.length === 0 ? (
+        <EmptyState
+          icon={CircleCheck}
+          title="Nothing unsent"
+          message="If something that you wrote or changed does not take effect, it is kept here."
+        />
+      ) : (
+        <FlatList data={unsent} renderItem={({ item }) => <UnsentRow item={item} />} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import { sendMessage } from '../messages/mutations.ts';
+import { createReminder } from '../reminders/mutations.ts';
+import type { OutboxEntry } from '../sync/outbox.ts';
+import { createThread } from '../threads/mutations.ts';
+import { sendBackThread } from '../turns/mutations.ts';
+
+/** A refused entry, and if it would have made something, all that was then done to that. */
+export type Group = [first: OutboxEntry, ...later: OutboxEntry[]];
+
+const makers = [createThread, sendMessage, sendBackThread, createReminder];
+
+export const idsIn = ({ args }: OutboxEntry) =>
+  args as { id?: string; thread_id?: string | null; user_id?: string; assignee_id?: string };
+
+/** A reminder may name a thread, but does not depend on it. */
+export const threadIdOf = (entry: OutboxEntry) =>
+  entry.name === createReminder.name ? undefined : (idsIn(entry).thread_id ?? undefined);
+
+export function refusedGroups(outbox: readonly OutboxEntry[]): Group[] {
+  const groups: Group[] = [];
+  const unmade = new Map<string | undefined, Group>();
+  for (const entry of outbox) {
+    const { id } = idsIn(entry);
+    const group = unmade.get(threadIdOf(entry)) ?? unmade.get(id);
+    if (group) {
+      // One that is on its way joins when it is refused.
+      if (entry.state === 'failed' || entry.state === 'queued') group.push(entry);
+    } else if (entry.state === 'failed') {
+      const begun: Group = [entry];
+      groups.push(begun);
+      if (makers.some(({ name }) => name === entry.name)) unmade.set(id, begun);
+    }
+  }
+  return groups;
+}

@@ -1,0 +1,58 @@
+import { MOST_ATTACHMENTS } from '../attachments/limits.ts';
+import type { Client } from '../client.ts';
+import { newThreadDraftKey, replyDraftKey } from '../drafts/drafts.ts';
+import { storedDraft, type DraftHome, type StoredDraft } from '../drafts/thread-drafts.ts';
+import { joined, NOTHING_TYPED, type Typed } from '../mentions/typed.ts';
+import { Refusal } from '../sync/protocol.ts';
+import type { NewThreadDraft } from '../threads/draft.ts';
+import { attachmentsOf, textsOf, type UnsentItem } from './item.ts';
+
+const inParagraphs = (texts: Typed[]) =>
+  texts.reduce((all, next) => joined(all, next, '\n\n'), NOTHING_TYPED);
+
+/** Moves an item's text and files into a thread's reply field, after what is there. */
+export function moveToReply(client: Client, item: UnsentItem, home: DraftHome) {
+  const key = replyDraftKey(home.thread_id);
+  const begun = storedDraft.safeParse(client.drafts.get(key)).data ?? NOTHING_TYPED;
+  const typed = inParagraphs([begun, ...textsOf(item)]);
+  return move(
+    client,
+    item,
+    key,
+    typed.text ? ({ ...typed, home } satisfies StoredDraft) : undefined,
+  );
+}
+
+/** Two unrelated threads must not run together, so the form has to be empty first. */
+export function hasBegunThread({ drafts, files }: Client, workspaceId: string) {
+  const key = newThreadDraftKey(workspaceId);
+  return drafts.get(key) !== undefined || files.inDraft(key).length > 0;
+}
+
+/** Moves an item's text and files into New thread. What may have been private stays so. */
+export function moveToNewThread(client: Client, item: UnsentItem, workspaceId: string) {
+  const { text, spans } = inParagraphs(textsOf(item));
+  return move(client, item, newThreadDraftKey(workspaceId), {
+    subject: item.subject ?? '',
+    body: text,
+    spans: item.workspaceId === workspaceId ? spans : [],
+    assignee_id: client.userId,
+    private: item.private,
+  } satisfies NewThreadDraft);
+}
+
+async function move(client: Client, item: UnsentItem, key: string, draft: unknown) {
+  const { drafts, files } = client;
+  const moved = attachmentsOf(item).flatMap(({ storage_path, ...file }) => {
+    const held = files.held.all.find(({ id }) => id === file.id);
+    return held ? { ...held, home: undefined, draft: { key, file } } : [];
+  });
+  if (files.inDraft(key).length + moved.length > MOST_ATTACHMENTS)
+    throw new Refusal('too_many_files');
+
+  drafts.set(key, draft);
+  // The entries go first: a file that the outbox names would be taken out of its draft again.
+  const writes = [client.discard(...item.entryIds), ...moved.map((file) => files.held.put(file))];
+  for (const old of item.draftKeys) drafts.set(old, undefined);
+  await Promise.all(writes);
+}

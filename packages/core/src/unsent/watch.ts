@@ -1,0 +1,91 @@
+import { dequal } from 'dequal/lite';
+import { loadThreads } from '../archive/pages.ts';
+import type { Client } from '../client.ts';
+import type { Clock } from '../clock.ts';
+import type { LiveQuery } from '../sync/live-query.ts';
+import type { UnsentItem } from './item.ts';
+import { unsentState } from './queries.ts';
+import { keptDrafts, type KeptDraft } from './stranded.ts';
+
+/** Drafts are read a little later, which keeps that work out of start-up and of each keystroke. */
+const DRAFTS_AFTER_MS = 500;
+
+export type Unsent = LiveQuery<UnsentItem[]>;
+
+/** Follows all that the user did and that has not taken effect, until the client closes. */
+export function watchUnsent(client: Client, clock: Clock): Unsent {
+  const { drafts, files, mutationNamed } = client;
+  const listeners = new Set<() => void>();
+  const sought = new Set<string>();
+  let kept: KeptDraft[] = [];
+  let query = ask();
+  let items = query.get().items;
+  let lastSearch: unknown;
+  let cancelReading: (() => void) | undefined;
+
+  function ask() {
+    const sources = { mutationNamed, held: files.held.all, drafts: kept, sought };
+    return client.query((view) => unsentState(view, sources));
+  }
+
+  function follow() {
+    const state = query.get();
+    // Later, since the outbox may be in the middle of a change. A failing store has its own banner.
+    if (state.settledIds.length > 0) queueMicrotask(dropSettled);
+    seek(state.lackingIds);
+    if (state.items === items || dequal(state.items, items)) return;
+    items = state.items;
+    for (const listener of listeners) listener();
+  }
+
+  function dropSettled() {
+    // The choice that settled them could still be taken back.
+    if (!client.view.outbox().every((entry) => client.isSaved(entry))) return;
+    client.discard(...query.get().settledIds).catch(() => {});
+  }
+
+  function seek(ids: string[]) {
+    const search = { ids, online: client.view.status().connection === 'online' };
+    if (dequal(search, lastSearch)) return;
+    lastSearch = search;
+    if (ids.length === 0) return;
+    void loadThreads(client, ids)
+      .catch(() => {})
+      .then(() => {
+        for (const id of ids) sought.add(id);
+        askAgain();
+      });
+  }
+
+  function askAgain() {
+    query = ask();
+    follow();
+  }
+
+  function readDrafts() {
+    cancelReading?.();
+    cancelReading = undefined;
+    kept = keptDrafts(drafts.all, files.held.all);
+    askAgain();
+  }
+
+  function draftsChanged() {
+    if (items.some(({ draftKeys }) => draftKeys.length > 0)) readDrafts();
+    else cancelReading ??= clock.after(DRAFTS_AFTER_MS, readDrafts);
+  }
+
+  client.onClose(query.subscribe(follow));
+  client.onClose(drafts.subscribe(draftsChanged));
+  client.onClose(files.held.subscribe(draftsChanged));
+  client.onClose(() => cancelReading?.());
+  if (drafts.size > 0 || files.held.all.some(({ draft }) => draft)) draftsChanged();
+  follow();
+
+  return {
+    get: () => items,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+}

@@ -163,7 +163,10 @@ begin
       'written_at', coalesce(message.created_at, thread.created_at),
       'snippet', case when hit.seq = 0 then thread.subject
         else app.snippet(app.searched_text(message, true), terms)
-      end
+      end,
+      'message', case when hit.seq > 0 then jsonb_build_object(
+        'body', message.body, 'mention_ids', message.mention_ids, 'attachments', message.attachments
+      ) end
     ) order by place), '[]')
     from unnest(matches) with ordinality hit (thread_id, seq, place)
     join public.threads thread on thread.id = hit.thread_id

@@ -31,6 +31,17 @@ test('Acceptance 8: search', async ({ server, ops, quote, signIn }) => {
   await expect(box(page)).toHaveValue('invoi');
 });
 
+test('results follow the conversation, and Enter asks again', async ({ ops, quote, signIn }) => {
+  const page = await signIn(ops.ben, '/search');
+  await box(page).fill('invoice');
+  await expect(text(page, 'Nothing found')).toBeVisible();
+  const [id] = await quote.post(ops.ana, 'The invoice is late');
+  await expect(row(page, 'Quote for client')).toContainText('The invoice is late');
+  await quote.change(ops.ana, 'delete_message', { id });
+  await expect(text(page, 'Nothing found')).toBeVisible();
+  await Promise.all([page.waitForRequest(SEARCH), box(page).press('Enter')]);
+});
+
 test('offline, searches what the device has stored, and says so', async ({
   ops,
   quote,

@@ -1,5 +1,6 @@
 import { array, assert, constantFrom, oneof, property, string } from 'fast-check';
 import { expect, test, vi } from 'vitest';
+import { describePreview } from '../messages/wording.ts';
 import { blocksOf } from './blocks.ts';
 import { snippetOf } from './snippet.ts';
 
@@ -49,6 +50,45 @@ test('lists keep their numbers, and code keeps its marks', () => {
     { kind: 'item', marker: '•', depth: 1 },
     { kind: 'code', runs: [{ text: '- *f*\n' }] },
   ]);
+});
+
+test.each([
+  ['```js\nlet a = b * 2;\n```', 'let a = b * 2;'],
+  ['``` SQL \nselect *a*\n```', 'select *a*'],
+  ['```INV-42\nINV-43\n```', 'INV-42\nINV-43'],
+  ['```go\n```', 'go'],
+])('the code in %j has no language, and loses nothing else', (body, code) => {
+  expect(blocksOf(body)).toEqual([{ kind: 'code', runs: [{ text: code }] }]);
+  expect(snippet(body)).toBe(code.replace('\n', ' '));
+});
+
+test.each([
+  '**all of *this* matters** a lot',
+  '***Now** or never*',
+  '**run `it` twice**',
+  'see ``a ` b`` and ```c```',
+  '*.csv or *.pdf, 2*3*4, __init__.py and a lone ` tick',
+])('the snippet of %j reads as the message does', (body) => {
+  expect(snippet(body)).toBe(shown(body));
+});
+
+test.each([
+  ['**', '**'],
+  ['_', '_'],
+  ['`', '`'],
+  ['***', '***'],
+  ['**so *', '* on**'],
+  ['\n```text\n', '\n```\n'],
+])('no row or alert shows %j, wherever its cut falls', (start, end) => {
+  const names = { me: 'me', nameOf: () => 'Ben' };
+  for (let length = 120; length < 145; length++) {
+    const body = `Note ${start}${'a'.repeat(length)}${end} and more besides`;
+    const preview = { id: 'm', author_id: BEN, event: null, deleted: false };
+    const row = describePreview({ ...preview, snippet: body.slice(0, 140) }, names);
+    expect(`Ben: ${shown(body).replace(/\s+/g, ' ')}`.slice(0, row.length)).toBe(row);
+    expect(row.length).toBeGreaterThan(120);
+  }
+  expect(snippet(`Note ${start}${'a'.repeat(3000)}${end}`)).toMatch(/^Note (so )?a+$/);
 });
 
 test('a block runs the way of its first letter', () => {

@@ -1,8 +1,9 @@
 // markdown-it is large: load this module with `import()`.
 // Blocks go by lines, since CommonMark's would join lines, renumber lists and drop blank ones.
 import { TOKENS } from '../mentions/body.ts';
+import { stretchesOf } from './fences.ts';
 import { runsOf, withLinks, type Run } from './inline.ts';
-import { FENCE, ITEM, QUOTE } from './marks.ts';
+import { ITEM, QUOTE } from './marks.ts';
 
 export interface Block {
   kind: 'text' | 'quote' | 'item' | 'code';
@@ -22,17 +23,12 @@ const RIGHT_TO_LEFT = /^\P{L}*[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/u;
 export function blocksOf(body: string): Block[] {
   const mayLink = !OVERRIDES.test(body);
   const inline = (line: string) => (mayLink ? runsOf(line).flatMap(withLinks) : runsOf(line));
-  const lines = body.split('\n');
-  const lastFence = lines.findLastIndex((line) => line.trimEnd() === FENCE);
   const blocks: Block[] = [];
 
-  for (let at = 0; at < lines.length; at++) {
-    const line = lines[at] ?? '';
+  for (const { text: line, code } of stretchesOf(body)) {
     const item = ITEM.exec(line);
-    if (at < lastFence && line.startsWith(FENCE) && !line.includes('`', FENCE.length)) {
-      const code = line.trimEnd() === FENCE ? [] : [line.slice(FENCE.length)];
-      while (lines[++at]?.trimEnd() !== FENCE) code.push(lines[at] ?? '');
-      blocks.push({ kind: 'code', runs: [{ text: code.join('\n') }] });
+    if (code) {
+      blocks.push({ kind: 'code', runs: [{ text: line }] });
     } else if (item) {
       const [start, indent = '', typed = ''] = item;
       blocks.push({

@@ -1,5 +1,5 @@
 import markdownIt from 'markdown-it';
-import { AFTER_MARK, BEFORE_MARK } from './marks.ts';
+import { markAt } from './marks.ts';
 
 /** A stretch of one line, in one style. */
 export interface Run {
@@ -11,9 +11,6 @@ export interface Run {
   href?: string;
 }
 
-const beforeMark = new RegExp(`[${BEFORE_MARK}]`);
-const afterMark = new RegExp(`[${AFTER_MARK}]`);
-
 // The linkify rule only keeps the marks inside an address from being read; `withLinks` makes links.
 const parser = markdownIt('zero', { linkify: true }).enable(['emphasis', 'backticks']);
 parser.inline.ruler.enable('linkify');
@@ -22,14 +19,8 @@ parser.linkify.set({ fuzzyLink: true }).add('ftp:', null).add('//', null);
 parser.inline.State = class extends parser.inline.State {
   override scanDelims(start: number) {
     const { length } = super.scanDelims(start, false);
-    const [before = ' ', after = ' '] = [this.src[start - 1], this.src[start + length]];
-    // Two underscores are a blank to fill in, or __init__.py.
-    const isMark = length <= (this.src[start] === '_' ? 1 : 3);
-    return {
-      length,
-      can_open: isMark && beforeMark.test(before) && /\S/.test(after),
-      can_close: isMark && afterMark.test(after) && /\S/.test(before),
-    };
+    const { opens, closes } = markAt(this.src, start, length);
+    return { length, can_open: opens, can_close: closes };
   }
 };
 

@@ -1,3 +1,4 @@
+import { PREVIEW_CHARACTERS } from '../messages/limits.ts';
 import type { Message, Preview } from '../messages/tables.ts';
 import type { Rows } from '../sync/row-index.ts';
 import type { Thread } from '../threads/tables.ts';
@@ -24,7 +25,7 @@ export function resolveMentions(rows: Rows, thread: Thread, written: Written) {
   return { body, mention_ids };
 }
 
-const SNIPPET = new RegExp(`^(?:${TOKENS.source}|.){0,140}`, 'su');
+const SNIPPET = new RegExp(`^(?:${TOKENS.source}|.){0,${PREVIEW_CHARACTERS}}`, 'su');
 
 /** Predicts `app.mention_preview`. */
 export const mentionPreview = ({ body, mention_ids }: Message): Partial<Preview> =>

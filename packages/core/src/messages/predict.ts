@@ -6,12 +6,13 @@ import type { Rows } from '../sync/row-index.ts';
 import type { Draft, MutationContext } from '../sync/mutation.ts';
 import { firstCharacters } from '../text.ts';
 import { threads, type Thread } from '../threads/tables.ts';
+import { PREVIEW_CHARACTERS } from './limits.ts';
 import { messages, type Message, type Preview, type ThreadEvent } from './tables.ts';
 
 const previewOf = (message: Message): Preview => ({
   id: message.id,
   author_id: message.author_id,
-  snippet: firstCharacters(message.body, 140),
+  snippet: firstCharacters(message.body, PREVIEW_CHARACTERS),
   event: message.event,
   deleted: message.deleted,
   ...mentionPreview(message),

@@ -1,7 +1,10 @@
 import { describeFiles } from '../attachments/attachment.ts';
 import { describeDueChange, describeRepeatChange } from '../due/wording.ts';
-import { snippetOf } from '../formatting/snippet.ts';
+import { plainLine } from '../formatting/snippet.ts';
+import { TOKENS } from '../mentions/body.ts';
+import { characterCount } from '../text.ts';
 import { statusLabel } from '../threads/statuses.ts';
+import { PREVIEW_CHARACTERS } from './limits.ts';
 import type { Preview, ThreadEvent } from './tables.ts';
 
 export interface Names {
@@ -57,6 +60,9 @@ export function describePreview(preview: Preview, names: Names): string {
   if (preview.event) return describeEvent(preview.event, preview.author_id, names);
   const author = preview.author_id === names.me ? 'You' : names.nameOf(preview.author_id);
   if (preview.files && !preview.snippet) return `${author} ${describeFiles(preview.files)}`;
-  const text = snippetOf({ ...preview, body: preview.snippet }, names.nameOf);
+  const text = plainLine({ ...preview, body: preview.snippet }, names.nameOf, isCut(preview));
   return `${author}: ${preview.deleted ? DELETED_MESSAGE : text}`;
 }
+
+const isCut = ({ snippet, mention_ids }: Preview) =>
+  characterCount(mention_ids ? snippet.replace(TOKENS, '@') : snippet) >= PREVIEW_CHARACTERS;

@@ -1,16 +1,14 @@
-import { shownFiles } from '../attachments/attachment.ts';
 import { deviceClock } from '../clock.ts';
 import { millis } from '../instants.ts';
-import { plainText, type NameOf } from '../mentions/body.ts';
 import { namesIn } from '../messages/names.ts';
-import { messages, messageShelf, type Message } from '../messages/tables.ts';
+import { messages, messageShelf } from '../messages/tables.ts';
 import type { SyncClient } from '../sync/client.ts';
 import type { View } from '../sync/view.ts';
 import { listThreads } from '../threads/queries.ts';
 import { ARCHIVE_SHELF, type Thread } from '../threads/tables.ts';
-import { snippetAround } from './highlight.ts';
+import { hitSnippet, messageMatches, subjectMatches } from './matching.ts';
 import type { Hit, SearchRequest } from './request.ts';
-import { hasAll, termsOf, wordList } from './words.ts';
+import { termsOf } from './words.ts';
 
 const THREADS_A_STEP = 100;
 
@@ -32,7 +30,7 @@ export async function* searchDevice(client: SyncClient, request: SearchRequest) 
   const subjects: Match[] = [];
   const unread: Thread[] = [];
   for (const { thread } of listThreads(view, { ...request, view: 'everyone' })) {
-    if (!hasAll(wordsIn(thread, subjectText), terms)) unread.push(thread);
+    if (!subjectMatches(thread, terms)) unread.push(thread);
     else subjects.push({ at: millis(thread.created_at), hit: () => hitOf(thread) });
   }
   subjects.sort(newestFirst);
@@ -57,7 +55,7 @@ function newestMatch(view: View, thread: Thread, terms: string[]): Match[] {
   const message = view
     .list(messages, thread.id)
     .sort((a, b) => b.seq - a.seq)
-    .find((held) => !held.deleted && !held.event && hasAll(wordsIn(held, messageText), terms));
+    .find((held) => messageMatches(held, terms));
   if (!message) return [];
 
   const hit = () => ({
@@ -65,7 +63,7 @@ function newestMatch(view: View, thread: Thread, terms: string[]): Match[] {
     message_id: message.id,
     author_id: message.author_id,
     written_at: message.created_at,
-    snippet: snippetAround(messageText(message, namesIn(view, thread.workspace_id).nameOf), terms),
+    snippet: hitSnippet(message, namesIn(view, thread.workspace_id).nameOf, terms),
   });
   return [{ at: millis(message.created_at), hit }];
 }
@@ -83,19 +81,3 @@ const hitOf = (thread: Thread): Hit => ({
 });
 
 const newestFirst = (a: Match, b: Match) => b.at - a.at;
-const subjectText = (thread: Thread) => thread.subject;
-
-/** Like `app.searched_text` in SQL: without names, a mention holds no word. */
-const messageText = (message: Message, nameOf: NameOf = () => ' ') =>
-  [plainText(message, nameOf), ...shownFiles(message.attachments).map((file) => file.file_name)]
-    .filter(Boolean)
-    .join(' · ');
-
-/** A row never changes in place, so its words are worked out once. */
-const wordLists = new WeakMap<object, string>();
-
-function wordsIn<Row extends object>(row: Row, textOf: (row: Row) => string) {
-  let list = wordLists.get(row);
-  if (list === undefined) wordLists.set(row, (list = wordList(textOf(row))));
-  return list;
-}

@@ -48,12 +48,8 @@ function joined(spans: Span[]): Span[] {
   return result;
 }
 
-/** One line of a text, from a little before its longest term, like `app.snippet` in SQL. */
-export function snippetAround(text: string, terms: string[]): string {
-  const line = text
-    .replace(/^>( |$)/gm, '')
-    .replace(/\s+/g, ' ')
-    .trim();
+/** Part of a line, from a little before its longest term, like `app.snippet` in SQL. */
+export function snippetAround(line: string, terms: string[]): string {
   const longest = [...terms].sort((a, b) => b.length - a.length).slice(0, 1);
   const at = highlights(line, longest)[0]?.start ?? 0;
   const rest =

@@ -1,4 +1,3 @@
-import { withoutMarks } from '../formatting/snippet.ts';
 import { namesIn } from '../messages/names.ts';
 import { messages } from '../messages/tables.ts';
 import type { View } from '../sync/view.ts';
@@ -27,7 +26,6 @@ export function currentHits(view: View, workspaceId: string, hits: Hit[]): Shown
       ...hit,
       id: hit.thread_id,
       subject,
-      snippet: hit.message_id ? hit.snippet.replace(/[^…].*/s, withoutMarks) : hit.snippet,
       status,
       assignee_id,
       person: { id: personId, name: nameOf(personId) },

@@ -1,12 +1,16 @@
 import { loadThreads } from '../archive/pages.ts';
+import { millis } from '../instants.ts';
+import { namesIn } from '../messages/names.ts';
 import type { SyncClient } from '../sync/client.ts';
 import { passes } from '../threads/queries.ts';
 import { statuses } from '../threads/statuses.ts';
 import { searchDevice, type Match } from './device.ts';
+import { hitSnippet, type Searched } from './matching.ts';
 import { PAGE_SIZE, type Hit, type SearchRequest } from './request.ts';
+import { termsOf } from './words.ts';
 
 export interface SearchState {
-  /** Only ever added to, so nothing moves under the user's finger. */
+  /** Added to at the end, so nothing moves under the user's finger. */
   hits: Hit[];
   searching: boolean;
   /** The server was out of reach, so the hits may lack what the device does not hold. */
@@ -46,6 +50,16 @@ export class Search {
   /** Adds the next page, if there is one. Never fails. */
   readonly more = () => (this.page ??= this.nextPage().finally(() => (this.page = undefined)));
 
+  /** Reads pages until there are this many hits or no more, and ranks them. For a search not yet shown. */
+  async fill(count: number) {
+    let before: number;
+    do {
+      before = this.state.hits.length;
+      await this.more();
+    } while (this.state.hits.length > before && this.state.hits.length < count);
+    this.set({ hits: [...this.state.hits].sort(byRank) });
+  }
+
   private async nextPage() {
     if (this.serverPlace === null) return;
     const isFirst = this.state.hits.length === 0;
@@ -65,13 +79,17 @@ export class Search {
     const { workspaceId, text, status, assigneeId } = this.request;
     try {
       for (let added = 0; added === 0 && this.serverPlace !== null;) {
-        const hits = (await this.client.call('search_threads', {
+        const found = (await this.client.call('search_threads', {
           ws: workspaceId,
           q: text,
           statuses: statuses.filter((each) => passes(each, status)),
           assignee: assigneeId,
           skip: this.serverPlace,
-        })) as Hit[];
+        })) as (Hit & { message: Searched | null })[];
+        const { nameOf } = namesIn(this.client.view, workspaceId);
+        const hits = found.map(({ message, ...hit }) =>
+          message ? { ...hit, snippet: hitSnippet(message, nameOf, termsOf(text)) } : hit,
+        );
         // A private thread's hit shows only while the device holds the thread; see `currentHits`.
         const privateIds = hits.flatMap((hit) => (hit.private ? hit.thread_id : []));
         await loadThreads(this.client, privateIds);
@@ -108,3 +126,8 @@ export class Search {
     for (const listener of this.listeners) listener();
   }
 }
+
+/** The server's order: subjects first, then the newest. */
+const byRank = (a: Hit, b: Hit) =>
+  Number(a.message_id !== null) - Number(b.message_id !== null) ||
+  millis(b.written_at) - millis(a.written_at);

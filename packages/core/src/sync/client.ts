@@ -17,6 +17,7 @@ import { ServerClock } from './server-clock.ts';
 import { claimStoreFormat } from './store-format.ts';
 import type { LocalStore } from './store.ts';
 import { Streams } from './streams.ts';
+import type { TableRow } from './table.ts';
 import { ViewKeeper, type View } from './view.ts';
 
 export interface SyncOptions {
@@ -89,8 +90,8 @@ export class SyncClient {
       store,
       clock,
       tables: model.tables,
-      onChange: (rows, streamsChanged) => {
-        this.keeper.update(rows, streamsChanged ? ['streams'] : []);
+      onChange: (rows, streamsChanged, streamed) => {
+        this.keeper.update(rows, streamsChanged ? ['streams'] : [], streamed);
         this.streams.match();
       },
     }));
@@ -143,6 +144,11 @@ export class SyncClient {
 
   query<Result>(select: (view: View) => Result): LiveQuery<Result> {
     return liveQuery(this.keeper, select);
+  }
+
+  /** Hears of rows that someone has changed, me included, and not of old ones that are loaded. */
+  onNews(listener: (rows: TableRow[]) => void) {
+    return this.keeper.subscribe(listener);
   }
 
   /**

@@ -9,8 +9,8 @@ export interface ReplicaOptions {
   store: LocalStore;
   clock: Clock;
   tables: Table[];
-  /** `streamsChanged`: a stream has finished its first load or was forgotten. */
-  onChange: (rows: TableRow[], streamsChanged: boolean) => void;
+  /** `streamsChanged`: a stream has finished its first load or was forgotten. `streamed`: the rows came from it. */
+  onChange: (rows: TableRow[], streamsChanged: boolean, streamed?: true) => void;
 }
 
 /**
@@ -67,7 +67,7 @@ export class Replica {
     if (cursor.version !== previous?.version) {
       this.cache.write({ from: previous?.version ?? 0, cursor, evictions, rows });
     }
-    this.onChange([...dropped, ...merged], cursor.loaded !== (previous?.loaded ?? false));
+    this.onChange([...dropped, ...merged], cursor.loaded !== (previous?.loaded ?? false), true);
   }
 
   /** Adds rows that come outside their stream, such as a page of history. */

@@ -48,7 +48,7 @@ export class ViewKeeper {
   revision = 0;
   private predicted = new RowIndex();
   private readonly changedAt = new Map<string, number>();
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = new Set<(news: TableRow[]) => void>();
   private readonly sources: ViewSources;
 
   constructor(sources: ViewSources) {
@@ -72,15 +72,18 @@ export class ViewKeeper {
     };
   }
 
-  update(rows: TableRow[], aspects: Aspect[]) {
+  /** `streamed`: the rows have just changed, and were not merely read from the store or a page. */
+  update(rows: TableRow[], aspects: Aspect[], streamed = false) {
     if (rows.length === 0 && aspects.length === 0) return;
     this.revision++;
     for (const aspect of aspects) this.changedAt.set(aspect, this.revision);
-    for (const { table, row } of [...rows, ...this.predictAgain()]) {
+    const predicted = this.predictAgain();
+    const changed = [...rows, ...predicted];
+    for (const { table, row } of changed) {
       this.changedAt.set(table.name, this.revision);
       this.changedAt.set(groupPart(table, groupOf(table, row)), this.revision);
     }
-    for (const listener of this.listeners) listener();
+    for (const listener of this.listeners) listener(streamed ? changed : predicted);
   }
 
   changedSince(revision: number, parts: Iterable<string>) {
@@ -88,7 +91,7 @@ export class ViewKeeper {
     return false;
   }
 
-  subscribe(listener: () => void) {
+  subscribe(listener: (news: TableRow[]) => void) {
     this.listeners.add(listener);
     return () => void this.listeners.delete(listener);
   }

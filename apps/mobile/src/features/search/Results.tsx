@@ -4,7 +4,7 @@ import type { Hit, SearchRequest } from '@ttt/core/search/request';
 import { termsOf } from '@ttt/core/search/words';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useImperativeHandle, useMemo, type Ref } from 'react';
 import { Platform } from 'react-native';
 import { Banner } from '../../ui/Banner';
 import { EmptyState } from '../../ui/EmptyState';
@@ -21,17 +21,23 @@ import { useListKeys } from '../keyboard/useListKeys';
 
 const scope = { flush: true, icon: HardDrive, message: 'Searched only what is on this device.' };
 
+export interface ResultsHandle {
+  refresh: () => Promise<void>;
+}
+
 interface ResultsProps {
+  ref: Ref<ResultsHandle>;
   request: SearchRequest;
   onClearFilters: () => void;
 }
 
-export function Results({ request, onClearFilters }: ResultsProps) {
+export function Results({ ref: handle, request, onClearFilters }: ResultsProps) {
   const { workspaceId, text } = request;
   const navigation = useNavigation();
   const today = useToday();
   const isOffline = useSyncStatus().connection === 'offline';
-  const { hits, searching, deviceOnly, loadMore } = useSearch(request);
+  const { hits, searching, outdated, deviceOnly, loadMore, refresh } = useSearch(request);
+  useImperativeHandle(handle, () => ({ refresh }), [refresh]);
   const terms = useMemo(() => termsOf(text), [text]);
   const open = useCallback(
     ({ thread_id: threadId, message_id }: Hit) =>
@@ -60,7 +66,7 @@ export function Results({ request, onClearFilters }: ResultsProps) {
     <>
       {deviceOnly && isOffline && <Banner {...scope} />}
       {hits.length === 0 ? (
-        searching ? (
+        searching || outdated ? (
           <Loading label="Searching" />
         ) : (
           nothing

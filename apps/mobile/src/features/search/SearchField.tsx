@@ -11,9 +11,10 @@ import { useCommand } from '../keyboard/commands';
 interface SearchFieldProps {
   value: string;
   onChange: (text: string) => void;
+  onSubmit: () => void;
 }
 
-export function SearchField({ value, onChange }: SearchFieldProps) {
+export function SearchField({ value, onChange, onSubmit }: SearchFieldProps) {
   const styles = useStyles();
   const colors = useColors();
   const input = useRef<ComponentRef<typeof TextInput>>(null);
@@ -42,6 +43,7 @@ export function SearchField({ value, onChange }: SearchFieldProps) {
         placeholderTextColor={colors.muted}
         value={value}
         onChangeText={onChange}
+        onSubmitEditing={onSubmit}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         autoFocus

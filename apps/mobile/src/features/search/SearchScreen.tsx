@@ -1,12 +1,13 @@
 import { searchText } from '@ttt/core/search/request';
 import { statusFilters } from '@ttt/core/threads/queries';
 import Search from 'lucide-react-native/icons/search';
+import { useRef } from 'react';
 import { TabScreen } from '../../navigation/TabScreen';
 import { EmptyState } from '../../ui/EmptyState';
 import { StatusChips } from '../threads/StatusChips';
 import { useWorkspace } from '../workspaces/useWorkspace';
 import { PersonFilter } from './PersonFilter';
-import { Results } from './Results';
+import { Results, type ResultsHandle } from './Results';
 import { SearchField } from './SearchField';
 import { useTypedParam } from './useTypedParam';
 import { memberOf } from '@ttt/core/workspaces/queries';
@@ -23,12 +24,15 @@ export function SearchScreen() {
 }
 
 function WorkspaceSearch({ workspaceId, name }: { workspaceId: string; name: string }) {
-  const { typed, setTyped, settled } = useTypedParam('q');
+  const { typed, setTyped, settled, settle } = useTypedParam('q');
   const [status, setStatus] = useChoiceParam('status', statusFilters, 'all');
   const [assignee, setAssigneeId] = useTextParam('assignee');
   const assigneeId = useQuery(memberOf, workspaceId, assignee ?? '')?.user_id;
   const { data: text, error } = searchText.safeParse(settled);
   const request = text && { workspaceId, text, status, assigneeId };
+
+  const results = useRef<ResultsHandle>(null);
+  const submit = () => (typed === settled ? void results.current?.refresh() : settle(typed));
 
   function clearFilters() {
     setStatus('all');
@@ -37,7 +41,7 @@ function WorkspaceSearch({ workspaceId, name }: { workspaceId: string; name: str
 
   return (
     <>
-      <SearchField value={typed} onChange={setTyped} />
+      <SearchField value={typed} onChange={setTyped} onSubmit={submit} />
       {(typed !== '' || status !== 'all' || assigneeId !== undefined) && (
         <>
           <StatusChips value={status} onChange={setStatus} />
@@ -45,7 +49,12 @@ function WorkspaceSearch({ workspaceId, name }: { workspaceId: string; name: str
         </>
       )}
       {request ? (
-        <Results key={JSON.stringify(request)} request={request} onClearFilters={clearFilters} />
+        <Results
+          key={JSON.stringify(request)}
+          ref={results}
+          request={request}
+          onClearFilters={clearFilters}
+        />
       ) : (
         <EmptyState icon={Search} title={`Search ${name}`} message={error?.issues[0]?.message} />
       )}

@@ -22,5 +22,5 @@ export function useTypedParam(name: string) {
     return () => clearTimeout(timer);
   }, [typed, settled]);
 
-  return { typed, setTyped, settled };
+  return { typed, setTyped, settled, settle };
 }

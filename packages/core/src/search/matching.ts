@@ -1,0 +1,46 @@
+import { shownFiles } from '../attachments/attachment.ts';
+import { plainLine } from '../formatting/snippet.ts';
+import { plainText, type NameOf } from '../mentions/body.ts';
+import type { Message } from '../messages/tables.ts';
+import type { Thread } from '../threads/tables.ts';
+import { snippetAround } from './highlight.ts';
+import { hasAll, wordList } from './words.ts';
+
+export type Searched = Pick<Message, 'body' | 'mention_ids' | 'attachments'>;
+
+const withFileNames = (text: string, { attachments }: Searched) =>
+  [text, ...shownFiles(attachments).map((file) => file.file_name)].filter(Boolean).join(' · ');
+
+/** The marks go before the text is cut, since a cut would leave half of a pair. */
+export const hitSnippet = (message: Searched, nameOf: NameOf, terms: string[]) =>
+  snippetAround(withFileNames(plainLine(message, nameOf), message), terms);
+
+export const subjectMatches = (thread: Thread, terms: string[]) =>
+  hasAll(
+    wordsIn(thread, () => thread.subject),
+    terms,
+  );
+
+export const messageMatches = (message: Message, terms: string[]) =>
+  !message.deleted &&
+  !message.event &&
+  hasAll(
+    wordsIn(message, () => searchedText(message)),
+    terms,
+  );
+
+/** Like `app.searched_text` in SQL: a mention holds no word. */
+const searchedText = (message: Message) =>
+  withFileNames(
+    plainText(message, () => ' '),
+    message,
+  );
+
+/** A row never changes in place, so its words are worked out once. */
+const wordLists = new WeakMap<object, string>();
+
+function wordsIn(row: object, text: () => string) {
+  let list = wordLists.get(row);
+  if (list === undefined) wordLists.set(row, (list = wordList(text())));
+  return list;
+}

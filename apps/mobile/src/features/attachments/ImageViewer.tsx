@@ -1,4 +1,4 @@
-import type { Attachment } from '@ttt/core/attachments/attachment';
+import { shownFiles, type Attachment } from '@ttt/core/attachments/attachment';
 import { attachmentFile } from '@ttt/core/attachments/stored-file';
 import type { WithFiles } from '@ttt/core/messages/tables';
 import { explainError } from '@ttt/core/refusals';
@@ -29,7 +29,7 @@ interface ImageViewerProps {
 export function ImageViewer({ message, image, onView }: ImageViewerProps) {
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
-  const images = (message.attachments ?? []).filter(({ kind }) => kind === 'image');
+  const images = shownFiles(message.attachments).filter(({ kind }) => kind === 'image');
   const index = images.indexOf(image);
   const file = attachmentFile(message, image);
   const { uri, failed, error } = useImage(file.id, file);

@@ -8,8 +8,8 @@ import { Picture } from '../../platform/Picture';
 import { Icon } from '../../ui/Icon';
 import { spoken } from '../../ui/spoken';
 import { Text } from '../../ui/Text';
-import { createStyles, radius } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useImageFrame } from './image-frame';
 import { useImage } from './useImage';
 
 const TILE = { width: 116, height: 116 };
@@ -27,7 +27,7 @@ interface ThumbnailProps {
 
 /** Has its size before the image comes, so the list never shifts. */
 export function Thumbnail({ message, image, alone, ...touch }: ThumbnailProps) {
-  const styles = useStyles();
+  const { frame } = useImageFrame();
   const { uri, failed, lost } = useImage(image.id, attachmentFile(message, image));
   const { width, height } = image;
   const shape = alone && width && height ? fitWithin({ width, height }, LONE_SIDE) : TILE;
@@ -35,7 +35,7 @@ export function Thumbnail({ message, image, alone, ...touch }: ThumbnailProps) {
     <Touchable
       aria-label={spoken(`View ${image.file_name}`, lost && LOST)}
       feedback="fade"
-      style={[styles.frame, shape]}
+      style={[frame, shape]}
       {...touch}
     >
       {uri ? <Picture uri={uri} fit="cover" /> : <Icon icon={failed ? ImageOff : ImageIcon} />}
@@ -47,17 +47,3 @@ export function Thumbnail({ message, image, alone, ...touch }: ThumbnailProps) {
     </Touchable>
   );
 }
-
-const useStyles = createStyles((colors) => ({
-  frame: {
-    minWidth: 64,
-    minHeight: 64,
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderWidth: 1,
-    borderColor: colors.line,
-    borderRadius: radius.md,
-    backgroundColor: colors.surface,
-  },
-}));

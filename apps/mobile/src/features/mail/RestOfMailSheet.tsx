@@ -5,13 +5,14 @@ import { shortened } from '@ttt/core/text';
 import ImageIcon from 'lucide-react-native/icons/image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Picture } from '../../platform/Picture';
 import { FetchNotice } from '../../ui/FetchNotice';
 import { Icon } from '../../ui/Icon';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import { createStyles, radius, space } from '../../ui/theme';
+import { space } from '../../ui/theme';
+import { useImageFrame } from '../attachments/image-frame';
 import { Document } from '../attachments/MessageFiles';
 import { ShareButton } from '../attachments/ShareButton';
 import { useFileActions } from '../attachments/useFileActions';
@@ -63,13 +64,13 @@ function AsideText({ message, file }: PartProps) {
 }
 
 function AsidePicture({ message, file }: PartProps) {
-  const styles = useStyles();
+  const { frame } = useImageFrame();
   const stored = attachmentFile(message, file);
   const { uri, failed } = useImage(file.id, stored);
   const { share } = useFileActions(stored, file.file_name);
   return (
-    <View style={styles.picture}>
-      <View accessible role="img" aria-label={file.file_name} style={styles.frame}>
+    <View style={styles.row}>
+      <View accessible role="img" aria-label={file.file_name} style={[frame, styles.picture]}>
         {uri ? <Picture uri={uri} fit="contain" /> : <Icon icon={failed ? ImageOff : ImageIcon} />}
       </View>
       <ShareButton name={file.file_name} onPress={share} />
@@ -77,18 +78,7 @@ function AsidePicture({ message, file }: PartProps) {
   );
 }
 
-const useStyles = createStyles((colors) => ({
-  picture: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  frame: {
-    flexShrink: 1,
-    width: 300,
-    height: 120,
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderWidth: 1,
-    borderColor: colors.line,
-    borderRadius: radius.md,
-    backgroundColor: colors.surface,
-  },
-}));
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  picture: { flexShrink: 1, width: 300, height: 120 },
+});

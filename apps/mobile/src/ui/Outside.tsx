@@ -1,16 +1,18 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { isSecondTap } from '../platform/double-tap';
 
-/** A press that leaves the modal open must not take the focus out of it. */
-const keepsFocus = { onMouseDown: (event: Event) => event.preventDefault() };
+/** The web's focus trap would stop at a `tabIndex` of -1, and a press would take the focus away. */
+const neverFocused: object = {
+  tabIndex: null,
+  onMouseDown: (event: Event) => event.preventDefault(),
+};
 
-/** What lies around a modal's panel. Goes last, so that the web's focus trap starts in the panel. */
+/** What lies around a modal's panel. */
 export function Outside({ onPress }: { onPress: () => void }) {
   return (
     <Pressable
       aria-hidden
-      tabIndex={-1}
-      {...keepsFocus}
+      {...neverFocused}
       onPress={(event) => isSecondTap(event) || onPress()}
       style={styles.outside}
     />

@@ -1,19 +1,7 @@
 import { clientMail, PDF } from '../mail/support/samples.ts';
-import { jpeg } from './support/files.ts';
+import { drop, jpeg } from './support/files.ts';
 import { expect, shellCached, test } from './support/fixtures.ts';
 import { button, field, sheet, text } from './support/locators.ts';
-
-async function drop(page, name: string, bytes: Buffer) {
-  const dataTransfer = await page.evaluateHandle(
-    ([fileName, content]) => {
-      const transfer = new DataTransfer();
-      transfer.items.add(new File([new Uint8Array(content)], fileName));
-      return transfer;
-    },
-    [name, [...bytes]],
-  );
-  await page.dispatchEvent('body', 'drop', { dataTransfer });
-}
 
 test('a mail dropped on New thread fills it in, and what cannot be taken is named', async ({
   ops,

@@ -95,3 +95,15 @@ export const inspectImage = (page: Page, label: string) =>
       const [red = 0] = context.getImageData(8, 1, 1, 1).data;
       return { width: image.naturalWidth, height: image.naturalHeight, redTopRight: red > 150 };
     });
+
+export async function drop(page: Page, name: string, bytes: Buffer) {
+  const dataTransfer = await page.evaluateHandle(
+    ([fileName, content]) => {
+      const transfer = new DataTransfer();
+      transfer.items.add(new File([new Uint8Array(content)], fileName));
+      return transfer;
+    },
+    [name, [...bytes]],
+  );
+  await page.dispatchEvent('body', 'drop', { dataTransfer });
+}

@@ -3,6 +3,7 @@ import {
   holdARow,
   chooseTaskList,
   closes,
+  dropTwoMails,
   invitedByOtto,
   key,
   loseAMessage,
@@ -90,6 +91,8 @@ const lists: Place[] = [
         type('Subject', '@ben stock count by Friday'),
         see('To Ben'),
       ],
+      DiscardDraft: ['Discard', opens('Discard this draft?')],
+      useDroppedMail: [dropTwoMails, opens(/to this draft\?$/)],
     },
   },
 ];

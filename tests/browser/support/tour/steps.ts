@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Person } from '@ttt/server/demo/people';
-import { attachPhotos, jpeg } from '../files.ts';
+import { attachPhotos, drop, jpeg } from '../files.ts';
 import { expect, submitSignIn } from '../fixtures.ts';
 import { button, field, sheet, text } from '../locators.ts';
 import { mutate } from '../../../support/scene.ts';
@@ -52,6 +52,11 @@ export const menuOfFirstMessage = ({ page }: Scene) =>
 export async function attachPhoto({ page }: Scene) {
   await attachPhotos(page, await jpeg(page, 'Worktop.jpg', 400, 300));
   await expect(button(page, /^Remove Worktop/)).toBeVisible();
+}
+
+export async function dropTwoMails({ page }: Scene) {
+  for (const subject of ['Roof repair', 'Gutter'])
+    await drop(page, 'mail.eml', Buffer.from(`Subject: ${subject}\r\n\r\nIt leaks.`));
 }
 
 export async function chooseTaskList({ page }: Scene) {

@@ -12,7 +12,7 @@ import {
 } from './support/files.ts';
 import { button, field, sheet, text } from './support/locators.ts';
 import { networkOf } from './support/network.ts';
-import { message, numbered, onDevice, row, test } from './support/threads.ts';
+import { message, numbered, onDevice, refuseMessages, row, test } from './support/threads.ts';
 
 const MB = 1024 * 1024;
 
@@ -192,21 +192,18 @@ test('a profile photo shows for colleagues, until it is removed', async ({
 });
 
 test('a refused message of files alone is kept, and goes on retry', async ({
+  server,
   ops,
   quote,
   signIn,
 }) => {
   const ana = await signIn(ops.ana, quote.path);
-  await ana.route('**/rpc/push', (route) =>
-    route.continue({
-      postData: route.request().postData()?.replace('send_message', 'from_the_future'),
-    }),
-  );
+  const acceptAgain = await refuseMessages(server);
   await attachDocuments(ana, pdf('quote.pdf'));
   await button(ana, 'Send').click();
   const failed = button(ana, /^Failed – tap to retry/);
   await expect(failed).toBeVisible();
-  await ana.unrouteAll();
+  await acceptAgain();
   await ana.reload();
   await failed.click();
 

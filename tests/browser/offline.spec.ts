@@ -11,6 +11,7 @@ import {
   longPress,
   message,
   onDevice,
+  refuseMessages,
   row,
   send,
 } from './support/threads.ts';
@@ -116,19 +117,18 @@ test('a post, a deletion and a status all show on reconnect', async ({
   expect(await bodies(ben)).toEqual(['Question', 'Right figure']);
 });
 
-test('a refused message says why, and can be retried or discarded', async ({ ben, quote }) => {
-  // The real server refuses these, as it would a message that an older server cannot take.
-  await ben.route('**/rpc/push', (route) =>
-    route.continue({
-      postData: route.request().postData()?.replace('send_message', 'from_the_future'),
-    }),
-  );
+test('a refused message says why, and can be retried or discarded', async ({
+  server,
+  ben,
+  quote,
+}) => {
+  const acceptAgain = await refuseMessages(server);
   await send(ben, 'Keep me');
   const failed = button(ben, /^Failed – tap to retry/);
   await expect(failed).toContainText('The server is older than this app');
   await send(ben, 'Drop me');
   await expect(failed).toHaveCount(2);
-  await ben.unrouteAll();
+  await acceptAgain();
 
   await expect(text(ben, 'Not saved in')).toBeHidden();
   await longPress(ben, 'Drop me');

@@ -56,6 +56,15 @@ export async function ageHistory(server: TestServer, workspaceId: string, user: 
   await mutateAll(server, user, workspaceId, 'send_message', sends);
 }
 
+/** Makes the server refuse messages as an older one might, until the result is called. */
+export async function refuseMessages({ adminSql }: TestServer) {
+  await adminSql.query(`
+    create function public.refuse() returns trigger language plpgsql
+      as $$ begin perform app.require(false, 'unknown_mutation'); end $$;
+    create trigger refuse before insert on public.messages execute function public.refuse()`);
+  return () => adminSql.query('drop function public.refuse cascade');
+}
+
 export const numbered = (count: number, word = 'Message') =>
   Array.from({ length: count }, (_, index) => `${word} ${index + 1}`);
 

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { markActivityRead } from '@ttt/core/activity/actions';
 import type { ActivityFilter } from '@ttt/core/activity/queries';
 import type { ActivitySummary } from '@ttt/core/activity/summaries';
@@ -7,6 +6,7 @@ import AtSign from 'lucide-react-native/icons/at-sign';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { List } from '../../ui/List';
 import { EmptyState } from '../../ui/EmptyState';
 import { Loading } from '../../ui/Loading';
 import { useToday } from '../../ui/useToday';
@@ -76,7 +76,7 @@ export function ActivityList({ filter }: { filter: ActivityFilter }) {
 
   return (
     <PausedWhileCovered>
-      <FlashList
+      <List
         testID="activity"
         ref={ref}
         data={summaries}

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import type { Plan } from '@ttt/core/imports/plan';
 import type { Skipped } from '@ttt/core/imports/rows';
 import type { Assignee } from '@ttt/core/threads/assignees';
 import { useState, type ReactElement } from 'react';
+import { List } from '../../ui/List';
 import { Button } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';
 import { SectionTitle } from '../../ui/SectionTitle';
@@ -64,7 +64,7 @@ export function PreviewList({ header, fresh, leftOut, known, members }: PreviewL
   }
 
   return (
-    <FlashList
+    <List
       data={items}
       renderItem={render}
       getItemType={({ type }) => type}

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import type { TimelineRow } from '@ttt/core/messages/timeline';
 import {
   useCallback,
@@ -10,6 +10,7 @@ import {
   type Ref,
 } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { List } from '../../ui/List';
 import { PausedWhileCovered } from '../../ui/PausedWhileCovered';
 import { quickList } from '../../ui/quick-list';
 import { size, space } from '../../ui/theme';
@@ -78,7 +79,7 @@ export function MessageList(props: MessageListProps) {
 
   return (
     <PausedWhileCovered>
-      <FlashList
+      <List
         ref={list}
         testID="messages"
         data={rows}

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import type { Section } from '@ttt/core/reminders/queries';
 import type { Reminder } from '@ttt/core/reminders/tables';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { List } from '../../ui/List';
 import { EmptyState } from '../../ui/EmptyState';
 import { FAB_CLEARANCE } from '../../ui/Fab';
 import { SectionTitle } from '../../ui/SectionTitle';
@@ -49,7 +49,7 @@ export function ReminderList({ onEdit }: { onEdit: (reminder: Reminder) => void 
   }
 
   return (
-    <FlashList
+    <List
       data={items}
       keyExtractor={({ section, reminder }) => reminder?.id ?? section}
       getItemType={({ reminder }) => (reminder ? 'row' : 'heading')}

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { Hit, SearchRequest } from '@ttt/core/search/request';
 import { termsOf } from '@ttt/core/search/words';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useImperativeHandle, useMemo, type Ref } from 'react';
 import { Platform } from 'react-native';
+import { List } from '../../ui/List';
 import { Banner } from '../../ui/Banner';
 import { EmptyState } from '../../ui/EmptyState';
 import { Loading } from '../../ui/Loading';
@@ -73,7 +73,7 @@ export function Results({ ref: handle, request, onClearFilters }: ResultsProps) 
         )
       ) : (
         <PausedWhileCovered>
-          <FlashList
+          <List
             ref={ref}
             data={hits}
             keyExtractor={({ id }) => id}

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { teammates, type TeamView } from '@ttt/core/team/queries';
 import { useState } from 'react';
 import { TabScreen } from '../../navigation/TabScreen';
+import { List } from '../../ui/List';
 import { TabRow } from '../../ui/TabRow';
 import { useToday } from '../../ui/useToday';
 import { useQuery } from '../sync/useQuery';
@@ -36,7 +36,7 @@ export function TeamScreen() {
       {team.length === 0 ? (
         <EmptyTeam />
       ) : (
-        <FlashList
+        <List
           data={team}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => (

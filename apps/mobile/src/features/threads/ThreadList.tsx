@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { View } from '@ttt/core/sync/view';
 import type { ThreadFilter } from '@ttt/core/threads/queries';
 import { threadSummaries, type ThreadSummary } from '@ttt/core/threads/summaries';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useCallback, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { List } from '../../ui/List';
 import { EmptyState } from '../../ui/EmptyState';
 import { FAB_CLEARANCE } from '../../ui/Fab';
 import { Loading } from '../../ui/Loading';
@@ -88,7 +88,7 @@ function FilteredList({ filter, empty, lastRow, footer, hideSnoozed, onOpen }: T
   return (
     <>
       <PausedWhileCovered>
-        <FlashList
+        <List
           ref={list}
           {...quickList}
           data={summaries}

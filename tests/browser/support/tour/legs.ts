@@ -3,6 +3,7 @@ import {
   holdARow,
   chooseTaskList,
   closes,
+  dropALongMail,
   dropTwoMails,
   invitedByOtto,
   key,
@@ -93,6 +94,15 @@ const lists: Place[] = [
       ],
       DiscardDraft: ['Discard', opens('Discard this draft?')],
       useDroppedMail: [dropTwoMails, opens(/to this draft\?$/)],
+      RestOfMailSheet: [
+        dropALongMail,
+        opens(/to this draft\?$/),
+        /^Replace the draft/,
+        see('logo.jpg'),
+        'Save',
+        'Show the rest of the mail',
+        opens('The rest of the mail'),
+      ],
     },
   },
 ];

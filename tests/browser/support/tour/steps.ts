@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Person } from '@ttt/server/demo/people';
+import { clientMail } from '../../../mail/support/samples.ts';
 import { attachPhotos, drop, jpeg } from '../files.ts';
 import { expect, submitSignIn } from '../fixtures.ts';
 import { button, field, sheet, text } from '../locators.ts';
@@ -57,6 +58,16 @@ export async function attachPhoto({ page }: Scene) {
 export async function dropTwoMails({ page }: Scene) {
   for (const subject of ['Roof repair', 'Gutter'])
     await drop(page, 'mail.eml', Buffer.from(`Subject: ${subject}\r\n\r\nIt leaks.`));
+}
+
+/** Its logo and the end of its text are set aside. */
+export async function dropALongMail({ page }: Scene) {
+  const logo = await jpeg(page, 'logo.jpg', 180, 48);
+  const mail = await clientMail({
+    html: `${'It leaks. '.repeat(510)}<img src="cid:logo" width=180 height=48>`,
+    attachments: [{ filename: logo.name, cid: 'logo', content: logo.buffer }],
+  });
+  await drop(page, 'mail.eml', mail);
 }
 
 export async function chooseTaskList({ page }: Scene) {

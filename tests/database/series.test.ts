@@ -1,5 +1,6 @@
 // Every committed day is far ahead, so the server's own timer finds nothing to do.
 import { changeDue } from '@ttt/core/due/actions';
+import { millis } from '@ttt/core/instants';
 import { threads } from '@ttt/core/threads/tables';
 import { runSchedule } from '@ttt/server/schedule/timer';
 import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
@@ -25,7 +26,9 @@ const weekly = { due_on: '2127-01-10', repeat: 'weekly' };
 const runAt = (time) => runSchedule(server.database, new Date(time));
 const moveTo = (person, time_zone) => person.mutate(person.id, 'set_time_zone', { time_zone });
 const series = async (person, ws) =>
-  (await person.load(ws, 'threads')).toSorted((a, b) => a.created_at.localeCompare(b.created_at));
+  (await person.load(ws, 'threads')).toSorted(
+    (a, b) => millis(a.created_at) - millis(b.created_at),
+  );
 const dueDays = async (person, ws) => (await series(person, ws)).map(({ due_on }) => due_on);
 const rules = async (person, ws) => (await series(person, ws)).map(({ repeat }) => repeat);
 

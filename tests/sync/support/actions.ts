@@ -1,4 +1,5 @@
 import type { Client } from '@ttt/core/client';
+import { millis } from '@ttt/core/instants';
 import type { OutboxEntry } from '@ttt/core/sync/outbox';
 import { threads, type Thread } from '@ttt/core/threads/tables';
 import { currentMembers } from '@ttt/core/workspaces/queries';
@@ -36,7 +37,7 @@ let texts = 0;
 export function setScene(client: Client, random: Random, workspaceId: string): Scene {
   const all = client.view.list(threads, workspaceId);
   // Mostly a few threads, so that people get in each other's way.
-  const busiest = all.toSorted((a, b) => b.created_at.localeCompare(a.created_at)).slice(0, 4);
+  const busiest = all.toSorted((a, b) => millis(b.created_at) - millis(a.created_at)).slice(0, 4);
   return {
     client,
     random,

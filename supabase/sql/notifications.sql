@@ -36,20 +36,11 @@ begin
   insert into private.alert_events
     (thread_id, message_id, actor_id, people, kind, followers_kind, happened_at)
   select
-    thread_id, id, author_id,
-    case when sent_back is null then mention_ids else array_remove(mention_ids, assignee_id) || assignee_id end,
-    coalesce(sent_back, 'mention'),
-    coalesce(sent_back, case when event is null then 'reply' else 'status' end), created_at
-  from added left join lateral (
-    select 'sent_back' as sent_back, assignee_id
-    from public.messages before join public.threads on threads.id = before.thread_id
-    where before.thread_id = added.thread_id and before.seq = added.seq - 1
-      and before.event ->> 'reason_id' = added.id::text
-  ) cause on true
-  where event is null or event ->> 'type' = 'status' and not event ? 'reason_id';
+    thread_id, id, author_id, mention_ids, 'mention',
+    case when event is null then 'reply' else 'status' end, created_at
+  from added where event is null or event ->> 'type' = 'status' and not event ? 'reason_id';
   return null;
 end $$;
-call app.plan_by_index('app.alert_of_messages');
 
 create trigger alert_of_messages after insert on public.messages
   referencing new table as added for each statement execute function app.alert_of_messages();

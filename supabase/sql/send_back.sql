@@ -2,8 +2,18 @@
 -- message, which comes straight after the status event and is named by its `reason_id`.
 create function workspace_mutations.send_back(m app.mutation) returns void
 language plpgsql set search_path = '' as $$
+declare
+  thread constant public.threads := app.thread_of(m);
+  reason constant uuid := m.args ->> 'id';
 begin
   m.args := m.args || '{"status": "in_progress"}';
-  perform app.change_status(m, jsonb_build_object('reason_id', (m.args ->> 'id')::uuid));
+  perform app.change_status(m, jsonb_build_object('reason_id', reason));
   perform app.send_messages(array[m]);
+  -- On a thread that was back already, the reason is only a reply.
+  if thread.status <> 'in_progress' then
+    update private.alert_events
+    set kind = 'sent_back', followers_kind = 'sent_back',
+      people = array_remove(people, thread.assignee_id) || thread.assignee_id
+    where message_id = reason;
+  end if;
 end $$;

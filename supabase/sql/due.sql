@@ -17,6 +17,7 @@ begin
     update public.threads set due_on = day where id = thread.id;
     perform app.log_event(m, thread, jsonb_build_object('type', 'due', 'due_on', day));
     perform app.announce_due(m, thread, day);
+    perform app.skip_chases(thread.id, m.user_id);
     -- A series counts from its newest thread's day, and cannot go on without one.
     if day is null and thread.repeat is not null and not thread.has_next then
       perform app.set_series_rule(thread.id, null);

@@ -115,7 +115,7 @@ test('lists, Team and Activity show what is late and who owes what', async ({
 }) => {
   const start = (subject, from, to) => createThread(server, id, { subject, from, to });
   const due = (thread_id, days) =>
-    mutate(server, ana, id, 'set_due', { thread_id, due_on: inDays(days) });
+    mutate(server, ben, id, 'set_due', { thread_id, due_on: inDays(days) });
   const signOff = { thread_id: await start('Quote', ana, ben), status: 'resolved' };
   await mutate(server, ben, id, 'set_status', signOff);
   await due(await start('Stock', ana, ben), -3);

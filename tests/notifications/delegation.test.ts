@@ -93,6 +93,12 @@ describe('a send-back', () => {
     expect(await pushes(max)).toEqual(['Ada sent this back']);
   });
 
+  test('of a thread that is back already is a reply', async () => {
+    await act(max, 'set_status', { status: 'in_progress' });
+    await sendBack();
+    expect(await pushes(max)).toEqual(['Ada: No VAT']);
+  });
+
   test('by a colleague leaves the creator to hear that it is overdue', async () => {
     await act(cleo, 'send_back', { id: newId(), body: 'No VAT' });
     await chase();
@@ -124,6 +130,18 @@ describe('a due day', () => {
     await setDue(ada, '2127-01-08');
     await setDue(ada, '2127-01-10');
     expect(await pushes(max)).toEqual([]);
+  });
+
+  test('that has come already is no news to whoever set it', async () => {
+    await setDue(ada, '2020-01-10');
+    await chase();
+    expect(await entriesOf(ada)).toEqual([]);
+    await setDue(max, '2020-01-11');
+    await chase();
+    expect([await entriesOf(max), await entriesOf(ada)]).toEqual([
+      ['assignment', 'due_sooner'],
+      ['overdue'],
+    ]);
   });
 
   test('that is already past is one alert for the assignee', async () => {

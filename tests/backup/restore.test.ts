@@ -6,9 +6,11 @@ import { threads } from '@ttt/core/threads/tables';
 import { findPostgres } from '@ttt/launcher/programs/postgres';
 import { refuseHalfRestored, restoreBackup } from '@ttt/server/backup/restore';
 import { urlFor } from '@ttt/server/database/provision';
+import { runSchedule } from '@ttt/server/schedule/timer';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { post } from '../accounts/helpers.ts';
 import { scratchFolder } from '../cli/command.ts';
+import { mutate } from '../support/scene.ts';
 import { expectCurrentEverywhere } from '../sync/support/checks.ts';
 import {
   backUp,
@@ -84,6 +86,31 @@ test('so does a newer PostgreSQL, where one is installed', async ({ skip }) => {
   skip(!newer, 'No newer PostgreSQL is installed.');
   const dataDir = await expectEverythingRestored(() => newer);
   expect(fs.readFileSync(join(dataDir, 'postgres/PG_VERSION'), 'utf8')).toBe(`${newer}\n`);
+});
+
+test('a file that a series shares outlives its first message, and its readers keep it', async () => {
+  const { server, workspaceId, ana, ben, thread, filePath } = await startFirm();
+  const act = (name, args) =>
+    mutate(server, ana.user, workspaceId, name, { thread_id: thread.id, ...args });
+  await act('set_due', { due_on: '2127-01-10' });
+  await act('set_repeat', { repeat: 'weekly' });
+  await runSchedule(server.database, new Date('2127-01-12'));
+  await act('delete_message', { id: thread.last_message.id });
+
+  const dataDir = scratchFolder();
+  await restoreBackup({ backup: await backUp(server), dataDir });
+  const restored = await serveFolder(dataDir);
+  await runSchedule(restored.database, new Date('2127-01-19'));
+
+  const asBen = async (text) =>
+    (await restored.database.asUser(ben.user.id, (sql) => sql.query(text))).rows;
+  expect(
+    await asBen(
+      `select attachments #>> '{0,storage_path}' as name from messages where attachments is not null`,
+    ),
+  ).toEqual([{ name: filePath }, { name: filePath }]);
+  expect(await asBen('select name from storage.objects')).toEqual([{ name: filePath }]);
+  expect(await readStored(restored, filePath)).toBe('bytes');
 });
 
 test('devices that were ahead of the backup recover, and keep their outbox and drafts', async () => {

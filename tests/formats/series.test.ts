@@ -1,48 +1,13 @@
-// The kept dump has that release's own functions, so these series are made as it made them.
 import { randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { describeDatabase, loadDump } from '@ttt/server/backup/dump';
-import { bootstrap, createRoles } from '@ttt/server/database/bootstrap';
-import { withConnection } from '@ttt/server/database/connection';
 import { migrate } from '@ttt/server/database/migrate';
-import { createDatabase } from '@ttt/server/database/provision';
-import { expect, onTestFinished, test } from 'vitest';
-import { scratchFolder } from '../cli/command.ts';
-import { startTemporaryCluster } from '../support/cluster.ts';
-
-const RELEASE = join(import.meta.dirname, 'releases/0.1.0');
-const { user, workspaceId } = JSON.parse(readFileSync(join(RELEASE, 'device.json'), 'utf8'));
-
-async function openRelease() {
-  const cluster = await startTemporaryCluster();
-  onTestFinished(() => cluster.stop());
-  const url = await createDatabase(cluster.adminUrl, 'released');
-  const { postgres } = await withConnection(url, async (client) => {
-    await createRoles(client);
-    return describeDatabase(client);
-  });
-  const dump = join(RELEASE, 'backup/database.dump');
-  await loadDump(url, dump, { postgres, sameOwner: true, scratch: scratchFolder() });
-  await bootstrap(url);
-  return url;
-}
+import { expect, test } from 'vitest';
+import { openRelease } from './released.ts';
 
 test(
   'series from 0.1.0 go on, with their earlier threads joined',
   { timeout: 180_000 },
   async () => {
-    const url = await openRelease();
-    const sql = (text, ...values) =>
-      withConnection(url, async (client) => (await client.query(text, values)).rows);
-    const push = (name, args) =>
-      sql(
-        'select app.push($1, $2, $3)',
-        user.id,
-        workspaceId,
-        JSON.stringify([{ id: randomUUID(), name, args }]),
-      );
-    const runAt = (day) => sql('select app.run_schedule($1)', `${day}T20:00Z`);
+    const { url, sql, push, runAt, head } = await openRelease();
     async function start(subject, more = {}) {
       const id = randomUUID();
       await push('create_thread', { id, subject, due_on: '2127-01-10', repeat: 'weekly', ...more });
@@ -69,10 +34,6 @@ test(
     await push('set_repeat', { thread_id: post.id, repeat: null });
     const offlineStop = { thread_id: twins[0], repeat: null, at: Date.now() };
     await runAt('2127-02-01');
-    const head = async () =>
-      Number(
-        (await sql('select version from private.streams where id = $1', workspaceId))[0].version,
-      );
     const before = await head();
 
     await migrate(url);

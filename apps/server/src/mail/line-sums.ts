@@ -8,6 +8,7 @@ const TOKENS = /(?:https?:\/\/|mailto:)[^\s>]*|([\p{L}\p{N}]+)/gu;
 const SIGNS = /<[^\s<>]*>|(https?:\/\/[^\s<>]*|[\p{So}+]|(?<!\S)[?!])/gu;
 const MOST_WORDS = 6000;
 const MOST_WORDS_A_LINE = 1000;
+const LEFT_OUT = '[…]\n';
 
 /** Ends each mail about a thread. */
 export const LAST_LINE = 'Unsubscribe from these mails';
@@ -26,6 +27,7 @@ const wordsOf = (text: string) =>
     .filter((token) => token[1])
     .take(MOST_WORDS)
     .toArray();
+const hasWords = (text: string) => wordsOf(text).length > 0;
 const add = (sum: number, word: string) => crc32(`${word} `, sum);
 
 export const lineSums = (text: string) =>
@@ -41,14 +43,15 @@ export const signSums = (text: string) =>
     .flatMap(([, sign]) => (sign ? [crc32(sign) | 0] : []))
     .toArray();
 
-/** Whether a text has a link or an emoji more than the one that it quotes. */
-export function addsSigns(text: string, sums: number[]) {
+/** The links and emoji of which a text has more than the one that it quotes. */
+export function addedSigns(text: string, sums: number[]) {
   const unused = [...sums];
+  const added = new Set<number>();
   for (const sum of signSums(text)) {
-    if (!unused.includes(sum)) return true;
-    unused.splice(unused.indexOf(sum), 1);
+    if (unused.includes(sum)) unused.splice(unused.indexOf(sum), 1);
+    else added.add(sum);
   }
-  return false;
+  return added;
 }
 
 /** Those of these lines that a text has, in any order. */
@@ -66,34 +69,53 @@ export function linesIn(text: string, sums: Set<number>) {
   return found;
 }
 
-/** What stands before, between and after our lines, however they have been wrapped since. `ours` runs from the first of them to the last. */
+/** What stands before, between and after our lines. `ours` runs from the first of them to the last. */
 export function compareQuotation(quotation: string, sums: number[]) {
-  const words = wordsOf(quotation);
-  const answers: string[] = [];
-  let before = quotation;
-  let nextLine = 0;
-  let afterOurs: number | undefined;
+  const lines = findLines(quotation, sums);
+  const before = lines[0] ? wholeLines(quotation.slice(0, lines[0].start)) : quotation;
+  const end = lines.at(-1)?.end ?? quotation.length;
+  return {
+    before,
+    ours: quotation.slice(before.length, end),
+    answers: lines
+      .slice(1)
+      .map(({ start }, previous) => answerIn(quotation.slice(lines[previous]?.end, start)))
+      .filter(hasWords),
+    after: quotation.slice(end).replace(/^[^\s\p{L}\p{N}\p{So}]*/u, ''),
+  };
+}
 
-  for (let at = 0; at < words.length && nextLine < sums.length;) {
+/** A quotation in which those of our lines that have no answer in or under them are left out. */
+export function withoutUnanswered(quotation: string, sums: number[], signs: number[]) {
+  const lines = findLines(quotation, sums);
+  const added = addedSigns(quotation, signs);
+  const starts = lines.map(({ start }) => quotation.lastIndexOf('\n', start) + 1);
+  const parts = lines.map(({ end }, at) => {
+    const part = quotation.slice(starts[at], starts[at + 1]);
+    const isAnswered =
+      hasWords(quotation.slice(end, starts[at + 1])) ||
+      signSums(part).some((sum) => added.has(sum));
+    return isAnswered ? part : LEFT_OUT;
+  });
+  const kept = parts.filter((part, at) => part !== LEFT_OUT || parts[at - 1] !== LEFT_OUT);
+  return quotation.slice(0, starts[0]) + kept.join('');
+}
+
+/** Where our lines stand in a quotation, however they have been wrapped since. */
+function findLines(quotation: string, sums: number[]) {
+  const words = wordsOf(quotation);
+  const lines: { start: number; end: number }[] = [];
+  for (let at = 0, nextLine = 0; at < words.length && nextLine < sums.length;) {
     // Lines come back in order, though a few may have been cut out.
     const expected = sums.slice(nextLine, nextLine + 20);
     const found = lineAt(words.slice(at, at + MOST_WORDS_A_LINE), expected);
-    if (!found) {
-      at++;
-      continue;
+    if (found) {
+      lines.push(found);
+      nextLine += found.line + 1;
     }
-    if (afterOurs === undefined) before = wholeLines(quotation.slice(0, found.start));
-    else answers.push(answerIn(quotation.slice(afterOurs, found.start)));
-    afterOurs = found.end;
-    nextLine += found.line + 1;
-    at += found.words;
+    at += found?.words ?? 1;
   }
-  return {
-    before,
-    ours: quotation.slice(before.length, afterOurs),
-    answers: answers.filter((answer) => wordsOf(answer).length > 0),
-    after: quotation.slice(afterOurs ?? quotation.length).replace(/^[^\s\p{L}\p{N}\p{So}]*/u, ''),
-  };
+  return lines;
 }
 
 /** The earliest of the expected lines with which these words begin a line. */

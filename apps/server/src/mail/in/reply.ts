@@ -1,6 +1,6 @@
 import { SIGNATURE_MARK } from '@ttt/core/mail/html';
 import { tidy } from '@ttt/core/mail/letter';
-import { addsSigns, compareQuotation, withoutLastLink } from '../line-sums.ts';
+import { addedSigns, compareQuotation, withoutLastLink, withoutUnanswered } from '../line-sums.ts';
 import type { SentMail } from '../sent.ts';
 import { findQuotation, isQuoted, withoutIntroduction } from './quotation.ts';
 import { answerLines, isFormula, linesAboveSignature, splitSignature } from './signature.ts';
@@ -29,7 +29,7 @@ export interface Reply {
 const OUR_MAIL = '[Here it quotes the notification about this thread.]';
 
 export function readReply(mail: string, answered: Answered): Reply {
-  const { marks, author } = answered;
+  const { marks, author, sent = { line_sums: [], sign_sums: [] } } = answered;
   const lines = withoutLastLink(mail).split('\n');
   const none = { start: lines.length, body: lines.length, unmarked: false };
   const { start, body, unmarked } = findQuotation(lines, marks) ?? none;
@@ -38,7 +38,7 @@ export function readReply(mail: string, answered: Answered): Reply {
 
   const between = unmarked ? [] : ownRuns(below);
   const quoted = unmarked ? below : below.filter(isQuoted).map((line) => line.replace(/^> ?/, ''));
-  const inside = readQuotation(quoted.join('\n').trim(), answered);
+  const inside = readQuotation(quoted.join('\n').trim(), marks, sent);
 
   // People sign above the quotation, or at the very end.
   const last = between.pop() ?? [];
@@ -53,23 +53,25 @@ export function readReply(mail: string, answered: Answered): Reply {
     ];
 
   // Answers are kept with the lines that they answer.
-  const whole = inside.edited || paragraphs(...between) ? below : undefined;
-  const quotation = whole ? [whole] : [inside.rest, end.signature];
+  const hasAnswers = inside.edited || paragraphs(...between) !== '';
+  const quotation = hasAnswers
+    ? [withoutUnanswered(below.join('\n'), sent.line_sums, sent.sign_sums)]
+    : [inside.rest, end.signature];
   return {
     text: written(),
     rest: paragraphs(top.signature, lines.slice(start, body), ...quotation),
-    remarks: [[...top.signature, ...end.signature], whole ?? inside.strange]
+    remarks: [[...top.signature, ...end.signature], hasAnswers ? below : inside.strange]
       .filter((part) => !part.every((line) => isFormula(line.trim(), author)))
       .map((part) => paragraphs(part)),
     ownLines: linesAboveSignature(above, author),
   };
 }
 
-function readQuotation(quotation: string, { marks, sent }: Answered) {
-  const { before, ours, answers, after } = compareQuotation(quotation, sent?.line_sums ?? []);
+function readQuotation(quotation: string, marks: string[], sent: SentMail) {
+  const { before, ours, answers, after } = compareQuotation(quotation, sent.line_sums);
   return {
     answers,
-    edited: answers.length > 0 || addsSigns(ours, sent?.sign_sums ?? []),
+    edited: answers.length > 0 || addedSigns(ours, sent.sign_sums).size > 0,
     rest: paragraphs(before, ours && OUR_MAIL, after),
     strange: [...withoutIntroduction(before.split('\n'), marks), ...after.split('\n')],
   };

@@ -1,8 +1,10 @@
+import { clientMail } from '../mail/support/samples.ts';
 import { mutate } from '../support/scene.ts';
 import {
   attachDocuments,
   attachPhotos,
   download,
+  drop,
   inspectImage,
   jpeg,
   pdf,
@@ -83,4 +85,22 @@ test('a thread for someone who has left shows its files, and goes whole to anoth
       { body: '', files: 2 },
       { body: 'And the cellar', files: null },
     ]);
+});
+
+test('a dropped mail that was refused shows what it set aside', async ({ page, server, ops }) => {
+  const network = await networkOf(page);
+  await page.goto(`/w/${ops.id}/new?assigneeId=${ops.ben.id}`);
+  await submitSignIn(page, ops.ana);
+  await field(page, 'Subject').waitFor();
+  await drop(page, 'Roof.eml', await clientMail({ html: `${'It leaks. '.repeat(600)}Call me.` }));
+  await expect(button(page, 'Remove Rest of the mail.txt')).toBeVisible();
+  await network.cut();
+  await button(page, 'Save').click();
+  await mutate(server, ops.ana, ops.id, 'remove_member', { user_id: ops.ben.id });
+
+  await network.restore();
+  await button(page, 'Put it right').click();
+  const item = page.getByRole('group', { name: 'Roof repair' });
+  await button(item, 'Show the rest of the mail').click();
+  await expect(text(sheet(page), /It leaks\. Call me\.$/)).toBeVisible();
 });

@@ -19,13 +19,14 @@ const linkFor = ({ id }, ws) =>
 const download = async (admin, ws) =>
   Buffer.from(await (await fetch(await linkFor(admin, ws))).arrayBuffer());
 
-async function attach(ws, author, thread_id, file_name, content) {
+async function attach(ws, author, thread_id, file_name, content, more = {}) {
   const id = newId();
   const path = `ws/${ws}/${thread_id}/${id}`;
   await author.client.storage
     .from('attachments')
     .upload(path, content, { contentType: 'text/plain' });
-  await author.mutate(ws, 'send_message', { id, thread_id, attachments: [{ id, file_name }] });
+  const attachments = [{ id, file_name, ...more }];
+  await author.mutate(ws, 'send_message', { id, thread_id, body: 'Here', attachments });
   return { id, path };
 }
 
@@ -74,13 +75,17 @@ test('it has reactions, photos and whatever else a thread holds', async () => {
   const path = `${member.id}/${newId()}`;
   await member.client.storage.from('avatars').upload(path, 'Face', { contentType: 'image/jpeg' });
   await member.mutate(member.id, 'set_avatar', { path });
+  await attach(ws, member, thread_id, 'Rest of the mail.txt', 'Foreman', { aside: 'quiet' });
 
   const entries = unzip(await download(admin, ws));
 
   const [thread] = JSON.parse(entries['threads/00001.json']);
   expect(thread).toMatchObject({ due_on: '2127-01-10', reassigned_at: expect.any(String) });
   expect(thread).not.toHaveProperty('version');
-  expect(JSON.parse(entries['messages/00001.json'])[0].reactions).toEqual({ '👍': [member.id] });
+  const messages = JSON.parse(entries['messages/00001.json']);
+  expect(messages[0].reactions).toEqual({ '👍': [member.id] });
+  const [rest] = messages.at(-1).attachments;
+  expect([rest.aside, entries[rest.path]]).toEqual(['quiet', 'Foreman']);
   const { members } = JSON.parse(entries['workspace.json']);
   expect(members.map(({ photo }) => photo && entries[photo])).toEqual([null, 'Face', null]);
 });

@@ -1,4 +1,4 @@
-import { MOST_ATTACHMENTS } from '../attachments/limits.ts';
+import { fitOneMessage } from '../attachments/attachment.ts';
 import type { Client } from '../client.ts';
 import { newThreadDraftKey, replyDraftKey } from '../drafts/drafts.ts';
 import { storedDraft, type DraftHome, type StoredDraft } from '../drafts/thread-drafts.ts';
@@ -47,7 +47,7 @@ async function move(client: Client, item: UnsentItem, key: string, draft: unknow
     const held = files.held.all.find(({ id }) => id === file.id);
     return held ? { ...held, home: undefined, draft: { key, file } } : [];
   });
-  if (files.inDraft(key).length + moved.length > MOST_ATTACHMENTS)
+  if (!fitOneMessage([...files.inDraft(key), ...moved.map((held) => held.draft.file)]))
     throw new Refusal('too_many_files');
 
   drafts.set(key, draft);

@@ -8,7 +8,7 @@ import { Touchable } from '../../ui/Touchable';
 export const SHOW_REST_OF_MAIL = 'Show the rest of the mail';
 
 /** Under a message whose mail had more in it that may be meant to be read. */
-export function RestOfMailLink(touch: { onPress: () => void; onLongPress: () => void }) {
+export function RestOfMailLink(touch: { onPress: () => void; onLongPress?: () => void }) {
   return (
     <Touchable feedback="fade" style={styles.link} {...touch}>
       <Icon icon={Mail} color="muted" size={14} />

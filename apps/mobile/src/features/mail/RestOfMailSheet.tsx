@@ -1,6 +1,6 @@
 import { asideFiles, type Attachment } from '@ttt/core/attachments/attachment';
 import { attachmentFile } from '@ttt/core/attachments/stored-file';
-import type { Message } from '@ttt/core/messages/tables';
+import type { WithFiles } from '@ttt/core/messages/tables';
 import { shortened } from '@ttt/core/text';
 import ImageIcon from 'lucide-react-native/icons/image';
 import ImageOff from 'lucide-react-native/icons/image-off';
@@ -24,7 +24,7 @@ import { useFetch } from '../sync/useFetch';
 const MOST_SHOWN = 20_000;
 
 /** What was set aside from a message's mail: its signature, its quotation and its small pictures. */
-export function RestOfMailSheet({ message, onClose }: { message: Message; onClose: () => void }) {
+export function RestOfMailSheet({ message, onClose }: { message: WithFiles; onClose: () => void }) {
   return (
     <Sheet title="The rest of the mail" broad onClose={onClose}>
       {asideFiles(message.attachments).map((file) => {
@@ -37,7 +37,7 @@ export function RestOfMailSheet({ message, onClose }: { message: Message; onClos
 }
 
 interface PartProps {
-  message: Message;
+  message: WithFiles;
   file: Attachment;
 }
 

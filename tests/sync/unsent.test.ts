@@ -1,6 +1,6 @@
 import { draftFile } from '@ttt/core/attachments/attachment';
 import { deviceClock } from '@ttt/core/clock';
-import { newThreadDraftKey, replyDraftKey } from '@ttt/core/drafts/drafts';
+import { editDraftKey, newThreadDraftKey, replyDraftKey } from '@ttt/core/drafts/drafts';
 import { changeDue } from '@ttt/core/due/actions';
 import { reply, rewrite } from '@ttt/core/messages/actions';
 import { messages } from '@ttt/core/messages/tables';
@@ -77,8 +77,8 @@ async function later(device) {
   return device.client;
 }
 
-async function attach({ client }, key, file_name) {
-  const file = draftFile({ id: client.newId(), file_name, size_bytes: 5 });
+async function attach({ client }, key, file_name, aside?) {
+  const file = draftFile({ id: client.newId(), file_name, aside, size_bytes: 5 });
   await client.files.addToDraft(key, file, new Blob(['bytes']));
   return file;
 }
@@ -305,7 +305,35 @@ test('a refused message moves into a reply field with its file, and goes from th
   expect(await onServer()).toEqual(['hours.csv']);
 });
 
+test('a dropped mail with ten files moves into a field with what it set aside', async () => {
+  ben.goOffline();
+  for (let count = 0; count < 10; count++) await attach(ben, 'form', `${count}.csv`);
+  await attach(ben, 'form', 'Rest of the mail.txt', 'noted');
+  await reply(ben.client, threadOn(ben), 'It leaks', ben.client.files.inDraft('form'));
+  await asAna('remove_member', { user_id: ben.user.id });
+  await reconnect(ben);
+
+  await moveToNewThread(ben.client, unsentOn(ben)[0], ws);
+  expect(ben.client.files.inDraft(newThreadDraftKey(ws))).toHaveLength(11);
+});
+
 describe('a draft', () => {
+  test('of an edit goes when its message is deleted on another device', async () => {
+    const sent = { id: ben.client.newId(), thread_id: id };
+    await mutate(server, ben.user, ws, 'send_message', { ...sent, body: 'Code 4711' });
+    await settle();
+    const key = editDraftKey(sent.id);
+    ben.client.drafts.set(key, { text: 'Door code 4711', spans: [] });
+    await settle();
+    ben.goOffline();
+    await ben.restart();
+    expect(ben.client.drafts.get(key)).toBeDefined();
+
+    await mutate(server, ben.user, ws, 'delete_message', sent);
+    await reconnect(ben);
+    expect(ben.client.drafts.get(key)).toBeUndefined();
+  });
+
   test('in a private thread that is lost can be reused, and stays private', async () => {
     const secret = await newThread({
       subject: 'Salaries',

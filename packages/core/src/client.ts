@@ -4,6 +4,7 @@ import { HeldFiles } from './attachments/held-files.ts';
 import { openStorage } from './attachments/storage.ts';
 import { Uploads } from './attachments/uploads.ts';
 import { deviceClock, type Clock } from './clock.ts';
+import { dropEditsOfDeleted } from './drafts/deleted-edits.ts';
 import { Drafts } from './drafts/drafts.ts';
 import { fetchAhead } from './messages/fetch-ahead.ts';
 import { model } from './model.ts';
@@ -42,6 +43,7 @@ export async function openClient(options: ClientOptions): Promise<Client> {
     HeldFiles.open(client.store),
   ]);
   client.onClose(() => drafts.close());
+  client.onClose(dropEditsOfDeleted(client, drafts));
   const files = createFiles({ client, device, storage, held, uploads, clock });
   return Object.assign(client, { drafts, files });
 }

@@ -1,5 +1,4 @@
 import { asideFiles, shownFiles } from '@ttt/core/attachments/attachment';
-import { editDraftKey } from '@ttt/core/drafts/drafts';
 import { plainText } from '@ttt/core/mentions/body';
 import type { Written } from '@ttt/core/mentions/predict';
 import { erase, rewrite } from '@ttt/core/messages/actions';
@@ -58,10 +57,7 @@ export function MessageMenu({ thread, row, step, onStep, onClose }: MessageMenuP
         confirmLabel="Delete"
         danger
         onClose={onClose}
-        onConfirm={() => {
-          client.drafts.set(editDraftKey(message.id), undefined);
-          return attempt(erase(client, message));
-        }}
+        onConfirm={() => attempt(erase(client, message))}
       />
     );
   }

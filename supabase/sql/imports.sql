@@ -15,6 +15,8 @@ begin
     select * from public.threads where id = any (array(
       select thread_id from private.imported_rows
       where workspace_id = ws and key = app.import_hash(task ->> 'key')
+        -- A row whose day has no year is another task in another year.
+        and due_on is not distinct from (task ->> 'due_on')::date
     ))
   loop
     if app.takes_part(thread, person) then

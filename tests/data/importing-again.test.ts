@@ -83,6 +83,19 @@ test('a row whose note has changed is asked about', async () => {
   expect(await previewCsv(ana, ws, changed)).toMatchObject({ fresh: [], questions: [] });
 });
 
+test('a day with no year is one task for each year, and the preview says what is saved', async () => {
+  const { ws, ana, ben, ida, threads } = await team();
+  const list = csv('Task,Owner,Due', 'Audit,Max,20 Jan');
+  const freshIn = async (year, { user }) =>
+    (await importCsv(ana, ws, list, ({ kind }) => (kind === 'year' ? year : user.id))).fresh.length;
+
+  expect(await freshIn('2027', ben)).toBe(1);
+  expect(await freshIn('2027', ida)).toBe(0);
+  expect(await freshIn('2028', ben)).toBe(1);
+  expect(await freshIn('2028', ben)).toBe(0);
+  expect(await threads()).toHaveLength(2);
+});
+
 test.each(['Task', 'Task,Owner'])(
   'a list that names nobody is each importer’s own: %s',
   async (header) => {

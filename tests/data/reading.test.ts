@@ -119,10 +119,32 @@ test.each([
   ['Notes (confidential)', 'Pay rise', ['private']],
   ['Klaar', 'ja', ['done', 'private']],
   ['Name', 'Ben', ['assignee']],
+  ['Labels', '"hr, confidential"', ['private']],
+  ['Signed off', '2026-11-02', ['due', 'done']],
+  ['Public', 'no', ['private']],
+  ['Visible to all', 'no', ['private']],
+  ['Open', 'no', ['done']],
 ])('a column “%s” with “%s” is asked about', async (name, cell, possible) => {
   const { doubts, columns } = await read(`Task,${name}\nA,${cell}\nB,`);
   expect(doubts).toEqual({ [name]: [...possible, 'note', 'none'] });
   expect(columns[name]).toBeUndefined();
+});
+
+test('a yes or no is asked about under a heading that says the opposite', async () => {
+  const list = 'Task,Öffentlich,Not done\nA,ja,x\nB,nein,';
+  const { open } = await read(list, { meanings: { Öffentlich: 'private', 'Not done': 'done' } });
+  expect(open).toEqual(['done x', 'private ja', 'done ', 'private nein']);
+});
+
+test('a task is not done on a day that is still to come, unless the user says so', async () => {
+  const { open, tasks } = await read('Task,Completed\nA,2027-01-05\nB,2027-02-01');
+  expect([tasks[0].status, open]).toEqual(['finished', ['done 2027-02-01']]);
+});
+
+test('an empty column, or one of numbers, does not settle what its heading names', async () => {
+  const { doubts, columns } = await read('Item,Owner,Lead,Due,Date\n7,,Ben,,2027-03-01');
+  expect(Object.keys(doubts)).toEqual(['Lead', 'Date']);
+  expect(columns.Item).toBe('none');
 });
 
 test('any column can be given another meaning', async () => {

@@ -5,14 +5,16 @@ import {
   headingOf,
   HEADINGS,
   hintsAtDone,
+  hintsAtOpen,
   hintsAtPrivate,
+  hintsAtPublic,
   isBareDate,
   isBookkeeping,
   KEPT_IN_NOTE,
 } from './headings.ts';
 import { isFound, peopleFinder, type PeopleFinder } from './people.ts';
 import type { Table } from './table.ts';
-import { bare, isBlank, privacyIn, statusIn, yesOrNo } from './words.ts';
+import { bare, isBlank, privacyIn, saysPrivate, statusIn, yesOrNo } from './words.ts';
 
 /** `rowType` tells tasks from the sections and comments between them, as in Todoist's files. */
 export type Meaning = keyof typeof HEADINGS | 'rowType' | 'none';
@@ -48,6 +50,7 @@ export function findColumns(table: Table, members: Assignee[]): Column[] {
   const cells = table.header.map((_, place) => cellsOf(table, place));
   const sure = sureMeanings(table.header.map(sureHeading), cells);
   const isOpen = openRows(cells, sure, table.rows.length);
+  const settled = sure.filter((_, place) => cells[place]?.some(Boolean));
   const findPeople = peopleFinder(members);
 
   return table.header.map((heading, place) => {
@@ -58,7 +61,7 @@ export function findColumns(table: Table, members: Assignee[]): Column[] {
 
     const open = all.filter((_, row) => isOpen[row]);
     const doubt = possibleMeanings(heading, all, open, findPeople).filter(
-      (meaning) => SHARED.has(meaning) || !sure.includes(meaning),
+      (meaning) => SHARED.has(meaning) || !settled.includes(meaning),
     );
     if (doubt.length > 0) return { ...column, doubt: [...doubt, 'note', 'none'] };
     const known = [KEPT_IN_NOTE, HEADINGS.assignee, HEADINGS.status, HEADINGS.due];
@@ -83,7 +86,7 @@ function sureMeanings(headings: string[], cells: string[][]) {
   for (const [meaning, names] of Object.entries(HEADINGS) as [Meaning, string[]][]) {
     const places = names
       .flatMap((name) => headings.flatMap((heading, place) => (heading === name ? place : [])))
-      .filter((place) => !sure[place]);
+      .filter((place) => !sure[place] && !(meaning === 'subject' && areNumbers(cells[place])));
     if (SHARED.has(meaning)) {
       for (const place of places) sure[place] = meaning;
     } else if (!sure.includes(meaning)) {
@@ -93,6 +96,9 @@ function sureMeanings(headings: string[], cells: string[][]) {
   }
   return sure;
 }
+
+/** As under the "Item" of a numbered list. */
+const areNumbers = (cells: string[] = []) => cells.every((cell) => /^[\d.#]*$/.test(cell));
 
 /** For each row, whether no sure column says that it is done. */
 function openRows(cells: string[][], sure: (Meaning | undefined)[], count: number) {
@@ -115,8 +121,9 @@ function possibleMeanings(name: string, all: string[], open: string[], findPeopl
   const mostly = (fits: (cell: string) => unknown) =>
     values.filter(fits).length * 2 > values.length;
   const isDone = doneReader(values);
-  const areTicks = values.every((cell) => yesOrNo(cell) !== undefined) && values.some(yesOrNo);
-  const unnamedTicks = areTicks && !hintsAtDone(name) && !hintsAtPrivate(name);
+  const areTicks = values.every((cell) => yesOrNo(cell) !== undefined);
+  const isNamed = [hintsAtDone, hintsAtOpen, hintsAtPrivate, hintsAtPublic].some((it) => it(name));
+  const unnamedTicks = areTicks && values.some(yesOrNo) && !isNamed;
   const saysDone = openValues.some((cell) => !cell.endsWith('%') && statusIn(cell) === 'finished');
 
   const possible: Partial<Record<Meaning, boolean>> = {
@@ -124,10 +131,13 @@ function possibleMeanings(name: string, all: string[], open: string[], findPeopl
     due: isBareDate(name) || mostly((cell) => /\D/.test(cell) && hasYear(cell)),
     done:
       saysDone ||
+      (areTicks && hintsAtOpen(name) && !open.every(yesOrNo)) ||
       ((unnamedTicks || hintsAtDone(name)) && openValues.some((cell) => isDone(cell) !== false)),
-    private: hintsAtPrivate(name)
-      ? values.some((cell) => privacyIn(cell) !== false)
-      : unnamedTicks || values.some((cell) => !yesOrNo(cell) && privacyIn(cell)),
+    private:
+      (areTicks && hintsAtPublic(name) && !all.every(yesOrNo)) ||
+      (hintsAtPrivate(name)
+        ? values.some((cell) => privacyIn(cell) !== false)
+        : unnamedTicks || [...new Set(all)].some(saysPrivate)),
   };
   return (Object.keys(possible) as Meaning[]).filter((meaning) => possible[meaning]);
 }

@@ -34,7 +34,14 @@ const WEEKDAY =
   /\(?\b(?:mo|tu|we|th|fr|sa|su|di|mi|do|so|lu|ma|me|je|ju|ve|vi|wo|vr|za|zo)(?:[a-z]?|[a-z]*(?:day|tag|dag|di|woch|che|es|ado|ingo)|es|urs?)\b[.,)]*/;
 const FILLER = /\b(?:due|by|on|the|of|bis|am|den|le|el|del?)\b/g;
 const TIME_OF_DAY =
-  /(?:t|[\s,@]+(?:(?:at|um|a|a las) )?)\d\d?(?::\d\d|(?:\.\d\d)? ?(?:[ap]\.?m\b|uhr|h)).*$/;
+  /(?:t|[\s,@]+(?:(?:at|um|a|a las) )?)\d\d?(?::\d\d|(?:\.\d\d)? ?(?:[ap]\.?m\b|uhr|h))(.*)$/;
+const HALF = String.raw` ?(?:[ap]\.?m\.?|uhr|h)?`;
+const UNTIL = String.raw` ?(?:[–-]|to) ?\d\d?(?:[:.]\d\d)?${HALF}`;
+const ZONE = String.raw` ?(?:z|utc|mes?z|(?!oct|sept|sat)[a-z]{2,3}t)?(?:[+-]\d\d:?\d*)?`;
+/** What may follow a time: its seconds, its end and its zone. Anything else may be a second day. */
+const REST_OF_TIME = new RegExp(
+  String.raw`^[\d:.]*${HALF}(?:${UNTIL})?${ZONE}(?: \((?:\w+|[\w ]+ time)\))?$`,
+);
 const ZONED_TIME =
   /(\d\d:\d\d)(?::\d\d[.\d]* ?(?=[+-]\d)|[:.\d]* ?(?:z|utc|gmt)\b)(?:([+-]\d\d):?(\d\d)?)?/;
 
@@ -48,6 +55,7 @@ export function readDay(cell: string): Readings | undefined {
   if (cell.length > LONGEST_DATE) return undefined;
   const whole = foldLetters(cell);
   if (isSerial(whole)) return certain(fromSerial(whole));
+  if (!REST_OF_TIME.test(TIME_OF_DAY.exec(whole)?.[1] ?? '')) return undefined;
 
   const text = whole
     .replace(TIME_OF_DAY, '')

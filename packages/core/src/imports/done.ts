@@ -1,3 +1,4 @@
+import { dayAndTime } from '../dates/days.ts';
 import { readDay } from './days.ts';
 import { statusIn, yesOrNo } from './words.ts';
 
@@ -9,12 +10,19 @@ const share = (cell: string) =>
  * were, or how much of them is. Gives undefined for a cell that must be asked about.
  */
 export function doneReader(column: string[]) {
+  const today = dayAndTime(Date.now()).day;
   const whole = column.some((cell) => (share(cell) ?? 0) > 1) ? 100 : 1;
   return (cell: string): boolean | undefined => {
     const part = share(cell);
     if (part !== undefined) return part >= whole;
     const status = statusIn(cell);
     if (status === 'resolved') return undefined;
-    return yesOrNo(cell) ?? (status ? status === 'finished' : readDay(cell) && true);
+    return yesOrNo(cell) ?? (status ? status === 'finished' : hasCome(cell, today) || undefined);
   };
+}
+
+/** A day that is still to come is a plan. */
+function hasCome(cell: string, today: string) {
+  const { dayFirst, monthFirst } = readDay(cell) ?? {};
+  return [dayFirst, monthFirst].some((day) => day && day <= today);
 }

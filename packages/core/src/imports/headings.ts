@@ -38,10 +38,17 @@ export const headingOf = (cell: string) => bare(cell.replace(/[([].{0,40}[)\]]\s
 const hints = (pattern: RegExp) => (name: string) => pattern.test(foldLetters(name));
 
 export const hintsAtDone = hints(
-  /done|complet|finish|closed|resol|archiv|cancel|erledigt|abgeschl|termine|hecho|finaliz|cerrad/,
+  /done|complet|finish|closed|resol|archiv|cancel|erledigt|abgeschl|termine|hecho|finaliz|cerrad|sign(?:ed)?.off/,
 );
 export const hintsAtPrivate = hints(
   /priva|prive|confiden|vertraul|secret|geheim|sensitiv|restrict|visib|sichtbar|security|\bintern(?:al|e|o)?\b/,
+);
+// Under these it is a no that may mean done, or private.
+export const hintsAtOpen = hints(
+  /^(?:is |still )?(?:open|offen|ouvert|abierto|active|aktiv|outstanding|pending|incomplete|unfinished)\W*$|\b(?:not|nicht|non)\W+(?:done|complet|finish|erledigt|termine)/,
+);
+export const hintsAtPublic = hints(
+  /\b(?:public[oa]?|publique|offentlich|shared|visible|sichtbar)\b|\b(?:not|nicht|non)\W+(?:priv|confiden|vertraul)/,
 );
 export const isBareDate = hints(/^(?:date|day|when|datum|wann|quand|fecha|cuando)\W*$/);
 

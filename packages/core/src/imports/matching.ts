@@ -21,7 +21,8 @@ export class Matching {
     this.rows = [...rows].sort((a, b) => (a.key < b.key ? -1 : 1));
     this.earlier = earlier;
     this.me = me;
-    this.pair('key', () => true);
+    // Without its year, the same row may be another task.
+    this.pair('key', ({ due }) => !due?.readings?.yearless);
     this.pair('oldKey', (row, it) => this.fitsOldKey(row, it) && row.note === it.note);
     this.pair('oldKey', (row, it) => this.fitsOldKey(row, it) && beginsWithNote(row, it));
     // Copies of an exported row share its id, and have to be told apart by their other cells.
@@ -46,6 +47,7 @@ export class Matching {
       (row, it) =>
         tests.every((fits) => fits(row, it));
 
+    this.pair('key', (row, it) => tasks.get(row)?.due_on === it.due_on);
     this.pair('sourceId', all(sameSubject, sameTask, sameNote));
     this.pair('sourceId', all(sameSubject, sameTask));
     this.pair('sourceId', sameSubject);

@@ -3,10 +3,10 @@ import { MOST_SUBJECT_CHARACTERS } from '../threads/limits.ts';
 import { cellsOf, type Column, type Meaning } from './columns.ts';
 import { readDay, type Readings } from './days.ts';
 import { doneReader } from './done.ts';
-import { headingOf, HEADINGS } from './headings.ts';
+import { headingOf, HEADINGS, hintsAtOpen, hintsAtPublic } from './headings.ts';
 import { oldKeyMaker } from './old-keys.ts';
 import type { Table, TableRow } from './table.ts';
-import { isBlank, privacyIn } from './words.ts';
+import { isBlank, privacyIn, yesOrNo } from './words.ts';
 
 /** Of a cell that should hold a few words. */
 const MOST_FIELD_CHARACTERS = 1000;
@@ -49,8 +49,16 @@ export function rowReader(table: Table, columns: Column[]) {
   const [subject, assignee, email, status, due, threadId] = (
     ['subject', 'assignee', 'email', 'status', 'due', 'threadId'] as const
   ).map((meaning) => having(meaning)[0]);
-  const done = having('done').map((it) => ({ ...it, read: doneReader(cellsOf(table, it.place)) }));
-  const privacy = having('private').map((it) => ({ ...it, read: privacyIn }));
+  const done = having('done').map((it) => ({
+    ...it,
+    read: doneReader(cellsOf(table, it.place)),
+    isOpposite: hintsAtOpen(it.name),
+  }));
+  const privacy = having('private').map((it) => ({
+    ...it,
+    read: privacyIn,
+    isOpposite: hintsAtPublic(it.name),
+  }));
   const notes = having('note');
   // The others go under their headings.
   const mainNote = HEADINGS.note
@@ -64,9 +72,10 @@ export function rowReader(table: Table, columns: Column[]) {
     const field = (place?: number) =>
       isBlank(raw(place)) ? '' : shortened(oneLine.parse(raw(place)), MOST_FIELD_CHARACTERS);
     const marks = (all: typeof done) =>
-      all.map(({ name, place, read }) => {
+      all.map(({ name, place, read, isOpposite }) => {
         const text = field(place);
-        return { column: name, text, yes: read(text) };
+        const isUnclear = isOpposite && yesOrNo(text) !== undefined;
+        return { column: name, text, yes: isUnclear ? undefined : read(text) };
       });
 
     const whole = oneLine.parse(raw(subject?.place));

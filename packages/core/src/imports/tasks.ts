@@ -88,8 +88,7 @@ export function taskMaker(rows: TaskRow[], interview: Interview, { members, me, 
       strangers.length > 0 && `Also assigned: ${strangers.join('; ')}`,
     ];
     return {
-      // The same words are another task in another year.
-      key: due?.readings?.yearless ? `${row.key} ${day}` : row.key,
+      key: row.key,
       subject: row.subject,
       assignee_id: owner,
       follower_ids: [...new Set(followers)].filter((id) => id !== owner),

@@ -55,6 +55,10 @@ export function yesOrNo(cell: string): boolean | undefined {
 
 export const privacyIn = (cell: string) => yesOrNo(cell) ?? oneOf(cell, PRIVATE, PUBLIC);
 
+/** The word itself, alone or as one of several labels. */
+export const saysPrivate = (cell: string) =>
+  cell.split(/[,;]/).some((label) => PRIVATE.includes(bare(label)));
+
 function oneOf(cell: string, yes: string[], no: string[]) {
   const word = bare(cell);
   return yes.includes(word) || (no.includes(word) ? false : undefined);

@@ -27,7 +27,8 @@ interface Wording {
 
 const MOST_OF_A_KIND = 8;
 
-const quoted = (text: string) => `“${shortened(text.replace(/\s+/g, ' '), 60)}”`;
+const quoted = (text: string) =>
+  text ? `“${shortened(text.replace(/\s+/g, ' '), 60)}”` : 'nothing';
 const labelled = (labels: Record<string, string>) => () =>
   Object.entries(labels).map(([value, label]) => ({ value, label }));
 const others = { many: (count: number) => `And the other ${count}?`, first: MOST_OF_A_KIND - 1 };

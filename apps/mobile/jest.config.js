@@ -1,15 +1,19 @@
 const { getAndroidPreset, getIOSPreset } = require('jest-expo/config/getPlatformPreset');
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
+const SCRIPTS = '\\.[jt]sx?$';
 const ES_MODULES = ['@exodus/bytes', '@shopify/flash-list', 'lucide-react-native'];
 
 function project({ watchPlugins, passWithNoTests, ...preset }) {
+  const [babel, options] = preset.transform[SCRIPTS];
+  // Jest has no `import()` of its own.
+  const scripts = [babel, { ...options, plugins: ['@babel/plugin-transform-dynamic-import'] }];
   return {
     ...preset,
     roots: ['<rootDir>/src', '<rootDir>/test'],
     resolver: 'react-native-reanimated/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/test/devices.ts'],
-    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: { ...preset.transform, [SCRIPTS]: scripts, '\\.mjs$': scripts },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${ES_MODULES.join('|')}|`),
     ),

@@ -39,6 +39,11 @@ class File extends Directory {
     if (!this.exists) throw new Error(`${this.uri} does not exist`);
     return disk.get(this.uri);
   }
+
+  async arrayBuffer() {
+    return new TextEncoder().encode(await this.text()).buffer;
+  }
+
   static async downloadFileAsync(url: string, to: File) {
     disk.set(to.uri, `from ${url}`);
   }

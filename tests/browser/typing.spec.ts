@@ -22,6 +22,28 @@ test('a dismissed chip stays dismissed, in every tab, and an offer waits for a t
   await expect(field(page, 'Subject')).toHaveValue('');
 });
 
+test('words that were dismissed, deleted and typed again are read again', async ({
+  ops,
+  signIn,
+}) => {
+  const page = await signIn(ops.ana, `/w/${ops.id}/new`);
+  const chip = button(page, /^Undo: .*tomorrow/i);
+  async function dismissAndRetype(line) {
+    await line.fill('Call Jo tomorrow');
+    await chip.click();
+    await line.fill('Ring Jo tomorrow');
+    await expect(chip).toBeHidden();
+    await line.clear();
+    await line.fill('Order oak tomorrow');
+    await expect(chip).toBeVisible();
+  }
+
+  await dismissAndRetype(field(page, 'Subject'));
+  await page.goto('/reminders');
+  await button(page, 'New reminder').click();
+  await dismissAndRetype(field(page, 'Title'));
+});
+
 test('Save waits until it is clear who and which day are meant', async ({
   server,
   ops,

@@ -1,6 +1,6 @@
 // The rule for a reminder's title: a day, a time and a repeat are taken wherever they stand, together.
 import type { RepeatRule } from '../dates/repeats.ts';
-import { command, type Answers, type Command } from '../typing/answers.ts';
+import { command, GAP, type Answers, type Command } from '../typing/answers.ts';
 import { momentOf, namesDay, namesTime } from '../typing/calendar.ts';
 import type { Meaning } from '../typing/language.ts';
 import { findPhrases, type Phrase, type ReadingOptions } from '../typing/phrases.ts';
@@ -41,7 +41,7 @@ export function readTitle(
     return { title: line, when: undefined, offered };
   }
 
-  const words = taken.map((phrase) => line.slice(spanOf(phrase).start, phrase.end)).join(' … ');
+  const words = taken.map((phrase) => line.slice(spanOf(phrase).start, phrase.end)).join(GAP);
   const when = command(words, meant, ({ day }) => day, answers);
   const rest = when?.chosen ? without(line, taken.filter(canGo).map(spanOf)) : line;
   return { title: /[^\s\p{P}]/u.test(rest) ? rest : line, when, offered: [] };

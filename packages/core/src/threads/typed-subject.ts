@@ -1,5 +1,5 @@
 // The rule for a typed subject: it loses words only where they are plainly a command.
-import { command, type Answers, type Command } from '../typing/answers.ts';
+import { command, GAP, type Answers, type Command } from '../typing/answers.ts';
 import { momentOf, namesDay, namesTime, type Moment } from '../typing/calendar.ts';
 import { findPhrases, type Phrase, type ReadingOptions } from '../typing/phrases.ts';
 import { blanked, without, type Span } from '../typing/spans.ts';
@@ -47,7 +47,7 @@ export function readSubject(line: string, options: SubjectOptions): TypedSubject
     phrase.days.map((day) => ({ day, cut: cutOf(phrase) })),
   );
   const due = command(
-    deadlines.map(({ leadStart, end }) => line.slice(leadStart, end)).join(' … '),
+    deadlines.map(({ leadStart, end }) => line.slice(leadStart, end)).join(GAP),
     dueDays.filter(({ day }, index) => dueDays.findIndex((other) => other.day === day) === index),
     ({ day }) => day,
     answers,

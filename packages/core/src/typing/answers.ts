@@ -4,6 +4,15 @@ import { z } from 'zod';
 export const answers = z.record(z.string(), z.string().nullable());
 export type Answers = z.output<typeof answers>;
 
+/** Stands between the parts of a command whose words are apart in the line. */
+export const GAP = ' … ';
+
+/** An answer goes with its words, so that typing them again is a command again. */
+export const stillAbout = (line: string, said: Answers): Answers =>
+  Object.fromEntries(
+    Object.entries(said).filter(([words]) => words.split(GAP).every((it) => line.includes(it))),
+  );
+
 /** Words that were read as a command. */
 export interface Command<Option> {
   words: string;

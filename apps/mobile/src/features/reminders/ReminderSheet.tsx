@@ -28,7 +28,7 @@ export function ReminderSheet({ initial, about, onSave, onDelete, onClose }: Rem
   const [closing, setClosing] = useState(false);
   const isNew = !onDelete;
   const form = useReminderForm({ initial, isNew, onSave: (saved) => onSave(saved).then(onClose) });
-  const { control, values, errors, isDirty, typed, setTitle, choose, save } = form;
+  const { control, values, errors, isDirty, typed, retype, choose, save } = form;
   const privacy = about ? `About “${about}”. Only you see it.` : 'Only you see your reminders.';
 
   return (
@@ -52,7 +52,7 @@ export function ReminderSheet({ initial, about, onSave, onDelete, onClose }: Rem
           hint={typed.when?.chosen ? `Will be saved as “${typed.title}”.` : privacy}
           autoFocus={!initial.title}
           autoComplete="off"
-          onChange={({ nativeEvent }) => setTitle(nativeEvent.text)}
+          onChange={({ nativeEvent }) => retype(nativeEvent.text)}
           onSubmitEditing={save}
         />
         <TitleOffers form={form} />

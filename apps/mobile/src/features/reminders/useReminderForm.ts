@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { explainError } from '@ttt/core/refusals';
 import { reminderForm, type ReminderForm } from '@ttt/core/reminders/actions';
 import { readTitle, type When } from '@ttt/core/reminders/typed-title';
-import type { Answers } from '@ttt/core/typing/answers';
+import { stillAbout, type Answers } from '@ttt/core/typing/answers';
 import { useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { askNotificationPermission } from '../../platform/notification-permission';
@@ -84,7 +84,10 @@ export function useReminderForm({ initial, isNew, onSave }: ReminderFormOptions)
     /** The form as it would be with a day or a time that the title names. */
     valuesWith: (named: When) => ({ ...values, ...fieldsOf(named) }),
     answer,
-    setTitle,
+    retype: (text: string) => {
+      setTitle(text);
+      setAnswers(stillAbout(text, answers));
+    },
     choose,
     accept: (offer: When) => choose(fieldsOf(offer)),
     save,

@@ -60,6 +60,7 @@ export function NewThreadScreen({ navigation, route: { params } }: ScreenProps<'
           autoComplete="off"
           enterKeyHint="next"
           submitBehavior="submit"
+          onChange={({ nativeEvent }) => line.retype(nativeEvent.text)}
           onSubmitEditing={() => setFocus('body')}
         />
         <OneLineOffers line={line} />

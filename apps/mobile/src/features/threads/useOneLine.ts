@@ -1,5 +1,6 @@
 import type { Assignee } from '@ttt/core/threads/assignees';
 import { readDraft, type NewThreadDraft } from '@ttt/core/threads/draft';
+import { stillAbout } from '@ttt/core/typing/answers';
 import { useMemo } from 'react';
 import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
 
@@ -37,6 +38,7 @@ export function useOneLine<Output>(
     isOpen: [assignee, due].some((command) => command && !command.chosen),
     insist: formState.isSubmitted,
     answer,
+    retype: (text: string) => field.onChange(stillAbout(text, answers ?? {})),
     /** Choosing someone whom the typed name cannot mean leaves it in the subject. */
     chooseAssignee: (id: string) => {
       const isTyped = assignee?.options.some((option) => option.id === id);

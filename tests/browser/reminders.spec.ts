@@ -18,20 +18,12 @@ async function save(page: Page) {
   await expect(sheet(page)).toBeHidden();
 }
 
-/** The second tap lands once `moved` shows, and bears a time just after the first's. */
+/** The second click lands once `moved` shows, and the browser counts it as the second. */
 async function doubleTap(page: Page, target: Locator, moved: Locator) {
-  await target.hover();
-  const { x, y, width, height } = await target.boundingBox();
-  const mouse = await page.context().newCDPSession(page);
-  const place = { x: x + width / 2, y: y + height / 2, button: 'left', clickCount: 1 } as const;
-  async function tap(timestamp: number) {
-    for (const type of ['mousePressed', 'mouseReleased'] as const)
-      await mouse.send('Input.dispatchMouseEvent', { ...place, type, timestamp });
-  }
-  const first = Date.now() / 1000;
-  await tap(first);
+  await target.click();
   await expect(moved).toBeVisible();
-  await tap(first + 0.2);
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
 }
 
 test('Acceptance 9: reminder', async ({ server, ops, signIn }) => {

@@ -20,9 +20,12 @@ export function paneRouter<Action extends NavigationAction>(
         return asker > 0 ? withRoutes(state, state.routes.slice(0, asker)) : state;
       // A form that was left while it saved must not replace the screen that has come since.
       if (action.type === 'REPLACE' && asker !== state.index) return state;
+      if (action.type !== 'NAVIGATE') return stack.getStateForAction(state, action, options);
 
-      const next = stack.getStateForAction(state, action, options);
-      const opensInPane = action.type === 'NAVIGATE' && next?.stale === false && isWide();
+      // Goes back to a screen that is open already. A native stack freezes if it is reordered.
+      const returning = { ...action, payload: { ...action.payload, pop: true } };
+      const next = stack.getStateForAction(state, returning, options);
+      const opensInPane = next?.stale === false && isWide();
       return opensInPane ? withRoutes(next, withoutReplaced(next.routes)) : next;
     },
   };

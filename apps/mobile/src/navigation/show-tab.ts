@@ -3,4 +3,4 @@ import type { TabRoutes } from './routes';
 
 /** The action that shows a tab as it was left, but for `params`, and closes what lies over it. */
 export const showTab = <Name extends keyof TabRoutes>(screen: Name, params?: TabRoutes[Name]) =>
-  CommonActions.navigate('Tabs', { screen, params, merge: true }, { pop: true });
+  CommonActions.navigate('Tabs', { screen, params, merge: true });

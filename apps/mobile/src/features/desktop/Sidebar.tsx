@@ -71,7 +71,7 @@ export function Sidebar({ routes, compact }: { routes: Route<string>[]; compact:
         trailing={<Icon icon={Settings} size={18} />}
         current={section === 'Settings'}
         compact={compact}
-        onPress={() => navigation.navigate('Settings', undefined, { pop: true })}
+        onPress={() => navigation.navigate('Settings')}
       />
     </ScrollView>
   );

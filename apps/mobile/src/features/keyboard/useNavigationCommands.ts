@@ -15,7 +15,7 @@ export function useNavigationCommands(routes: Route<string>[]) {
   useCommand('team', show('Team'));
   useCommand('activity', show('Activity'));
   useCommand('reminders', show('Reminders'));
-  useCommand('settings', () => navigation.navigate('Settings', undefined, { pop: true }));
-  useCommand('workspaces', () => navigation.navigate('Workspaces', undefined, { pop: true }));
+  useCommand('settings', () => navigation.navigate('Settings'));
+  useCommand('workspaces', () => navigation.navigate('Workspaces'));
   useCommand('close', routes.length > 1 && (() => navigation.goBack()));
 }

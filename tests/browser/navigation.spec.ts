@@ -177,6 +177,17 @@ test.describe('by keyboard', () => {
     await expect(sheet(ben)).toBeHidden();
   });
 
+  test('J begins at the top of a list that one comes back to', async ({ ops, backlog, signIn }) => {
+    const ben = await signIn(ops.ben, backlog.paths[3]);
+    await expect(row(ben, 'New laptop')).toBeVisible();
+    await press(ben, 'g', 't');
+    await isAt(ben, '/team', 'Team');
+    await press(ben, 'g', 'i');
+    await isAt(ben, '/', 'Inbox');
+    await press(ben, 'j');
+    await isAt(ben, backlog.paths[0], 'Quote for client');
+  });
+
   test('the palette finds a thread that was finished long ago, and finishes one', async ({
     server,
     ops,

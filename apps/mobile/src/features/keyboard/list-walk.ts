@@ -13,6 +13,13 @@ export class ListWalk<Row> {
     this.idOf = idOf;
   }
 
+  /** Next then opens the first row. */
+  restart(): void {
+    this.passed = new Set();
+    this.openId = undefined;
+    this.lastIndex = 0;
+  }
+
   /** A row that was opened by anything but Next begins a new walk. */
   see(rows: readonly Row[], index: number): void {
     const open = rows[index];

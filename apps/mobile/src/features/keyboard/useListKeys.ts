@@ -1,7 +1,8 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { useThreadBeside } from '../../navigation/open-thread';
 import { focusCurrentRow } from '../../platform/focus';
-import { useShown } from '../../ui/pane';
+import { usePane, useShown } from '../../ui/pane';
 import { useCommand } from './commands';
 import { ListWalk } from './list-walk';
 
@@ -14,8 +15,17 @@ export function useListKeys<Item>(
 ) {
   const ref = useRef<FlashListRef<Item>>(null);
   const [walk] = useState(() => new ListWalk(idOf));
-  const index = useShown() ? items.findIndex(isOpen) : -1;
+  const shown = useShown();
+  const index = shown ? items.findIndex(isOpen) : -1;
   useLayoutEffect(() => walk.see(items, index));
+
+  // In a narrow window the list also comes back after each thread, and the walk goes on.
+  const { wide } = usePane();
+  const beside = useThreadBeside();
+  const comeBack = useEffectEvent(() => wide && !beside && walk.restart());
+  useLayoutEffect(() => {
+    if (shown) comeBack();
+  }, [shown]);
 
   function step(by: 1 | -1) {
     const to = by > 0 ? walk.next(items, index) : walk.previous(items, index);

@@ -23,6 +23,10 @@ begin
     where thread_id = any (homes) and o.field = record_overwrite.field
       and (user_id = m.user_id or value is not distinct from chosen)
   ));
+  -- A record names what its winner settled on.
+  update public.overwrites o set winning_value = chosen
+  where thread_id = any (homes) and o.field = record_overwrite.field
+    and winner_id = m.user_id and not dismissed;
   if not m.args ? 'was' or m.args ->> 'was' is not distinct from held then
     return;
   end if;

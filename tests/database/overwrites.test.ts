@@ -33,6 +33,13 @@ describe.each([
     expect(await recordsOf(member, ws), 'once their value is back').toEqual([]);
   });
 
+  test('a winner who goes on to another value is named with that one', async () => {
+    const { ws, member, colleague, initial, second, set } = await setUp();
+    await set(colleague, second, initial);
+    await set(colleague, initial, second);
+    expect(await recordsOf(member, ws)).toMatchObject([{ winning_value: initial }]);
+  });
+
   test('a change by someone who had seen it, or by its own author, is no conflict', async () => {
     const { ws, member, colleague, initial, first, second, set } = await setUp();
     await set(colleague, second, first);
@@ -48,6 +55,16 @@ test('a send-back overwrites like any other status', async () => {
   await admin.mutate(ws, 'send_back', { thread_id, id: newId(), body: 'No', was: 'resolved' });
   expect(await recordsOf(colleague, ws)).toMatchObject([
     { value: 'finished', winning_value: 'in_progress' },
+  ]);
+});
+
+test('a repeat that goes with the due day is overwritten too', async () => {
+  const { ws, admin, member } = await newTeam();
+  const thread_id = await newThread(ws, admin, admin, { due_on: '2127-02-03' });
+  await member.mutate(ws, 'set_repeat', { thread_id, repeat: 'weekly', was: null });
+  await admin.mutate(ws, 'set_due', { thread_id, due_on: null, was: '2127-02-03' });
+  expect(await recordsOf(member, ws)).toMatchObject([
+    { field: 'repeat', value: 'weekly', winner_id: admin.id, winning_value: null },
   ]);
 });
 

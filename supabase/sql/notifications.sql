@@ -216,10 +216,23 @@ begin
   from people where alerts.id = any (ids) and people.id = user_id;
 
   return (
+    with members as materialized (
+      select workspace_id, user_id, app.fold(coalesce(nullif(display_name, ''), email)) as name,
+        jsonb_build_object(
+          'user_id', user_id, 'display_name', display_name, 'email', email, 'removed', removed
+        ) as person
+      from public.memberships
+      where workspace_id in (select workspace_id from app.standing_alerts where id = any (ids))
+    )
     select coalesce(jsonb_agg(
-      to_jsonb(leased) || jsonb_build_object(
-        'people', app.with_namesakes(leased.workspace_id, mention_ids || actor_id)
-      )
+      -- Those whom it names and their namesakes, for core's `distinctNames`.
+      to_jsonb(leased) || jsonb_build_object('people', array(
+        select person from members
+        where workspace_id = leased.workspace_id and name in (
+          select name from members
+          where workspace_id = leased.workspace_id and user_id = any (leased.mention_ids || leased.actor_id)
+        )
+      ))
       order by happened_at, id
     ), '[]')
     from app.standing_alerts leased where id = any (ids) and attempts > 0

@@ -47,18 +47,3 @@ begin
     perform app.copy_profile_everywhere(m.user_id);
   end if;
 end $$;
-
--- These members and all who share a name with one: what core's `distinctNames` needs to name them.
-create function app.with_namesakes(ws uuid, people uuid[]) returns jsonb
-language plpgsql stable set search_path = '' as $$
-begin
-  return (
-    select coalesce(jsonb_agg(jsonb_build_object(
-      'user_id', user_id, 'display_name', display_name, 'email', email, 'removed', removed
-    )), '[]')
-    from public.memberships
-    where workspace_id = ws and lower(display_name) in (
-      select lower(display_name) from public.memberships where workspace_id = ws and user_id = any (people)
-    )
-  );
-end $$;

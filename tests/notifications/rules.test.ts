@@ -79,8 +79,8 @@ describe('who hears', () => {
     ]);
   });
 
-  test('an alert says which of two namesakes wrote', async () => {
-    await cleo.mutate(cleo.id, 'update_profile', { display_name: 'Max' });
+  test.for(['Max', 'MÄX'])('an alert tells Max from a namesake, %s', async (display_name) => {
+    await cleo.mutate(cleo.id, 'update_profile', { display_name });
     await say(ws, max, thread, 'Done');
     expect(await news(ada)).toMatchObject([{ body: `Max (${max.email.split('@')[0]}): Done` }]);
   });

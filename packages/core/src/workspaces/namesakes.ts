@@ -1,4 +1,4 @@
-import { foldLetters } from '../search/words.ts';
+import { fold } from '../search/words.ts';
 import { nameOf } from './queries.ts';
 import type { Member } from './tables.ts';
 
@@ -11,7 +11,7 @@ export type Named = Pick<Member, 'user_id' | 'display_name' | 'email' | 'removed
 export function distinctNames(members: readonly Named[]): Map<string, string> {
   const bearers = new Map<string, Named[]>();
   for (const member of members) {
-    const name = foldLetters(nameOf(member));
+    const name = fold(nameOf(member));
     bearers.set(name, [...(bearers.get(name) ?? []), member]);
   }
   return new Map(

@@ -52,6 +52,9 @@ test('an unsaved edit does not come back over a newer one unasked', async ({
   await quote.change(ops.ben, 'edit_message', { id, body: 'Price is 600' });
   await button(page, 'Edit the message as it is now').click();
   await expect(field(page, 'Message')).toHaveValue('Price is 600');
+
+  await quote.change(ops.ben, 'delete_message', { id });
+  await expect(sheet(page)).toBeHidden();
 });
 
 test('a reason for sending back mentions, is kept, and outlives the offer', async ({

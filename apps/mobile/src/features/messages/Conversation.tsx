@@ -102,7 +102,7 @@ export function Conversation({ thread, targetId, opening, list, footer }: Conver
         />
       )}
       {viewed && <ImageViewer {...viewed} onView={setViewedId} />}
-      {menu && menuRow?.kind === 'message' && (
+      {menu && menuRow?.kind === 'message' && !menuRow.message.deleted && (
         <MessageMenu
           thread={thread}
           row={menuRow}

@@ -253,10 +253,23 @@ test('a message with files can be given text, and left without it again', async 
   await expect(ana.getByText('Signed copy')).toHaveCount(0);
 });
 
+test('a picture that the server has lost says so', async ({ ops, quote, server, signIn }) => {
+  const ana = await signIn(ops.ana, quote.path);
+  await attachPhotos(ana, await jpeg(ana, 'site.jpg', 400, 300));
+  await button(ana, 'Send').click();
+  await expect.poll(quote.stored).toHaveLength(1);
+  const { rows } = await server.sql.query('select name from storage.objects');
+  await server.files.remove('attachments', [rows[0].name]);
+
+  const ben = await signIn(ops.ben, quote.path);
+  await button(ben, 'View site.jpg, Not on the server').click();
+  await expect(sheet(ben)).toContainText('The server does not have the file.');
+});
+
 test.describe('with a mouse', () => {
   test.use({ isMobile: false, hasTouch: false });
 
-  test('a PDF opens in a tab under its name, and is saved under it', async ({
+  test('a PDF opens in a tab under its name, which prints and saves it on its own', async ({
     ops,
     quote,
     signIn,
@@ -275,6 +288,10 @@ test.describe('with a mouse', () => {
       .toBe(true);
 
     await page.close();
+    // A browser with no screen has no print dialog.
+    await tab.evaluate(() => void (frames[0].print = () => (document.title = 'Printed')));
+    await button(tab, 'Print').click();
+    await expect(tab).toHaveTitle('Printed');
     const saving = tab.waitForEvent('download');
     await tab.getByRole('link', { name: 'Download' }).click();
     expect((await saving).suggestedFilename()).toMatch(/^März .b. #2\.pdf$/);

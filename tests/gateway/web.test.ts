@@ -71,7 +71,7 @@ test('the page may run only its own scripts, and talk only to this server', asyn
   const { headers } = await get('/');
   expect(headers.get('content-security-policy').split('; ')).toEqual(
     expect.arrayContaining([
-      "script-src 'self'",
+      expect.stringMatching(/^script-src 'self' 'sha256-[^']+'$/),
       "frame-ancestors 'none'",
       `connect-src 'self' ${server.url} ${server.url.replace('http', 'ws')}`,
     ]),

@@ -1,3 +1,5 @@
+import { PRINT_SCRIPT } from '@ttt/core/attachments/print-script';
+
 const STYLE = `
   :root { color-scheme: light dark; font: 15px system-ui, sans-serif }
   body { margin: 0; height: 100vh; display: flex; flex-direction: column }
@@ -27,9 +29,10 @@ export function openPdfTab(content: Blob, name: string): boolean {
   document.title = name;
   add(document.head, 'style', { textContent: STYLE });
   const bar = add(document.body, 'header');
-  const frame = add(document.body, 'iframe', { title: name, src: `${url}#toolbar=0` });
+  add(document.body, 'iframe', { title: name, src: `${url}#toolbar=0` });
   add(bar, 'h1', { textContent: name });
-  add(bar, 'button', { textContent: 'Print', onclick: () => frame.contentWindow?.print() });
+  add(bar, 'button', { textContent: 'Print' });
   add(bar, 'a', { textContent: 'Download', href: url, download: name });
+  add(document.body, 'script', { textContent: PRINT_SCRIPT });
   return true;
 }

@@ -1,3 +1,5 @@
+import { hash } from 'node:crypto';
+import { PRINT_SCRIPT } from '@ttt/core/attachments/print-script';
 import type { Context } from 'hono';
 import { secureHeaders } from 'hono/secure-headers';
 import { supabaseOrigin } from '../gateway/origin.ts';
@@ -11,7 +13,7 @@ export function securityHeaders(settings: Pick<Settings, 'publicUrl' | 'supabase
   return secureHeaders({
     contentSecurityPolicy: {
       defaultSrc: ["'self'"],
-      scriptSrc: ["'self'"],
+      scriptSrc: ["'self'", `'sha256-${hash('sha256', PRINT_SCRIPT, 'base64')}'`],
       // The HEIC decoder starts its worker from a blob.
       workerSrc: ["'self'", 'blob:'],
       // react-native-web writes its styles into the page.

@@ -22,7 +22,7 @@ begin
     if day is null and thread.repeat is not null and not thread.has_next then
       -- A device that shows a repeat stops it first, so this one was not seen.
       m.id := gen_random_uuid();
-      m.args := '{"repeat": null, "was": null}';
+      m.args := m.args || '{"repeat": null}';
       perform app.record_overwrite(m, thread, 'repeat');
       perform app.set_series_rule(thread.id, null);
       perform app.note_series_rule(m, thread, null);

@@ -4,8 +4,8 @@ call app.sync_table('overwrites', 'workspace',
   first_load => 'not dismissed',
   delivery => $$'pull'$$);
 
--- Call before a mutation changes `field` to its argument of that name. Its `was` is the value that
--- its user saw. If someone else has chosen another since, they are told that it has been replaced.
+-- Call before a mutation changes `field` to its argument of that name. Its `seen` is the version
+-- of the stream that its user had. If someone else has chosen since, they are told of the change.
 create function app.record_overwrite(m app.mutation, thread public.threads, field text) returns void
 language plpgsql set search_path = '' as $$
 declare
@@ -27,12 +27,10 @@ begin
   update public.overwrites o set winning_value = chosen
   where thread_id = any (homes) and o.field = record_overwrite.field
     and winner_id = m.user_id and not dismissed;
-  if not m.args ? 'was' or m.args ->> 'was' is not distinct from held then
-    return;
-  end if;
 
   select * into choice from public.messages
-  where thread_id = any (homes) and event ? field order by version desc limit 1;
+  where thread_id = any (homes) and event ? field and version > (m.args ->> 'seen')::bigint
+  order by version desc limit 1;
   if choice.author_id <> m.user_id and choice.event ->> field is not distinct from held
     and choice.event ->> 'type' <> 'handover' and app.can_read(thread, choice.author_id)
   then

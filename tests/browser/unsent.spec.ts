@@ -41,7 +41,7 @@ test('both sides of a conflict hear of it, and can apply their choice again', as
   await expect(text(ben, 'Nothing unsent')).toBeVisible();
   await expect(button(ana, 'Status: Resolved')).toBeVisible();
 
-  await quote.change(ops.ana, 'set_status', { status: 'in_progress', was: 'finished' });
+  await quote.change(ops.ana, 'set_status', { status: 'in_progress', seen: 0 });
   await expect(text(ben, 'had not seen it: Ana set status to In progress.')).toBeVisible();
   await button(ben, 'Dismiss').click();
   await expect(text(ben, 'Nothing unsent')).toBeVisible();

@@ -8,7 +8,7 @@ export async function prepare(w) {
   await w.colleague.mutate(w.ws, 'set_status', {
     thread_id,
     status: 'finished',
-    was: 'in_progress',
+    seen: 0,
   });
   [w.overwrite] = await w.member.load(w.ws, 'overwrites');
 }

@@ -230,6 +230,11 @@ export class SyncClient {
     ]);
   }
 
+  /** The device holds every change to the stream up to this one. */
+  versionOf(stream: string) {
+    return this.replica.cursor(stream)?.version ?? 0;
+  }
+
   onClose(stop: () => void) {
     this.closers.push(stop);
   }

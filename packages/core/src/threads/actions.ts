@@ -57,7 +57,7 @@ export async function startThread(
 /** A choice always wins over the value that the user saw, even if the device's clock is behind. */
 export const decisionOn = (client: SyncClient, thread: Thread, field: DecidedField) => ({
   thread_id: thread.id,
-  was: thread[field],
+  seen: client.versionOf(thread.workspace_id),
   at: Math.max(client.now(), (thread.decided_at[field] ?? 0) + 1),
 });
 

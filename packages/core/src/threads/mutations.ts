@@ -26,10 +26,10 @@ export const inThread = {
 };
 
 /**
- * `at` is when the user chose the value, in epoch milliseconds: the last write wins. `was` is the
- * value that they saw, by which the server knows whether they overwrite someone unawares.
+ * `at` is when the user chose the value, in epoch milliseconds: the last write wins. `seen` is
+ * how far their device had followed the workspace, which tells whether they overwrite someone unawares.
  */
-export const decision = z.object({ thread_id: id, at: z.int(), was: z.string().nullish() });
+export const decision = z.object({ thread_id: id, at: z.int(), seen: z.int().optional() });
 
 export const dueOn = calendarDay.nullable();
 export const repeat = z.enum(repeatRules).nullable();

@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { model } from '@ttt/core/model';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { mutate } from '../support/scene.ts';
 import { startTestServer } from '../support/server.ts';
 import { actions, setScene } from './support/actions.ts';
 import type { Device } from './support/device.ts';
@@ -63,6 +65,16 @@ test(
   { timeout: 180_000 },
   async () => {
     const { workspaceId, devices } = await startTeam(server, ['Ana', 'Ben', 'Ida']);
+    // Chance alone takes many rounds to bring about a private thread that someone may leave.
+    const [ana, ...others] = devices.map(({ user }) => user);
+    const thread_id = randomUUID();
+    await mutate(server, ana, workspaceId, 'create_thread', {
+      id: thread_id,
+      subject: 'Pay',
+      private: true,
+    });
+    for (const { id } of others)
+      await mutate(server, ana, workspaceId, 'add_participant', { thread_id, user_id: id });
     const random = seededRandom('predictions');
     const unchecked = new Set(model.mutations().map(({ name }) => name));
 

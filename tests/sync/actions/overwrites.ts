@@ -1,7 +1,8 @@
 import { dismissOverwrite } from '@ttt/core/overwrites/mutations';
 import { overwrites } from '@ttt/core/overwrites/tables';
 import { change } from '@ttt/core/sync/client';
-import { changeStatus } from '@ttt/core/threads/actions';
+import { decisionOn } from '@ttt/core/threads/actions';
+import { setStatus } from '@ttt/core/threads/mutations';
 import { statuses } from '@ttt/core/threads/statuses';
 import type { Action } from '../support/actions.ts';
 
@@ -10,10 +11,9 @@ export const setStatusUnseen: Action = {
   weight: 2,
   run({ client, random, thread }) {
     if (!thread?.decided_at.status) return false;
-    const [seen, chosen] = statuses.filter((status) => status !== thread.status);
-    return random.chance(0.5)
-      ? changeStatus(client, { ...thread, status: seen }, chosen)
-      : changeStatus(client, { ...thread, status: chosen }, seen);
+    const status = random.pick(statuses.filter((other) => other !== thread.status));
+    const decision = { ...decisionOn(client, thread, 'status'), seen: 0 };
+    return client.mutate(thread.workspace_id, change(setStatus, { ...decision, status }));
   },
 };
 

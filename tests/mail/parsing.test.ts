@@ -1,6 +1,6 @@
 import { readLetter } from '@ttt/core/mail/letter';
 import { threadFrom } from '@ttt/core/mail/thread';
-import { characterCount } from '@ttt/core/text';
+import { characterCount } from '@ttt/core/characters';
 import { newThreadForm } from '@ttt/core/threads/actions';
 import { TooMuchText } from '@ttt/core/mail/limits';
 import { readLetterAside } from '@ttt/server/mail/in/letter';

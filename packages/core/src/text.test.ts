@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { characterCount, firstCharacters, multilineText, oneLineText } from './text.ts';
+import { characterCount, firstCharacters } from './characters.ts';
+import { multilineText, oneLineText } from './text.ts';
 
 const problem = (schema, text) => schema.safeParse(text).error?.issues[0].message;
 

@@ -1,17 +1,5 @@
 import { z } from 'zod';
-
-/** Characters as PostgreSQL counts them: an emoji outside the basic plane is one, not two. */
-export const characterCount = (text: string) =>
-  text.length - (text.match(/[\u{10000}-\u{10FFFF}]/gu)?.length ?? 0);
-
-export const firstCharacters = (text: string, count: number) =>
-  Array.from(text.slice(0, count * 2))
-    .slice(0, count)
-    .join('');
-
-/** At most `most` characters, of which the last is an ellipsis if any were cut. */
-export const shortened = (text: string, most: number) =>
-  characterCount(text) <= most ? text : `${firstCharacters(text, most - 1)}…`;
+import { characterCount } from './characters.ts';
 
 /** PostgreSQL cannot store a NUL or half a surrogate pair, and both turn up in pasted text. */
 const storable = (typed: string) => typed.replaceAll('\0', '').replace(/\p{Cs}/gu, '\uFFFD');

@@ -4,7 +4,7 @@ import { namesIn } from '../messages/names.ts';
 import { messages, type Message } from '../messages/tables.ts';
 import { describeEvent, type Names } from '../messages/wording.ts';
 import type { View } from '../sync/view.ts';
-import { firstCharacters } from '../text.ts';
+import { firstCharacters } from '../characters.ts';
 import { threads } from '../threads/tables.ts';
 import { activityEntries, messageIdsOf, type ActivityFilter } from './queries.ts';
 import { isNew, type ActivityEntry } from './tables.ts';

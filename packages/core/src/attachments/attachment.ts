@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { characterCount, firstCharacters, id } from '../text.ts';
+import { characterCount, firstCharacters } from '../characters.ts';
+import { id } from '../text.ts';
 import { extensionOf, mimeOf, MOST_ASIDES, MOST_ATTACHMENTS, MOST_FILE_BYTES } from './limits.ts';
 
 const MOST_NAME_CHARACTERS = 255;

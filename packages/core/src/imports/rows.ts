@@ -1,6 +1,7 @@
 import { MOST_BODY_CHARACTERS } from '../messages/limits.ts';
 import { foldLetters } from '../search/words.ts';
-import { characterCount, multilineText, shortened } from '../text.ts';
+import { characterCount, shortened } from '../characters.ts';
+import { multilineText } from '../text.ts';
 import { MOST_SUBJECT_CHARACTERS } from '../threads/limits.ts';
 import type { Column } from './columns.ts';
 import type { Table, TableRow } from './table.ts';

@@ -1,4 +1,5 @@
-import { id, oneLineText, shortened } from '../text.ts';
+import { shortened } from '../characters.ts';
+import { id, oneLineText } from '../text.ts';
 import { MOST_SUBJECT_CHARACTERS } from '../threads/limits.ts';
 import { cellsOf, type Column, type Meaning } from './columns.ts';
 import { readDay, type Readings } from './days.ts';

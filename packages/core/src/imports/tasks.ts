@@ -1,6 +1,6 @@
 import { MOST_BODY_CHARACTERS } from '../messages/limits.ts';
 import { foldLetters } from '../search/words.ts';
-import { shortened } from '../text.ts';
+import { shortened } from '../characters.ts';
 import type { Assignee } from '../threads/assignees.ts';
 import { dayIn, inYear, isAmbiguous, nearestYear, provenOrder } from './days.ts';
 import type { Task } from './mutations.ts';

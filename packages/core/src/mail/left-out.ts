@@ -1,4 +1,4 @@
-import { shortened } from '../text.ts';
+import { shortened } from '../characters.ts';
 
 /** So many of this length always fit in one message. */
 const MOST_NAMES = 50;

@@ -1,6 +1,6 @@
 import type { Aside } from '../attachments/attachment.ts';
 import { MOST_BODY_CHARACTERS } from '../messages/limits.ts';
-import { characterCount, firstCharacters, shortened } from '../text.ts';
+import { characterCount, firstCharacters, shortened } from '../characters.ts';
 import { MOST_SUBJECT_CHARACTERS } from '../threads/limits.ts';
 import { SIGNATURE_MARK } from './html.ts';
 import { allLetters, tidy, type Letter, type MailFile } from './letter.ts';

@@ -4,7 +4,7 @@ import { mentionPreview, resolveMentions, type Written } from '../mentions/predi
 import { newestActivity } from '../reads/queries.ts';
 import type { Rows } from '../sync/row-index.ts';
 import type { Draft, MutationContext } from '../sync/mutation.ts';
-import { firstCharacters } from '../text.ts';
+import { firstCharacters } from '../characters.ts';
 import { threads, type Thread } from '../threads/tables.ts';
 import { PREVIEW_CHARACTERS } from './limits.ts';
 import { messages, type Message, type Preview, type ThreadEvent } from './tables.ts';

@@ -2,7 +2,7 @@ import { describeFiles } from '../attachments/attachment.ts';
 import { describeDueChange, describeRepeatChange } from '../due/wording.ts';
 import { plainLine } from '../formatting/snippet.ts';
 import { TOKENS } from '../mentions/body.ts';
-import { characterCount } from '../text.ts';
+import { characterCount } from '../characters.ts';
 import { statusLabel } from '../threads/statuses.ts';
 import { PREVIEW_CHARACTERS } from './limits.ts';
 import type { Preview, ThreadEvent } from './tables.ts';

@@ -1,4 +1,4 @@
-import { firstCharacters } from '../text.ts';
+import { firstCharacters } from '../characters.ts';
 import { fold, isUnspaced } from './words.ts';
 
 export interface Span {

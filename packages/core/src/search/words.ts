@@ -1,7 +1,7 @@
 // What a word is. supabase/sql/search_words.sql does the same on the server, from the same lists of
 // characters, and a test holds the two equal.
 /* oxlint-disable no-control-regex, no-misleading-character-class -- These list single code points. */
-import { firstCharacters } from '../text.ts';
+import { firstCharacters } from '../characters.ts';
 
 const ACCENT =
   /[\u00AD\u0300-\u036F\u0591-\u05BD\u05BF\u05C1\u05C2\u05C7\u0640\u064B-\u065F\u0670\u1AB0-\u1AFF\u1DC0-\u1DFF\u200C-\u200F\u202A-\u202E\u2060-\u2069\u20D0-\u20FF\uFE00-\uFE0F\uFE20-\uFE2F\uFEFF]/g;

@@ -1,7 +1,7 @@
 import { extensionOf } from '@ttt/core/attachments/limits';
 import { leftOutNote } from '@ttt/core/mail/left-out';
 import { MAIL_TOO_LARGE, MOST_MAIL_BYTES } from '@ttt/core/mail/limits';
-import { shortened } from '@ttt/core/text';
+import { shortened } from '@ttt/core/characters';
 import { withMail, withoutText, type NewThreadDraft } from '@ttt/core/threads/draft';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Trash from 'lucide-react-native/icons/trash';

@@ -4,7 +4,7 @@ import { homeOf } from '@ttt/core/drafts/thread-drafts';
 import type { Written } from '@ttt/core/mentions/predict';
 import { joined, written } from '@ttt/core/mentions/typed';
 import { body, optionalBody } from '@ttt/core/messages/mutations';
-import { characterCount } from '@ttt/core/text';
+import { characterCount } from '@ttt/core/characters';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useRef } from 'react';
 import { View, type TextInputInstance } from 'react-native';

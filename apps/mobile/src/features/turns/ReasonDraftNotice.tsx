@@ -1,7 +1,7 @@
 import { replyDraftKey } from '@ttt/core/drafts/drafts';
 import { homeOf } from '@ttt/core/drafts/thread-drafts';
 import { joined } from '@ttt/core/mentions/typed';
-import { shortened } from '@ttt/core/text';
+import { shortened } from '@ttt/core/characters';
 import type { Thread } from '@ttt/core/threads/tables';
 import { offersSendBack } from '@ttt/core/turns/queries';
 import Pencil from 'lucide-react-native/icons/pencil';

@@ -2,7 +2,7 @@ import { asideFiles, shownFiles } from '@ttt/core/attachments/attachment';
 import { MOST_ATTACHMENTS } from '@ttt/core/attachments/limits';
 import { leftOutNote } from '@ttt/core/mail/left-out';
 import { MOST_BODY_CHARACTERS } from '@ttt/core/messages/limits';
-import { characterCount } from '@ttt/core/text';
+import { characterCount } from '@ttt/core/characters';
 import type { Mutation } from '../../push-as.ts';
 import { idFrom } from '../ids.ts';
 import type { MailParts } from '../parts.ts';

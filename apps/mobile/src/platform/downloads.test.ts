@@ -1,5 +1,5 @@
 import { expect, jest, test } from '@jest/globals';
-import { readTaskList } from '@ttt/core/imports/task-list';
+import { readTable } from '@ttt/core/imports/table';
 import { Linking } from 'react-native';
 import { disk, sharing } from '../../test/files';
 import { downloadFrom, saveCsv } from './downloads';
@@ -22,5 +22,7 @@ test('a large download goes to the browser', async () => {
 test('the phone builds of the parser and the decoder read a file', async () => {
   const bytes = Uint8Array.from('Task;Due\nM\xFCller;3.2.27', (letter) => letter.charCodeAt(0));
   const file = { size: bytes.length, arrayBuffer: async () => bytes.buffer } as Blob;
-  expect((await readTaskList(file, 'windows-1252')).rows).toMatchObject([{ subject: 'Müller' }]);
+  expect((await readTable(file, 'windows-1252')).rows).toMatchObject([
+    { cells: ['Müller', '3.2.27'] },
+  ]);
 });

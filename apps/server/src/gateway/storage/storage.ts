@@ -28,7 +28,7 @@ type Address = { bucket: string; path: string };
 
 const signRequest = z.object({ expiresIn: z.int().min(1) });
 const signManyRequest = signRequest.extend({ paths: z.array(z.string()).min(1).max(10) });
-const smallBody = bodyLimit({ maxSize: 2048, onError: invalid });
+const bodyUpTo = (maxSize: number) => bodyLimit({ maxSize, onError: invalid });
 
 /** Supabase Storage's upload, sign and signed download. Policies decide who may do each. */
 export function storageRoutes({
@@ -67,7 +67,7 @@ export function storageRoutes({
 
   return new Hono()
     .use(cors({ allowMethods: ['GET', 'POST'], maxAge: 86_400 }))
-    .post('/object/sign/:bucket', smallBody, async (c) => {
+    .post('/object/sign/:bucket', bodyUpTo(2048), async (c) => {
       const userId = await userOf(c);
       const { expiresIn, paths } = await bodyOf(c, signManyRequest);
       const replies = [];
@@ -80,7 +80,7 @@ export function storageRoutes({
       }
       return c.json(replies);
     })
-    .post('/object/sign/:bucket/:path{.+}', smallBody, async (c) => {
+    .post('/object/sign/:bucket/:path{.+}', bodyUpTo(1024), async (c) => {
       const userId = await userOf(c);
       const { expiresIn } = await bodyOf(c, signRequest);
       await readable(userId, c.req.param());
